@@ -1,0 +1,66 @@
+const ES_MODULE_PACKAGES = [
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@notifee',
+  '@reduxjs',
+  '@sentry',
+  'immer',
+  'react-native[^/]*',
+  'react-redux',
+  'standard-navigation',
+];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: { '\\.m?js$': 'babel-jest' },
+};
+
+const emulatorProject = {
+  ...nodeProject,
+  globalSetup: '<rootDir>/__tests__/support/globalSetup.js',
+  globalTeardown: '<rootDir>/__tests__/support/globalTeardown.js',
+};
+
+const matchTests = (...directories) =>
+  directories.map(directory => `<rootDir>/__tests__/${directory}/**/*.test.js`);
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: matchTests(
+        'backoffice',
+        'dev',
+        'functions',
+        'native',
+        'repositories',
+        'services',
+        'store',
+        'theme',
+        'utils',
+      ),
+    },
+    {
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transformIgnorePatterns: [
+        `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+      ],
+      testMatch: matchTests('adapters', 'components', 'entries', 'screens'),
+    },
+    {
+      ...emulatorProject,
+      displayName: 'emulator',
+      testMatch: matchTests('emulator'),
+    },
+    {
+      ...emulatorProject,
+      displayName: 'journeys',
+      globalSetup: '<rootDir>/__tests__/support/journeySetup.js',
+      testMatch: matchTests('journeys'),
+    },
+  ],
+};
