@@ -1,0 +1,107 @@
+import Papa from 'papaparse';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_CHARACTERS = 20000;
+const HEADER_SEARCH_ROWS = 30;
+const ZIP_SIGNATURE = 'PK\u0003\u0004';
+
+/** The whole file is unreadable. The message is in the user's words. */
+export class CsvError extends Error {}
+
+/** Reduces a name to its lower-case letters and digits, for matching. */
+export const normalizeName = name =>
+  name
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\s\u0300-\u036f\u2000-\u206f\u00ae!-/:-@[-`{-~]/g, '');
+
+const findColumnIndexes = (cells, columnNames) => {
+  const headers = cells.map(cell =>
+    normalizeName(cell.replace(/\([^()]*\)/, '')),
+  );
+  const columnIndexes = {};
+  Object.entries(columnNames).forEach(([column, names]) => {
+    const header = names
+      .map(normalizeName)
+      .find(name => headers.includes(name));
+    if (header) {
+      columnIndexes[column] = headers.indexOf(header);
+    }
+  });
+  return columnIndexes;
+};
+
+// Papa Parse's own guess fails on a narrow table with a title above its header.
+const findHeader = (text, columnNames) => {
+  const opening = text.slice(0, HEADER_SEARCH_CHARACTERS);
+  const candidates = DELIMITERS.flatMap(delimiter =>
+    Papa.parse(opening, { delimiter, preview: HEADER_SEARCH_ROWS }).data.map(
+      (cells, rowIndex) => {
+        const columnIndexes = findColumnIndexes(cells, columnNames);
+        const matchCount =
+          cells.length > 1 ? Object.keys(columnIndexes).length : 0;
+        return { delimiter, rowIndex, columnIndexes, matchCount };
+      },
+    ),
+  );
+  return candidates.reduce(
+    (best, candidate) =>
+      candidate.matchCount > best.matchCount ? candidate : best,
+    { rowIndex: -1, columnIndexes: {}, matchCount: 0 },
+  );
+};
+
+const guessDelimiter = text =>
+  Papa.parse(text.slice(0, HEADER_SEARCH_CHARACTERS), {
+    delimitersToGuess: DELIMITERS,
+    skipEmptyLines: 'greedy',
+  }).meta.delimiter;
+
+const countLineBreaks = cells =>
+  cells.reduce(
+    (count, cell) =>
+      count + (cell.includes('\n') ? cell.split('\n').length - 1 : 0),
+    0,
+  );
+
+const numberRows = parsedRows => {
+  let nextLine = 1;
+  return parsedRows.map(cells => {
+    const line = nextLine;
+    nextLine += 1 + countLineBreaks(cells);
+    return { line, cells: cells.map(cell => cell.trim()) };
+  });
+};
+
+/**
+ * Reads a table as people save it. `columnNames` maps each column to the
+ * headers that it may have, preferred first. Returns `headers` (empty where no
+ * row names a known column), `columnIndexes` and the non-empty `rows`, each as
+ * { line, cells }. Throws CsvError.
+ */
+export const readCsvTable = (text, columnNames) => {
+  if (text.startsWith(ZIP_SIGNATURE) || text.includes('\0')) {
+    throw new CsvError(
+      'This looks like a workbook or another kind of file. In your spreadsheet app, save it as CSV (UTF-8) and try again.',
+    );
+  }
+  const header = findHeader(text, columnNames);
+  const { data, errors } = Papa.parse(text.replace(/\r\n?/g, '\n'), {
+    delimiter: header.delimiter ?? guessDelimiter(text),
+    newline: '\n',
+  });
+  const allRows = numberRows(data);
+  const quoteError = errors.find(({ type }) => type === 'Quotes');
+  if (quoteError) {
+    throw new CsvError(
+      `Line ${allRows[quoteError.row].line} has a quotation mark that is misplaced or never closed.`,
+    );
+  }
+  return {
+    headers: allRows[header.rowIndex]?.cells ?? [],
+    columnIndexes: header.columnIndexes,
+    rows: allRows
+      .slice(header.rowIndex + 1)
+      .filter(({ cells }) => cells.some(Boolean)),
+  };
+};

@@ -1,0 +1,39 @@
+import { getWeekday, HOUR_MS } from './calendarDates.js';
+import { toClosingMinutes } from './parkTime.js';
+
+export const MAX_PARK_DAY_COUNT = 62;
+export const CROWD_MAX_AGE_MS = 2 * HOUR_MS;
+
+const getUsualHours = (park, date) =>
+  park.closedMonths?.includes(Number(date.slice(5, 7)))
+    ? null
+    : park.usualHours[getWeekday(date)];
+
+/**
+ * Builds a ParkDay, without its crowd word, from the park's usual hours and an
+ * editor's `exception` ({ closed?, open?, close? }).
+ */
+export const buildParkDay = (park, date, exception = {}) => {
+  const usualHours = getUsualHours(park, date);
+  const open = exception.open ?? usualHours?.open;
+  const close = exception.close ?? usualHours?.close;
+  if (exception.closed || !open || !close) {
+    return { parkId: park.id, date, closed: true, earlyClose: false };
+  }
+  const reference = usualHours ?? { open, close };
+  return {
+    parkId: park.id,
+    date,
+    closed: false,
+    open,
+    close,
+    usualClose: reference.close,
+    earlyClose:
+      toClosingMinutes(open, close) <
+      toClosingMinutes(reference.open, reference.close),
+  };
+};
+
+/** Returns null where the word is missing or older than CROWD_MAX_AGE_MS. */
+export const getFreshCrowd = ({ crowd, updatedAt }, now) =>
+  crowd && now - Date.parse(updatedAt) <= CROWD_MAX_AGE_MS ? crowd : null;
