@@ -1,0 +1,13 @@
+import TextField from './TextField';
+
+const MoneyField = props => (
+  <TextField
+    prefix="$"
+    inputMode="decimal"
+    maxLength={20}
+    selectTextOnFocus
+    {...props}
+  />
+);
+
+export default MoneyField;

@@ -1,0 +1,88 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import {
+  colors,
+  inputBox,
+  layout,
+  sizes,
+  statusColors,
+  typography,
+} from '../theme';
+import AppText from './AppText';
+import Field from './Field';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/** `options` are { value, label } with string values; '' is no selection. */
+const SelectField = ({
+  label,
+  value,
+  options,
+  placeholder,
+  hint,
+  error,
+  onChange,
+}) => {
+  const [isExpanded, setIsExpanded] = useState(false);
+  // iOS draws a tall wheel, so there it stays collapsed behind the chosen value.
+  const isCollapsible = Platform.OS === 'ios';
+  const items =
+    placeholder && value === ''
+      ? [{ value: '', label: placeholder }, ...options]
+      : options;
+  const selectedLabel = items.find(item => item.value === value)?.label;
+
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View style={[inputBox, error && styles.invalid]}>
+        {isCollapsible && (
+          <Touchable
+            label={`${label}: ${selectedLabel}`}
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={[layout.row, styles.summary]}
+          >
+            <AppText variant="input" style={layout.fill}>
+              {selectedLabel}
+            </AppText>
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+          </Touchable>
+        )}
+        {(isExpanded || !isCollapsible) && (
+          <Picker
+            accessibilityLabel={label}
+            prompt={label}
+            selectedValue={value}
+            onValueChange={selectedValue => onChange(selectedValue)}
+            dropdownIconColor={colors.text}
+            itemStyle={styles.item}
+            style={[styles.item, styles.picker]}
+          >
+            {items.map(item => (
+              <Picker.Item
+                key={item.value}
+                value={item.value}
+                label={item.label}
+                fontFamily={typography.input.fontFamily}
+              />
+            ))}
+          </Picker>
+        )}
+      </View>
+    </Field>
+  );
+};
+
+const styles = StyleSheet.create({
+  invalid: { borderColor: statusColors.error.onDark },
+  summary: { minHeight: sizes.control - 2 },
+  item: { ...typography.input, color: colors.text },
+  picker: {
+    minHeight: sizes.control - 2,
+    borderWidth: 0,
+    backgroundColor: colors.card,
+  },
+});
+
+export default SelectField;

@@ -1,0 +1,94 @@
+// Table lookups, because these run in list rows and Intl is slow on Hermes.
+import {
+  DAY_MS,
+  getWeekday,
+  HOUR_MS,
+  MINUTE_MS,
+} from '../functions/contract/calendarDates';
+
+export const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+
+export const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
+
+const getYear = date => date.slice(0, 4);
+const getMonthName = date => MONTH_NAMES[Number(date.slice(5, 7)) - 1];
+
+export const getDayOfMonth = date => Number(date.slice(8));
+
+/** "Sep" */
+export const formatShortMonth = date => getMonthName(date).slice(0, 3);
+
+/** "Tue" */
+export const formatShortWeekday = date =>
+  WEEKDAY_NAMES[getWeekday(date)].slice(0, 3);
+
+/** "September 2026" */
+export const formatMonth = date => `${getMonthName(date)} ${getYear(date)}`;
+
+/** "Sep 1" */
+export const formatShortDate = date =>
+  `${formatShortMonth(date)} ${getDayOfMonth(date)}`;
+
+/** "Sep 1, 2026" */
+export const formatDate = date => `${formatShortDate(date)}, ${getYear(date)}`;
+
+/** "Tue, Sep 1" */
+export const formatWeekdayDate = date =>
+  `${formatShortWeekday(date)}, ${formatShortDate(date)}`;
+
+/** "Tuesday, September 1, 2026" */
+export const formatLongDate = date =>
+  `${WEEKDAY_NAMES[getWeekday(date)]}, ${getMonthName(date)} ${getDayOfMonth(date)}, ${getYear(date)}`;
+
+/** "Aug 28 – Nov 1, 2026" */
+export const formatDateRange = (startDate, endDate) => {
+  if (startDate === endDate) {
+    return formatDate(startDate);
+  }
+  const formatStart =
+    getYear(startDate) === getYear(endDate) ? formatShortDate : formatDate;
+  return `${formatStart(startDate)} – ${formatDate(endDate)}`;
+};
+
+/** "4:00 PM" */
+export const formatTime = time => {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+};
+
+export const formatHours = ({ open, close }) =>
+  `${formatTime(open)} – ${formatTime(close)}`;
+
+/** "3h ago" */
+export const formatAge = ageMs => {
+  if (ageMs < MINUTE_MS) {
+    return 'just now';
+  }
+  if (ageMs < HOUR_MS) {
+    return `${Math.floor(ageMs / MINUTE_MS)}m ago`;
+  }
+  return ageMs < 3 * DAY_MS
+    ? `${Math.floor(ageMs / HOUR_MS)}h ago`
+    : `${Math.floor(ageMs / DAY_MS)} days ago`;
+};
