@@ -38,7 +38,7 @@ const CLIENT_LAYERS = {
 const createZone = (target, allowedPaths) => ({
   target,
   from: '.',
-  except: [target, 'node_modules', ...allowedPaths],
+  except: [...new Set([target, 'node_modules', ...allowedPaths])],
   message: 'docs/architecture.md lists what each directory may import.',
 });
 
