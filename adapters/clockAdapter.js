@@ -1,0 +1,38 @@
+import { AppState } from 'react-native';
+
+const MINUTE_MS = 60000;
+
+export const clock = {
+  now: () => Date.now(),
+
+  /**
+   * Calls `listener` at each minute boundary, and when the app becomes active,
+   * because timers are suspended in the background.
+   *
+   * @returns {() => void} unsubscribe
+   */
+  subscribe: listener => {
+    let timeoutId;
+    const scheduleTick = () => {
+      timeoutId = setTimeout(
+        () => {
+          scheduleTick();
+          listener();
+        },
+        MINUTE_MS - (Date.now() % MINUTE_MS),
+      );
+    };
+    scheduleTick();
+
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        listener();
+      }
+    });
+
+    return () => {
+      clearTimeout(timeoutId);
+      subscription.remove();
+    };
+  },
+};
