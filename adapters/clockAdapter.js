@@ -1,6 +1,5 @@
 import { AppState } from 'react-native';
-
-const MINUTE_MS = 60000;
+import { MINUTE_MS } from '../functions/contract/calendarDates';
 
 export const clock = {
   now: () => Date.now(),

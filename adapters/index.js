@@ -1,0 +1,24 @@
+import appConfig from '../app.json';
+import { clock } from './clockAdapter';
+import { createCrashReports } from './crashReportsAdapter';
+import DateInput from './DateInput';
+import { files } from './filesAdapter';
+import { location } from './locationAdapter';
+import { notifications } from './notificationsAdapter';
+import { sharing } from './sharingAdapter';
+import { storage } from './storageAdapter';
+import { createUuid } from './uuidAdapter';
+
+/** Every argument of createRuntime except `billing` and `push`. */
+export const deviceAdapters = {
+  server: { baseURL: appConfig.serverUrl },
+  clock,
+  storage,
+  createUuid,
+  DateInput,
+  notifications,
+  location,
+  sharing,
+  files,
+  crashReports: createCrashReports(appConfig.sentryDsn),
+};
