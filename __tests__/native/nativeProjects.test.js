@@ -1,0 +1,79 @@
+// The native projects are not compiled in CI, so these tests check the places
+// where they must agree with the JavaScript and with the privacy promise.
+import fs from 'node:fs';
+import path from 'node:path';
+import { colors, fonts } from '../../theme';
+
+const resolvePath = relativePath => path.join(__dirname, '../..', relativePath);
+const readText = relativePath =>
+  fs.readFileSync(resolvePath(relativePath), 'utf8');
+
+const ANDROID_MAIN = 'android/app/src/main';
+const manifest = readText(`${ANDROID_MAIN}/AndroidManifest.xml`);
+const appDelegate = readText('ios/Gateworth/AppDelegate.swift');
+const infoPlist = readText('ios/Gateworth/Info.plist');
+const xcodeProject = readText('ios/Gateworth.xcodeproj/project.pbxproj');
+
+test.each(Object.values(fonts))('iOS bundles and registers %s', fontFamily => {
+  expect(fs.existsSync(resolvePath(`assets/fonts/${fontFamily}.ttf`))).toBe(
+    true,
+  );
+  expect(xcodeProject).toContain(`${fontFamily}.ttf in Resources */,`);
+  expect(infoPlist).toContain(`<string>${fontFamily}.ttf</string>`);
+});
+
+test('the Android colors match the theme', () => {
+  const matches = readText(`${ANDROID_MAIN}/res/values/colors.xml`).matchAll(
+    /name="(\w+)">(#\w+)</g,
+  );
+  const androidColors = Object.fromEntries(
+    [...matches].map(([, name, value]) => [name, value]),
+  );
+  expect(androidColors).toHaveProperty('page');
+  expect(colors).toMatchObject(androidColors);
+});
+
+test('both platforms register the link scheme', () => {
+  expect(manifest).toContain('android:scheme="gateworth"');
+  expect(infoPlist).toMatch(
+    /CFBundleURLSchemes<\/key>\s*<array>\s*<string>gateworth</,
+  );
+});
+
+test('both platforms load dev/phone in debug builds', () => {
+  expect(
+    readText(`${ANDROID_MAIN}/java/app/gateworth/MainApplication.kt`),
+  ).toContain('jsMainModulePath = "dev/phone/index"');
+  expect(appDelegate).toMatch(/#if DEBUG\n.*"dev\/phone\/index"/);
+});
+
+test('Android declares exactly the location permissions that the adapter requests', () => {
+  const listPermissions = text => new Set(text.match(/ACCESS_\w+_LOCATION/g));
+  expect(listPermissions(manifest)).toEqual(
+    listPermissions(readText('adapters/locationPermissionAdapter.js')),
+  );
+});
+
+test.each(['mdpi', 'hdpi', 'xhdpi', 'xxhdpi', 'xxxhdpi'])(
+  'the notification icon exists at %s',
+  density => {
+    const [, iconName] = readText('adapters/notificationsAdapter.js').match(
+      /smallIcon: '(\w+)'/,
+    );
+    expect(
+      fs.readdirSync(resolvePath(`${ANDROID_MAIN}/res/drawable-${density}`)),
+    ).toContain(`${iconName}.png`);
+  },
+);
+
+test('both platforms exclude storage from backups', () => {
+  expect(manifest).toContain('android:allowBackup="false"');
+  expect(manifest).toContain('@xml/data_extraction_rules');
+  expect(appDelegate).toContain('isExcludedFromBackup = true');
+});
+
+test('Android release builds do not use the debug key', () => {
+  expect(readText('android/app/build.gradle')).not.toContain(
+    'signingConfigs.debug',
+  );
+});
