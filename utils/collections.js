@@ -32,3 +32,19 @@ export const groupBy = (items, getKey) => {
   });
   return groups;
 };
+
+/** Caches the results of a one-argument function for as long as the returned function lives. */
+export const memoizeByKey = compute => {
+  const results = new Map();
+  return key => {
+    if (!results.has(key)) {
+      results.set(key, compute(key));
+    }
+    return results.get(key);
+  };
+};
+
+export const toggleItem = (items, item, isIncluded) =>
+  isIncluded
+    ? listUnique([...items, item])
+    : items.filter(other => other !== item);

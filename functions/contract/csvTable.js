@@ -77,18 +77,22 @@ const numberRows = parsedRows => {
  * Reads a table as people save it. `columnNames` maps each column to the
  * headers that it may have, preferred first. Returns `headers` (empty where no
  * row names a known column), `columnIndexes` and the non-empty `rows`, each as
- * { line, cells }. Throws CsvError.
+ * { line, cells }. `isTruncated` is true where reading stopped at the optional
+ * `maxRowCount`. Throws CsvError.
  */
-export const readCsvTable = (text, columnNames) => {
+export const readCsvTable = (text, columnNames, maxRowCount) => {
   if (text.startsWith(ZIP_SIGNATURE) || text.includes('\0')) {
     throw new CsvError(
       'This looks like a workbook or another kind of file. In your spreadsheet app, save it as CSV (UTF-8) and try again.',
     );
   }
   const header = findHeader(text, columnNames);
-  const { data, errors } = Papa.parse(text.replace(/\r\n?/g, '\n'), {
+  const { data, errors, meta } = Papa.parse(text.replace(/\r\n?/g, '\n'), {
     delimiter: header.delimiter ?? guessDelimiter(text),
     newline: '\n',
+    preview: maxRowCount,
+    // Fast mode splits the whole text into lines before it applies `preview`.
+    fastMode: false,
   });
   const allRows = numberRows(data);
   const quoteError = errors.find(({ type }) => type === 'Quotes');
@@ -100,6 +104,7 @@ export const readCsvTable = (text, columnNames) => {
   return {
     headers: allRows[header.rowIndex]?.cells ?? [],
     columnIndexes: header.columnIndexes,
+    isTruncated: meta.truncated,
     rows: allRows
       .slice(header.rowIndex + 1)
       .filter(({ cells }) => cells.some(Boolean)),

@@ -1,0 +1,54 @@
+import { getMonthEnd, listDates } from '../functions/contract/calendarDates';
+import { getAdmission, isRestricted } from './admissionService';
+import { listEventsInRange } from './eventService';
+
+// An event this short gets its own mark on the grid.
+const MAX_SHORT_EVENT_DAYS = 3;
+
+const hasBlockout = (catalog, passes, parkIds, date) =>
+  passes.some(
+    pass =>
+      catalog.blockouts[pass.tierId]?.[date] &&
+      parkIds.some(parkId =>
+        isRestricted(getAdmission(catalog, pass, parkId, date)),
+      ),
+  );
+
+/**
+ * `days` maps each date to its marks. `timeline` lists the month's events: those
+ * that start in it, then those that continue from an earlier month.
+ */
+export const buildCalendarMonth = (
+  { catalog, passes },
+  parkIds,
+  monthStart,
+) => {
+  const monthEnd = getMonthEnd(monthStart);
+  const occurrences = listEventsInRange(catalog, parkIds, monthStart, monthEnd);
+  const days = Object.fromEntries(
+    listDates(monthStart, monthEnd).map(date => [
+      date,
+      {
+        eventCount: 0,
+        eventKinds: new Set(),
+        hasShortEvent: false,
+        isBlocked: hasBlockout(catalog, passes, parkIds, date),
+      },
+    ]),
+  );
+  occurrences.forEach(({ event, dates }) =>
+    dates.forEach(date => {
+      days[date].eventCount += 1;
+      days[date].eventKinds.add(event.kind);
+      days[date].hasShortEvent ||= event.dates.length <= MAX_SHORT_EVENT_DAYS;
+    }),
+  );
+  const timeline = occurrences
+    .map(({ event, dates }) => ({
+      event,
+      date: dates[0],
+      isContinuing: event.dates[0] < monthStart,
+    }))
+    .sort((first, second) => first.isContinuing - second.isContinuing);
+  return { days, timeline };
+};

@@ -1,0 +1,76 @@
+import { compareDates } from '../functions/contract/calendarDates';
+import { groupBy, sumBy } from '../utils/collections';
+import { formatCount, formatList, joinDetails } from '../utils/text';
+import { getEventName, getParkName, getPerkTitle } from './catalogService';
+import { getPassName, getVisitSaving } from './ledgerService';
+import { findOwningNight } from './visitService';
+
+/** An entry is a visit or a redemption. */
+export const isRedemption = entry => 'perkId' in entry;
+
+export const getEntrySaving = entry =>
+  isRedemption(entry) ? entry.savingCents : getVisitSaving(entry);
+
+/** Oldest first; on one date, visits come before perk uses. */
+export const listEntries = ledgerList => {
+  const entries = [].concat(
+    ...ledgerList.map(ledger => ledger.visits),
+    ...ledgerList.map(ledger => ledger.redemptions),
+  );
+  return entries.sort((first, second) => compareDates(first.date, second.date));
+};
+
+/** One section a month, newest first. */
+export const listHistorySections = ledgerList =>
+  [
+    ...groupBy(listEntries(ledgerList).reverse(), entry =>
+      entry.date.slice(0, 7),
+    ),
+  ].map(([month, entries]) => ({
+    key: month,
+    totalCents: sumBy(entries, getEntrySaving),
+    data: entries,
+  }));
+
+/** What an entry's row shows. `kind` is 'visit', 'perk' or 'night'. */
+export const describeEntry = ({ ledgers, catalog }, entry) => {
+  const ledger = ledgers[entry.passId];
+  const passName = getPassName(ledger.pass);
+  const common = {
+    date: entry.date,
+    cents: getEntrySaving(entry),
+    note: entry.note,
+  };
+  if (isRedemption(entry)) {
+    return {
+      ...common,
+      kind: 'perk',
+      title: getPerkTitle(catalog, entry.perkId),
+      detail: joinDetails([passName, 'Perk']),
+    };
+  }
+  const night = findOwningNight(ledger, entry.id);
+  if (night) {
+    const houseCount = ledger.stamps.filter(
+      stamp => stamp.nightId === night.id,
+    ).length;
+    return {
+      ...common,
+      kind: 'night',
+      title: getEventName(catalog, night.eventId),
+      detail: joinDetails([
+        passName,
+        formatCount(houseCount, 'house'),
+        night.state === 'finished' && 'Finished',
+      ]),
+    };
+  }
+  return {
+    ...common,
+    kind: 'visit',
+    title:
+      formatList(entry.parkIds.map(parkId => getParkName(catalog, parkId))) ||
+      'Park visit',
+    detail: joinDetails([passName, entry.parkingUsed && 'Parking']),
+  };
+};

@@ -1,0 +1,84 @@
+// Matches the names in a spreadsheet to parks and passes.
+import { normalizeName } from '../functions/contract/csvTable';
+import { groupBy, listUnique, memoizeByKey } from '../utils/collections';
+import { formatDate } from '../utils/dateFormats';
+import { getPassName, listPasses } from './ledgerService';
+import { compareCreationTimes, listWritablePasses } from './planService';
+import { RuleError } from './ruleError';
+import { quoteCell } from './sheetService';
+import { getFirstTerm, isWithinTerm } from './termService';
+
+const PARK_SEPARATOR = /[,;+/&|>→\n]|\b(?:and|then)\b/i;
+
+/** Returns a function from a cell to one list of possible parks for each name in it. */
+export const createParkMatcher = catalog => {
+  const namedParks = Object.values(catalog.parks).flatMap(park =>
+    [park.name, ...park.aliases].map(name => ({ name, park })),
+  );
+  const matchesByName = groupBy(namedParks, ({ name }) => normalizeName(name));
+  const findParks = name =>
+    matchesByName.get(normalizeName(name))?.map(({ park }) => park);
+
+  return memoizeByKey(text => {
+    const names = findParks(text)
+      ? [text]
+      : text.split(PARK_SEPARATOR).filter(normalizeName);
+    const unknownName = names.find(name => !findParks(name));
+    if (names.length === 0) {
+      throw new RuleError('The park is missing.');
+    }
+    if (unknownName) {
+      throw new RuleError(
+        `No park is called ${quoteCell(unknownName.trim())}.`,
+      );
+    }
+    return listUnique(names).map(findParks);
+  });
+};
+
+const filterByName = (passes, name) => {
+  const exactMatches = passes.filter(pass => getPassName(pass) === name);
+  return exactMatches.length > 0
+    ? exactMatches
+    : passes.filter(pass =>
+        [getPassName(pass), pass.tierName]
+          .map(normalizeName)
+          .includes(normalizeName(name)),
+      );
+};
+
+/**
+ * Returns a function from a row to the terms that hold its date, best first: the
+ * terms of `preferredPassId`, then writable passes, oldest first.
+ */
+export const createPassMatcher = (context, preferredPassId) => {
+  const { ledgers } = context;
+  const passes = listPasses(ledgers).sort(compareCreationTimes);
+  const rankedPasses = listUnique([
+    ...passes.filter(
+      pass => getFirstTerm(ledgers, pass).id === preferredPassId,
+    ),
+    ...listWritablePasses(context),
+    ...passes,
+  ]);
+  const listNamedPasses = memoizeByKey(name =>
+    name ? filterByName(rankedPasses, name) : rankedPasses,
+  );
+
+  return (texts, date) => {
+    const namedPasses = listNamedPasses(texts.pass);
+    if (texts.pass && namedPasses.length === 0) {
+      throw new RuleError(
+        `None of your passes is called ${quoteCell(texts.pass)}.`,
+      );
+    }
+    const terms = namedPasses.filter(pass => isWithinTerm(pass, date));
+    if (terms.length === 0) {
+      throw new RuleError(
+        `${formatDate(date)} is outside the dates of ${texts.pass ? quoteCell(texts.pass) : 'your passes'}.`,
+      );
+    }
+    const sameTierTerms = terms.filter(pass => pass.tierName === texts.tier);
+    return sameTierTerms.length > 0 ? sameTierTerms : terms;
+  };
+};

@@ -1,0 +1,3 @@
+export const LINK_PREFIX = 'gateworth://';
+
+export const createLink = (...segments) => LINK_PREFIX + segments.join('/');
