@@ -1,0 +1,26 @@
+const removeWeakPrefix = etag => etag.trim().replace(/^W\//, '');
+
+// `request.fresh` is false with `Cache-Control: no-cache`, which fetch adds to
+// every conditional request.
+const matchesEtag = (request, etag) =>
+  (request.get('If-None-Match') ?? '')
+    .split(',')
+    .map(removeWeakPrefix)
+    .includes(removeWeakPrefix(etag));
+
+/** Builds middleware that sends the result of `getPayload(request)`, or a 304. */
+export const createPayloadHandler = getPayload => async (request, response) => {
+  const { json, gzippedJson, etag } = await getPayload(request);
+  response.vary('Accept-Encoding').set({
+    'Access-Control-Expose-Headers': 'ETag',
+    'Cache-Control': 'no-cache',
+    ETag: etag,
+  });
+  if (matchesEtag(request, etag)) {
+    response.status(304).end();
+  } else if (request.acceptsEncodings('gzip')) {
+    response.type('json').set('Content-Encoding', 'gzip').send(gzippedJson);
+  } else {
+    response.type('json').send(json);
+  }
+};

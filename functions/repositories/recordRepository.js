@@ -1,0 +1,96 @@
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { createRecordSet, RECORD_TYPES } from '../contract/recordTypes.js';
+
+// Hours are published apart, so that a daily change keeps the catalog's ETag.
+const SNAPSHOT_TYPES = {
+  catalog: RECORD_TYPES.filter(type => type !== 'hoursExceptions'),
+  hours: ['hoursExceptions'],
+};
+const SNAPSHOT_NAMES = Object.keys(SNAPSHOT_TYPES);
+
+// Every save contends for the snapshots, so the default of 5 attempts is too few.
+const TRANSACTION_OPTIONS = { maxAttempts: 15 };
+
+const decodeRecords = document =>
+  document.exists
+    ? JSON.parse(gunzipSync(document.get('gzippedRecords')))
+    : createRecordSet(() => [], SNAPSHOT_TYPES[document.id]);
+
+/**
+ * Stores one document per record, and snapshots that hold a gzipped copy of all
+ * of them. Both are written in one transaction, so they never disagree.
+ */
+export const createRecordRepository = firestore => {
+  const getSnapshotRef = name => firestore.collection('snapshots').doc(name);
+
+  // Reading the snapshots in a transaction serializes all writers.
+  const lockSnapshots = transaction =>
+    transaction.getAll(...SNAPSHOT_NAMES.map(getSnapshotRef));
+
+  const writeSnapshot = (transaction, name, records, publishedAt) => {
+    const snapshotRecords = createRecordSet(
+      type => records[type],
+      SNAPSHOT_TYPES[name],
+    );
+    transaction.set(getSnapshotRef(name), {
+      publishedAt,
+      gzippedRecords: gzipSync(JSON.stringify(snapshotRecords)),
+    });
+  };
+
+  return {
+    /** Reads 'catalog' or 'hours' in one read. Returns null if never published. */
+    async readSnapshot(name) {
+      const document = await getSnapshotRef(name).get();
+      if (!document.exists) {
+        return null;
+      }
+      return {
+        publishedAt: document.get('publishedAt'),
+        records: decodeRecords(document),
+      };
+    },
+
+    /**
+     * Calls `update(currentRecords)`, again on contention, and stores and returns
+     * its { records, changedRecords, publishedAt }. Costs two reads an attempt.
+     */
+    updateRecords(update) {
+      return firestore.runTransaction(async transaction => {
+        const documents = await lockSnapshots(transaction);
+        const result = update(
+          Object.assign({}, ...documents.map(decodeRecords)),
+        );
+        const { records, changedRecords, publishedAt } = result;
+        for (const type of RECORD_TYPES) {
+          for (const record of changedRecords[type]) {
+            transaction.set(firestore.collection(type).doc(record.id), record);
+          }
+        }
+        for (const [name, types] of Object.entries(SNAPSHOT_TYPES)) {
+          if (types.some(type => changedRecords[type].length > 0)) {
+            writeSnapshot(transaction, name, records, publishedAt);
+          }
+        }
+        return result;
+      }, TRANSACTION_OPTIONS);
+    },
+
+    /** Rebuilds the snapshots from every document, unless `validate(records)` throws. */
+    rebuildSnapshots(validate, publishedAt) {
+      return firestore.runTransaction(async transaction => {
+        await lockSnapshots(transaction);
+        const records = {};
+        for (const type of RECORD_TYPES) {
+          const { docs } = await transaction.get(firestore.collection(type));
+          records[type] = docs.map(document => document.data());
+        }
+        validate(records);
+        for (const name of SNAPSHOT_NAMES) {
+          writeSnapshot(transaction, name, records, publishedAt);
+        }
+        return records;
+      }, TRANSACTION_OPTIONS);
+    },
+  };
+};

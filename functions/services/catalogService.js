@@ -1,0 +1,33 @@
+import { buildCatalogResponse } from '../contract/catalogResponse.js';
+import { ApiError } from './ApiError.js';
+import { createCachedLoader } from './cacheService.js';
+import { createPayload } from './payloadService.js';
+
+export const createCatalogService = ({ recordRepository, clock }) => {
+  const loadPublishedCatalog = createCachedLoader(async () => {
+    const snapshot = await recordRepository.readSnapshot('catalog');
+    if (!snapshot) {
+      return null;
+    }
+    const catalog = buildCatalogResponse(
+      snapshot.records,
+      snapshot.publishedAt,
+    );
+    return { catalog, payload: createPayload(catalog) };
+  }, clock);
+
+  return {
+    /** Returns { catalog, payload }, at most CACHE_TTL_MS old. */
+    async getPublishedCatalog() {
+      const publishedCatalog = await loadPublishedCatalog();
+      if (!publishedCatalog) {
+        throw new ApiError(
+          503,
+          'catalog_not_published',
+          'No catalog has been published yet.',
+        );
+      }
+      return publishedCatalog;
+    },
+  };
+};

@@ -1,0 +1,87 @@
+import { isDeepStrictEqual } from 'node:util';
+import * as v from 'valibot';
+import { createRecordSet, RECORD_SCHEMAS } from '../contract/recordTypes.js';
+import { parseInput } from './inputService.js';
+
+const RecordSetSchema = v.object(
+  createRecordSet(type => v.optional(v.array(RECORD_SCHEMAS[type]), [])),
+);
+
+const parseRecordSet = recordSet =>
+  parseInput(RecordSetSchema, recordSet, 'invalid_record');
+
+// Firestore rejects undefined values, which optional fields may hold.
+const omitUndefinedFields = record => JSON.parse(JSON.stringify(record));
+
+const indexById = records =>
+  new Map(records.map(record => [record.id, record]));
+
+const isUnchanged = (type, storedRecord, record) =>
+  storedRecord !== undefined &&
+  isDeepStrictEqual(v.parse(RECORD_SCHEMAS[type], storedRecord), record);
+
+const applyChanges = (currentRecords, changes, { changedBy, changedAt }) => {
+  const changedRecords = createRecordSet(type => {
+    const storedById = indexById(currentRecords[type]);
+    return changes[type]
+      .map(omitUndefinedFields)
+      .filter(record => !isUnchanged(type, storedById.get(record.id), record))
+      .map(record => ({
+        ...record,
+        version: (storedById.get(record.id)?.version ?? 0) + 1,
+        changedBy,
+        changedAt,
+      }));
+  });
+  const records = createRecordSet(type => [
+    ...indexById([...currentRecords[type], ...changedRecords[type]]).values(),
+  ]);
+  return { records, changedRecords, publishedAt: changedAt };
+};
+
+/**
+ * The only writer of catalog records. Records are never deleted: one is retired,
+ * a blockout calendar is emptied, or an hours exception is saved without hours.
+ */
+export const createPublishingService = ({ recordRepository, clock }) => {
+  /**
+   * Saves and publishes, atomically, the record set that
+   * `buildChanges(currentRecords)` returns. `buildChanges` runs inside the
+   * transaction: it must be pure, and may throw to refuse the save. Returns the
+   * records that changed, each with `version`, `changedBy` and `changedAt`.
+   */
+  const saveRecords = async (changedBy, buildChanges) => {
+    const { changedRecords } = await recordRepository.updateRecords(
+      currentRecords =>
+        applyChanges(
+          currentRecords,
+          parseRecordSet(buildChanges(currentRecords)),
+          {
+            changedBy,
+            changedAt: new Date(clock.now()).toISOString(),
+          },
+        ),
+    );
+    return changedRecords;
+  };
+
+  /** Saves only those records of `recordSet` whose ids are not stored yet. */
+  const addMissingRecords = (changedBy, recordSet) => {
+    const candidates = parseRecordSet(recordSet);
+    return saveRecords(changedBy, currentRecords =>
+      createRecordSet(type => {
+        const storedById = indexById(currentRecords[type]);
+        return candidates[type].filter(({ id }) => !storedById.has(id));
+      }),
+    );
+  };
+
+  /** Publishes the documents as they are, after a restore or an edit in the console. */
+  const republishRecords = () =>
+    recordRepository.rebuildSnapshots(
+      parseRecordSet,
+      new Date(clock.now()).toISOString(),
+    );
+
+  return { saveRecords, addMissingRecords, republishRecords };
+};
