@@ -1,0 +1,15 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { indexCatalog } from '../services/catalogService';
+
+export const catalogSlice = createSlice({
+  name: 'catalog',
+  initialState: { index: indexCatalog({}), etag: null, hasServerData: false },
+  reducers: {
+    catalogReceived: (_state, { payload }) => ({
+      ...payload,
+      hasServerData: true,
+    }),
+  },
+});
+
+export const { catalogReceived } = catalogSlice.actions;

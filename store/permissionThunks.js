@@ -1,0 +1,57 @@
+import { RuleError } from '../services/ruleError';
+import { updateSettings } from './commitThunks';
+import { selectSettings } from './selectors';
+import {
+  locationPermissionRead,
+  notificationPermissionRead,
+} from './transientSlice';
+
+/** Reads the permissions without prompting. Revoked location turns its reminder off. */
+export const refreshPermissions =
+  () =>
+  async (dispatch, getState, { location, notifications }) => {
+    dispatch(notificationPermissionRead(await notifications.getPermission()));
+    const permission = selectSettings(getState()).notifyOnProperty
+      ? await location.getPermission()
+      : null;
+    dispatch(locationPermissionRead(permission));
+    if (permission === 'denied') {
+      await dispatch(updateSettings({ notifyOnProperty: false }));
+    }
+  };
+
+export const requestNotifications =
+  () =>
+  async (dispatch, _getState, { notifications }) => {
+    const permission = await notifications.requestPermission();
+    dispatch(notificationPermissionRead(permission));
+    await dispatch(updateSettings({ hasAskedForNotifications: true }));
+    if (permission !== 'granted') {
+      throw new RuleError(
+        'Notifications are off for Gateworth, so it can’t remind you.',
+      );
+    }
+  };
+
+const requestLocation =
+  () =>
+  async (dispatch, _getState, { location }) => {
+    const permission = await location.requestPermission();
+    dispatch(locationPermissionRead(permission));
+    if (permission !== 'granted' && permission !== 'foreground') {
+      throw new RuleError(
+        'Without location, the on-property reminder stays off.',
+      );
+    }
+  };
+
+/** `setting` is one of the `notify…` settings. Turning one on asks for what it needs. */
+export const setReminderEnabled = (setting, isEnabled) => async dispatch => {
+  if (isEnabled && setting === 'notifyOnProperty') {
+    await dispatch(requestLocation());
+  }
+  await dispatch(updateSettings({ [setting]: isEnabled }));
+  if (isEnabled) {
+    await dispatch(requestNotifications());
+  }
+};

@@ -1,0 +1,48 @@
+import { assertLoaded } from './commitThunks';
+import { unregisterInstall } from './installThunks';
+import {
+  createDefaultRecords,
+  loadFailed,
+  loadStarted,
+  recordsStored,
+} from './recordsSlice';
+import { eraseRecords, NewerStoreError, readRecords } from './recordStorage';
+import { selectLoadStatus, selectSettings } from './selectors';
+
+/** Does nothing once a load has succeeded. Never rejects: the load status tells the outcome. */
+export const loadStore =
+  () =>
+  (
+    dispatch,
+    getState,
+    { crashReports, createUuid, loadCaches, storage, writeQueue },
+  ) =>
+    writeQueue.enqueue(async () => {
+      if (selectLoadStatus(getState()) === 'ready') {
+        return;
+      }
+      dispatch(loadStarted());
+      try {
+        const [records] = await Promise.all([
+          readRecords(storage, createDefaultRecords(createUuid())),
+          loadCaches(),
+        ]);
+        dispatch(recordsStored(records));
+      } catch (error) {
+        crashReports.captureError(error);
+        dispatch(
+          loadFailed(error instanceof NewerStoreError ? 'newer' : 'unreadable'),
+        );
+      }
+    });
+
+export const eraseAllData =
+  () =>
+  (dispatch, getState, { createUuid, storage, writeQueue }) =>
+    writeQueue.enqueue(async () => {
+      assertLoaded(getState());
+      const { installId } = selectSettings(getState());
+      await eraseRecords(storage);
+      dispatch(recordsStored(createDefaultRecords(createUuid())));
+      dispatch(unregisterInstall(installId));
+    });
