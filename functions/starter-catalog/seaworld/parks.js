@@ -1,0 +1,44 @@
+import { definePark } from '../recordBuilders.js';
+
+export const SEAWORLD_RESORT = {
+  id: 'seaworld',
+  name: 'SeaWorld & Busch Gardens',
+  geofence: { lat: 28.413, lon: -81.459, radiusM: 1000 },
+  parkingCents: 3500,
+};
+
+export const SEAWORLD_PARKS = [
+  definePark({
+    id: 'seaworld-orlando',
+    name: 'SeaWorld Orlando',
+    aliases: ['SeaWorld', 'SWO', 'SW'],
+    gatePriceCents: 14500,
+    hours: ['09:00', '18:00'],
+  }),
+  definePark({
+    id: 'aquatica',
+    name: 'Aquatica',
+    aliases: ['AQ', 'Aquatica Orlando'],
+    isWaterPark: true,
+    gatePriceCents: 11000,
+    hours: ['10:00', '17:00'],
+  }),
+  definePark({
+    id: 'busch-gardens-tampa-bay',
+    name: 'Busch Gardens Tampa Bay',
+    aliases: ['BGT', 'BG', 'Busch', 'Busch Gardens', 'Busch Gardens Tampa'],
+    gatePriceCents: 14500,
+    hours: ['10:00', '18:00'],
+    geofence: { lat: 28.0374, lon: -82.4214, radiusM: 900 },
+  }),
+  definePark({
+    id: 'adventure-island',
+    name: 'Adventure Island',
+    aliases: ['AI', 'Adventure Island Tampa'],
+    isWaterPark: true,
+    gatePriceCents: 10000,
+    hours: ['10:00', '17:00'],
+    closedMonths: [1, 2, 11, 12],
+    geofence: { lat: 28.042, lon: -82.413, radiusM: 500 },
+  }),
+];

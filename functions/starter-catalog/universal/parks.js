@@ -1,0 +1,46 @@
+import { definePark } from '../recordBuilders.js';
+import { HORROR_NIGHTS_SEASONS } from './events.js';
+
+export const UNIVERSAL_RESORT = {
+  id: 'universal',
+  name: 'Universal Orlando',
+  geofence: { lat: 28.471, lon: -81.469, radiusM: 1500 },
+  hopCents: 6000, // Estimate.
+  parkingCents: 3500,
+};
+
+export const UNIVERSAL_PARKS = [
+  definePark({
+    id: 'universal-studios-florida',
+    name: 'Universal Studios Florida',
+    aliases: ['USF', 'USO', 'Universal Studios'],
+    gatePriceCents: 15900,
+    hours: ['09:00', '21:00'],
+    // Provisional seasons are omitted, because an early close triggers an alert.
+    exceptions: [{ dates: HORROR_NIGHTS_SEASONS[2026], close: '17:00' }],
+  }),
+  definePark({
+    id: 'islands-of-adventure',
+    name: 'Islands of Adventure',
+    aliases: ['IOA', 'Islands', 'Universal’s Islands of Adventure'],
+    gatePriceCents: 15900,
+    hours: ['09:00', '20:00'],
+  }),
+  definePark({
+    id: 'epic-universe',
+    name: 'Epic Universe',
+    aliases: ['Epic', 'EU', 'Universal Epic Universe'],
+    gatePriceCents: 17400,
+    hours: ['10:00', '21:00'],
+    geofence: { lat: 28.4414, lon: -81.4487, radiusM: 900 },
+  }),
+  definePark({
+    id: 'volcano-bay',
+    name: 'Volcano Bay',
+    aliases: ['VB', 'Universal’s Volcano Bay'],
+    isWaterPark: true,
+    gatePriceCents: 8000,
+    hours: ['10:00', '17:00'],
+    exceptions: [{ dates: ['2026-10-26..2027-03-31'], closed: true }],
+  }),
+];
