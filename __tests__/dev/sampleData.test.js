@@ -1,0 +1,101 @@
+import { SAMPLE_FACTS } from '../../dev/sampleData/sampleFacts.mjs';
+import { buildSampleRecords } from '../../dev/sampleData/sampleRecords.mjs';
+import { createSampleRefresher } from '../../dev/sampleData/sampleRefresher.mjs';
+import { MINUTE_MS } from '../../functions/contract/calendarDates';
+import { buildStarterRecords } from '../../functions/starter-catalog';
+
+const starterRecords = buildStarterRecords();
+
+describe('SAMPLE_FACTS', () => {
+  it.each(['blockedTier', 'perkTier'])(
+    'names %s as the starter catalog does',
+    fact => {
+      const { tierId, tierName, resortName } = SAMPLE_FACTS[fact];
+      const resort = starterRecords.resorts.find(
+        ({ name }) => name === resortName,
+      );
+      expect(starterRecords.tiers).toContainEqual(
+        expect.objectContaining({
+          id: tierId,
+          name: tierName,
+          resortId: resort.id,
+          residentOnly: false,
+        }),
+      );
+    },
+  );
+});
+
+describe('buildSampleRecords', () => {
+  it('blocks every park on a date that had a one-park blockout', () => {
+    const [{ blockouts }] = buildSampleRecords(
+      starterRecords,
+      '2026-02-07',
+    ).blockoutCalendars;
+    expect(blockouts.filter(({ date }) => date === '2026-02-07')).toEqual([
+      { date: '2026-02-07' },
+    ]);
+  });
+
+  it('runs both seasons from 20 days before today to 20 days after', () => {
+    const { events } = buildSampleRecords(starterRecords, '2031-01-01');
+    expect(events.map(({ dates }) => [dates[0], dates.at(-1)])).toEqual(
+      Array(2).fill(['2030-12-12', '2031-01-21']),
+    );
+  });
+
+  it('does not repeat the perks of a tier kept from an earlier day', () => {
+    const { tiers } = buildSampleRecords(starterRecords, '2027-01-08');
+    expect(
+      buildSampleRecords({ ...starterRecords, tiers }, '2027-06-01').tiers,
+    ).toEqual(tiers);
+  });
+});
+
+describe('createSampleRefresher', () => {
+  let now;
+  let saveRecords;
+  let saveCrowdWords;
+  let refreshSampleData;
+
+  beforeEach(async () => {
+    now = Date.parse('2027-01-08T23:45-05:00');
+    saveRecords = jest.fn((_author, buildChanges) =>
+      buildChanges(starterRecords),
+    );
+    saveCrowdWords = jest.fn();
+    refreshSampleData = createSampleRefresher(
+      {
+        publishingService: { saveRecords },
+        recordRepository: { readSnapshot: () => ({ records: starterRecords }) },
+        crowdRepository: { saveCrowdWords },
+      },
+      { now: () => now },
+    );
+    await refreshSampleData();
+    jest.clearAllMocks();
+  });
+
+  it('writes nothing while the data is current', async () => {
+    now += MINUTE_MS;
+    await refreshSampleData();
+    expect(saveRecords).not.toHaveBeenCalled();
+    expect(saveCrowdWords).not.toHaveBeenCalled();
+  });
+
+  it('renews only the crowd words after ten minutes', async () => {
+    now += 10 * MINUTE_MS;
+    await refreshSampleData();
+    expect(saveRecords).not.toHaveBeenCalled();
+    expect(saveCrowdWords).toHaveBeenCalledTimes(1);
+  });
+
+  it('moves to the new date at midnight in Florida', async () => {
+    now += 15 * MINUTE_MS;
+    await refreshSampleData();
+    expect(saveRecords.mock.results[0].value.hoursExceptions).toMatchObject([
+      { date: '2027-01-09' },
+    ]);
+    expect(saveCrowdWords.mock.lastCall[0].epcot.date).toBe('2027-01-09');
+  });
+});

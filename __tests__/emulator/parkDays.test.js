@@ -1,0 +1,62 @@
+import * as v from 'valibot';
+import {
+  CROWD_WORDS,
+  ParkDaysResponseSchema,
+} from '../../functions/contract/catalogSchemas';
+import { getFreshCrowd } from '../../functions/contract/parkDays';
+import { fetchFromServer, readError } from './support/testServer';
+
+const fetchParkDays = async query => {
+  const response = await fetchFromServer(`parkDays?${query}`);
+  return v.parse(ParkDaysResponseSchema, await response.json()).parkDays;
+};
+
+describe('GET parkDays', () => {
+  it('returns 62 days of all 17 parks', async () => {
+    expect(await fetchParkDays('date=2030-01-01&days=62')).toHaveLength(
+      62 * 17,
+    );
+  });
+
+  it('gzips the body', async () => {
+    const { headers } = await fetchFromServer('parkDays');
+    expect(headers.get('Content-Encoding')).toBe('gzip');
+  });
+
+  it('returns the sample early close today', async () => {
+    expect(await fetchParkDays('parkIds=islands-of-adventure')).toMatchObject([
+      { close: '17:00', usualClose: '20:00', earlyClose: true },
+    ]);
+  });
+
+  it('returns every crowd word, fresh', async () => {
+    const parkDays = await fetchParkDays('');
+    const words = parkDays.map(parkDay => getFreshCrowd(parkDay, Date.now()));
+    expect(new Set(words)).toEqual(new Set(CROWD_WORDS));
+  });
+
+  it('reopens Volcano Bay after its closure', async () => {
+    const parkDays = await fetchParkDays(
+      'parkIds=volcano-bay&date=2027-03-31&days=2',
+    );
+    expect(parkDays.map(({ closed }) => closed)).toEqual([true, false]);
+  });
+
+  it.each([
+    ['date=2027-02-30', 400, 'invalid_query', 'date'],
+    ['date=2027-01-01&date=2027-01-02', 400, 'invalid_query', 'date'],
+    ['days=0', 400, 'invalid_query', 'days'],
+    ['days=63', 400, 'invalid_query', 'days'],
+    ['days=1.5', 400, 'invalid_query', 'days'],
+    ['date=2099-12-31&days=2', 400, 'invalid_query', '2099-12-31'],
+    ['parkIds=epcot,atlantis', 404, 'unknown_park', 'atlantis'],
+    ['parkIds=constructor', 404, 'unknown_park', 'constructor'],
+  ])('refuses %s with %i %s', async (query, status, code, cause) => {
+    const error = await readError(await fetchFromServer(`parkDays?${query}`));
+    expect(error).toEqual({
+      status,
+      code,
+      message: expect.stringContaining(cause),
+    });
+  });
+});

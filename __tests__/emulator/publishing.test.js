@@ -1,0 +1,118 @@
+import { Transaction } from 'firebase-admin/firestore';
+import { createBackend } from '../../functions/createBackend';
+import { closeDatabases, connectToEmptyDatabase } from './support/testServer';
+
+const createHouse = (id, name = id) => ({ id, eventId: 'event', name });
+
+let firestore;
+let publishingService;
+let recordRepository;
+
+const saveHouses = (...houses) =>
+  publishingService.saveRecords('Ana', () => ({ houses }));
+
+const readPublishedHouses = async () =>
+  (await recordRepository.readSnapshot('catalog')).records.houses;
+
+beforeEach(async () => {
+  firestore = connectToEmptyDatabase();
+  ({ publishingService, recordRepository } = createBackend(firestore));
+  await publishingService.addMissingRecords('Seed', {
+    houses: [createHouse('first')],
+  });
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+afterAll(closeDatabases);
+
+describe('saveRecords', () => {
+  it('stores the same record in its document and the snapshot', async () => {
+    await saveHouses(createHouse('first', 'Renamed'));
+    const document = await firestore.doc('houses/first').get();
+    expect(document.get('name')).toBe('Renamed');
+    expect(await readPublishedHouses()).toEqual([document.data()]);
+  });
+
+  it('records the version, author and time of a change', async () => {
+    const { houses } = await saveHouses(createHouse('first', 'Renamed'));
+    expect(houses).toMatchObject([
+      { version: 2, changedBy: 'Ana', changedAt: expect.any(String) },
+    ]);
+  });
+
+  it.each([
+    [
+      'an unchanged record',
+      { houses: [{ ...createHouse('first'), retired: undefined }] },
+    ],
+    [
+      'a change of hours',
+      {
+        hoursExceptions: [
+          { parkId: 'epcot', date: '2027-01-08', closed: true },
+        ],
+      },
+    ],
+  ])('keeps the catalog snapshot for %s', async (_description, changes) => {
+    const expectedSnapshot = await recordRepository.readSnapshot('catalog');
+    await publishingService.saveRecords('Ana', () => changes);
+    expect(await recordRepository.readSnapshot('catalog')).toEqual(
+      expectedSnapshot,
+    );
+  });
+
+  it('saves nothing when one record is invalid', async () => {
+    await expect(
+      saveHouses(createHouse('second'), createHouse('third', '')),
+    ).rejects.toThrow('houses.1.name');
+    expect(await readPublishedHouses()).toHaveLength(1);
+  });
+
+  it('reads only the two snapshots', async () => {
+    const getSpy = jest.spyOn(Transaction.prototype, 'get');
+    const getAllSpy = jest.spyOn(Transaction.prototype, 'getAll');
+    await saveHouses(createHouse('second'));
+    expect(getSpy).not.toHaveBeenCalled();
+    expect(getAllSpy.mock.calls.flat().map(({ path }) => path)).toEqual([
+      'snapshots/catalog',
+      'snapshots/hours',
+    ]);
+  });
+
+  it('publishes every one of several concurrent saves', async () => {
+    const ids = ['a', 'b', 'c', 'd', 'e'];
+    await Promise.all(ids.map(id => saveHouses(createHouse(id))));
+    const houses = await readPublishedHouses();
+    expect(houses.map(({ id }) => id).sort()).toEqual([...ids, 'first']);
+  });
+});
+
+describe('addMissingRecords', () => {
+  it('adds new records and keeps edited ones', async () => {
+    await saveHouses(createHouse('first', 'Edited'));
+    await publishingService.addMissingRecords('Seed', {
+      houses: [createHouse('first'), createHouse('second')],
+    });
+    expect(await readPublishedHouses()).toMatchObject([
+      { name: 'Edited' },
+      { name: 'second' },
+    ]);
+  });
+});
+
+describe('republishRecords', () => {
+  it('publishes a document that was edited directly', async () => {
+    await firestore.doc('houses/first').update({ name: 'Restored' });
+    await publishingService.republishRecords();
+    expect(await readPublishedHouses()).toMatchObject([{ name: 'Restored' }]);
+  });
+
+  it('keeps the snapshot when a document is invalid', async () => {
+    await firestore.doc('houses/first').update({ name: 7 });
+    await expect(publishingService.republishRecords()).rejects.toThrow(
+      'houses.0.name',
+    );
+    expect(await readPublishedHouses()).toMatchObject([{ name: 'first' }]);
+  });
+});
