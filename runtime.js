@@ -2,7 +2,7 @@ import { createCatalogRepository } from './repositories/catalogRepository';
 import { createHttpClient } from './repositories/httpClient';
 import { createInstallRepository } from './repositories/installRepository';
 import { createStore } from './store/createStore';
-import { runUnattended } from './store/foregroundThunks';
+import { runUnattended } from './store/attemptThunks';
 import {
   checkOnProperty,
   showPushedEarlyClose,

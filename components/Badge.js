@@ -3,10 +3,20 @@ import { colors, radii, spacing, statusColors } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
-const Badge = ({ label, tone = 'neutral', icon, isFilled }) => {
-  const toneColor = statusColors[tone].onDark;
-  const color = isFilled ? colors.ink : toneColor;
-  const backgroundColor = isFilled ? toneColor : colors.raised;
+const getColors = ({ tone = 'neutral', isFilled, isOnLight }) => {
+  const { onDark, onLight } = statusColors[tone];
+  if (isOnLight) {
+    return isFilled
+      ? { color: colors.text, backgroundColor: onLight }
+      : { color: onLight, backgroundColor: colors.lightPill };
+  }
+  return isFilled
+    ? { color: colors.ink, backgroundColor: onDark }
+    : { color: onDark, backgroundColor: colors.raised };
+};
+
+const Badge = ({ label, icon, ...appearance }) => {
+  const { color, backgroundColor } = getColors(appearance);
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size={14} color={color} />}

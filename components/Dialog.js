@@ -3,7 +3,7 @@ import { colors, radii, spacing } from '../theme';
 import AppText from './AppText';
 
 /** A centred dialog, visible while mounted. */
-const Dialog = ({ title, artwork, onClose, children }) => (
+const Dialog = ({ title, artwork, footer, onClose, children }) => (
   <Modal
     transparent
     statusBarTranslucent
@@ -13,6 +13,7 @@ const Dialog = ({ title, artwork, onClose, children }) => (
     <View style={styles.backdrop}>
       <View style={styles.dialog} onAccessibilityEscape={onClose}>
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
@@ -22,6 +23,7 @@ const Dialog = ({ title, artwork, onClose, children }) => (
           </AppText>
           {children}
         </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </View>
   </Modal>
@@ -42,6 +44,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.large,
     backgroundColor: colors.card,
   },
+  footer: { paddingHorizontal: spacing.wide, paddingVertical: spacing.gap },
   content: { gap: spacing.gap, padding: spacing.wide },
 });
 

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import {
   colors,
@@ -85,4 +85,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default SelectField;
+export default memo(SelectField);

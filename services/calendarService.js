@@ -1,6 +1,9 @@
 import { getMonthEnd, listDates } from '../functions/contract/calendarDates';
+import { listUnique } from '../utils/collections';
 import { getAdmission, isRestricted } from './admissionService';
+import { coversPark, listParks } from './catalogService';
 import { listEventsInRange } from './eventService';
+import { getPassName } from './ledgerService';
 
 // An event this short gets its own mark on the grid.
 const MAX_SHORT_EVENT_DAYS = 3;
@@ -13,6 +16,16 @@ const hasBlockout = (catalog, passes, parkIds, date) =>
         isRestricted(getAdmission(catalog, pass, parkId, date)),
       ),
   );
+
+const hasUnpublishedBlockouts = (catalog, pass, parkIds, dates) => {
+  const coveredParkId = parkIds.find(parkId =>
+    coversPark(catalog, pass.tierId, parkId),
+  );
+  return dates.some(
+    date =>
+      getAdmission(catalog, pass, coveredParkId, date).status === 'unpublished',
+  );
+};
 
 /**
  * `days` maps each date to its marks. `timeline` lists the month's events: those
@@ -50,5 +63,29 @@ export const buildCalendarMonth = (
       isContinuing: event.dates[0] < monthStart,
     }))
     .sort((first, second) => first.isContinuing - second.isContinuing);
-  return { days, timeline };
+  const unpublishedPassNames = listUnique(
+    passes
+      .filter(pass =>
+        hasUnpublishedBlockouts(catalog, pass, parkIds, Object.keys(days)),
+      )
+      .map(getPassName),
+  );
+  return { days, timeline, unpublishedPassNames };
+};
+
+/** The park filter's options, each with its `parkIds`. The first is the default. */
+export const listParkFilters = (catalog, userParks) => {
+  const allParks = listUnique([...userParks, ...listParks(catalog)]);
+  const createFilter = (value, label, parks) => ({
+    value,
+    label,
+    parkIds: parks.map(park => park.id),
+  });
+  return [
+    ...(userParks.length > 0
+      ? [createFilter('group:user', 'Your parks', userParks)]
+      : []),
+    createFilter('group:all', 'All parks', allParks),
+    ...allParks.map(park => createFilter(park.id, park.name, [park])),
+  ];
 };

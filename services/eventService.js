@@ -2,7 +2,12 @@ import {
   compareDates,
   countDaysBetween,
 } from '../functions/contract/calendarDates';
-import { formatDateRange } from '../utils/dateFormats';
+import { groupBy } from '../utils/collections';
+import {
+  formatDateRange,
+  formatMonth,
+  getDayOfMonth,
+} from '../utils/dateFormats';
 import { formatCount, formatList, joinDetails } from '../utils/text';
 import { getParkName, listActiveRecords } from './catalogService';
 
@@ -60,3 +65,15 @@ export const describeEvent = (catalog, event) => ({
     event.separateTicket && { label: 'Separate ticket', tone: 'neutral' },
   ].filter(Boolean),
 });
+
+// [1, 2, 3, 7] becomes "1–3, 7".
+const formatDayRanges = days =>
+  [...groupBy(days, day => day - days.indexOf(day)).values()]
+    .map(range => (range.length > 1 ? `${range[0]}–${range.at(-1)}` : range[0]))
+    .join(', ');
+
+export const listEventMonths = event =>
+  [...groupBy(event.dates, formatMonth)].map(([title, dates]) => ({
+    title,
+    days: formatDayRanges(dates.map(getDayOfMonth)),
+  }));

@@ -68,3 +68,13 @@ export const summarizePass = ({ catalog, today }, pass, payback) => {
     outlook: describeProjection(pass, payback, projection),
   };
 };
+
+/** A picker's option. The tier and year tell apart passes and terms that share a name. */
+export const createPassOption = pass => ({
+  value: pass.id,
+  label: joinDetails([
+    pass.nickname,
+    pass.tierName,
+    pass.kind === 'annual' && pass.purchaseDate.slice(0, 4),
+  ]),
+});

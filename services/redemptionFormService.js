@@ -21,8 +21,8 @@ import { clampToTerm, isWithinTerm } from './termService';
 export const createRedemptionValues = (context, requestedPerkId) => {
   const { today, ledger, savedRedemption } = context;
   if (savedRedemption) {
-    const { perkId, date, savingCents } = savedRedemption;
-    return { perkId, date, bill: '', saving: formatAmount(savingCents) };
+    const { perkId, date } = savedRedemption;
+    return { perkId, date, bill: '', saving: null };
   }
   return {
     perkId: requestedPerkId ?? listPerkRows(context, ledger)[0]?.perk.id ?? '',
@@ -40,6 +40,9 @@ export const listPerkOptions = ({ catalog, ledger }, { perkId, date }) => {
     .filter(Boolean)
     .map(id => ({ value: id, label: getPerkTitle(catalog, id) }));
 };
+
+const isUnmoved = (savedRedemption, { perkId, date }) =>
+  savedRedemption?.perkId === perkId && savedRedemption.date === date;
 
 /** The chosen perk's uses in the period of the chosen date, or null where unknown. */
 export const describeChosenAllowance = (
@@ -60,7 +63,10 @@ export const describeChosenAllowance = (
   return {
     usesLabel: describeUsesLeft(allowance),
     refillLabel: describeRefill(perk, allowance),
-    refusal: usesLeft === 0 ? describeNoUsesLeft(allowance) : null,
+    refusal:
+      usesLeft === 0 && !isUnmoved(savedRedemption, { perkId, date })
+        ? describeNoUsesLeft(allowance)
+        : null,
   };
 };
 
@@ -73,7 +79,11 @@ export const getSavingPrefill = (context, { perkId, date, bill }) => {
     date,
     excludedEntryId: savedRedemption?.id,
   };
-  if (isParkingPerk(catalog, perkId) && isParkingCounted(context, day)) {
+  if (
+    !isUnmoved(savedRedemption, { perkId, date }) &&
+    isParkingPerk(catalog, perkId) &&
+    isParkingCounted(context, day)
+  ) {
     return { text: '0', hint: 'Parking is already counted for this day.' };
   }
   const billCents = parseMoney(bill).cents;
@@ -82,6 +92,9 @@ export const getSavingPrefill = (context, { perkId, date, bill }) => {
       text: formatAmount(getPercentSaving(billCents, perk.percentOff)),
       hint: `${perk.percentOff}% of the bill.`,
     };
+  }
+  if (savedRedemption?.perkId === perkId) {
+    return { text: formatAmount(savedRedemption.savingCents) };
   }
   return { text: perk ? formatAmount(perk.defaultSavingCents) : '' };
 };

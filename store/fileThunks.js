@@ -16,10 +16,17 @@ import {
   updateSettings,
 } from './commitThunks';
 import { readRawRecords } from './recordStorage';
-import { getChangeContext, selectContext } from './selectors';
+import {
+  getChangeContext,
+  selectContext,
+  selectHasCatalog,
+  selectLedgers,
+} from './selectors';
+import { pickedFileChanged } from './transientSlice';
 
 const MAX_FILE_MEGABYTES = 30;
 const IMPORT_BATCH_SIZE = 1000;
+const NIGHT_CARD_PIXELS = { width: 1080, height: 1350 };
 const MIME_TYPES = { json: 'application/json', csv: 'text/csv' };
 
 /** Resolves false where the user cancels the share sheet. */
@@ -36,10 +43,10 @@ const shareText =
         throw new RuleError('The file couldn’t be shared. Try again.');
       });
 
-/** Resolves `parseText`'s result, or null where the user cancels the picker. */
+/** Puts `parseText`'s result in the state. Resolves false where the user cancels the picker. */
 const pickAndParseFile =
   parseText =>
-  async (_dispatch, _getState, { files }) => {
+  async (dispatch, _getState, { files }) => {
     const rejectUnreadable = () => {
       throw new RuleError(
         'That file couldn’t be opened. Save it to this phone and try again.',
@@ -47,17 +54,19 @@ const pickAndParseFile =
     };
     const file = await files.pickFile().catch(rejectUnreadable);
     if (!file) {
-      return null;
+      return false;
     }
     if (file.size > MAX_FILE_MEGABYTES * 1024 * 1024) {
       throw new RuleError(
         `This file is too large. The limit is ${MAX_FILE_MEGABYTES} MB.`,
       );
     }
-    return {
-      fileName: file.name,
-      ...parseText(await file.readText().catch(rejectUnreadable)),
-    };
+    const content = parseText(await file.readText().catch(rejectUnreadable));
+    // Immer does not walk into a frozen object.
+    dispatch(
+      pickedFileChanged(Object.freeze({ fileName: file.name, ...content })),
+    );
+    return true;
   };
 
 export const shareBackup =
@@ -107,7 +116,17 @@ export const restoreBackup = backup =>
     }),
   }));
 
-export const pickSheet = () => pickAndParseFile(readSheet);
+export const pickSheet = () => async (dispatch, getState) => {
+  if (Object.keys(selectLedgers(getState())).length === 0) {
+    throw new RuleError('Add your pass first, then import its visits.');
+  }
+  if (!selectHasCatalog(getState())) {
+    throw new RuleError(
+      'Connect once so that Gateworth can load the parks, then import.',
+    );
+  }
+  return dispatch(pickAndParseFile(readSheet));
+};
 
 /**
  * Works out what importing `sheet` would add, in batches so that the screen can
@@ -155,3 +174,15 @@ export const commitImport = ({ sourceLedgers, changedLedgers }) =>
     );
     return { ledgers: { ...context.ledgers, ...changedLedgers } };
   });
+
+export const shareNightCard =
+  (viewRef, date) =>
+  (_dispatch, _getState, { sharing }) =>
+    sharing
+      .shareView(viewRef, {
+        fileName: `gateworth-night-${date}.png`,
+        ...NIGHT_CARD_PIXELS,
+      })
+      .catch(() => {
+        throw new RuleError('The card couldn’t be shared. Try again.');
+      });

@@ -55,3 +55,8 @@ export const setReminderEnabled = (setting, isEnabled) => async dispatch => {
     await dispatch(requestNotifications());
   }
 };
+
+/** `adapterName` is 'notifications' or 'location'. */
+export const openSystemSettings =
+  adapterName => (_dispatch, _getState, adapters) =>
+    adapters[adapterName].openSettings();

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getParkDate } from '../functions/contract/parkTime';
 import { hasPro } from '../services/planService';
+import { getTonightDate } from '../services/seasonService';
 
 export const selectLoadStatus = state => state.records.status;
 export const selectRecords = state => state.records.data;
@@ -15,6 +16,8 @@ export const selectLocationPermission = state =>
   state.transient.locationPermission;
 
 export const selectToday = state => getParkDate(selectNow(state));
+
+export const selectTonightDate = state => getTonightDate(selectNow(state));
 
 export const selectIsPro = state =>
   hasPro(selectSettings(state), selectNow(state));

@@ -17,6 +17,7 @@ export const transientSlice = createSlice({
     notificationPermission: null,
     locationPermission: null,
     pendingLink: null,
+    pickedFile: null,
     celebratingPassIds: [],
   },
   reducers: {
@@ -26,6 +27,7 @@ export const transientSlice = createSlice({
     notificationPermissionRead: createSetter('notificationPermission'),
     locationPermissionRead: createSetter('locationPermission'),
     pendingLinkChanged: createSetter('pendingLink'),
+    pickedFileChanged: createSetter('pickedFile'),
     celebrationChanged: createSetter('celebratingPassIds'),
   },
 });
@@ -37,5 +39,6 @@ export const {
   monthParkDaysReceived,
   notificationPermissionRead,
   pendingLinkChanged,
+  pickedFileChanged,
   refreshStatusChanged,
 } = transientSlice.actions;

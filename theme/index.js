@@ -18,7 +18,6 @@ export const colors = {
   inputBorder: '#7A7A7A',
   halloweenPanel: '#2B1C10',
   backdrop: 'rgba(0, 0, 0, 0.75)',
-  transparent: 'transparent',
 };
 
 export const statusColors = {
@@ -82,4 +81,27 @@ export const inputBox = {
   borderColor: colors.inputBorder,
   borderRadius: radii.small,
   backgroundColor: colors.card,
+};
+
+export const eventKindStyles = {
+  halloween: {
+    label: 'Halloween',
+    icon: 'skull-outline',
+    color: statusColors.halloween.onDark,
+  },
+  food: {
+    label: 'Food festival',
+    icon: 'restaurant-outline',
+    color: statusColors.quiet.onDark,
+  },
+  seasonal: {
+    label: 'Seasonal',
+    icon: 'sparkles-outline',
+    color: statusColors.normal.onDark,
+  },
+  other: {
+    label: 'Other event',
+    icon: 'musical-notes-outline',
+    color: statusColors.packed.onDark,
+  },
 };

@@ -5,6 +5,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '../functions/contract/calendarDates';
+import { getParkDate } from '../functions/contract/parkTime';
 
 export const MONTH_NAMES = [
   'January',
@@ -92,3 +93,7 @@ export const formatAge = ageMs => {
     ? `${Math.floor(ageMs / HOUR_MS)}h ago`
     : `${Math.floor(ageMs / DAY_MS)} days ago`;
 };
+
+/** The Florida date of an ISO timestamp: "Sep 1, 2026" */
+export const formatTimestamp = timestamp =>
+  formatDate(getParkDate(Date.parse(timestamp)));

@@ -1,0 +1,72 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Swipeable } from 'react-native-gesture-handler';
+import { colors, radii, spacing, statusColors } from '../theme';
+import { formatDate } from '../utils/dateFormats';
+import { formatMoney } from '../utils/money';
+import AppText from './AppText';
+import EntryRow from './EntryRow';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+const DELETE_DISTANCE = 96;
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+const renderDeleteBackground = () => (
+  <View aria-hidden style={styles.deleteBackground}>
+    <Icon name="trash" color={colors.ink} />
+    <AppText variant="label" color={colors.ink}>
+      Delete
+    </AppText>
+  </View>
+);
+
+const HistoryRow = ({ entry, onOpen, onDelete }) => {
+  // A swipe can end with the pointer still on the row, which would also count as a press.
+  const isSwiping = useRef(false);
+  return (
+    <Swipeable
+      rightThreshold={DELETE_DISTANCE}
+      renderRightActions={renderDeleteBackground}
+      containerStyle={styles.container}
+      childrenContainerStyle={styles.surface}
+      onSwipeableOpenStartDrag={() => {
+        isSwiping.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwiping.current = false;
+      }}
+      onSwipeableOpen={(_direction, swipeable) => {
+        swipeable.close();
+        onDelete();
+      }}
+    >
+      <Touchable
+        label={`${entry.title}, ${formatDate(entry.date)}, saved ${formatMoney(entry.cents)}, ${entry.detail}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={onDelete}
+        onPress={() => !isSwiping.current && onOpen()}
+        style={styles.row}
+      >
+        <EntryRow entry={entry} />
+      </Touchable>
+    </Swipeable>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { marginTop: spacing.small, borderRadius: radii.medium },
+  surface: { backgroundColor: colors.card },
+  row: { padding: spacing.gap },
+  deleteBackground: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.small,
+    padding: spacing.gutter,
+    backgroundColor: statusColors.error.onDark,
+  },
+});
+
+export default HistoryRow;

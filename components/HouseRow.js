@@ -1,0 +1,86 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, radii, spacing, statusColors } from '../theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import LinkButton from './LinkButton';
+import RatingPicker, { RATING_NAMES } from './RatingPicker';
+import Touchable from './Touchable';
+
+/** `actions` ({ stamp, rate, unstamp }) must be stable; without it the row is read-only. */
+const HouseRow = ({ houseId, name, isStamped, rating, actions }) => {
+  const title = (
+    <>
+      <Icon
+        name={isStamped ? 'checkmark-circle' : 'ellipse-outline'}
+        size={32}
+        color={isStamped ? statusColors.halloween.onDark : colors.textFaint}
+      />
+      <View style={layout.fill}>
+        <AppText variant="cardTitle">{name}</AppText>
+        {!isStamped && (
+          <AppText variant="caption">
+            {actions ? 'Tap to stamp' : 'Not walked'}
+          </AppText>
+        )}
+        {isStamped && (
+          <View style={layout.wrap}>
+            {!actions && rating && <RatingPicker rating={rating} />}
+            <AppText variant="caption">
+              {!actions && rating ? RATING_NAMES[rating] : 'Walked'}
+            </AppText>
+          </View>
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <View style={[styles.card, isStamped && styles.stamped]}>
+      {actions ? (
+        <Touchable
+          label={isStamped ? `${name}, stamped` : `Stamp ${name}`}
+          onPress={() => actions.stamp(houseId)}
+          style={[layout.row, styles.title]}
+        >
+          {title}
+        </Touchable>
+      ) : (
+        <View accessible style={[layout.row, styles.title]}>
+          {title}
+        </View>
+      )}
+      {actions && isStamped && (
+        <View style={styles.controls}>
+          <RatingPicker
+            houseName={name}
+            rating={rating}
+            onChange={newRating => actions.rate(houseId, newRating)}
+          />
+          <View style={[layout.wrap, styles.footer]}>
+            <AppText>
+              {rating
+                ? `${rating} · ${RATING_NAMES[rating]}`
+                : 'How scary was it?'}
+            </AppText>
+            <LinkButton
+              label="Remove stamp"
+              color={colors.textMuted}
+              onPress={() => actions.unstamp(houseId)}
+            />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.medium, backgroundColor: colors.card },
+  stamped: { backgroundColor: colors.halloweenPanel },
+  title: { padding: spacing.gutter },
+  controls: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.tiny },
+  footer: { justifyContent: 'space-between' },
+});
+
+export default memo(HouseRow);

@@ -1,0 +1,30 @@
+import HouseRow from './HouseRow';
+import Notice from './Notice';
+import ScareHeader from './ScareHeader';
+
+/** One night's totals and houses. Without `actions` it is read-only. */
+const NightTracker = ({ eventName, houses, tally, averageLabel, actions }) => (
+  <>
+    <ScareHeader
+      title={eventName}
+      tallyLabel="Houses walked"
+      tally={tally}
+      averageLabel={averageLabel}
+    />
+    {houses.length === 0 && (
+      <Notice message="No houses have been announced for this event yet. The night still counts toward your pass." />
+    )}
+    {houses.map(({ id, name, stamp }) => (
+      <HouseRow
+        key={id}
+        houseId={id}
+        name={name}
+        isStamped={Boolean(stamp)}
+        rating={stamp?.rating ?? null}
+        actions={actions}
+      />
+    ))}
+  </>
+);
+
+export default NightTracker;

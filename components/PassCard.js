@@ -1,0 +1,60 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { colors, layout, radii, statusColors } from '../theme';
+import { joinDetails } from '../utils/text';
+import AppText from './AppText';
+import Card from './Card';
+import Icon from './Icon';
+import PaybackSummary from './PaybackSummary';
+import Touchable from './Touchable';
+
+/** With `onOpen` the card is titled with the pass's name and opens it. `children` are its actions. */
+const PassCard = ({ summary, onOpen, children }) => {
+  const isEventPass = summary.pass.kind === 'event';
+  const caption = (
+    <AppText variant="caption">
+      {joinDetails([summary.subtitle, summary.termStatus])}
+    </AppText>
+  );
+  return (
+    <Card
+      color={isEventPass ? colors.halloweenPanel : colors.greenPanel}
+      style={styles.card}
+    >
+      {onOpen ? (
+        <>
+          <Touchable
+            label={`Open ${summary.name}`}
+            accessibilityHint={summary.termStatus}
+            onPress={onOpen}
+            style={layout.row}
+          >
+            <View style={layout.fill}>
+              <AppText variant="heading">{summary.name}</AppText>
+              {caption}
+            </View>
+            <Icon
+              name="chevron-forward"
+              color={isEventPass ? statusColors.halloween.onDark : colors.sage}
+            />
+          </Touchable>
+          {/* A wider target for touch; screen readers use the button above and read each figure. */}
+          <Pressable accessible={false} tabIndex={-1} onPress={onOpen}>
+            <PaybackSummary summary={summary} />
+          </Pressable>
+        </>
+      ) : (
+        <>
+          {caption}
+          <PaybackSummary summary={summary} />
+        </>
+      )}
+      {children}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.hero },
+});
+
+export default PassCard;

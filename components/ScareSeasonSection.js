@@ -1,0 +1,75 @@
+import { statusColors } from '../theme';
+import { formatWeekdayDate } from '../utils/dateFormats';
+import { formatCount, joinDetails } from '../utils/text';
+import AppText from './AppText';
+import Badge from './Badge';
+import ListCard from './ListCard';
+import ListRow from './ListRow';
+import ScareHeader from './ScareHeader';
+import SectionTitle from './SectionTitle';
+
+const ORANGE = statusColors.halloween.onDark;
+
+const ScareSeasonSection = ({ eventName, season, onOpenNight }) => {
+  const { nights, rankedHouses, unwalkedHouses } = season;
+  return (
+    <>
+      <SectionTitle
+        title="Scare Season"
+        color={ORANGE}
+        detail={formatCount(nights.length, 'night')}
+      />
+      <ScareHeader
+        title={eventName}
+        tallyLabel="Scare tally"
+        tally={season.tally}
+        averageLabel={season.averageLabel}
+      />
+      <ListCard>
+        {nights.length === 0 && (
+          <AppText>No nights yet. Add one when you get to the event.</AppText>
+        )}
+        {nights.map(night => (
+          <ListRow
+            key={night.id}
+            icon={night.state === 'finished' ? 'lock-closed-outline' : 'moon'}
+            iconColor={ORANGE}
+            title={formatWeekdayDate(night.date)}
+            detail={joinDetails([
+              formatCount(night.tally, 'house'),
+              night.state === 'finished' ? 'Finished' : 'In progress',
+            ])}
+            onPress={() => onOpenNight(night.id)}
+          />
+        ))}
+      </ListCard>
+      {rankedHouses.length > 0 && (
+        <ListCard>
+          <AppText variant="cardTitle">Your house ranking</AppText>
+          {rankedHouses.map((house, index) => (
+            <ListRow
+              key={house.id}
+              title={`${index + 1}. ${house.name}`}
+              detail={formatCount(house.tally, 'walk')}
+            >
+              <Badge label={house.averageLabel} tone="halloween" icon="skull" />
+            </ListRow>
+          ))}
+        </ListCard>
+      )}
+      {unwalkedHouses.length > 0 && (
+        <ListCard>
+          <AppText variant="cardTitle">Not walked yet</AppText>
+          {unwalkedHouses.map(house => (
+            <AppText key={house.id}>{house.name}</AppText>
+          ))}
+        </ListCard>
+      )}
+      {rankedHouses.length + unwalkedHouses.length === 0 && (
+        <AppText>No houses have been announced for this event yet.</AppText>
+      )}
+    </>
+  );
+};
+
+export default ScareSeasonSection;

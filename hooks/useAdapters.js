@@ -1,0 +1,4 @@
+import { useContext } from 'react';
+import { AdaptersContext } from '../context/AdaptersContext';
+
+export const useAdapters = () => useContext(AdaptersContext);

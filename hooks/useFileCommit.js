@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { waitForDelay } from '../utils/tasks';
+import { useAction } from './useAction';
+import { useToast } from './useToast';
+
+/** Stores a previewed file's records, then shows Home. */
+export const useFileCommit = () => {
+  const navigation = useNavigation();
+  const runAction = useAction();
+  const showToast = useToast();
+  const [isSaving, setIsSaving] = useState(false);
+
+  const commitFile = async (thunk, successMessage) => {
+    setIsSaving(true);
+    // Lets the spinner draw before a large write blocks the thread.
+    await waitForDelay(0);
+    await runAction(thunk, () => {
+      showToast({ message: successMessage });
+      navigation.popTo('Tabs', { screen: 'Home' });
+    });
+    setIsSaving(false);
+  };
+
+  return { isSaving, commitFile };
+};

@@ -1,0 +1,17 @@
+import { useEffect, useRef } from 'react';
+
+/**
+ * While `isFrozen`, returns the last value from before. A form uses it so that,
+ * as it slides away after a save, it does not warn of the entry that it just saved.
+ */
+export const useFrozenValue = (value, isFrozen) => {
+  const lastValue = useRef(value);
+
+  useEffect(() => {
+    if (!isFrozen) {
+      lastValue.current = value;
+    }
+  });
+
+  return isFrozen ? lastValue.current : value;
+};

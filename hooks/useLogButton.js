@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { selectLedgers, selectTonightDate } from '../store/selectors';
+
+/** Returns a function from a pass to the props of its main logging button. */
+export const useLogButton = () => {
+  const navigation = useNavigation();
+  const ledgers = useSelector(selectLedgers);
+  const tonightDate = useSelector(selectTonightDate);
+
+  return ({ id: passId, kind }) => {
+    if (kind === 'annual') {
+      return {
+        label: 'Log visit',
+        icon: 'add',
+        onPress: () => navigation.navigate('LogVisit', { passId }),
+      };
+    }
+    const tonight = ledgers[passId].nights.find(
+      night => night.date === tonightDate && night.state === 'open',
+    );
+    return {
+      label: tonight ? 'Continue tonight' : 'Add night',
+      icon: 'moon',
+      variant: 'halloween',
+      onPress: () =>
+        tonight
+          ? navigation.navigate('NightDetail', { passId, nightId: tonight.id })
+          : navigation.navigate('AddNight', { passId }),
+    };
+  };
+};

@@ -1,0 +1,54 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useForegroundRefresh } from '../hooks/useForegroundRefresh';
+import { selectContext, selectPendingLink } from '../store/selectors';
+import { pendingLinkChanged } from '../store/transientSlice';
+import { colors } from '../theme';
+import { getLinkState } from './linking';
+import StackNavigator from './StackNavigator';
+
+const THEME = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    background: colors.page,
+    primary: colors.sage,
+  },
+};
+
+const AppNavigator = () => {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const navigationRef = useNavigationContainerRef();
+  const pendingLink = useSelector(selectPendingLink);
+  const [isReady, setIsReady] = useState(false);
+  useForegroundRefresh();
+
+  // The container's own `linking` prop drops a link that arrives before the store has loaded.
+  useEffect(() => {
+    if (isReady && pendingLink) {
+      dispatch(pendingLinkChanged(null));
+      navigationRef.resetRoot(
+        getLinkState(selectContext(store.getState()), pendingLink),
+      );
+    }
+  }, [isReady, pendingLink, dispatch, navigationRef, store]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <StackNavigator />
+    </NavigationContainer>
+  );
+};
+
+export default AppNavigator;

@@ -1,0 +1,35 @@
+import { useSelector } from 'react-redux';
+import ErrorBoundary from '../components/ErrorBoundary';
+import LoadingState from '../components/LoadingState';
+import { useAdapters } from '../hooks/useAdapters';
+import { useIncomingLinks } from '../hooks/useIncomingLinks';
+import CrashScreen from '../screens/CrashScreen';
+import LoadFailureScreen from '../screens/LoadFailureScreen';
+import { selectLoadStatus } from '../store/selectors';
+import AppNavigator from './AppNavigator';
+import CelebrationHost from './CelebrationHost';
+
+/** Mounts the screens only once the user's records have loaded. */
+const AppRoot = () => {
+  const { crashReports } = useAdapters();
+  const loadStatus = useSelector(selectLoadStatus);
+  useIncomingLinks();
+
+  if (loadStatus === 'loading') {
+    return <LoadingState message="Opening your passes…" />;
+  }
+  if (loadStatus !== 'ready') {
+    return <LoadFailureScreen loadStatus={loadStatus} />;
+  }
+  return (
+    <ErrorBoundary
+      onError={error => crashReports.captureError(error)}
+      renderFallback={reset => <CrashScreen onReset={reset} />}
+    >
+      <AppNavigator />
+      <CelebrationHost />
+    </ErrorBoundary>
+  );
+};
+
+export default AppRoot;

@@ -1,0 +1,105 @@
+import { useRef } from 'react';
+import { useSelector } from 'react-redux';
+import CatalogPlaceholder from '../components/CatalogPlaceholder';
+import ListCard from '../components/ListCard';
+import ListRow from '../components/ListRow';
+import ScreenFrame from '../components/ScreenFrame';
+import ScrollBody from '../components/ScrollBody';
+import SectionTitle from '../components/SectionTitle';
+import { useAction } from '../hooks/useAction';
+import { useCatalogStatus } from '../hooks/useCatalogStatus';
+import { usePassContext } from '../hooks/usePassContext';
+import { listNightOptions } from '../services/seasonService';
+import { createRecordId } from '../store/commitThunks';
+import { addNight } from '../store/ledgerThunks';
+import { selectTonightDate } from '../store/selectors';
+import { statusColors } from '../theme';
+import { formatWeekdayDate } from '../utils/dateFormats';
+import { joinDetails } from '../utils/text';
+
+const ORANGE = statusColors.halloween.onDark;
+
+const describeOption = ({ loggedNightId, isWithinTerm, isSkipped }) => {
+  if (loggedNightId) {
+    return { icon: 'checkmark-circle', detail: 'Already logged' };
+  }
+  if (!isWithinTerm || isSkipped) {
+    return {
+      icon: 'ban',
+      iconColor: statusColors.error.onDark,
+      detail: isSkipped
+        ? 'Your pass skips this night'
+        : 'Outside your pass’s dates',
+    };
+  }
+  return { icon: 'moon-outline', iconColor: ORANGE };
+};
+
+const AddNightScreen = ({ navigation, route }) => {
+  const { passId } = route.params;
+  const runAction = useAction();
+  const catalogStatus = useCatalogStatus();
+  const { catalog, ledger } = usePassContext(passId);
+  const options = listNightOptions(
+    catalog,
+    ledger,
+    useSelector(selectTonightDate),
+  );
+  const isAdding = useRef(false);
+
+  const openNight = nightId =>
+    navigation.replace('NightDetail', { passId, nightId });
+
+  const chooseOption = async ({ date, loggedNightId }) => {
+    if (loggedNightId) {
+      openNight(loggedNightId);
+    } else if (!isAdding.current) {
+      const id = createRecordId();
+      isAdding.current = true;
+      await runAction(addNight({ id, passId, date }), () => openNight(id));
+      isAdding.current = false;
+    }
+  };
+
+  const renderGroup = (title, groupOptions) =>
+    groupOptions.length > 0 && (
+      <>
+        {title && <SectionTitle title={title} color={ORANGE} />}
+        <ListCard>
+          {groupOptions.map(option => (
+            <ListRow
+              key={option.date}
+              title={joinDetails([
+                option.isTonight && 'Tonight',
+                formatWeekdayDate(option.date),
+              ])}
+              {...describeOption(option)}
+              onPress={() => chooseOption(option)}
+            />
+          ))}
+        </ListCard>
+      </>
+    );
+
+  return (
+    <ScreenFrame title="Add night" onBack={navigation.goBack}>
+      <ScrollBody>
+        {options.length === 0 && <CatalogPlaceholder status={catalogStatus} />}
+        {renderGroup(
+          null,
+          options.filter(option => option.isTonight),
+        )}
+        {renderGroup(
+          'Earlier nights',
+          options.filter(option => !option.isTonight && !option.isUpcoming),
+        )}
+        {renderGroup(
+          'Coming up',
+          options.filter(option => option.isUpcoming),
+        )}
+      </ScrollBody>
+    </ScreenFrame>
+  );
+};
+
+export default AddNightScreen;

@@ -1,0 +1,137 @@
+import { useMemo, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import AppText from '../components/AppText';
+import Card from '../components/Card';
+import CatalogNote from '../components/CatalogNote';
+import DayDialog from '../components/DayDialog';
+import EventRow from '../components/EventRow';
+import IconButton from '../components/IconButton';
+import ListBody from '../components/ListBody';
+import MonthCard from '../components/MonthCard';
+import Notice from '../components/Notice';
+import ScreenFrame from '../components/ScreenFrame';
+import SectionTitle from '../components/SectionTitle';
+import SelectField from '../components/SelectField';
+import { getMonthStart } from '../functions/contract/calendarDates';
+import { useCatalogStatus } from '../hooks/useCatalogStatus';
+import {
+  buildCalendarMonth,
+  listParkFilters,
+} from '../services/calendarService';
+import { describeEvent, listEventsOnDate } from '../services/eventService';
+import { describeParkDay } from '../services/parkDayService';
+import { loadParkDaysForDate } from '../store/catalogThunks';
+import { selectParkContext, selectUserParks } from '../store/parkSelectors';
+import { formatMonth } from '../utils/dateFormats';
+import { formatList } from '../utils/text';
+import CatalogWaitScreen from './CatalogWaitScreen';
+
+const CalendarScreen = ({ navigation }) => {
+  const dispatch = useDispatch();
+  const context = useSelector(selectParkContext);
+  const userParks = useSelector(selectUserParks);
+  const catalogStatus = useCatalogStatus();
+  const [chosenMonth, setChosenMonth] = useState(null);
+  const [chosenFilter, setChosenFilter] = useState(null);
+  const [selectedDate, setSelectedDate] = useState(null);
+
+  const { catalog, today } = context;
+  const monthStart = chosenMonth ?? getMonthStart(today);
+  const filters = useMemo(
+    () => listParkFilters(catalog, userParks),
+    [catalog, userParks],
+  );
+  const filter =
+    filters.find(({ value }) => value === chosenFilter) ?? filters[0];
+  const month = useMemo(
+    () => buildCalendarMonth(context, filter.parkIds, monthStart),
+    [context, filter, monthStart],
+  );
+
+  const selectDate = date => {
+    setSelectedDate(date);
+    dispatch(loadParkDaysForDate(date));
+  };
+
+  const openEvent = eventId => {
+    setSelectedDate(null);
+    navigation.navigate('EventDetail', { eventId });
+  };
+
+  if (!catalogStatus.hasCatalog) {
+    return <CatalogWaitScreen title="Calendar" isTab />;
+  }
+
+  return (
+    <ScreenFrame
+      title="Calendar"
+      headerActions={
+        monthStart !== getMonthStart(today) && (
+          <IconButton
+            label="Go to this month"
+            icon="today-outline"
+            onPress={() => setChosenMonth(null)}
+          />
+        )
+      }
+      isTab
+    >
+      <ListBody
+        data={month.timeline}
+        initialNumToRender={3}
+        windowSize={2}
+        keyExtractor={({ event }) => event.id}
+        refreshing={catalogStatus.isPulling}
+        onRefresh={catalogStatus.refresh}
+        renderItem={({ item: { event, date } }) => (
+          <Card>
+            <EventRow
+              description={describeEvent(catalog, event)}
+              date={date}
+              onPress={() => openEvent(event.id)}
+            />
+          </Card>
+        )}
+        ListEmptyComponent={
+          <AppText>No events are listed for these parks this month.</AppText>
+        }
+        ListFooterComponent={<CatalogNote status={catalogStatus} />}
+      >
+        <SelectField
+          label="Park"
+          value={filter.value}
+          options={filters}
+          onChange={setChosenFilter}
+        />
+        <MonthCard
+          monthStart={monthStart}
+          days={month.days}
+          today={today}
+          onSelectDate={selectDate}
+          onMonthChange={setChosenMonth}
+        />
+        {month.unpublishedPassNames.length > 0 && (
+          <Notice
+            message={`Blockouts not published yet for ${formatList(month.unpublishedPassNames)}, so a day with no mark may still be blocked.`}
+          />
+        )}
+        <SectionTitle title="Events" detail={formatMonth(monthStart)} />
+      </ListBody>
+      {selectedDate && (
+        <DayDialog
+          date={selectedDate}
+          days={filter.parkIds.map(parkId =>
+            describeParkDay(context, catalog.parks[parkId], selectedDate),
+          )}
+          events={listEventsOnDate(catalog, filter.parkIds, selectedDate).map(
+            event => describeEvent(catalog, event),
+          )}
+          onOpenEvent={openEvent}
+          onClose={() => setSelectedDate(null)}
+        />
+      )}
+    </ScreenFrame>
+  );
+};
+
+export default CalendarScreen;

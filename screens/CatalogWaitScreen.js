@@ -1,0 +1,15 @@
+import CatalogPlaceholder from '../components/CatalogPlaceholder';
+import ScreenFrame from '../components/ScreenFrame';
+import ScrollBody from '../components/ScrollBody';
+import { useCatalogStatus } from '../hooks/useCatalogStatus';
+
+/** Stands in for a screen that cannot be drawn until the catalog has arrived. */
+const CatalogWaitScreen = frameProps => (
+  <ScreenFrame {...frameProps}>
+    <ScrollBody>
+      <CatalogPlaceholder status={useCatalogStatus()} />
+    </ScrollBody>
+  </ScreenFrame>
+);
+
+export default CatalogWaitScreen;

@@ -1,0 +1,120 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import AppText from '../components/AppText';
+import BadgeList from '../components/BadgeList';
+import Card from '../components/Card';
+import CatalogNote from '../components/CatalogNote';
+import ListCard from '../components/ListCard';
+import ListRow from '../components/ListRow';
+import PillButton from '../components/PillButton';
+import ScreenFrame from '../components/ScreenFrame';
+import ScrollBody from '../components/ScrollBody';
+import SectionTitle from '../components/SectionTitle';
+import { useCatalogStatus } from '../hooks/useCatalogStatus';
+import {
+  listActiveRecords,
+  resolveActiveRecords,
+} from '../services/catalogService';
+import { describeEvent, listEventMonths } from '../services/eventService';
+import { listPasses } from '../services/ledgerService';
+import { selectContext } from '../store/selectors';
+import { colors, eventKindStyles } from '../theme';
+import { formatHours } from '../utils/dateFormats';
+import { formatMoney } from '../utils/money';
+
+const EventDetailScreen = ({ navigation, route }) => {
+  const { catalog, ledgers } = useSelector(selectContext);
+  const catalogStatus = useCatalogStatus();
+  const event = catalog.events[route.params.eventId];
+  const { season, badges } = describeEvent(catalog, event);
+  const kindStyle = eventKindStyles[event.kind];
+  const houses = resolveActiveRecords(catalog.houses, event.houseIds);
+  const heldPass = listPasses(ledgers).find(pass => pass.eventId === event.id);
+  const sellsPasses = listActiveRecords(catalog.tiers).some(
+    tier => tier.eventId === event.id,
+  );
+
+  return (
+    <ScreenFrame title="Event" onBack={navigation.goBack}>
+      <ScrollBody>
+        <Card
+          color={
+            event.kind === 'halloween'
+              ? colors.halloweenPanel
+              : colors.greenPanel
+          }
+        >
+          <ListRow
+            icon={kindStyle.icon}
+            iconColor={kindStyle.color}
+            title={kindStyle.label}
+          />
+          <AppText variant="title" role="heading" aria-level={2}>
+            {event.name}
+          </AppText>
+          <AppText>{season}</AppText>
+          <BadgeList badges={badges} />
+          {heldPass && (
+            <PillButton
+              label="Open your season"
+              variant="halloween"
+              onPress={() =>
+                navigation.navigate('PassDetail', { passId: heldPass.id })
+              }
+            />
+          )}
+          {!heldPass && sellsPasses && event.kind === 'halloween' && (
+            <PillButton
+              label="Try the house tracker"
+              variant="halloween"
+              onPress={() => navigation.navigate('HouseTrackerDemo')}
+            />
+          )}
+        </Card>
+        <ListCard>
+          {resolveActiveRecords(catalog.parks, event.parkIds).map(park => (
+            <ListRow
+              key={park.id}
+              icon="location-outline"
+              title={park.name}
+              onPress={() =>
+                navigation.navigate('ParkDetail', { parkId: park.id })
+              }
+            />
+          ))}
+          {event.open && event.close && (
+            <ListRow icon="time-outline" title={formatHours(event)} />
+          )}
+          {event.nightPriceCents > 0 && (
+            <ListRow
+              icon="ticket-outline"
+              title={`About ${formatMoney(event.nightPriceCents)} for one night`}
+            />
+          )}
+        </ListCard>
+        <SectionTitle title="Dates" />
+        <ListCard>
+          {listEventMonths(event).map(({ title, days }) => (
+            <View key={title} accessible>
+              <AppText variant="label">{title}</AppText>
+              <AppText>{days}</AppText>
+            </View>
+          ))}
+        </ListCard>
+        {houses.length > 0 && (
+          <>
+            <SectionTitle title="Houses" />
+            <ListCard>
+              {houses.map(house => (
+                <AppText key={house.id}>{house.name}</AppText>
+              ))}
+            </ListCard>
+          </>
+        )}
+        <CatalogNote status={catalogStatus} />
+      </ScrollBody>
+    </ScreenFrame>
+  );
+};
+
+export default EventDetailScreen;

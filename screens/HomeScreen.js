@@ -1,0 +1,188 @@
+import { useSelector } from 'react-redux';
+import AppText from '../components/AppText';
+import ButtonRow from '../components/ButtonRow';
+import Card from '../components/Card';
+import CatalogNote from '../components/CatalogNote';
+import DayStrip from '../components/DayStrip';
+import EmptyState from '../components/EmptyState';
+import IconButton from '../components/IconButton';
+import Illustration from '../components/Illustration';
+import ListRow from '../components/ListRow';
+import Notice from '../components/Notice';
+import PassCard from '../components/PassCard';
+import PillButton from '../components/PillButton';
+import ScreenFrame from '../components/ScreenFrame';
+import ScrollBody from '../components/ScrollBody';
+import TotalPill from '../components/TotalPill';
+import { useCatalogStatus } from '../hooks/useCatalogStatus';
+import { useFileActions } from '../hooks/useFileActions';
+import { useLogButton } from '../hooks/useLogButton';
+import { getCrowdBadge } from '../services/parkDayService';
+import { canAddPass, getLockReason } from '../services/planService';
+import { isRenewalDue, isWithinTerm } from '../services/termService';
+import {
+  selectTomorrowOnceClosed,
+  selectUserParksToday,
+} from '../store/parkSelectors';
+import {
+  selectCurrentSummaries,
+  selectPastPasses,
+  selectPerkExpiries,
+} from '../store/passSelectors';
+import { selectContext, selectNow } from '../store/selectors';
+import { statusColors } from '../theme';
+import { sumBy } from '../utils/collections';
+import { formatCount } from '../utils/text';
+
+const HomeScreen = ({ navigation }) => {
+  const context = useSelector(selectContext);
+  const now = useSelector(selectNow);
+  const summaries = useSelector(selectCurrentSummaries);
+  const pastPassCount = useSelector(selectPastPasses).length;
+  const [nextPerkExpiry] = useSelector(selectPerkExpiries);
+  const parksToday = useSelector(selectUserParksToday);
+  const parksTomorrow = useSelector(selectTomorrowOnceClosed);
+  const catalogStatus = useCatalogStatus();
+  const getLogButton = useLogButton();
+  const { restoreBackup } = useFileActions();
+
+  const openPass = passId => navigation.navigate('PassDetail', { passId });
+  const openPark = parkId => navigation.navigate('ParkDetail', { parkId });
+  const addPass = () =>
+    navigation.navigate(canAddPass(context) ? 'PassForm' : 'Paywall');
+
+  const renderActions = pass => {
+    const lockReason = getLockReason(context, pass);
+    if (lockReason) {
+      return <AppText variant="caption">{lockReason}</AppText>;
+    }
+    return (
+      <ButtonRow>
+        {(pass.kind === 'event' || isWithinTerm(pass, context.today)) && (
+          <PillButton {...getLogButton(pass)} />
+        )}
+        {isRenewalDue(context.ledgers, pass, context.today) && (
+          <PillButton
+            label="Renew"
+            icon="refresh"
+            variant="secondary"
+            onPress={() =>
+              navigation.navigate('PassForm', {
+                passId: pass.id,
+                isRenewal: true,
+              })
+            }
+          />
+        )}
+      </ButtonRow>
+    );
+  };
+
+  const headerActions = (
+    <>
+      {summaries.length > 0 && (
+        <TotalPill
+          cents={sumBy(summaries, ({ payback }) => payback.recoveredCents)}
+        />
+      )}
+      <IconButton
+        label="Settings"
+        icon="settings-outline"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
+
+  return (
+    <ScreenFrame title="Gateworth" headerActions={headerActions} isTab>
+      <ScrollBody
+        isRefreshing={catalogStatus.isPulling}
+        onRefresh={catalogStatus.refresh}
+      >
+        {!catalogStatus.hasCatalog && catalogStatus.hasFailed && (
+          <Notice
+            tone="warning"
+            message="Can’t load parks and passes. Check your connection."
+            action={{ label: 'Retry', onPress: catalogStatus.refresh }}
+          />
+        )}
+        {summaries.length === 0 && (
+          <EmptyState
+            artwork={<Illustration scene="payback" size={160} />}
+            title="Has your pass paid for itself?"
+            message="Add it, log your park days and watch the cost per visit fall."
+          >
+            <PillButton
+              label={pastPassCount > 0 ? 'Add pass' : 'Add your first pass'}
+              icon="add"
+              onPress={addPass}
+            />
+            <PillButton
+              label="Restore backup"
+              variant="secondary"
+              {...restoreBackup}
+            />
+          </EmptyState>
+        )}
+        {summaries.map(summary => (
+          <PassCard
+            key={summary.pass.id}
+            summary={summary}
+            onOpen={() => openPass(summary.pass.id)}
+          >
+            {renderActions(summary.pass)}
+          </PassCard>
+        ))}
+        {nextPerkExpiry && (
+          <Card>
+            <ListRow
+              icon="hourglass-outline"
+              iconColor={statusColors.warning.onDark}
+              title={nextPerkExpiry.title}
+              detail={nextPerkExpiry.detail}
+              onPress={() => openPass(nextPerkExpiry.passId)}
+            />
+          </Card>
+        )}
+        {summaries.length > 0 && (
+          <PillButton
+            label="Add pass"
+            icon="add"
+            variant="secondary"
+            onPress={addPass}
+          />
+        )}
+        {parksToday.length > 0 && (
+          <>
+            <DayStrip
+              title="Today"
+              days={parksToday}
+              getCrowdBadge={parkDay => getCrowdBadge(parkDay, now)}
+              onOpenPark={openPark}
+            />
+            {parksTomorrow && (
+              <DayStrip
+                title="Tomorrow"
+                days={parksTomorrow}
+                onOpenPark={openPark}
+              />
+            )}
+            <CatalogNote status={catalogStatus} />
+          </>
+        )}
+        {pastPassCount > 0 && (
+          <Card>
+            <ListRow
+              icon="archive-outline"
+              title="Past passes"
+              detail={formatCount(pastPassCount, 'finished term')}
+              onPress={() => navigation.navigate('PastPasses')}
+            />
+          </Card>
+        )}
+      </ScrollBody>
+    </ScreenFrame>
+  );
+};
+
+export default HomeScreen;

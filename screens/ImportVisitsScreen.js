@@ -1,0 +1,167 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import AppText from '../components/AppText';
+import Card from '../components/Card';
+import ColumnMapper from '../components/ColumnMapper';
+import EntryRow from '../components/EntryRow';
+import FigureRow from '../components/FigureRow';
+import ListBody from '../components/ListBody';
+import ListRow from '../components/ListRow';
+import LoadingState from '../components/LoadingState';
+import Notice from '../components/Notice';
+import PillButton from '../components/PillButton';
+import ScreenFrame from '../components/ScreenFrame';
+import SectionTitle from '../components/SectionTitle';
+import SelectField from '../components/SelectField';
+import { useFileCommit } from '../hooks/useFileCommit';
+import { useImportPreview } from '../hooks/useImportPreview';
+import { usePickedFile } from '../hooks/usePickedFile';
+import { describeEntry, getEntrySaving } from '../services/historyService';
+import { createPassOption } from '../services/passSummaryService';
+import { listWritablePasses } from '../services/planService';
+import { listColumnOptions, SHEET_COLUMNS } from '../services/sheetService';
+import { commitImport } from '../store/fileThunks';
+import { selectContext } from '../store/selectors';
+import { colors, statusColors } from '../theme';
+import { sumBy } from '../utils/collections';
+import { formatLongDate } from '../utils/dateFormats';
+import { formatMoney, groupDigits } from '../utils/money';
+import { formatCount } from '../utils/text';
+
+const COLUMNS = Object.entries(SHEET_COLUMNS).map(([key, [label]]) => ({
+  key,
+  label,
+}));
+
+const listSectionItems = (title, items) =>
+  items.length > 0 ? [{ title, rowCount: items.length }].concat(items) : [];
+
+const ImportVisitsScreen = ({ navigation }) => {
+  const sheet = usePickedFile();
+  const context = useSelector(selectContext);
+  const { isSaving, commitFile } = useFileCommit();
+  const passOptions = listWritablePasses(context)
+    .filter(pass => !pass.renewedFromId)
+    .map(createPassOption);
+  const [columnIndexes, setColumnIndexes] = useState(sheet.columnIndexes);
+  const [preferredPassId, setPreferredPassId] = useState(passOptions[0]?.value);
+  const { progress, preview, failure } = useImportPreview(
+    sheet.rows,
+    columnIndexes,
+    preferredPassId,
+  );
+
+  const isIncomplete =
+    columnIndexes.date === undefined || columnIndexes.park === undefined;
+  const { entries, skippedRows } =
+    preview && !isIncomplete ? preview : { entries: [], skippedRows: [] };
+  const importRows = () =>
+    commitFile(
+      commitImport(preview),
+      `${formatCount(entries.length, 'entry', 'entries')} imported`,
+    );
+
+  const renderItem = ({ item }) => {
+    if (item.title) {
+      return (
+        <SectionTitle
+          title={item.title}
+          detail={formatCount(item.rowCount, 'row')}
+        />
+      );
+    }
+    if (item.reason) {
+      return (
+        <Card>
+          <ListRow
+            icon="alert-circle-outline"
+            iconColor={statusColors.warning.onDark}
+            title={`Line ${item.line}`}
+            detail={item.reason}
+          />
+        </Card>
+      );
+    }
+    const entry = describeEntry(context, item);
+    return (
+      <Card>
+        <EntryRow
+          entry={{
+            ...entry,
+            detail: `${formatLongDate(entry.date)}\n${entry.detail}`,
+          }}
+        />
+      </Card>
+    );
+  };
+
+  return (
+    <ScreenFrame
+      title="Import visits"
+      onBack={navigation.goBack}
+      footer={
+        <PillButton
+          label="Import"
+          isBusy={isSaving}
+          disabled={entries.length === 0}
+          onPress={importRows}
+        />
+      }
+    >
+      <ListBody
+        data={listSectionItems('Left out', skippedRows).concat(
+          listSectionItems('Coming in', entries),
+        )}
+        keyExtractor={(_item, index) => String(index)}
+        renderItem={renderItem}
+      >
+        <Card color={colors.greenPanel}>
+          <AppText variant="cardTitle">{sheet.fileName}</AppText>
+          {progress === undefined ? (
+            <FigureRow
+              figures={[
+                {
+                  label: 'Entries to import',
+                  value: groupDigits(entries.length),
+                },
+                {
+                  label: 'Total saving',
+                  value: formatMoney(sumBy(entries, getEntrySaving)),
+                },
+              ]}
+            />
+          ) : (
+            <LoadingState
+              message={`Reading rows… ${Math.round(progress * 100)}%`}
+            />
+          )}
+        </Card>
+        {failure && <Notice tone="error" message={failure.message} />}
+        {isIncomplete && (
+          <Notice
+            tone="warning"
+            message="Choose which columns hold the date and the park."
+          />
+        )}
+        <ColumnMapper
+          columns={COLUMNS}
+          options={listColumnOptions(sheet)}
+          columnIndexes={columnIndexes}
+          isIncomplete={isIncomplete}
+          onChange={setColumnIndexes}
+        />
+        {passOptions.length > 1 && (
+          <SelectField
+            label="Whose visits?"
+            hint="Used where a row names no pass and several cover its park."
+            value={preferredPassId}
+            options={passOptions}
+            onChange={setPreferredPassId}
+          />
+        )}
+      </ListBody>
+    </ScreenFrame>
+  );
+};
+
+export default ImportVisitsScreen;

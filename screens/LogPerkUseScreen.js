@@ -1,0 +1,129 @@
+import { View } from 'react-native';
+import AppText from '../components/AppText';
+import Badge from '../components/Badge';
+import ConfirmDialog from '../components/ConfirmDialog';
+import DateField from '../components/DateField';
+import FormFrame from '../components/FormFrame';
+import IconButton from '../components/IconButton';
+import LockNotice from '../components/LockNotice';
+import MoneyField from '../components/MoneyField';
+import Notice from '../components/Notice';
+import SelectField from '../components/SelectField';
+import { useEntryDateField } from '../hooks/useEntryDateField';
+import { useEntryDeletion } from '../hooks/useEntryDeletion';
+import { useForm } from '../hooks/useForm';
+import { useFrozenValue } from '../hooks/useFrozenValue';
+import { usePassContext } from '../hooks/usePassContext';
+import { useToast } from '../hooks/useToast';
+import { getPassName } from '../services/ledgerService';
+import {
+  createRedemptionValues,
+  describeChosenAllowance,
+  getSavingPrefill,
+  listPerkOptions,
+  readRedemptionForm,
+} from '../services/redemptionFormService';
+import { saveRedemption } from '../store/ledgerThunks';
+import { colors, layout } from '../theme';
+import { findById } from '../utils/collections';
+
+/** Logs a perk use or, with `redemptionId`, edits one. */
+const LogPerkUseScreen = ({ navigation, route }) => {
+  const { passId, perkId, redemptionId } = route.params;
+  const showToast = useToast();
+  const dateField = useEntryDateField();
+  const deletion = useEntryDeletion();
+  const passContext = usePassContext(passId);
+  const savedRedemption = findById(
+    passContext.ledger.redemptions,
+    redemptionId,
+  );
+  const form = useForm(() =>
+    createRedemptionValues({ ...passContext, savedRedemption }, perkId),
+  );
+  const context = {
+    ...useFrozenValue(passContext, form.isSaving),
+    savedRedemption,
+  };
+  const { values } = form;
+  const allowance = describeChosenAllowance(context, values);
+  const prefill = getSavingPrefill(context, values);
+
+  const submitRedemption = () => {
+    const { errors, fields } = readRedemptionForm(context, values);
+    form.submit({
+      fieldErrors: errors,
+      thunk: saveRedemption({ ...fields, id: redemptionId }),
+      onSaved: () => {
+        showToast({ message: 'Perk use saved' });
+        navigation.goBack();
+      },
+    });
+  };
+
+  return (
+    <FormFrame
+      title={savedRedemption ? 'Edit perk use' : 'Log perk use'}
+      headerActions={
+        savedRedemption && (
+          <IconButton
+            label="Delete perk use"
+            icon="trash-outline"
+            onPress={() => deletion.requestDelete(savedRedemption)}
+          />
+        )
+      }
+      form={form}
+      saveLabel="Save perk use"
+      isSaveDisabled={Boolean(context.lockReason || allowance?.refusal)}
+      onSave={submitRedemption}
+      onBack={navigation.goBack}
+    >
+      <AppText variant="cardTitle" color={colors.sage}>
+        {getPassName(context.pass)}
+      </AppText>
+      <LockNotice
+        reason={context.lockReason}
+        onUpgrade={() => navigation.navigate('Paywall')}
+      />
+      <SelectField
+        label="Perk"
+        placeholder="Choose a perk"
+        options={listPerkOptions(context, values)}
+        {...form.getFieldProps('perkId')}
+      />
+      {allowance && (
+        <View accessible style={layout.wrap}>
+          <Badge
+            label={allowance.usesLabel}
+            tone={allowance.refusal ? 'neutral' : 'success'}
+          />
+          <AppText variant="caption">{allowance.refillLabel}</AppText>
+        </View>
+      )}
+      {allowance?.refusal && (
+        <Notice tone="error" message={allowance.refusal} />
+      )}
+      <DateField {...dateField} {...form.getFieldProps('date')} />
+      {context.catalog.perks[values.perkId]?.percentOff && (
+        <MoneyField
+          label="Bill before discount"
+          placeholder="Optional"
+          {...form.getFieldProps('bill')}
+        />
+      )}
+      <MoneyField
+        label="Saving"
+        hint={values.saving === null && prefill.hint}
+        {...form.getFieldProps('saving')}
+        value={values.saving ?? prefill.text}
+      />
+      <AppText variant="caption">
+        Perks and their values are illustrative. Check with the park.
+      </AppText>
+      {deletion.prompt && <ConfirmDialog {...deletion.prompt} />}
+    </FormFrame>
+  );
+};
+
+export default LogPerkUseScreen;

@@ -1,0 +1,142 @@
+import AppText from '../components/AppText';
+import CheckboxGroup from '../components/CheckboxGroup';
+import CheckboxRow from '../components/CheckboxRow';
+import ConfirmDialog from '../components/ConfirmDialog';
+import DateField from '../components/DateField';
+import FormFrame from '../components/FormFrame';
+import IconButton from '../components/IconButton';
+import LockNotice from '../components/LockNotice';
+import MoneyField from '../components/MoneyField';
+import Notice from '../components/Notice';
+import TextField from '../components/TextField';
+import { useEntryDateField } from '../hooks/useEntryDateField';
+import { useEntryDeletion } from '../hooks/useEntryDeletion';
+import { usePassContext } from '../hooks/usePassContext';
+import { useToast } from '../hooks/useToast';
+import { useVisitForm } from '../hooks/useVisitForm';
+import { getPassName } from '../services/ledgerService';
+import { MAX_NOTE_LENGTH } from '../services/recordSchemas';
+import { findOwningNight } from '../services/visitService';
+import { colors } from '../theme';
+import { findById } from '../utils/collections';
+import { formatLongDate } from '../utils/dateFormats';
+
+/** Logs a visit or, with `visitId`, edits one. */
+const LogVisitScreen = ({ navigation, route }) => {
+  const { passId, visitId, date } = route.params;
+  const showToast = useToast();
+  const dateField = useEntryDateField();
+  const deletion = useEntryDeletion();
+  const context = usePassContext(passId);
+  const savedVisit = findById(context.ledger.visits, visitId);
+  const visitForm = useVisitForm({ ...context, savedVisit }, date);
+  const { form, sameDayVisit, warnings, parkOptions, companionOptions } =
+    visitForm;
+
+  const leaveAfterSave = visitCount => {
+    showToast({
+      message:
+        visitCount > 1 ? `Visit saved for ${visitCount} passes` : 'Visit saved',
+    });
+    if (savedVisit) {
+      navigation.goBack();
+    } else {
+      navigation.popTo('PassDetail', { passId });
+    }
+  };
+
+  return (
+    <FormFrame
+      title={savedVisit ? 'Edit visit' : 'Log visit'}
+      headerActions={
+        savedVisit && (
+          <IconButton
+            label="Delete visit"
+            icon="trash-outline"
+            onPress={() => deletion.requestDelete(savedVisit)}
+          />
+        )
+      }
+      form={form}
+      saveLabel="Save visit"
+      isSaveDisabled={Boolean(context.lockReason)}
+      onSave={() => visitForm.saveVisit(leaveAfterSave)}
+      onBack={navigation.goBack}
+    >
+      <AppText variant="cardTitle" color={colors.sage}>
+        {getPassName(context.pass)}
+      </AppText>
+      <LockNotice
+        reason={context.lockReason}
+        onUpgrade={() => navigation.navigate('Paywall')}
+      />
+      {findOwningNight(context.ledger, visitId) ? (
+        <AppText>{formatLongDate(savedVisit.date)}</AppText>
+      ) : (
+        <DateField {...dateField} {...form.getFieldProps('date')} />
+      )}
+      {sameDayVisit && !savedVisit && (
+        <Notice
+          message="This day is already logged. A park counts once a day."
+          action={{
+            label: 'Open that visit',
+            onPress: () =>
+              navigation.replace('LogVisit', {
+                passId,
+                visitId: sameDayVisit.id,
+              }),
+          }}
+        />
+      )}
+      {warnings.length > 0 && (
+        <Notice
+          tone="warning"
+          message={`${warnings.join(' ')} You can still save.`}
+        />
+      )}
+      {parkOptions.length > 0 && (
+        <CheckboxGroup
+          label="Parks"
+          options={parkOptions}
+          {...form.getFieldProps('parkIds')}
+        />
+      )}
+      {companionOptions.length > 0 && (
+        <CheckboxGroup
+          label="Also log this day for"
+          options={companionOptions}
+          {...form.getFieldProps('companionPassIds')}
+          value={visitForm.companionPassIds}
+        />
+      )}
+      <MoneyField
+        label="Entry saving"
+        hint="What one day ticket would have cost."
+        {...form.getFieldProps('entrySaving')}
+        value={visitForm.entrySaving}
+      />
+      <CheckboxRow
+        label="Parking used"
+        detail={visitForm.parkingDetail}
+        isChecked={form.values.parkingUsed}
+        onChange={parkingUsed => form.changeValues({ parkingUsed })}
+      />
+      <MoneyField
+        label="Other saving"
+        placeholder="0"
+        hint="Discounts on food, merchandise or anything else."
+        {...form.getFieldProps('otherSaving')}
+      />
+      <TextField
+        label="Note"
+        placeholder="Optional"
+        multiline
+        maxLength={MAX_NOTE_LENGTH}
+        {...form.getFieldProps('note')}
+      />
+      {deletion.prompt && <ConfirmDialog {...deletion.prompt} />}
+    </FormFrame>
+  );
+};
+
+export default LogVisitScreen;

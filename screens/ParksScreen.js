@@ -1,0 +1,83 @@
+import { Fragment } from 'react';
+import { useSelector } from 'react-redux';
+import Card from '../components/Card';
+import CatalogNote from '../components/CatalogNote';
+import CatalogPlaceholder from '../components/CatalogPlaceholder';
+import IconButton from '../components/IconButton';
+import ParkDaySummary from '../components/ParkDaySummary';
+import ScreenFrame from '../components/ScreenFrame';
+import ScrollBody from '../components/ScrollBody';
+import SectionTitle from '../components/SectionTitle';
+import { useCatalogStatus } from '../hooks/useCatalogStatus';
+import { listParks, listResorts } from '../services/catalogService';
+import { describeParkDay, getCrowdBadge } from '../services/parkDayService';
+import { selectParkContext, selectUserParks } from '../store/parkSelectors';
+import { selectNow } from '../store/selectors';
+
+const ParksScreen = ({ navigation }) => {
+  const context = useSelector(selectParkContext);
+  const userParks = useSelector(selectUserParks);
+  const now = useSelector(selectNow);
+  const catalogStatus = useCatalogStatus();
+
+  const otherParks = listParks(context.catalog).filter(
+    park => !userParks.includes(park),
+  );
+  const groups = [
+    { title: 'Your parks', parks: userParks },
+    ...listResorts(context.catalog).map(resort => ({
+      title: resort.name,
+      parks: otherParks.filter(park => park.resortId === resort.id),
+    })),
+  ].filter(({ parks }) => parks.length > 0);
+
+  const renderPark = park => {
+    const day = describeParkDay(context, park, context.today);
+    return (
+      <Card
+        key={park.id}
+        onPress={() => navigation.navigate('ParkDetail', { parkId: park.id })}
+      >
+        <ParkDaySummary
+          title={park.name}
+          titleBadge={getCrowdBadge(day.parkDay, now)}
+          day={day}
+        />
+      </Card>
+    );
+  };
+
+  return (
+    <ScreenFrame
+      title="Parks today"
+      headerActions={
+        <IconButton
+          label="Refresh"
+          icon="refresh"
+          disabled={catalogStatus.isLoading}
+          onPress={catalogStatus.refresh}
+        />
+      }
+      isTab
+    >
+      <ScrollBody
+        isRefreshing={catalogStatus.isPulling}
+        onRefresh={catalogStatus.refresh}
+      >
+        {catalogStatus.hasCatalog ? (
+          <CatalogNote status={catalogStatus} />
+        ) : (
+          <CatalogPlaceholder status={catalogStatus} />
+        )}
+        {groups.map(({ title, parks }) => (
+          <Fragment key={title}>
+            <SectionTitle title={title} />
+            {parks.map(renderPark)}
+          </Fragment>
+        ))}
+      </ScrollBody>
+    </ScreenFrame>
+  );
+};
+
+export default ParksScreen;

@@ -1,0 +1,166 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import ButtonRow from '../components/ButtonRow';
+import CatalogNote from '../components/CatalogNote';
+import ConfirmDialog from '../components/ConfirmDialog';
+import IconButton from '../components/IconButton';
+import ListCard from '../components/ListCard';
+import ListRow from '../components/ListRow';
+import LockNotice from '../components/LockNotice';
+import PassCard from '../components/PassCard';
+import PaybackSection from '../components/PaybackSection';
+import PerksSection from '../components/PerksSection';
+import PillButton from '../components/PillButton';
+import ScareSeasonSection from '../components/ScareSeasonSection';
+import ScreenFrame from '../components/ScreenFrame';
+import ScrollBody from '../components/ScrollBody';
+import { useAction } from '../hooks/useAction';
+import { useCatalogStatus } from '../hooks/useCatalogStatus';
+import { usePassContext } from '../hooks/usePassContext';
+import { useToast } from '../hooks/useToast';
+import { getEventName } from '../services/catalogService';
+import { buildPaybackChart } from '../services/chartService';
+import { listSavingSources } from '../services/paybackService';
+import { listPerkRows } from '../services/perkService';
+import { summarizeSeason } from '../services/seasonService';
+import { isRenewable } from '../services/termService';
+import { deletePass, setPerkMuted } from '../store/ledgerThunks';
+import { getPassSummary } from '../store/passSelectors';
+import { requestNotifications } from '../store/permissionThunks';
+import { selectNotificationPermission } from '../store/selectors';
+import { formatCount } from '../utils/text';
+
+const PassDetailScreen = ({ navigation, route }) => {
+  const { passId } = route.params;
+  const runAction = useAction();
+  const showToast = useToast();
+  const catalogStatus = useCatalogStatus();
+  const notificationPermission = useSelector(selectNotificationPermission);
+  const context = usePassContext(passId);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  const { catalog, ledger, pass, lockReason, today } = context;
+  const summary = getPassSummary(context, pass);
+  const perkRows = listPerkRows(context, ledger);
+  const isEventPass = pass.kind === 'event';
+  const seasonEventId = pass.eventId ?? ledger.nights[0]?.eventId;
+
+  const openScreen = (screenName, params) =>
+    navigation.navigate(screenName, { passId, ...params });
+  const openPaywall = () => navigation.navigate('Paywall');
+
+  const confirmDelete = () => {
+    setIsConfirmingDelete(false);
+    runAction(deletePass(passId), () => showToast({ message: 'Pass deleted' }));
+  };
+
+  const footer = (
+    <ButtonRow>
+      {isEventPass ? (
+        <PillButton
+          label="Add night"
+          variant="halloween"
+          onPress={() => openScreen('AddNight')}
+        />
+      ) : (
+        <PillButton label="Log visit" onPress={() => openScreen('LogVisit')} />
+      )}
+      {perkRows.length > 0 && (
+        <PillButton
+          label="Log perk use"
+          variant="secondary"
+          onPress={() => openScreen('LogPerkUse')}
+        />
+      )}
+    </ButtonRow>
+  );
+
+  return (
+    <ScreenFrame
+      title={summary.name}
+      onBack={navigation.goBack}
+      headerActions={
+        !lockReason && (
+          <IconButton
+            label="Edit pass"
+            icon="create-outline"
+            onPress={() => openScreen('PassForm')}
+          />
+        )
+      }
+      footer={!lockReason && footer}
+    >
+      <ScrollBody>
+        <LockNotice reason={lockReason} onUpgrade={openPaywall} />
+        <PassCard summary={summary} />
+        {seasonEventId && (
+          <ScareSeasonSection
+            eventName={getEventName(catalog, seasonEventId)}
+            season={summarizeSeason(catalog, ledger)}
+            onOpenNight={nightId => openScreen('NightDetail', { nightId })}
+          />
+        )}
+        <PaybackSection
+          summary={summary}
+          chart={buildPaybackChart(summary, today)}
+          sources={listSavingSources(ledger, catalog)}
+        />
+        {(!isEventPass || perkRows.length > 0) && (
+          <>
+            <PerksSection
+              rows={perkRows}
+              onUse={perkId =>
+                lockReason
+                  ? openPaywall()
+                  : openScreen('LogPerkUse', { perkId })
+              }
+              onMutedChange={(perkId, isMuted) =>
+                runAction(setPerkMuted({ passId, perkId, isMuted }))
+              }
+              onEnableReminders={
+                notificationPermission === 'undetermined' &&
+                (() => runAction(requestNotifications()))
+              }
+            />
+            <CatalogNote status={catalogStatus} />
+          </>
+        )}
+        {!isEventPass && (
+          <ListCard>
+            <ListRow
+              icon="git-compare-outline"
+              title="Is it worth renewing?"
+              detail="Your visits against every tier and day tickets"
+              onPress={() => openScreen('RenewalAdvice')}
+            />
+            {!lockReason && isRenewable(context.ledgers, pass) && (
+              <ListRow
+                icon="refresh-outline"
+                title="Renew"
+                detail="Start the next term and keep this one"
+                onPress={() => openScreen('PassForm', { isRenewal: true })}
+              />
+            )}
+          </ListCard>
+        )}
+        <PillButton
+          label="Delete pass"
+          icon="trash-outline"
+          variant="danger"
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      </ScrollBody>
+      {isConfirmingDelete && (
+        <ConfirmDialog
+          title={`Delete ${summary.name}?`}
+          message={`Its ${formatCount(ledger.visits.length, isEventPass ? 'night' : 'visit')} and ${formatCount(ledger.redemptions.length, 'perk use')} go with it. This can’t be undone.`}
+          confirmLabel="Delete"
+          onConfirm={confirmDelete}
+          onCancel={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </ScreenFrame>
+  );
+};
+
+export default PassDetailScreen;

@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import AppText from '../components/AppText';
+import LinkButton from '../components/LinkButton';
+import Notice from '../components/Notice';
+import PillButton from '../components/PillButton';
+import PlanCard from '../components/PlanCard';
+import ScreenFrame from '../components/ScreenFrame';
+import ScrollBody from '../components/ScrollBody';
+import { useAdapters } from '../hooks/useAdapters';
+import { useToast } from '../hooks/useToast';
+import { attemptThunk } from '../store/attemptThunks';
+import { purchasePro, restorePurchase } from '../store/planThunks';
+import { selectIsPro } from '../store/selectors';
+import { colors, statusColors } from '../theme';
+
+const PRO_FEATURES = [
+  {
+    icon: 'infinite',
+    title: 'Unlimited passes',
+    detail: 'Every resort, side by side',
+  },
+  {
+    icon: 'people',
+    title: 'The whole family',
+    detail: 'Log everyone’s day with one Save',
+  },
+  {
+    icon: 'skull',
+    iconColor: statusColors.halloween.onDark,
+    title: 'Halloween event passes',
+    detail: 'Stamp houses, rate the scares and share the night',
+  },
+];
+
+const FREE_FEATURES = [
+  {
+    icon: 'ticket-outline',
+    title: 'One annual pass',
+    detail: 'With its renewals, year after year',
+  },
+  {
+    icon: 'checkmark-circle-outline',
+    title: 'Every feature for that pass',
+    detail: 'Payback, perks, crowds, calendar, reminders and backups',
+  },
+];
+
+const PaywallScreen = ({ navigation }) => {
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const { billing } = useAdapters();
+  const isPro = useSelector(selectIsPro);
+  const [isBusy, setIsBusy] = useState(false);
+  const [failureMessage, setFailureMessage] = useState(null);
+
+  const runBillingThunk = async (thunk, successMessage) => {
+    setIsBusy(true);
+    setFailureMessage(null);
+    const { failure } = await dispatch(attemptThunk(thunk));
+    if (failure) {
+      setFailureMessage(failure.message);
+      setIsBusy(false);
+      return;
+    }
+    showToast({ message: successMessage });
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+
+  const footer = billing ? (
+    <>
+      {failureMessage && <Notice tone="error" message={failureMessage} />}
+      <PillButton
+        label="Upgrade to Pro"
+        isBusy={isBusy}
+        onPress={() => runBillingThunk(purchasePro(), 'Welcome to Pro')}
+      />
+      <LinkButton
+        label="Restore purchase"
+        isCentered
+        onPress={() =>
+          !isBusy && runBillingThunk(restorePurchase(), 'Pro restored')
+        }
+      />
+    </>
+  ) : (
+    <Notice message="Purchases are not available in this version of Gateworth." />
+  );
+
+  return (
+    <ScreenFrame
+      title="Gateworth Pro"
+      onBack={navigation.goBack}
+      footer={footer}
+    >
+      <ScrollBody>
+        <AppText variant="title" color={colors.sage}>
+          More passes. More nights in the fog.
+        </AppText>
+        <PlanCard
+          name="Pro"
+          features={PRO_FEATURES}
+          isCurrent={isPro}
+          isHighlighted
+        />
+        <PlanCard name="Free" features={FREE_FEATURES} isCurrent={!isPro} />
+        <AppText variant="caption">
+          Pro runs for a year. If it ends, every pass stays here to read and
+          export, and your oldest annual pass keeps taking new logs.
+        </AppText>
+      </ScrollBody>
+    </ScreenFrame>
+  );
+};
+
+export default PaywallScreen;

@@ -1,0 +1,46 @@
+import AppText from '../components/AppText';
+import Card from '../components/Card';
+import Illustration from '../components/Illustration';
+import ScreenFrame from '../components/ScreenFrame';
+import ScrollBody from '../components/ScrollBody';
+
+const TOPICS = [
+  {
+    title: 'Stays on this phone',
+    text: 'Your passes, visits, savings, notes, nights and ratings. They are left out of iCloud and Android backups, and leave only when you share a file or a card yourself.',
+  },
+  {
+    title: 'Sent to our server',
+    text: 'A random install ID and which resorts you hold passes for, for early-close alerts. The ID is also used for your subscription. It isn’t tied to your name, email or phone number.',
+  },
+  {
+    title: 'Crash reports',
+    text: 'If the app crashes, a report goes to Sentry with the same install ID, your phone’s model and where the code failed. It holds none of your notes or amounts.',
+  },
+  {
+    title: 'Your location',
+    text: 'Checked on this phone, only while the on-property reminder is on. It is never stored or sent.',
+  },
+  {
+    title: 'No ads, no tracking',
+    text: 'Nothing is sold. Erase all data removes your records, asks our server to forget the install ID and makes a new one.',
+  },
+];
+
+const PrivacyScreen = ({ navigation }) => (
+  <ScreenFrame title="Privacy" onBack={navigation.goBack}>
+    <ScrollBody>
+      <Illustration scene="privacy" size={120} />
+      {TOPICS.map(({ title, text }) => (
+        <Card key={title}>
+          <AppText variant="cardTitle" role="heading" aria-level={2}>
+            {title}
+          </AppText>
+          <AppText>{text}</AppText>
+        </Card>
+      ))}
+    </ScrollBody>
+  </ScreenFrame>
+);
+
+export default PrivacyScreen;

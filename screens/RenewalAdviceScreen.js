@@ -1,0 +1,93 @@
+import { useMemo } from 'react';
+import AppText from '../components/AppText';
+import Card from '../components/Card';
+import PillButton from '../components/PillButton';
+import RenewalOptionCard from '../components/RenewalOptionCard';
+import ScreenFrame from '../components/ScreenFrame';
+import ScrollBody from '../components/ScrollBody';
+import SectionTitle from '../components/SectionTitle';
+import { usePassContext } from '../hooks/usePassContext';
+import { compareRenewalOptions } from '../services/renewalService';
+import { getRenewalOfferDate, isRenewable } from '../services/termService';
+import { colors } from '../theme';
+import { formatDate } from '../utils/dateFormats';
+import { formatMoney } from '../utils/money';
+import { formatCount } from '../utils/text';
+
+const RenewalAdviceScreen = ({ navigation, route }) => {
+  const { passId } = route.params;
+  const { catalog, ledgers, ledger, pass, lockReason, today } =
+    usePassContext(passId);
+  const { options, verdict, dayCount, parkingRateCents } = useMemo(
+    () => compareRenewalOptions(catalog, ledger),
+    [catalog, ledger],
+  );
+  const canRenew = !lockReason && isRenewable(ledgers, pass);
+
+  return (
+    <ScreenFrame
+      title="Is it worth renewing?"
+      onBack={navigation.goBack}
+      footer={
+        canRenew && (
+          <PillButton
+            label="Renew"
+            onPress={() =>
+              navigation.popTo('PassForm', { passId, isRenewal: true })
+            }
+          />
+        )
+      }
+    >
+      <ScrollBody>
+        <Card color={colors.lightCard}>
+          <AppText
+            variant="title"
+            color={colors.ink}
+            role="heading"
+            aria-level={2}
+          >
+            {verdict.winner
+              ? `Best for you: ${verdict.winner.name}`
+              : 'No verdict yet'}
+          </AppText>
+          <AppText color={colors.textOnLight}>
+            {verdict.reason}
+            {verdict.winner &&
+              today < getRenewalOfferDate(pass) &&
+              ` This term runs through ${formatDate(pass.expiryDate)}, so more visits may change that.`}
+          </AppText>
+        </Card>
+
+        <SectionTitle
+          title="What it would have cost"
+          detail={formatCount(dayCount, 'park day')}
+        />
+        {options.map(option => (
+          <RenewalOptionCard
+            key={option.tierId}
+            option={option}
+            isWinner={option === verdict.winner}
+            isCurrent={option.tierId === pass.tierId}
+          />
+        ))}
+
+        <SectionTitle title="What this assumes" />
+        <AppText>
+          You go on the same days again. Passes cost today’s{' '}
+          {pass.isResident ? 'Florida resident' : 'list'} price. On a blocked
+          day, even one blocked only until the afternoon, you buy a ticket at
+          the usual gate price. Parking costs {formatMoney(parkingRateCents)} on
+          the days you logged it. Prices and blockouts are illustrative.
+        </AppText>
+        <SectionTitle title="What it leaves out" />
+        <AppText>
+          Tax, renewal discounts, multi-day tickets, dining and merchandise
+          discounts, guest tickets and other perks, and next year’s blockouts.
+        </AppText>
+      </ScrollBody>
+    </ScreenFrame>
+  );
+};
+
+export default RenewalAdviceScreen;

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import AppText from '../components/AppText';
+import Card from '../components/Card';
+import FigureRow from '../components/FigureRow';
+import ListCard from '../components/ListCard';
+import ListRow from '../components/ListRow';
+import Notice from '../components/Notice';
+import PillButton from '../components/PillButton';
+import ScreenFrame from '../components/ScreenFrame';
+import ScrollBody from '../components/ScrollBody';
+import SectionTitle from '../components/SectionTitle';
+import { useFileCommit } from '../hooks/useFileCommit';
+import { usePickedFile } from '../hooks/usePickedFile';
+import { countEntries, getPassName } from '../services/ledgerService';
+import { getRecoveredCents } from '../services/paybackService';
+import { listWritablePasses } from '../services/planService';
+import { mergeBackup } from '../services/restoreService';
+import { formatTerm } from '../services/termService';
+import { restoreBackup } from '../store/fileThunks';
+import { selectContext } from '../store/selectors';
+import { colors } from '../theme';
+import { formatTimestamp } from '../utils/dateFormats';
+import { formatMoney, groupDigits } from '../utils/money';
+import { formatCount, joinDetails } from '../utils/text';
+
+const RestoreBackupScreen = ({ navigation }) => {
+  const backup = usePickedFile();
+  const { ledgers, isPro } = useSelector(selectContext);
+  const { isSaving, commitFile } = useFileCommit();
+  const [merge] = useState(() => mergeBackup(ledgers, backup));
+  const hasLockedPasses =
+    listWritablePasses({ ledgers: merge.ledgers, isPro }).length <
+    Object.keys(merge.ledgers).length;
+
+  return (
+    <ScreenFrame
+      title="Restore backup"
+      onBack={navigation.goBack}
+      footer={
+        <PillButton
+          label="Restore"
+          isBusy={isSaving}
+          disabled={!merge.hasChanges}
+          onPress={() => commitFile(restoreBackup(backup), 'Backup restored')}
+        />
+      }
+    >
+      <ScrollBody>
+        <Card color={colors.greenPanel}>
+          <AppText variant="cardTitle">
+            Backup from {formatTimestamp(backup.createdAt)}
+          </AppText>
+          <FigureRow
+            figures={[
+              { label: 'Passes to add', value: merge.addedPassCount },
+              {
+                label: 'Entries to add',
+                value: groupDigits(merge.addedEntryCount),
+              },
+            ]}
+          />
+          <AppText>
+            {merge.hasChanges
+              ? 'Nothing on this phone is removed or replaced.'
+              : 'This backup has nothing to add to this phone.'}
+          </AppText>
+        </Card>
+        {merge.conflictCount > 0 && (
+          <Notice
+            tone="warning"
+            message={`${formatCount(merge.conflictCount, 'entry', 'entries')} will be left out, because a pass’s dates or a night has since changed on this phone.`}
+          />
+        )}
+        {hasLockedPasses && (
+          <Notice message="Every pass comes back. On the free plan, only the oldest annual pass takes new logs." />
+        )}
+        <SectionTitle title="In this file" />
+        <ListCard>
+          {backup.ledgers.length === 0 && <AppText>No passes.</AppText>}
+          {backup.ledgers.map(ledger => (
+            <ListRow
+              key={ledger.pass.id}
+              title={getPassName(ledger.pass)}
+              detail={joinDetails([
+                formatTerm(ledger.pass),
+                formatCount(countEntries(ledger), 'entry', 'entries'),
+              ])}
+            >
+              <AppText variant="label">
+                {formatMoney(getRecoveredCents(ledger))}
+              </AppText>
+            </ListRow>
+          ))}
+        </ListCard>
+      </ScrollBody>
+    </ScreenFrame>
+  );
+};
+
+export default RestoreBackupScreen;

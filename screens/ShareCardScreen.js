@@ -1,0 +1,83 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ButtonRow from '../components/ButtonRow';
+import NightCard, { NIGHT_CARD_SIZE } from '../components/NightCard';
+import PillButton from '../components/PillButton';
+import ScreenFrame from '../components/ScreenFrame';
+import ScrollBody from '../components/ScrollBody';
+import { useAction } from '../hooks/useAction';
+import { useNight } from '../hooks/useNight';
+import { shareNightCard } from '../store/fileThunks';
+import { colors, radii } from '../theme';
+
+const ShareCardScreen = ({ navigation, route }) => {
+  const runAction = useAction();
+  const cardRef = useRef(null);
+  const [isSharing, setIsSharing] = useState(false);
+  const { night, eventName, houses, averageLabel } = useNight(route.params);
+  const [scale, setScale] = useState(0);
+
+  const shareCard = async () => {
+    setIsSharing(true);
+    await runAction(shareNightCard(cardRef, night.date));
+    setIsSharing(false);
+  };
+
+  const footer = (
+    <ButtonRow>
+      <PillButton
+        label="Done"
+        variant="secondary"
+        onPress={() => navigation.popTo('PassDetail', { passId: night.passId })}
+      />
+      <PillButton
+        label="Share"
+        icon="share-outline"
+        variant="halloween"
+        isBusy={isSharing}
+        onPress={shareCard}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <ScreenFrame title="Share card" onBack={navigation.goBack} footer={footer}>
+      <ScrollBody>
+        <View
+          style={styles.preview}
+          onLayout={event =>
+            setScale(event.nativeEvent.layout.width / NIGHT_CARD_SIZE.width)
+          }
+        >
+          <View style={{ transform: [{ scale }] }}>
+            <NightCard
+              ref={cardRef}
+              eventName={eventName}
+              date={night.date}
+              houses={houses.filter(house => house.stamp)}
+              averageLabel={averageLabel}
+            />
+          </View>
+        </View>
+      </ScrollBody>
+    </ScreenFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  preview: {
+    width: '100%',
+    maxWidth: 480,
+    aspectRatio: NIGHT_CARD_SIZE.width / NIGHT_CARD_SIZE.height,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginVertical: 'auto',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.track,
+    borderRadius: radii.large,
+  },
+});
+
+export default ShareCardScreen;
