@@ -28,6 +28,8 @@ export const createReactNativeWebConfig = mode => ({
     extensions,
   },
   optimizeDeps: {
+    // jsxPlugin adds this import after the dependency scan.
+    include: ['react/jsx-runtime'],
     rolldownOptions: { moduleTypes: { '.js': 'jsx' }, resolve: { extensions } },
   },
   build: {
