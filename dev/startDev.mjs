@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import http from 'node:http';
 import path from 'node:path';
 import { PROJECT_ROOT } from './emulators/emulatorConfig.mjs';
 import { runMain } from './emulators/lifecycle.mjs';
@@ -9,16 +11,19 @@ import {
 } from './emulators/ports.mjs';
 import { assertPrerequisites } from './emulators/prerequisites.mjs';
 
-// Vite runs in this process, so it stops when the process exits.
+// Vite runs as middleware: standalone, it exits the process on SIGTERM before
+// the emulators have stopped.
 const startAppServer = async (port, serverUrl) => {
   process.env.VITE_SERVER_URL = serverUrl;
   const { createServer } = await import('vite');
+  const httpServer = http.createServer();
   const viteServer = await createServer({
     configFile: path.join(PROJECT_ROOT, 'dev/browser/vite.config.mjs'),
     clearScreen: false,
-    server: { host: HOST, port, strictPort: true },
+    server: { middlewareMode: true, ws: { server: httpServer } },
   });
-  await viteServer.listen();
+  httpServer.on('request', viteServer.middlewares).listen(port, HOST);
+  await once(httpServer, 'listening');
 };
 
 await runMain(async signal => {
