@@ -52,6 +52,11 @@ export const RECORD_SCHEMAS = {
 
 export const RECORD_TYPES = Object.keys(RECORD_SCHEMAS);
 
+/** The types that `GET catalog` is built from. */
+export const CATALOG_RECORD_TYPES = RECORD_TYPES.filter(
+  type => type !== 'hoursExceptions',
+);
+
 /** Builds a record set, { [type]: records[] }, from `listRecords(type)`. */
 export const createRecordSet = (listRecords, types = RECORD_TYPES) =>
   Object.fromEntries(types.map(type => [type, listRecords(type)]));

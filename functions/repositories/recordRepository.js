@@ -1,9 +1,13 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { createRecordSet, RECORD_TYPES } from '../contract/recordTypes.js';
+import {
+  CATALOG_RECORD_TYPES,
+  createRecordSet,
+  RECORD_TYPES,
+} from '../contract/recordTypes.js';
 
 // Hours are published apart, so that a daily change keeps the catalog's ETag.
 const SNAPSHOT_TYPES = {
-  catalog: RECORD_TYPES.filter(type => type !== 'hoursExceptions'),
+  catalog: CATALOG_RECORD_TYPES,
   hours: ['hoursExceptions'],
 };
 const SNAPSHOT_NAMES = Object.keys(SNAPSHOT_TYPES);
