@@ -1,9 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
-import {
-  EMULATOR_PATH,
-  getEmulatorUrl,
-} from '../../dev/phone/emulatorAddress.mjs';
+import { getEmulatorUrl } from '../../dev/phone/emulatorUrl';
 import { createRelayServer } from '../../dev/phone/relayServer.mjs';
 
 test.each([
@@ -28,7 +25,7 @@ describe('relay', () => {
 
   const postToRelay = endpoint =>
     fetch(
-      `http://127.0.0.1:${relayServer.address().port}${EMULATOR_PATH}/${endpoint}`,
+      `http://127.0.0.1:${relayServer.address().port}/demo-gateworth/us-central1/${endpoint}`,
       {
         method: 'POST',
         body: 'payload',

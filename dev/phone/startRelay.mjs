@@ -1,7 +1,9 @@
 // Lets a physical iPhone reach the Functions emulator, which binds to loopback.
 import { isIPv4 } from 'node:net';
-import { EMULATOR_PORT } from './emulatorAddress.mjs';
+import { getDevPorts } from '../emulators/ports.mjs';
 import { createRelayServer } from './relayServer.mjs';
+
+const EMULATOR_PORT = getDevPorts(0).functions;
 
 const [lanAddress] = process.argv.slice(2);
 
