@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import appConfig from '../app.json';
 import { clock } from './clockAdapter';
 import { createCrashReports } from './crashReportsAdapter';
@@ -16,6 +17,7 @@ export const deviceAdapters = {
   storage,
   createUuid,
   DateInput,
+  linking: Linking,
   notifications,
   location,
   sharing,

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { colors, eventKindStyles, layout } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, eventKindStyles, layout, sizes } from '../theme';
 import { formatShortMonth } from '../utils/dateFormats';
 import AppText from './AppText';
 import BadgeList from './BadgeList';
@@ -7,18 +7,28 @@ import DateTile from './DateTile';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** `date` is the event's next day within the list's range. */
+/** `date` is the day to lead with. An event that is already running has none, and shows its icon. */
 const EventRow = ({
   description: { event, parkNames, season, badges },
   date,
   onPress,
 }) => (
   <Touchable onPress={onPress} style={layout.row}>
-    <DateTile
-      date={date}
-      caption={formatShortMonth(date)}
-      color={eventKindStyles[event.kind].color}
-    />
+    {date ? (
+      <DateTile
+        date={date}
+        caption={formatShortMonth(date)}
+        color={eventKindStyles[event.kind].color}
+      />
+    ) : (
+      <View style={styles.icon}>
+        <Icon
+          name={eventKindStyles[event.kind].icon}
+          size={24}
+          color={eventKindStyles[event.kind].color}
+        />
+      </View>
+    )}
     <View style={[layout.fill, layout.tightStack]}>
       <AppText variant="label">{event.name}</AppText>
       <AppText variant="caption">{`${parkNames}\n${season}`}</AppText>
@@ -27,5 +37,9 @@ const EventRow = ({
     <Icon name="chevron-forward" size={18} color={colors.textFaint} />
   </Touchable>
 );
+
+const styles = StyleSheet.create({
+  icon: { width: sizes.touchTarget, alignItems: 'center' },
+});
 
 export default EventRow;

@@ -2,8 +2,9 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { colors, radii, spacing, statusColors } from '../theme';
-import { formatDate } from '../utils/dateFormats';
+import { formatShortWeekday, getDayOfMonth } from '../utils/dateFormats';
 import { formatMoney } from '../utils/money';
+import { joinDetails } from '../utils/text';
 import AppText from './AppText';
 import EntryRow from './EntryRow';
 import Icon from './Icon';
@@ -42,7 +43,13 @@ const HistoryRow = ({ entry, onOpen, onDelete }) => {
       }}
     >
       <Touchable
-        label={`${entry.title}, ${formatDate(entry.date)}, saved ${formatMoney(entry.cents)}, ${entry.detail}`}
+        label={joinDetails([
+          `${formatShortWeekday(entry.date)} ${getDayOfMonth(entry.date)}`,
+          entry.title,
+          entry.detail,
+          entry.note,
+          `${formatMoney(entry.cents)} saved`,
+        ])}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={onDelete}
         onPress={() => !isSwiping.current && onOpen()}

@@ -18,16 +18,11 @@ const HouseRow = ({ houseId, name, isStamped, rating, actions }) => {
       />
       <View style={layout.fill}>
         <AppText variant="cardTitle">{name}</AppText>
-        {!isStamped && (
-          <AppText variant="caption">
-            {actions ? 'Tap to stamp' : 'Not walked'}
-          </AppText>
-        )}
-        {isStamped && (
+        {!actions && (
           <View style={layout.wrap}>
-            {!actions && rating && <RatingPicker rating={rating} />}
+            {rating && <RatingPicker rating={rating} />}
             <AppText variant="caption">
-              {!actions && rating ? RATING_NAMES[rating] : 'Walked'}
+              {isStamped ? (RATING_NAMES[rating] ?? 'Walked') : 'Not walked'}
             </AppText>
           </View>
         )}

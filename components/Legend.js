@@ -4,7 +4,7 @@ import AppText from './AppText';
 
 /** `items` are { label, symbol }. */
 const Legend = ({ items }) => (
-  <View aria-hidden style={[layout.wrap, styles.legend]}>
+  <View aria-hidden style={styles.legend}>
     {items.map(({ label, symbol }) => (
       <View key={label} style={[layout.row, styles.item]}>
         {symbol}
@@ -16,6 +16,8 @@ const Legend = ({ items }) => (
 
 const styles = StyleSheet.create({
   legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: spacing.gap,
     rowGap: spacing.tiny,

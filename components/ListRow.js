@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { colors, layout } from '../theme';
+import { joinDetails } from '../utils/text';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -25,8 +26,7 @@ const ListRow = ({
   );
   return onPress ? (
     <Touchable
-      label={title}
-      accessibilityHint={detail}
+      label={joinDetails([title, detail])}
       onPress={() => onPress()}
       style={layout.row}
     >

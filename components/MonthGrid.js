@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import {
   addMonths,
   getMonthEnd,
@@ -27,6 +27,12 @@ const listWeeks = monthStart => {
 const MonthGrid = ({ monthStart, renderDay, onMonthChange }) => {
   const previousMonth = addMonths(monthStart, -1);
   const nextMonth = addMonths(monthStart, 1);
+
+  const changeMonth = newMonthStart => {
+    AccessibilityInfo.announceForAccessibility(formatMonth(newMonthStart));
+    onMonthChange(newMonthStart);
+  };
+
   return (
     <View>
       <View style={layout.row}>
@@ -34,13 +40,13 @@ const MonthGrid = ({ monthStart, renderDay, onMonthChange }) => {
           label="Previous month"
           icon="chevron-back"
           disabled={!isValidDate(previousMonth)}
-          onPress={() => onMonthChange(previousMonth)}
+          onPress={() => changeMonth(previousMonth)}
         />
         <AppText
           variant="cardTitle"
           role="heading"
           aria-level={2}
-          aria-live="polite"
+
           isCentered
           style={layout.fill}
         >
@@ -50,7 +56,7 @@ const MonthGrid = ({ monthStart, renderDay, onMonthChange }) => {
           label="Next month"
           icon="chevron-forward"
           disabled={!isValidDate(nextMonth)}
-          onPress={() => onMonthChange(nextMonth)}
+          onPress={() => changeMonth(nextMonth)}
         />
       </View>
       <View style={styles.week} aria-hidden>

@@ -1,3 +1,4 @@
+import AppText from './AppText';
 import HouseRow from './HouseRow';
 import Notice from './Notice';
 import ScareHeader from './ScareHeader';
@@ -13,6 +14,9 @@ const NightTracker = ({ eventName, houses, tally, averageLabel, actions }) => (
     />
     {houses.length === 0 && (
       <Notice message="No houses have been announced for this event yet. The night still counts toward your pass." />
+    )}
+    {actions && houses.length > 0 && (
+      <AppText>Tap a house to stamp it.</AppText>
     )}
     {houses.map(({ id, name, stamp }) => (
       <HouseRow

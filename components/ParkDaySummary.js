@@ -31,7 +31,7 @@ const ParkDaySummary = ({ title, titleBadge, day, isOnLight }) => {
 };
 
 const styles = StyleSheet.create({
-  titleRow: { justifyContent: 'space-between', rowGap: 4 },
+  titleRow: { justifyContent: 'space-between', gap: 4 },
   title: { flexShrink: 1 },
 });
 

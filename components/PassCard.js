@@ -10,11 +10,8 @@ import Touchable from './Touchable';
 /** With `onOpen` the card is titled with the pass's name and opens it. `children` are its actions. */
 const PassCard = ({ summary, onOpen, children }) => {
   const isEventPass = summary.pass.kind === 'event';
-  const caption = (
-    <AppText variant="caption">
-      {joinDetails([summary.subtitle, summary.termStatus])}
-    </AppText>
-  );
+  const details = joinDetails([summary.subtitle, summary.termStatus]);
+  const caption = <AppText variant="caption">{details}</AppText>;
   return (
     <Card
       color={isEventPass ? colors.halloweenPanel : colors.greenPanel}
@@ -23,8 +20,7 @@ const PassCard = ({ summary, onOpen, children }) => {
       {onOpen ? (
         <>
           <Touchable
-            label={`Open ${summary.name}`}
-            accessibilityHint={summary.termStatus}
+            label={joinDetails([summary.name, details])}
             onPress={onOpen}
             style={layout.row}
           >

@@ -42,7 +42,7 @@ const PaybackSummary = ({
 };
 
 const styles = StyleSheet.create({
-  row: { columnGap: spacing.gutter },
+  row: { gap: spacing.wide },
   figures: { flexGrow: 1, gap: spacing.small },
   outlook: { flexShrink: 1 },
 });

@@ -23,7 +23,7 @@ const PerkRow = ({
 }) => (
   <View style={layout.row}>
     <Touchable
-      label={joinDetails([perk.title, usesLabel, detail])}
+      label={joinDetails([perk.title, detail, usesLabel, isMuted && 'Muted'])}
       onPress={onUse}
       style={[layout.row, layout.fill]}
     >
@@ -35,7 +35,7 @@ const PerkRow = ({
       <View style={[layout.fill, layout.tightStack]}>
         <AppText variant="label">{perk.title}</AppText>
         <AppText variant="caption">
-          {joinDetails([!canExpire && usesLabel, detail])}
+          {joinDetails([detail, !canExpire && usesLabel])}
         </AppText>
         {canExpire && (
           <BadgeList

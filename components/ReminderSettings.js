@@ -22,7 +22,8 @@ const REMINDERS = [
     setting: 'notifyOnProperty',
     icon: 'location-outline',
     label: 'On-property reminder',
-    detail: 'When you’re at a resort with no visit logged',
+    detail:
+      'Uses your location, even when the app is closed, to ask about a visit when you’re at a resort',
   },
   {
     setting: 'notifyRenewal',

@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
   row: {
     justifyContent: 'space-between',
     alignItems: 'baseline',
-    rowGap: 0,
+
     paddingTop: spacing.small,
   },
   title: { flexShrink: 1 },

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../theme';
+import { joinDetails } from '../utils/text';
 import ListRow from './ListRow';
 import Touchable from './Touchable';
 
@@ -7,8 +8,7 @@ import Touchable from './Touchable';
 const SwitchRow = ({ icon, label, detail, isOn, onChange }) => (
   <Touchable
     role="switch"
-    label={label}
-    accessibilityHint={detail}
+    label={joinDetails([label, detail])}
     aria-checked={isOn}
     onPress={() => onChange(!isOn)}
     style={styles.row}

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { Linking } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { pendingLinkChanged } from '../store/transientSlice';
 import { useAdapters } from './useAdapters';
@@ -7,7 +6,7 @@ import { useAdapters } from './useAdapters';
 /** Holds the launch link and later ones in the store, until the navigator can open them. */
 export const useIncomingLinks = () => {
   const dispatch = useDispatch();
-  const { linking = Linking } = useAdapters();
+  const { linking } = useAdapters();
 
   useEffect(() => {
     const holdLink = url => url && dispatch(pendingLinkChanged(url));

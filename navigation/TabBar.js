@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
@@ -11,6 +11,9 @@ const TAB_ICONS = {
   History: 'time',
 };
 
+// VoiceOver has no trait for "tab".
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
+
 const TabBar = ({ state, navigation, insets }) => (
   <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
     <View role="tablist" style={[layout.column, styles.tabs]}>
@@ -19,7 +22,7 @@ const TabBar = ({ state, navigation, insets }) => (
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             label={name}
             aria-selected={isActive}
             onPress={() => navigation.navigate(name)}

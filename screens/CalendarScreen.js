@@ -83,11 +83,11 @@ const CalendarScreen = ({ navigation }) => {
         keyExtractor={({ event }) => event.id}
         refreshing={catalogStatus.isPulling}
         onRefresh={catalogStatus.refresh}
-        renderItem={({ item: { event, date } }) => (
+        renderItem={({ item: { event, startDate } }) => (
           <Card>
             <EventRow
               description={describeEvent(catalog, event)}
-              date={date}
+              date={startDate}
               onPress={() => openEvent(event.id)}
             />
           </Card>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import Announcement from '../components/Announcement';
 import AppText from '../components/AppText';
 import Illustration from '../components/Illustration';
 import LinkButton from '../components/LinkButton';
@@ -31,7 +32,7 @@ const PAGES = [
   {
     scene: 'location',
     title: 'A nudge at the gate',
-    text: 'Allow location, also in the background, and Gateworth reminds you to log the day when you arrive. Where you are is never stored or sent.',
+    text: 'Gateworth can use your location, even when the app is closed or not in use, to remind you to log the day when you arrive. Where you are is never stored or sent.',
   },
 ];
 
@@ -51,17 +52,16 @@ const OnboardingScreen = () => {
   return (
     <SafeAreaView style={styles.page}>
       <ScrollBody>
-        <View aria-live="polite" style={styles.story}>
+        <View style={styles.story}>
           <Illustration scene={scene} />
-          <AppText
+          <Announcement
+            message={title}
             variant="title"
             color={colors.sage}
             role="heading"
             aria-level={1}
             isCentered
-          >
-            {title}
-          </AppText>
+          />
           <AppText
             variant="input"
             color={colors.textSoft}

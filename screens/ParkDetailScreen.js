@@ -98,7 +98,11 @@ const ParkDetailScreen = ({ navigation, route }) => {
               key={day.date}
               title={formatWeekdayDate(day.date)}
               titleBadge={day.admitsAllPasses && ALL_ADMITTED_BADGE}
-              day={day}
+              day={
+                day.admitsAllPasses
+                  ? { ...day, badges: day.earlyCloseBadges }
+                  : day
+              }
             />
           ))}
         </ListCard>

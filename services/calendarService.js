@@ -57,12 +57,13 @@ export const buildCalendarMonth = (
     }),
   );
   const timeline = occurrences
-    .map(({ event, dates }) => ({
+    .map(({ event }) => ({
       event,
-      date: dates[0],
-      isContinuing: event.dates[0] < monthStart,
+      startDate: event.dates[0] < monthStart ? null : event.dates[0],
     }))
-    .sort((first, second) => first.isContinuing - second.isContinuing);
+    .sort(
+      (first, second) => Number(!first.startDate) - Number(!second.startDate),
+    );
   const unpublishedPassNames = listUnique(
     passes
       .filter(pass =>

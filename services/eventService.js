@@ -58,7 +58,7 @@ export const describeEvent = (catalog, event) => ({
   ),
   season: joinDetails([
     formatDateRange(event.dates[0], event.dates.at(-1)),
-    describeFrequency(event),
+    !event.provisional && describeFrequency(event),
   ]),
   badges: [
     event.provisional && { label: 'Dates to be confirmed', tone: 'warning' },

@@ -84,6 +84,7 @@ export const describeParkDay = ({ catalog, parkDays, passes }, park, date) => {
       .filter(event => event.open && event.close)
       .map(event => `${event.name}: ${formatHours(event)}`),
     badges: [...listAdmissionBadges(admissions), ...earlyCloseBadges],
+    earlyCloseBadges,
     admitsAllPasses:
       admissions.length > 0 &&
       admissions.every(({ status }) => status === 'allowed'),

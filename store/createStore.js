@@ -14,7 +14,7 @@ const discardOtherVersions = async state =>
 
 /** `dependencies` are the adapters and repositories, which thunks get as their third argument. */
 export const createStore = dependencies => {
-  const { storage } = dependencies;
+  const { crashReports, storage } = dependencies;
 
   const persistCache = ({ name, reducer }) =>
     persistReducer(
@@ -28,8 +28,13 @@ export const createStore = dependencies => {
         storage: {
           getItem: key => storage.getItem(key),
           // redux-persist writes after a failed read too, which would replace the cache with nothing.
-          setItem: async (key, text) =>
-            store.getState()[name].hasServerData && storage.setItem(key, text),
+          setItem: async (key, text) => {
+            if (store.getState()[name].hasServerData) {
+              await storage
+                .setItem(key, text)
+                .catch(error => crashReports.captureError(error));
+            }
+          },
         },
       },
       reducer,

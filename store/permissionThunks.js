@@ -6,6 +6,10 @@ import {
   notificationPermissionRead,
 } from './transientSlice';
 
+// iOS returns to 'undetermined' once "Allow Once" has run out.
+const isLocationAllowed = permission =>
+  permission === 'granted' || permission === 'foreground';
+
 /** Reads the permissions without prompting. Revoked location turns its reminder off. */
 export const refreshPermissions =
   () =>
@@ -15,7 +19,7 @@ export const refreshPermissions =
       ? await location.getPermission()
       : null;
     dispatch(locationPermissionRead(permission));
-    if (permission === 'denied') {
+    if (permission && !isLocationAllowed(permission)) {
       await dispatch(updateSettings({ notifyOnProperty: false }));
     }
   };
@@ -38,7 +42,7 @@ const requestLocation =
   async (dispatch, _getState, { location }) => {
     const permission = await location.requestPermission();
     dispatch(locationPermissionRead(permission));
-    if (permission !== 'granted' && permission !== 'foreground') {
+    if (!isLocationAllowed(permission)) {
       throw new RuleError(
         'Without location, the on-property reminder stays off.',
       );

@@ -23,10 +23,12 @@ export const loadStore =
       }
       dispatch(loadStarted());
       try {
-        const [records] = await Promise.all([
-          readRecords(storage, createDefaultRecords(createUuid())),
-          loadCaches(),
-        ]);
+        const records = await readRecords(
+          storage,
+          createDefaultRecords(createUuid()),
+        );
+        // The caches are read only once, so they wait until storage is known to work.
+        await loadCaches();
         dispatch(recordsStored(records));
       } catch (error) {
         crashReports.captureError(error);

@@ -1,12 +1,8 @@
 import axios from 'axios';
 import { clock as systemClock } from '../../adapters/clockAdapter';
-import { storage as asyncStorage } from '../../adapters/storageAdapter';
+import { storage } from '../../adapters/storageAdapter';
 import BrowserDateInput from '../../backoffice/components/BrowserDateInput';
-import { createFakeBilling } from '../fakes/fakeBilling';
-import { createFakeLocation } from '../fakes/fakeLocation';
-import { createFakeNotifications } from '../fakes/fakeNotifications';
-import { createFakePush } from '../fakes/fakePush';
-import { createFaultyStorage } from '../fakes/faultyStorage';
+import { createFakeAdapters } from '../fakes/fakeAdapters';
 import { files, sharing } from './browserFiles';
 import { linking } from './browserLinking';
 
@@ -31,21 +27,11 @@ const createServerConfig = device => ({
   },
 });
 
-export const createBrowserAdapters = device => {
-  const clock = createOffsetClock(device);
-  return {
-    clock,
-    files,
-    linking,
-    sharing,
-    DateInput: BrowserDateInput,
-    createUuid: () => crypto.randomUUID(),
-    server: createServerConfig(device),
-    storage: createFaultyStorage({ storage: asyncStorage, device }),
-    notifications: createFakeNotifications({ device, clock }),
-    location: createFakeLocation({ device }),
-    billing: createFakeBilling({ storage: asyncStorage, clock, device }),
-    push: createFakePush(),
-    crashReports: { setInstallId: () => {}, captureError: console.error },
-  };
-};
+export const createBrowserAdapters = device => ({
+  ...createFakeAdapters({ device, clock: createOffsetClock(device), storage }),
+  files,
+  linking,
+  sharing,
+  DateInput: BrowserDateInput,
+  server: createServerConfig(device),
+});

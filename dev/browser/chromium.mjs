@@ -4,7 +4,7 @@ import { chromium } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export const findChromium = () => {
+const findChromium = () => {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     process.env.PATH.split(path.delimiter)

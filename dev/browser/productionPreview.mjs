@@ -11,8 +11,6 @@ export const startProductionPreview = async serverUrl => {
     logLevel: 'error',
     define: {
       'import.meta.env.VITE_SERVER_URL': JSON.stringify(serverUrl),
-      // Jest sets NODE_ENV to "test", which would select React's development build.
-      'process.env.NODE_ENV': JSON.stringify('production'),
     },
     build: { outDir },
     preview: { host: '127.0.0.1', port: 0 },

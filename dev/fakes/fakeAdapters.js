@@ -1,0 +1,17 @@
+import { createFakeBilling } from './fakeBilling';
+import { createFakeLocation } from './fakeLocation';
+import { createFakeNotifications } from './fakeNotifications';
+import { createFakePush } from './fakePush';
+import { createFaultyStorage } from './faultyStorage';
+
+/** The stand-ins that the browser preview, the tests and the benchmarks share. */
+export const createFakeAdapters = ({ device, clock, storage }) => ({
+  clock,
+  createUuid: () => crypto.randomUUID(),
+  storage: createFaultyStorage({ storage, device }),
+  notifications: createFakeNotifications({ device, clock }),
+  location: createFakeLocation({ device }),
+  billing: createFakeBilling({ storage, clock, device }),
+  push: createFakePush(),
+  crashReports: { setInstallId: () => {}, captureError: console.error },
+});
