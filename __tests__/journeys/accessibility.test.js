@@ -1,0 +1,95 @@
+import { SAMPLE_FACTS } from '../../dev/sampleData/sampleFacts.mjs';
+import { addDays } from '../../functions/contract/calendarDates';
+import { listAccessibilityFaults } from '../support/accessibility';
+import { getToday, setUpJourneys } from '../support/journey';
+
+const { blockedTier, earlyClose, perkTier, seasons } = SAMPLE_FACTS;
+const { openApp } = setUpJourneys();
+
+// A step is the name of a button to press, or a function. The screen is audited after each.
+const ROUTES = {
+  'the empty screens': [
+    ...['Parks', 'Calendar', 'History', 'Home'].map(
+      tabName => app => app.openTab(tabName),
+    ),
+    'Add your first pass',
+    'Save pass',
+    'Back',
+    'Settings',
+    /^Privacy/,
+    'Back',
+    'Upgrade',
+    'Restore purchase',
+    app =>
+      app.page.goto('/halloween').then(() => app.readText('Get an event pass')),
+  ],
+  'a pass': [
+    app => app.addPass(perkTier, { 'Price paid': '100' }),
+    'Log visit',
+    'Save visit',
+    'Keep going',
+    'Log perk use',
+    'Save perk use',
+    /^Is it worth renewing/,
+    'Back',
+    'Delete pass',
+    'Cancel',
+    'Back',
+    app => app.openTab('History'),
+  ],
+  'the parks': [
+    app => app.addPass(blockedTier),
+    'Back',
+    new RegExp(`^${earlyClose.parkName}`),
+    'Back',
+    app => app.openTab('Calendar'),
+    /^Today\./,
+    app => app.screen.getByRole('dialog').getByRole('button').first().click(),
+  ],
+  'a season': [
+    app => app.buyPro(),
+    app => app.addPass(seasons[0]),
+    'Add night',
+    /^Tonight/,
+    /^Stamp /,
+    'Finish night',
+    'Done',
+  ],
+  'past terms and files': [
+    app =>
+      app.addPass(perkTier, { 'Purchase date': addDays(getToday(), -370) }),
+    'Back',
+    'Renew',
+    app => app.submitForm('Save pass'),
+    'Back',
+    /^Past passes/,
+    'Back',
+    'Settings',
+    async app =>
+      app
+        .uploadFile('Restore backup', await app.downloadFile('Back up'))
+        .then(() => app.readText('In this file')),
+    'Back',
+    app =>
+      app.uploadFile('Import visits', {
+        name: 'days.csv',
+        buffer: Buffer.from(`Date,Park\n${getToday()},MK\nsoon,MK`),
+      }),
+    'Change columns',
+  ],
+};
+
+test.each(Object.entries(ROUTES))(
+  'no serious fault or small control at 320 wide in %s',
+  async (_name, steps) => {
+    const app = await openApp({ viewport: { width: 320, height: 640 } });
+    const faults = new Set();
+    for (const step of ['Next', 'Skip', ...steps]) {
+      await (typeof step === 'function' ? step(app) : app.press(step));
+      (await listAccessibilityFaults(app.page)).forEach(fault =>
+        faults.add(fault),
+      );
+    }
+    expect([...faults]).toEqual([]);
+  },
+);

@@ -1,0 +1,101 @@
+import { screen } from '@testing-library/react-native';
+import fc from 'fast-check';
+import { getLinkState } from '../../navigation/linking';
+import { savePass } from '../../store/ledgerThunks';
+import { buildContext, buildPassFields } from '../support/builders';
+import { pressControl, renderApp, typeText } from '../support/renderApp';
+import { launchPhone, TestPhone } from '../support/testPhone';
+
+jest.useFakeTimers();
+
+const LINK_TITLES = [
+  ['gateworth://pass/pass', 'Gold'],
+  ['gateworth://park/castle', 'Castle Park'],
+  ['gateworth://event/concert?from=mail', 'Concert'],
+];
+
+let phone;
+
+const expectHome = () =>
+  expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+
+beforeEach(async () => {
+  phone = await launchPhone();
+  await phone.dispatch(savePass(buildPassFields()));
+});
+
+test.each(LINK_TITLES)('%s opens on a cold start', async (link, title) => {
+  await renderApp(phone, link);
+  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
+test.each(LINK_TITLES)(
+  '%s opens while running, with Home behind it',
+  async (link, title) => {
+    const deliverLink = await renderApp(phone);
+    await pressControl('History');
+    await deliverLink(link);
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+    await pressControl('Back');
+    expectHome();
+  },
+);
+
+test.each([
+  'pass/deleted',
+  'park/atlantis',
+  'event/none',
+  'park/constructor',
+  'pass/%E0%A4%A',
+  'pass',
+  'Settings',
+])('%s opens Home', async path => {
+  await renderApp(phone, `gateworth://${path}`);
+  expectHome();
+});
+
+test('a park link waits for the first catalog', async () => {
+  const newPhone = new TestPhone({ deviceState: { isOffline: true } });
+  await renderApp(newPhone, 'gateworth://park/castle');
+  newPhone.device.setState({ isOffline: false });
+  await pressControl('Retry');
+  expect(
+    screen.getByRole('heading', { name: 'Castle Park' }),
+  ).toBeOnTheScreen();
+});
+
+test('a link is held while the store cannot be read', async () => {
+  phone.device.setState({ failsReads: true });
+  await renderApp(phone, 'gateworth://pass/pass');
+  phone.device.setState({ failsReads: false });
+  await pressControl('Retry');
+  expect(screen.getByRole('heading', { name: 'Gold' })).toBeOnTheScreen();
+});
+
+test('a link asks before it replaces a half-typed form', async () => {
+  const deliverLink = await renderApp(phone);
+  await pressControl('Log visit');
+  typeText('Note', 'Fireworks');
+  await deliverLink('gateworth://park/castle');
+  await pressControl('Discard');
+  expect(
+    screen.getByRole('heading', { name: 'Castle Park' }),
+  ).toBeOnTheScreen();
+});
+
+test('any link gives a state with Home at the bottom', () => {
+  const context = buildContext([]);
+  const segmentArbitrary = fc.oneof(
+    fc.constantFrom('pass', 'park', 'visit', 'halloween', '', '%', '__proto__'),
+    fc.string(),
+  );
+  fc.assert(
+    fc.property(fc.array(segmentArbitrary, { maxLength: 5 }), segments => {
+      expect(
+        getLinkState(context, `gateworth://${segments.join('/')}`).routes[0]
+          .name,
+      ).toBe('Tabs');
+    }),
+    { seed: 9, numRuns: 2000 },
+  );
+});

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { addNight, savePass } from '../../store/ledgerThunks';
+import { purchasePro } from '../../store/planThunks';
+import { buildPassFields, EVENT_PASS_FIELDS, TODAY } from '../support/builders';
+import { pressControl, renderApp } from '../support/renderApp';
+import { launchPhone } from '../support/testPhone';
+
+jest.useFakeTimers();
+
+let phone;
+
+beforeEach(async () => {
+  phone = await launchPhone();
+  await phone.dispatch(purchasePro());
+  await phone.dispatch(savePass(buildPassFields(EVENT_PASS_FIELDS)));
+  await phone.dispatch(
+    addNight({ id: 'night', passId: EVENT_PASS_FIELDS.id, date: TODAY }),
+  );
+  await renderApp(phone);
+  await pressControl('Continue tonight');
+});
+
+test('a stamp redraws only its own row', async () => {
+  const houseNames = ['The Crypt', 'The Asylum', 'The Swamp', 'The Attic'];
+  // A redrawn element gets a new props object.
+  const getProps = name => screen.getByText(name).props;
+  const previousProps = houseNames.map(getProps);
+  await pressControl('Stamp The Crypt');
+  expect(
+    houseNames.filter((name, index) => getProps(name) !== previousProps[index]),
+  ).toEqual(['The Crypt']);
+});
+
+test('a cancelled share shows no error', async () => {
+  phone.adapters.sharing.shareView.mockResolvedValue(false);
+  await pressControl('Finish night');
+  await pressControl('Share');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a failed share can be tried again', async () => {
+  phone.adapters.sharing.shareView.mockRejectedValueOnce(
+    new Error('capture failed'),
+  );
+  await pressControl('Finish night');
+  await pressControl('Share');
+  expect(screen.getByText(/couldn’t be shared/)).toBeOnTheScreen();
+  await pressControl('Share');
+  expect(phone.adapters.sharing.shareView).toHaveBeenCalledTimes(2);
+});
+
+test('deleting a night asks, then removes its visit too', async () => {
+  await pressControl('Delete night');
+  await pressControl('Delete');
+  expect(phone.getRecords().ledgers[EVENT_PASS_FIELDS.id]).toMatchObject({
+    nights: [],
+    visits: [],
+  });
+});

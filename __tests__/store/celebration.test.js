@@ -1,0 +1,47 @@
+import {
+  deleteEntry,
+  logVisits,
+  savePass,
+  saveRedemption,
+} from '../../store/ledgerThunks';
+import { selectCelebratedSummaries } from '../../store/passSelectors';
+import {
+  buildPassFields,
+  buildRedemption,
+  buildVisit,
+} from '../support/builders';
+import { launchPhone } from '../support/testPhone';
+
+jest.useFakeTimers();
+
+let phone;
+
+beforeEach(async () => {
+  phone = await launchPhone();
+  await phone.dispatch(savePass(buildPassFields({ pricePaid: 17000 })));
+  await phone.dispatch(logVisits([buildVisit()]));
+});
+
+test('a pass below its price is not celebrated', () => {
+  expect(phone.select(selectCelebratedSummaries)).toEqual([]);
+});
+
+test.each([
+  ['a visit', logVisits([buildVisit()])],
+  ['a perk use', saveRedemption(buildRedemption())],
+  ['a lower price', savePass(buildPassFields({ pricePaid: 16000 }))],
+])('%s that crosses the price is celebrated', async (_name, thunk) => {
+  await phone.dispatch(thunk);
+  expect(phone.select(selectCelebratedSummaries)).toMatchObject([
+    { name: 'Gold' },
+  ]);
+});
+
+test('crossing the price again after a restart is not celebrated', async () => {
+  const visit = buildVisit();
+  await phone.dispatch(logVisits([visit]));
+  await phone.dispatch(deleteEntry(visit));
+  await phone.launchApp();
+  await phone.dispatch(logVisits([buildVisit()]));
+  expect(phone.select(selectCelebratedSummaries)).toEqual([]);
+});

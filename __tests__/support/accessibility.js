@@ -1,0 +1,29 @@
+import axe from 'axe-core';
+
+const CONTROL_SELECTOR =
+  'button, input, select, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
+
+/** Serious axe-core violations and undersized controls on the page, outside the preview's panel. */
+export const listAccessibilityFaults = async page => {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() =>
+    window.axe.run({ exclude: ['#controls'] }),
+  );
+  const smallControls = await page
+    .locator('body > :not(#controls)')
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll(controls =>
+      controls
+        .filter(
+          control => Math.min(control.offsetWidth, control.offsetHeight) < 44,
+        )
+        .map(control => control.outerHTML),
+    );
+  return [
+    ...violations
+      .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+    ...smallControls.map(html => `under 44 points: ${html}`),
+  ].map(fault => fault.slice(0, 300));
+};

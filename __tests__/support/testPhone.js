@@ -1,0 +1,135 @@
+import { createFakeAdapters } from '../../dev/fakes/fakeAdapters';
+import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
+import { createSimulatedDevice } from '../../dev/fakes/simulatedDevice';
+import { addDays, listDates } from '../../functions/contract/calendarDates';
+import { buildParkDay } from '../../functions/contract/parkDays';
+import { toTimestamp } from '../../functions/contract/parkTime';
+import { createRuntime } from '../../runtime';
+import { refreshExternalState } from '../../store/foregroundThunks';
+import { selectRecords } from '../../store/selectors';
+import { TODAY } from './builders';
+import { CATALOG_RECORDS } from './testCatalog';
+
+const ETAG = '"catalog-1"';
+
+/** Lets the store's listeners finish. Needs Jest's fake timers. */
+export const flushListeners = () => jest.advanceTimersByTimeAsync(200);
+
+/** A phone whose storage, clock and notifications outlive each launch of the app. */
+export class TestPhone {
+  now = toTimestamp(TODAY, '12:00');
+  requests = [];
+  // By `${parkId} ${date}`.
+  parkDayExceptions = {};
+  clockListeners = new Set();
+
+  constructor({ storedValues, deviceState, adapters } = {}) {
+    this.storage = createMemoryStorage(storedValues);
+    this.device = createSimulatedDevice(deviceState);
+    this.adapterOverrides = adapters;
+  }
+
+  async answerRequest(request) {
+    if (this.device.getState().isOffline) {
+      throw new Error('Network Error');
+    }
+    this.requests.push(request);
+    if (request.url === '/catalog') {
+      return request.headers['If-None-Match'] === ETAG
+        ? { status: 304 }
+        : {
+            status: 200,
+            headers: { etag: ETAG },
+            data: {
+              ...CATALOG_RECORDS,
+              serverTime: new Date(this.now).toISOString(),
+            },
+          };
+    }
+    if (request.url === '/parkDays') {
+      const dates = listDates(
+        request.params.date,
+        addDays(request.params.date, request.params.days - 1),
+      );
+      const parkDays = dates.flatMap(date =>
+        CATALOG_RECORDS.parks.map(park =>
+          buildParkDay(
+            park,
+            date,
+            this.parkDayExceptions[`${park.id} ${date}`],
+          ),
+        ),
+      );
+      return { status: 200, data: { parkDays } };
+    }
+    return { status: 204 };
+  }
+
+  /** Starts a new process, as the system does for a background task. */
+  startRuntime() {
+    this.clockListeners.clear();
+    const clock = {
+      now: () => this.now,
+      subscribe: listener => this.clockListeners.add(listener),
+    };
+    this.adapters = {
+      ...createFakeAdapters({
+        device: this.device,
+        clock,
+        storage: this.storage,
+      }),
+      server: { adapter: request => this.answerRequest(request) },
+      crashReports: { setInstallId: jest.fn(), captureError: jest.fn() },
+      sharing: {
+        shareFile: jest.fn(async () => true),
+        shareView: jest.fn(async () => true),
+      },
+      files: { pickFile: jest.fn(async () => null) },
+      ...this.adapterOverrides,
+    };
+    this.runtime = createRuntime(this.adapters);
+    this.adapters.push?.watchStore(this.runtime.store);
+  }
+
+  /** Starts the app in the foreground, without its screens. */
+  async launchApp() {
+    this.startRuntime();
+    await flushListeners();
+    await this.dispatch(refreshExternalState());
+    return this;
+  }
+
+  async dispatch(thunk) {
+    const result = await this.runtime.store.dispatch(thunk);
+    await flushListeners();
+    return result;
+  }
+
+  select(selector) {
+    return selector(this.runtime.store.getState());
+  }
+
+  getRecords() {
+    return this.select(selectRecords);
+  }
+
+  async setClock(date, time) {
+    this.now = toTimestamp(date, time);
+    this.clockListeners.forEach(listener => listener());
+    await flushListeners();
+  }
+
+  provideFile(text, size = text.length) {
+    this.adapters.files.pickFile.mockResolvedValue({
+      name: 'file',
+      size,
+      readText: async () => text,
+    });
+  }
+
+  getSharedText() {
+    return this.adapters.sharing.shareFile.mock.lastCall[0].text;
+  }
+}
+
+export const launchPhone = options => new TestPhone(options).launchApp();
