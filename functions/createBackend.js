@@ -1,25 +1,42 @@
 import { createCrowdRepository } from './repositories/crowdRepository.js';
 import { createInstallRepository } from './repositories/installRepository.js';
+import { createKeyRepository } from './repositories/keyRepository.js';
 import { createRecordRepository } from './repositories/recordRepository.js';
+import { createWaitRepository } from './repositories/waitRepository.js';
 import { createCatalogService } from './services/catalogService.js';
+import { createEditorService } from './services/editorService.js';
 import { createInstallService } from './services/installService.js';
+import { createKeyService } from './services/keyService.js';
 import { createParkDayService } from './services/parkDayService.js';
 import { createPublishingService } from './services/publishingService.js';
+import { createWaitService } from './services/waitService.js';
 
 /** Builds the repositories and services. `clock.now()` returns epoch milliseconds. */
 export const createBackend = (firestore, clock = Date) => {
+  const crowdRepository = createCrowdRepository(firestore);
   const repositories = {
-    crowdRepository: createCrowdRepository(firestore),
+    crowdRepository,
     installRepository: createInstallRepository(firestore),
+    keyRepository: createKeyRepository(firestore),
     recordRepository: createRecordRepository(firestore),
+    waitRepository: createWaitRepository(firestore, crowdRepository),
   };
   const catalogService = createCatalogService({ ...repositories, clock });
-  const dependencies = { ...repositories, catalogService, clock };
+  const publishingService = createPublishingService({ ...repositories, clock });
+  const dependencies = {
+    ...repositories,
+    catalogService,
+    publishingService,
+    clock,
+  };
   return {
     ...repositories,
     catalogService,
+    publishingService,
+    editorService: createEditorService(dependencies),
     installService: createInstallService(dependencies),
+    keyService: createKeyService(dependencies),
     parkDayService: createParkDayService(dependencies),
-    publishingService: createPublishingService(dependencies),
+    waitService: createWaitService(dependencies),
   };
 };

@@ -1,10 +1,13 @@
+import { fileURLToPath } from 'node:url';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { createBackend } from './createBackend.js';
+import { createBackOfficeHandler } from './handlers/backOfficeHandler.js';
 import { createCatalogHandler } from './handlers/catalogHandler.js';
 import { createParkDaysHandler } from './handlers/parkDaysHandler.js';
 import { createRegisterInstallHandler } from './handlers/registerInstallHandler.js';
+import { createWaitTimesHandler } from './handlers/waitTimesHandler.js';
 
 const PUBLIC_OPTIONS = {
   region: 'us-central1',
@@ -13,6 +16,13 @@ const PUBLIC_OPTIONS = {
   // Caps the bill, and Firestore reads, which are per instance.
   maxInstances: 10,
 };
+
+// These check a key themselves, and no other origin's page may call them.
+const KEYED_OPTIONS = { ...PUBLIC_OPTIONS, cors: false, maxInstances: 2 };
+
+const PAGE_DIRECTORY = fileURLToPath(
+  new URL('backoffice-dist', import.meta.url),
+);
 
 const backend = createBackend(getFirestore(initializeApp()));
 
@@ -26,4 +36,15 @@ export const parkDays = onRequest(
 export const registerInstall = onRequest(
   PUBLIC_OPTIONS,
   createRegisterInstallHandler(backend),
+);
+
+export const backoffice = onRequest(
+  KEYED_OPTIONS,
+  createBackOfficeHandler(backend, PAGE_DIRECTORY),
+);
+
+export const waitTimes = onRequest(
+  // The day's first batch summarizes a year of every park's waits.
+  { ...KEYED_OPTIONS, memory: '512MiB', timeoutSeconds: 120 },
+  createWaitTimesHandler(backend),
 );

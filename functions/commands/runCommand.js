@@ -4,17 +4,21 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createBackend } from '../createBackend.js';
 
 /**
- * Runs `command(backend)` on the project named by --project, with Application
- * Default Credentials, and prints its result or its error.
+ * Runs `command(backend, { values, positionals })` on the project named by
+ * --project, with Application Default Credentials, and prints its result or its
+ * error. `options` are further options for parseArgs.
  */
-export const runCommand = async command => {
+export const runCommand = async (command, options) => {
   try {
-    const { values } = parseArgs({ options: { project: { type: 'string' } } });
-    if (!values.project) {
+    const commandLine = parseArgs({
+      options: { project: { type: 'string' }, ...options },
+      allowPositionals: true,
+    });
+    if (!commandLine.values.project) {
       throw new Error('Name the Firebase project with --project PROJECT_ID.');
     }
-    const app = initializeApp({ projectId: values.project });
-    console.log(await command(createBackend(getFirestore(app))));
+    const app = initializeApp({ projectId: commandLine.values.project });
+    console.log(await command(createBackend(getFirestore(app)), commandLine));
   } catch (error) {
     console.error(error.message);
     process.exitCode = 1;

@@ -40,11 +40,14 @@ const createDegreesSchema = limit => {
   );
 };
 
-const GeofenceSchema = v.object({
-  lat: createDegreesSchema(90),
-  lon: createDegreesSchema(180),
-  radiusM: createIntegerSchema(50, 20000, 'Enter 50 to 20,000 meters.'),
-});
+const GeofenceSchema = v.object(
+  {
+    lat: createDegreesSchema(90),
+    lon: createDegreesSchema(180),
+    radiusM: createIntegerSchema(50, 20000, 'Enter 50 to 20,000 meters.'),
+  },
+  'Enter a latitude, a longitude and a radius.',
+);
 
 const HoursSchema = v.object({ open: TimeSchema, close: TimeSchema });
 

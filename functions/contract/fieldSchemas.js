@@ -7,8 +7,11 @@ export const MAX_AMOUNT_CENTS = 100000 * 100;
 export const IdSchema = v.pipe(
   v.string('Choose one.'),
   v.regex(/^[\w-]{1,100}$/, 'Choose one.'),
-  // Ids are used as object keys.
-  v.check(id => !(id in Object.prototype), 'That name is reserved.'),
+  // Ids are used as object keys and as Firestore names, where `__x__` is reserved.
+  v.check(
+    id => !(id in Object.prototype) && !id.startsWith('__'),
+    'That name is reserved.',
+  ),
 );
 
 export const DateSchema = v.custom(isValidDate, 'Choose a date.');

@@ -1,5 +1,5 @@
 import { getWeekday, HOUR_MS } from './calendarDates.js';
-import { toClosingMinutes } from './parkTime.js';
+import { toClosingMinutes, toMinutes } from './parkTime.js';
 
 export const MAX_PARK_DAY_COUNT = 62;
 export const CROWD_MAX_AGE_MS = 2 * HOUR_MS;
@@ -37,3 +37,7 @@ export const buildParkDay = (park, date, exception = {}) => {
 /** Returns null where the word is missing or older than CROWD_MAX_AGE_MS. */
 export const getFreshCrowd = ({ crowd, updatedAt }, now) =>
   crowd && now - Date.parse(updatedAt) <= CROWD_MAX_AGE_MS ? crowd : null;
+
+/** `time` is on the ParkDay's own date, so the hours after midnight are not open. */
+export const isOpenAt = ({ closed, open, close }, time) =>
+  !closed && time >= open && toMinutes(time) < toClosingMinutes(open, close);

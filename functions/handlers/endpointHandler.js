@@ -2,7 +2,7 @@ import express from 'express';
 import { ApiError } from '../services/ApiError.js';
 import { handleError } from './errorHandler.js';
 
-const requireMethod = method => (request, response, next) => {
+export const requireMethod = method => (request, response, next) => {
   if (request.method !== method) {
     response.set('Allow', method);
     throw new ApiError(
@@ -14,10 +14,25 @@ const requireMethod = method => (request, response, next) => {
   next();
 };
 
-/** Builds the Express app of a function that runs `middleware` for one HTTP `method`. */
-export const createEndpointHandler = (method, ...middleware) =>
+export const requireJsonBody = (request, _response, next) => {
+  if (!request.is('application/json')) {
+    throw new ApiError(
+      415,
+      'unsupported_media_type',
+      'Expected a body with Content-Type application/json.',
+    );
+  }
+  next();
+};
+
+/** Builds the Express app of a function that runs `middleware`. */
+export const createExpressApp = (...middleware) =>
   express()
     .disable('x-powered-by')
     // Google's front end appends the caller's address to X-Forwarded-For.
     .set('trust proxy', 1)
-    .use(requireMethod(method), ...middleware, handleError);
+    .use(...middleware, handleError);
+
+/** As createExpressApp, for one HTTP `method`. */
+export const createEndpointHandler = (method, ...middleware) =>
+  createExpressApp(requireMethod(method), ...middleware);

@@ -8,19 +8,25 @@ const matchesEtag = (request, etag) =>
     .map(removeWeakPrefix)
     .includes(removeWeakPrefix(etag));
 
-/** Builds middleware that sends the result of `getPayload(request)`, or a 304. */
-export const createPayloadHandler = getPayload => async (request, response) => {
-  const { json, gzippedJson, etag } = await getPayload(request);
-  response.vary('Accept-Encoding').set({
-    'Access-Control-Expose-Headers': 'ETag',
-    'Cache-Control': 'no-cache',
-    ETag: etag,
-  });
-  if (matchesEtag(request, etag)) {
-    response.status(304).end();
-  } else if (request.acceptsEncodings('gzip')) {
+export const sendPayload = (request, response, { json, gzippedJson }) => {
+  if (request.acceptsEncodings('gzip')) {
     response.type('json').set('Content-Encoding', 'gzip').send(gzippedJson);
   } else {
     response.type('json').send(json);
+  }
+};
+
+/** Builds middleware that sends the result of `getPayload(request)`, or a 304. */
+export const createPayloadHandler = getPayload => async (request, response) => {
+  const payload = await getPayload(request);
+  response.vary('Accept-Encoding').set({
+    'Access-Control-Expose-Headers': 'ETag',
+    'Cache-Control': 'no-cache',
+    ETag: payload.etag,
+  });
+  if (matchesEtag(request, payload.etag)) {
+    response.status(304).end();
+  } else {
+    sendPayload(request, response, payload);
   }
 };

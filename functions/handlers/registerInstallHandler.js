@@ -1,5 +1,4 @@
-import { ApiError } from '../services/ApiError.js';
-import { createEndpointHandler } from './endpointHandler.js';
+import { createEndpointHandler, requireJsonBody } from './endpointHandler.js';
 import { limitBodySize, limitRequestRate } from './limitHandler.js';
 
 // A phone registers about once a month, so a park's shared Wi-Fi stays far below this.
@@ -11,14 +10,8 @@ export const createRegisterInstallHandler = ({ installService }) =>
     'POST',
     limitRequestRate(REGISTRATIONS_PER_MINUTE),
     limitBodySize(MAX_BODY_BYTES),
+    requireJsonBody,
     async (request, response) => {
-      if (!request.is('application/json')) {
-        throw new ApiError(
-          415,
-          'unsupported_media_type',
-          'Expected a body with Content-Type application/json.',
-        );
-      }
       await installService.registerInstall(request.body);
       response.status(204).end();
     },

@@ -1,17 +1,37 @@
-/** Keeps every park's latest crowd word in one document, so serving them is one read. */
+/**
+ * Keeps every park's latest crowd words in one document, so serving them is one read.
+ * A word is { date, crowd, updatedAt, changedBy? }. An editor's and the computed one
+ * have separate fields, so neither writer needs a read.
+ */
 export const createCrowdRepository = firestore => {
   const documentRef = firestore.doc('crowdWords/latest');
 
+  const mergeWords = (writer, source, wordsByParkId) => {
+    const parkIds = Object.keys(wordsByParkId);
+    if (parkIds.length > 0) {
+      const fields = Object.fromEntries(
+        parkIds.map(parkId => [parkId, { [source]: wordsByParkId[parkId] }]),
+      );
+      writer.set(documentRef, fields, { merge: true });
+    }
+  };
+
   return {
-    /** Returns { [parkId]: { date, crowd, updatedAt } }. */
+    /** Returns { [parkId]: { editor?, computed? } }. */
     async readCrowdWords() {
       const document = await documentRef.get();
       return document.data() ?? {};
     },
 
-    /** Merges `wordsByParkId` into the stored words, without a read. */
-    async saveCrowdWords(wordsByParkId) {
-      await documentRef.set(wordsByParkId, { merge: true });
+    /** A null word withdraws the park's stored one. */
+    async saveEditorWords(wordsByParkId) {
+      const batch = firestore.batch();
+      mergeWords(batch, 'editor', wordsByParkId);
+      await batch.commit();
+    },
+
+    saveComputedWords(transaction, wordsByParkId) {
+      mergeWords(transaction, 'computed', wordsByParkId);
     },
   };
 };

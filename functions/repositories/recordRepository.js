@@ -1,9 +1,14 @@
-import { gunzipSync, gzipSync } from 'node:zlib';
 import {
   CATALOG_RECORD_TYPES,
   createRecordSet,
   RECORD_TYPES,
 } from '../contract/recordTypes.js';
+import {
+  assertFitsDocument,
+  compressJson,
+  decompressJson,
+  TRANSACTION_OPTIONS,
+} from './sharedDocuments.js';
 
 // Hours are published apart, so that a daily change keeps the catalog's ETag.
 const SNAPSHOT_TYPES = {
@@ -12,13 +17,13 @@ const SNAPSHOT_TYPES = {
 };
 const SNAPSHOT_NAMES = Object.keys(SNAPSHOT_TYPES);
 
-// Every save contends for the snapshots, so the default of 5 attempts is too few.
-const TRANSACTION_OPTIONS = { maxAttempts: 15 };
-
 const decodeRecords = document =>
   document.exists
-    ? JSON.parse(gunzipSync(document.get('gzippedRecords')))
+    ? decompressJson(document.get('gzippedRecords'))
     : createRecordSet(() => [], SNAPSHOT_TYPES[document.id]);
+
+const mergeSnapshots = documents =>
+  Object.assign({}, ...documents.map(decodeRecords));
 
 /**
  * Stores one document per record, and snapshots that hold a gzipped copy of all
@@ -36,10 +41,9 @@ export const createRecordRepository = firestore => {
       type => records[type],
       SNAPSHOT_TYPES[name],
     );
-    transaction.set(getSnapshotRef(name), {
-      publishedAt,
-      gzippedRecords: gzipSync(JSON.stringify(snapshotRecords)),
-    });
+    const gzippedRecords = compressJson(snapshotRecords);
+    assertFitsDocument([gzippedRecords], `The ${name} snapshot`);
+    transaction.set(getSnapshotRef(name), { publishedAt, gzippedRecords });
   };
 
   return {
@@ -55,6 +59,13 @@ export const createRecordRepository = firestore => {
       };
     },
 
+    /** Returns every record, in two reads. */
+    async readRecords() {
+      return mergeSnapshots(
+        await firestore.getAll(...SNAPSHOT_NAMES.map(getSnapshotRef)),
+      );
+    },
+
     /**
      * Calls `update(currentRecords)`, again on contention, and stores and returns
      * its { records, changedRecords, publishedAt }. Costs two reads an attempt.
@@ -62,9 +73,7 @@ export const createRecordRepository = firestore => {
     updateRecords(update) {
       return firestore.runTransaction(async transaction => {
         const documents = await lockSnapshots(transaction);
-        const result = update(
-          Object.assign({}, ...documents.map(decodeRecords)),
-        );
+        const result = update(mergeSnapshots(documents));
         const { records, changedRecords, publishedAt } = result;
         for (const type of RECORD_TYPES) {
           for (const record of changedRecords[type]) {

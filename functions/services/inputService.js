@@ -16,3 +16,16 @@ export const parseInput = (schema, input, errorCode) => {
   const message = field ? `${field}: ${issue.message}` : issue.message;
   throw new ApiError(400, errorCode, message.slice(0, MAX_MESSAGE_LENGTH));
 };
+
+/** Returns the park with `parkId`, or throws a 404 that names the input `field`. */
+export const getPark = (parks, parkId, field) => {
+  const park = parks.find(({ id }) => id === parkId);
+  if (!park) {
+    throw new ApiError(
+      404,
+      'unknown_park',
+      `${field}: Unknown park "${parkId}".`,
+    );
+  }
+  return park;
+};

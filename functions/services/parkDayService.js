@@ -12,7 +12,8 @@ import { getParkDate } from '../contract/parkTime.js';
 import { getHoursExceptionId } from '../contract/recordTypes.js';
 import { ApiError } from './ApiError.js';
 import { createCachedLoader } from './cacheService.js';
-import { parseInput } from './inputService.js';
+import { selectCrowdWord } from './crowdWordService.js';
+import { getPark, parseInput } from './inputService.js';
 import { createPayload } from './payloadService.js';
 
 export const MAX_CACHED_PAYLOADS = 200;
@@ -63,24 +64,16 @@ const parseQuery = (query, now) => {
   return { startDate, endDate, parkIds };
 };
 
-const getPark = (parks, parkId) => {
-  const park = parks.find(({ id }) => id === parkId);
-  if (!park) {
-    throw new ApiError(
-      404,
-      'unknown_park',
-      `parkIds: Unknown park "${parkId}".`,
-    );
-  }
-  return park;
-};
-
-const buildParkDayWithCrowd = (park, date, { exceptionsById, crowdWords }) => {
+const buildParkDayWithCrowd = (
+  park,
+  date,
+  { exceptionsById, crowdWords, loadedAt },
+) => {
   const exception = exceptionsById.get(
     getHoursExceptionId({ parkId: park.id, date }),
   );
   const parkDay = buildParkDay(park, date, exception);
-  const word = crowdWords[park.id];
+  const word = selectCrowdWord(crowdWords[park.id], loadedAt);
   return word?.date === date
     ? { ...parkDay, crowd: word.crowd, updatedAt: word.updatedAt }
     : parkDay;
@@ -100,6 +93,7 @@ export const createParkDayService = ({
     const exceptions = hoursSnapshot?.records.hoursExceptions ?? [];
     return {
       crowdWords,
+      loadedAt: clock.now(),
       exceptionsById: new Map(
         exceptions.map(exception => [
           getHoursExceptionId(exception),
@@ -137,7 +131,8 @@ export const createParkDayService = ({
       }
 
       const parks =
-        parkIds?.map(parkId => getPark(catalog.parks, parkId)) ?? catalog.parks;
+        parkIds?.map(parkId => getPark(catalog.parks, parkId, 'parkIds')) ??
+        catalog.parks;
       const dates = listDates(startDate, endDate);
       const payload = createPayload({
         parkDays: parks.flatMap(park =>

@@ -1,0 +1,47 @@
+// An observation is { parkId, ride, date, time, minutes }, in Florida time. Observations
+// are stored as readings, { ride, hour, time, minutes }: the last of each ride and hour.
+import { toMinutes } from '../contract/parkTime.js';
+
+const MAX_WAIT_MINUTES = 600;
+export const MAX_RIDE_NAME_LENGTH = 100;
+
+/** Sources report a closed ride as null, 0, a negative number or a sentinel such as 999. */
+export const isRideOperating = ({ minutes }) =>
+  minutes > 0 && minutes <= MAX_WAIT_MINUTES;
+
+const compareReadings = (first, second) =>
+  toMinutes(first.time) - toMinutes(second.time) ||
+  first.minutes - second.minutes;
+
+/** The result does not depend on the order of the readings or on repeats. */
+export const mergeReadings = (storedReadings, newReadings) => {
+  const oldestFirst = [...storedReadings, ...newReadings].sort(compareReadings);
+  return [
+    ...new Map(
+      oldestFirst.map(reading => [`${reading.hour} ${reading.ride}`, reading]),
+    ).values(),
+  ];
+};
+
+/** Returns { [date]: { [parkId]: readings } }, not yet merged. */
+export const groupObservations = observations => {
+  const readingsByDate = {};
+  for (const { parkId, ride, date, time, minutes } of observations) {
+    const hour = Number(time.slice(0, 2));
+    readingsByDate[date] ??= {};
+    readingsByDate[date][parkId] ??= [];
+    readingsByDate[date][parkId].push({ ride, hour, time, minutes });
+  }
+  return readingsByDate;
+};
+
+/** Returns `storedDay` ({ [parkId]: readings }) with `newDay` merged in. */
+export const mergeDay = (storedDay, newDay) => ({
+  ...storedDay,
+  ...Object.fromEntries(
+    Object.entries(newDay).map(([parkId, readings]) => [
+      parkId,
+      mergeReadings(storedDay[parkId] ?? [], readings),
+    ]),
+  ),
+});

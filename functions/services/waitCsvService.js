@@ -1,0 +1,115 @@
+import { parseISO } from 'date-fns/parseISO';
+import { CsvError, readCsvTable } from '../contract/csvTable.js';
+import { readDateColumn } from '../contract/dateSpellings.js';
+import { PARK_COLUMN_NAMES } from '../contract/parkNames.js';
+import { getParkDate, getParkTime } from '../contract/parkTime.js';
+import { parseTime } from '../contract/timeSpellings.js';
+import { MAX_RIDE_NAME_LENGTH } from './readingService.js';
+
+const COLUMN_NAMES = {
+  park: PARK_COLUMN_NAMES,
+  ride: ['ride', 'ride id', 'ride name', 'attraction'],
+  date: ['date', 'day'],
+  time: ['time', 'local time', 'datetime', 'timestamp'],
+  minutes: ['minutes', 'wait min', 'wait minutes', 'wait time', 'wait'],
+};
+const REQUIRED_COLUMNS = ['park', 'ride', 'time', 'minutes'];
+const MAX_LISTED_ERRORS = 10;
+
+// Captures the date, the time and the UTC offset, of which only the time is required.
+const DATE_TIME_PATTERN =
+  /^(?:(.+?)(?:T|,?\s+))??(\d\d?:\d\d[\d:.]*(?:\s*[ap]\.?m\.?)?)\s*(Z|UTC|[+-]\d\d(?::?\d\d)?)?$/i;
+const MINUTES_PATTERN = /^([-+]?\d+(?:[.,]\d+)?)\s*(?:m|mins?|minutes)?$/i;
+const CLOSED_PATTERN = /^(|[-–—]|n\/?a|nan|null|none|closed|down)$/i;
+
+const splitDateTime = (dateCell, timeCell) => {
+  const [, dateText = dateCell, timeText = timeCell, offset] =
+    DATE_TIME_PATTERN.exec(timeCell) ?? [];
+  return { dateText, timeText, offset };
+};
+
+const convertToFloridaTime = (date, time, offset) => {
+  if (!offset) {
+    return { date, time };
+  }
+  const timestamp = parseISO(
+    `${date}T${time}${offset.replace(/utc|z/i, 'Z')}`,
+  ).getTime();
+  return Number.isNaN(timestamp)
+    ? { error: `"${offset}" is not a UTC offset.` }
+    : { date: getParkDate(timestamp), time: getParkTime(timestamp) };
+};
+
+/** Returns a number, null for a closed ride, or undefined for unreadable `text`. */
+const parseMinutes = text => {
+  const match = MINUTES_PATTERN.exec(text);
+  if (match) {
+    return Number(match[1].replace(',', '.'));
+  }
+  return CLOSED_PATTERN.test(text) ? null : undefined;
+};
+
+const parseRow = (
+  { park, ride, dateText, timeText, offset, minutesText },
+  dates,
+) => {
+  const { date, error } = dates.get(dateText);
+  const time = parseTime(timeText);
+  const minutes = parseMinutes(minutesText);
+  if (!park || !ride || ride.length > MAX_RIDE_NAME_LENGTH) {
+    return {
+      error: `Expected a park, and a ride of at most ${MAX_RIDE_NAME_LENGTH} characters.`,
+    };
+  }
+  if (!time) {
+    return {
+      error: `"${timeText}" is not a date and time such as 2027-01-08 14:30.`,
+    };
+  }
+  if (minutes === undefined) {
+    return { error: `"${minutesText}" is not a number of minutes.` };
+  }
+  return error
+    ? { error }
+    : { park, ride, minutes, ...convertToFloridaTime(date, time, offset) };
+};
+
+/** Returns a file's rows as { park, ride, date, time, minutes }, or throws a CsvError that lists bad lines. */
+export const readWaitsCsv = text => {
+  const { headers, columnIndexes, rows } = readCsvTable(text, COLUMN_NAMES);
+  const missingColumns = REQUIRED_COLUMNS.filter(
+    column => !(column in columnIndexes),
+  );
+  if (missingColumns.length > 0) {
+    throw new CsvError(
+      `The header row lacks these columns: ${missingColumns.join(', ')}.`,
+    );
+  }
+  // Concatenated exports repeat their header row.
+  const dataRows = rows.filter(
+    ({ cells }) => cells[columnIndexes.time] !== headers[columnIndexes.time],
+  );
+  const rawRows = dataRows.map(({ cells }) => {
+    const getCell = column => cells[columnIndexes[column]] ?? '';
+    return {
+      park: getCell('park'),
+      ride: getCell('ride'),
+      minutesText: getCell('minutes'),
+      ...splitDateTime(getCell('date'), getCell('time')),
+    };
+  });
+  const dates = readDateColumn(rawRows.map(({ dateText }) => dateText));
+  const parsedRows = rawRows.map(row => parseRow(row, dates));
+  const errors = parsedRows.flatMap(({ error }, index) =>
+    error ? [`Line ${dataRows[index].line}: ${error}`] : [],
+  );
+  if (errors.length > 0) {
+    throw new CsvError(
+      [
+        `Unreadable rows: ${errors.length}.`,
+        ...errors.slice(0, MAX_LISTED_ERRORS),
+      ].join('\n'),
+    );
+  }
+  return parsedRows;
+};
