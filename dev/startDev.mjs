@@ -10,6 +10,7 @@ import {
   parsePortOffset,
 } from './emulators/ports.mjs';
 import { assertPrerequisites } from './emulators/prerequisites.mjs';
+import { TEST_EDITOR_KEY } from './sampleData/testKeys.mjs';
 
 // Vite runs as middleware: standalone, it exits the process on SIGTERM before
 // the emulators have stopped.
@@ -56,6 +57,8 @@ await runMain(async signal => {
         await startAppServer(ports.app, server.serverUrl);
         console.log(`App: http://${HOST}:${ports.app}`);
         console.log(`Catalog server: ${server.serverUrl}`);
+        console.log(`Back office: ${server.serverUrl}/backoffice`);
+        console.log(`Editor key: ${TEST_EDITOR_KEY}`);
       },
     }),
   );

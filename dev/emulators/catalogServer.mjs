@@ -8,6 +8,9 @@ import {
   STARTER_AUTHOR,
 } from '../../functions/starter-catalog/index.js';
 import { createSampleRefresher } from '../sampleData/sampleRefresher.mjs';
+import { postWaits } from '../sampleData/sampleWaits.mjs';
+import { issueTestKeys } from '../sampleData/testKeys.mjs';
+import { buildBackOffice } from './backOfficeBuild.mjs';
 import { PROJECT_ID, PROJECT_ROOT } from './emulatorConfig.mjs';
 import { runWithEmulators } from './emulatorProcess.mjs';
 import { waitForAbort } from './lifecycle.mjs';
@@ -16,6 +19,7 @@ import { assertPrerequisites } from './prerequisites.mjs';
 
 const SAMPLE_POLL_INTERVAL_MS = 5000;
 const EXPECTED_GET_STATUSES = {
+  backoffice: 200,
   catalog: 200,
   parkDays: 200,
   registerInstall: 405,
@@ -78,8 +82,8 @@ const warmFunctions = ({ serverUrl, logPath }) =>
   );
 
 /**
- * Loads the starter catalog and the sample data, warms the functions, awaits
- * `onReady()`, and then keeps the sample data current until `signal` aborts.
+ * Loads the starter catalog and the sample data, builds the back office, warms the
+ * functions, awaits `onReady()`, and keeps the sample data current until `signal` aborts.
  */
 export const serveSampleData = async (server, { signal, onReady }) => {
   signal.throwIfAborted();
@@ -87,8 +91,11 @@ export const serveSampleData = async (server, { signal, onReady }) => {
     STARTER_AUTHOR,
     buildStarterRecords(),
   );
-  const refreshSampleData = createSampleRefresher(server.backend);
-  await refreshSampleData();
+  await issueTestKeys(server.backend);
+  const refreshSampleData = createSampleRefresher(server.backend, waits =>
+    postWaits(server.serverUrl, waits),
+  );
+  await Promise.all([refreshSampleData(), buildBackOffice()]);
   await warmFunctions(server);
   signal.throwIfAborted();
   await onReady();

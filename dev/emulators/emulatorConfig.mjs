@@ -23,6 +23,8 @@ export const buildEmulatorConfig = ({
     firestore: { rules: path.join(PROJECT_ROOT, firestore.rules) },
     functions: [...functions, ...extraCodebases].map(codebase => ({
       ...codebase,
+      // Keeps a build of the page from restarting the functions.
+      ignore: [...(codebase.ignore ?? []), 'backoffice-dist'],
       source: path.relative(
         configDirectory,
         path.join(PROJECT_ROOT, codebase.source),

@@ -1,15 +1,32 @@
 import { CROWD_WORDS } from '../../functions/contract/catalogSchemas.js';
+import { MINUTE_MS } from '../../functions/contract/calendarDates.js';
+import { getFreshCrowd } from '../../functions/contract/parkDays.js';
 import { getParkDate } from '../../functions/contract/parkTime.js';
 
-/** Assigns the crowd words to `parks` in rotation, as determined at `now`. */
-export const buildSampleCrowdWords = (parks, now) =>
-  Object.fromEntries(
-    parks.map(({ id }, index) => [
-      id,
-      {
-        date: getParkDate(now),
+export const SAMPLE_AUTHOR = 'Sample data';
+export const CROWD_REFRESH_MS = 10 * MINUTE_MS;
+
+/**
+ * Returns the editor's words that keep every badge showing until the next refresh:
+ * one for each park without a current word, and null where waits have taken over.
+ */
+export const buildSampleCrowdWords = (parks, storedWords, now) => {
+  const date = getParkDate(now);
+  const isCurrent = word =>
+    word?.date === date && getFreshCrowd(word, now + CROWD_REFRESH_MS);
+  return Object.fromEntries(
+    parks.flatMap(({ id }, index) => {
+      const { editor, computed } = storedWords[id] ?? {};
+      if (isCurrent(editor) && editor.changedBy !== SAMPLE_AUTHOR) {
+        return [];
+      }
+      const word = {
+        date,
         crowd: CROWD_WORDS[index % CROWD_WORDS.length],
         updatedAt: new Date(now).toISOString(),
-      },
-    ]),
+        changedBy: SAMPLE_AUTHOR,
+      };
+      return [[id, isCurrent(computed) ? null : word]];
+    }),
   );
+};

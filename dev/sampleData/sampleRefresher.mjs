@@ -1,17 +1,19 @@
-import { MINUTE_MS } from '../../functions/contract/calendarDates.js';
 import { getParkDate } from '../../functions/contract/parkTime.js';
-import { buildSampleCrowdWords } from './sampleCrowds.mjs';
+import {
+  buildSampleCrowdWords,
+  CROWD_REFRESH_MS,
+  SAMPLE_AUTHOR,
+} from './sampleCrowds.mjs';
 import { buildSampleRecords } from './sampleRecords.mjs';
-
-const SAMPLE_AUTHOR = 'Sample data';
-const CROWD_REFRESH_MS = 10 * MINUTE_MS;
+import { buildSampleHistory, buildSampleWaits } from './sampleWaits.mjs';
 
 /**
  * Returns a function that brings the sample data up to date. It is cheap to poll:
  * records are written once per Florida date, so edits made that day survive.
  */
 export const createSampleRefresher = (
-  { publishingService, recordRepository, crowdRepository },
+  { publishingService, waitService, recordRepository, crowdRepository },
+  postWaits,
   clock = Date,
 ) => {
   let refreshedAt = null;
@@ -21,17 +23,20 @@ export const createSampleRefresher = (
     const today = getParkDate(now);
     const isNewDate =
       refreshedAt === null || today !== getParkDate(refreshedAt);
+    if (!isNewDate && now - refreshedAt < CROWD_REFRESH_MS) {
+      return;
+    }
+    const { parks } = await recordRepository.readRecords();
     if (isNewDate) {
       await publishingService.saveRecords(SAMPLE_AUTHOR, currentRecords =>
         buildSampleRecords(currentRecords, today),
       );
+      await waitService.loadHistory(buildSampleHistory(parks, today));
     }
-    if (isNewDate || now - refreshedAt >= CROWD_REFRESH_MS) {
-      const { records } = await recordRepository.readSnapshot('catalog');
-      await crowdRepository.saveCrowdWords(
-        buildSampleCrowdWords(records.parks, now),
-      );
-      refreshedAt = now;
-    }
+    await postWaits(buildSampleWaits(parks, now));
+    await crowdRepository.saveEditorWords(
+      buildSampleCrowdWords(parks, await crowdRepository.readCrowdWords(), now),
+    );
+    refreshedAt = now;
   };
 };

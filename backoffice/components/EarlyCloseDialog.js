@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import ButtonRow from '../../components/ButtonRow';
+import Dialog from '../../components/Dialog';
+import PillButton from '../../components/PillButton';
+import { parseTime } from '../../functions/contract/timeSpellings';
+import { formatTime } from '../../utils/dateFormats';
+import { TIME_MESSAGE } from '../services/fieldKinds';
+import { listEarlyCloseTimes } from '../services/todayService';
+import ChipGroup from './ChipGroup';
+import TimeField from './TimeField';
+
+/** `onSelect(time)` returns a message where it refuses the time. */
+const EarlyCloseDialog = ({ park, parkDay, onSelect, onClose }) => {
+  const [text, setText] = useState('');
+  const [error, setError] = useState(null);
+  const selectTime = time => setError(time ? onSelect(time) : TIME_MESSAGE);
+  const submitText = () => selectTime(parseTime(text));
+  return (
+    <Dialog title={`When does ${park.name} close?`} onClose={onClose}>
+      <ChipGroup
+        label="Closing time"
+        options={listEarlyCloseTimes(parkDay).map(time => ({
+          value: time,
+          label: formatTime(time),
+        }))}
+        value={parkDay.close}
+        onChange={selectTime}
+      />
+      <TimeField
+        label="Another time"
+        value={text}
+        error={error}
+        onChange={setText}
+        onSubmitEditing={submitText}
+      />
+      <ButtonRow>
+        <PillButton label="Cancel" variant="secondary" onPress={onClose} />
+        <PillButton label="Save time" onPress={submitText} />
+      </ButtonRow>
+    </Dialog>
+  );
+};
+
+export default EarlyCloseDialog;

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import SelectField from '../../components/SelectField';
+import { spacing } from '../../theme';
+
+// More distinct names than this means that the column does not hold parks.
+const MAX_NAME_COUNT = 40;
+
+/** Shows and corrects `parkIds`, a Map from each name in a file to its park. */
+const ParkMatcher = ({ parks, parkIds, onMatch }) => (
+  <Card>
+    <AppText variant="cardTitle">Parks in these rows</AppText>
+    <View style={styles.grid}>
+      {[...parkIds].slice(0, MAX_NAME_COUNT).map(([name, parkId]) => (
+        <View key={name} style={styles.cell}>
+          <SelectField
+            label={`“${name}” is`}
+            placeholder="Choose a park…"
+            options={parks.map(park => ({ value: park.id, label: park.name }))}
+            value={parkId ?? ''}
+            onChange={chosenId => onMatch(name, chosenId)}
+          />
+        </View>
+      ))}
+    </View>
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+});
+
+export default ParkMatcher;

@@ -1,0 +1,82 @@
+import AppText from '../../components/AppText';
+import CheckboxGroup from '../../components/CheckboxGroup';
+import DateField from '../../components/DateField';
+import Field from '../../components/Field';
+import MoneyField from '../../components/MoneyField';
+import SelectField from '../../components/SelectField';
+import SwitchRow from '../../components/SwitchRow';
+import TextField from '../../components/TextField';
+import { chooseInitialDate } from '../services/paintService';
+import BrowserDateInput from './BrowserDateInput';
+import ChipGroup from './ChipGroup';
+import DatePainter from './DatePainter';
+import GeofenceField from './GeofenceField';
+import TimeField from './TimeField';
+import WeeklyHoursField from './WeeklyHoursField';
+
+/** The input for one entry of RECORD_FIELDS. `errors` are the whole form's, by dot path. */
+const RecordField = ({ field, value, options, errors, today, onChange }) => {
+  const { name, kind, label, hint, emptyLabel } = field;
+  const error = Object.entries(errors).find(
+    ([path]) => path.split('.')[0] === name,
+  )?.[1];
+  const getError = (...subPath) => errors[[name, ...subPath].join('.')];
+  const props = { label, hint, error, value, onChange };
+
+  switch (kind) {
+    case 'money':
+      return <MoneyField {...props} />;
+    case 'number':
+      return <TextField inputMode="numeric" {...props} />;
+    case 'time':
+      return <TimeField {...props} />;
+    case 'date':
+      return <DateField DateInput={BrowserDateInput} {...props} />;
+    case 'flag':
+      return <SwitchRow label={label} isOn={value} onChange={onChange} />;
+    case 'geofence':
+      return <GeofenceField getError={getError} {...props} />;
+    case 'weeklyHours':
+      return <WeeklyHoursField getError={getError} {...props} />;
+    case 'select':
+      return emptyLabel ? (
+        <SelectField
+          options={[{ value: '', label: emptyLabel }, ...options]}
+          {...props}
+        />
+      ) : (
+        <SelectField options={options} placeholder="Choose…" {...props} />
+      );
+    case 'checkboxes':
+      return options.length > 0 ? (
+        <CheckboxGroup options={options} {...props} />
+      ) : (
+        <Field {...props}>
+          <AppText variant="caption">
+            The chosen resort’s {field.source} will be listed here.
+          </AppText>
+        </Field>
+      );
+    case 'chips':
+      return (
+        <Field {...props}>
+          <ChipGroup options={options} {...props} />
+        </Field>
+      );
+    case 'dates':
+      return (
+        <Field {...props}>
+          <DatePainter
+            value={value}
+            today={today}
+            initialDate={chooseInitialDate(value, today)}
+            onChange={onChange}
+          />
+        </Field>
+      );
+    default:
+      return <TextField autoComplete="off" {...props} />;
+  }
+};
+
+export default RecordField;

@@ -1,0 +1,16 @@
+import { useWorkspace } from './useWorkspace';
+
+/** Returns `runSave(promise, successMessage)`, which shows the outcome as a toast and returns whether it succeeded. */
+export const useSaveAction = () => {
+  const { showToast } = useWorkspace();
+  return async (promise, successMessage) => {
+    try {
+      await promise;
+      showToast({ message: successMessage });
+      return true;
+    } catch (error) {
+      showToast({ message: error.message, isError: true });
+      return false;
+    }
+  };
+};

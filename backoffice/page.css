@@ -1,0 +1,9 @@
+body {
+  margin: 0;
+}
+
+#app {
+  display: flex;
+  height: 100dvh;
+  overflow: hidden;
+}

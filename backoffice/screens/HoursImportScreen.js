@@ -1,0 +1,82 @@
+import Card from '../../components/Card';
+import FormFrame from '../../components/FormFrame';
+import IconButton from '../../components/IconButton';
+import ListRow from '../../components/ListRow';
+import Notice from '../../components/Notice';
+import PillButton from '../../components/PillButton';
+import TextField from '../../components/TextField';
+import { formatCount } from '../../utils/text';
+import HoursPreview from '../components/HoursPreview';
+import { useHoursImport } from '../hooks/useHoursImport';
+import { useSubmission } from '../hooks/useSubmission';
+import { useWorkspace } from '../hooks/useWorkspace';
+
+const EXAMPLE = 'park, date, open, close\nEPCOT, 7/4/2027, 9am, 11pm';
+
+const HoursImportScreen = ({ navigation }) => {
+  const workspace = useWorkspace();
+  const { source, preview, chooseFile, changeText, matchPark } =
+    useHoursImport();
+  const form = useSubmission(source.text !== '');
+  const changes = preview?.changes ?? [];
+  const dayCount = formatCount(changes.length, 'day');
+  const error = source.error ?? preview?.fileError;
+
+  return (
+    <FormFrame
+      title="Import hours"
+      form={form}
+      saveLabel={changes.length > 0 ? `Import ${dayCount}` : 'Import'}
+      isSaveDisabled={changes.length === 0}
+      onSave={() =>
+        form.submit({ changes, successMessage: `Imported ${dayCount}` })
+      }
+      onBack={navigation.goBack}
+    >
+      {source.name ? (
+        <Card>
+          <ListRow
+            icon="document-text-outline"
+            title={source.name}
+            detail={preview ? undefined : 'This file is empty.'}
+          >
+            <IconButton
+              label="Remove file"
+              icon="close"
+              onPress={() => changeText('')}
+            />
+          </ListRow>
+        </Card>
+      ) : (
+        <TextField
+          label="Paste rows"
+          hint="From a spreadsheet or CSV, with the columns park, date, open and close. For a closed day, write “closed” in place of the times."
+          placeholder={EXAMPLE}
+          multiline
+          rows={6}
+          spellCheck={false}
+          value={source.text}
+          onChange={changeText}
+        />
+      )}
+      {source.text === '' && (
+        <PillButton
+          label="Choose a file"
+          icon="document-outline"
+          variant="secondary"
+          onPress={chooseFile}
+        />
+      )}
+      {error && <Notice tone="error" message={error} />}
+      {preview?.changes && (
+        <HoursPreview
+          workspace={workspace}
+          preview={preview}
+          onMatchPark={matchPark}
+        />
+      )}
+    </FormFrame>
+  );
+};
+
+export default HoursImportScreen;

@@ -1,0 +1,17 @@
+import EmptyState from '../../components/EmptyState';
+import PillButton from '../../components/PillButton';
+import ScrollBody from '../../components/ScrollBody';
+
+const PageFailureScreen = ({ onRetry }) => (
+  <ScrollBody>
+    <EmptyState
+      icon="alert-circle-outline"
+      title="This page hit a problem"
+      message="Everything you already saved is published."
+    >
+      <PillButton label="Try again" onPress={onRetry} />
+    </EmptyState>
+  </ScrollBody>
+);
+
+export default PageFailureScreen;

@@ -1,0 +1,35 @@
+import {
+  findRuleErrors,
+  indexRecords,
+  parseRecord,
+} from '../../functions/contract/editingRules';
+import { createRecordSet } from '../../functions/contract/recordTypes';
+
+const MAX_SLUG_LENGTH = 60;
+
+/** `suffix` is random, as an editor cannot see the ids that other resorts use. */
+export const buildRecordId = (name, suffix) => {
+  const slug = (name.toLowerCase().match(/[a-z0-9]+/g) ?? ['record']).join('-');
+  return `${slug.slice(0, MAX_SLUG_LENGTH)}-${suffix}`;
+};
+
+/** A change that sets `fields` on `storedRecord`, which is undefined for a new record. */
+export const buildChange = (type, storedRecord, fields) => ({
+  type,
+  record: { ...storedRecord, ...fields },
+  baseVersion: storedRecord?.version ?? 0,
+});
+
+/** Applies the server's rules. Returns { changes }, or the first invalid one's { fieldErrors }. */
+export const validateChanges = (index, changes) => {
+  const records = createRecordSet(type => [...index[type].values()]);
+  const nextIndex = indexRecords(records, changes);
+  for (const { type, record: input } of changes) {
+    const { record, fieldErrors: schemaErrors } = parseRecord(type, input);
+    const fieldErrors = schemaErrors ?? findRuleErrors(nextIndex, type, record);
+    if (fieldErrors) {
+      return { fieldErrors };
+    }
+  }
+  return { changes };
+};

@@ -1,0 +1,93 @@
+// For each kind of field: `toInput` turns a stored value into what the form holds, and
+// `fromInput(input, reportError)` turns it back. `reportError` takes a message and, for
+// a part of the field, its sub-path. Blank input is undefined; the schema decides if it may be.
+import { parseTime } from '../../functions/contract/timeSpellings';
+import { formatTime, WEEKDAY_NAMES } from '../../utils/dateFormats';
+import { formatAmount, parseMoney } from '../../utils/money';
+
+export const TIME_MESSAGE = 'Enter a time such as 9:30 PM.';
+const DEFAULT_HOURS = { open: '09:00', close: '18:00' };
+
+const createTextKind = (format, parse) => ({
+  toInput: value =>
+    value === undefined || value === null ? '' : format(value),
+  fromInput: (text, reportError) =>
+    text.trim() === '' ? undefined : parse(text, reportError),
+});
+
+const text = createTextKind(String, String);
+
+const number = createTextKind(String, input =>
+  Number(input.replace(/,(?=\d{3}\b)/g, '')),
+);
+
+const money = createTextKind(formatAmount, (input, reportError) => {
+  const { cents, error } = parseMoney(input);
+  return error ? reportError(error) : cents;
+});
+
+const time = createTextKind(
+  formatTime,
+  (input, reportError) => parseTime(input) ?? reportError(TIME_MESSAGE),
+);
+
+const list = { toInput: (items = []) => items, fromInput: items => items };
+
+const geofence = {
+  toInput: value => ({
+    lat: number.toInput(value?.lat),
+    lon: number.toInput(value?.lon),
+    radiusM: number.toInput(value?.radiusM),
+  }),
+  fromInput: input => {
+    const entries = Object.entries(input).map(([part, partText]) => [
+      part,
+      number.fromInput(partText),
+    ]);
+    return entries.some(([, value]) => value !== undefined)
+      ? Object.fromEntries(entries)
+      : undefined;
+  },
+};
+
+const weeklyHours = {
+  toInput: (week = WEEKDAY_NAMES.map(() => DEFAULT_HOURS)) =>
+    week.map(hours => ({
+      isOpen: hours !== null,
+      open: time.toInput((hours ?? DEFAULT_HOURS).open),
+      close: time.toInput((hours ?? DEFAULT_HOURS).close),
+    })),
+  fromInput: (week, reportError) =>
+    week.map((day, weekday) => {
+      const readTime = part =>
+        time.fromInput(day[part], message =>
+          reportError(message, weekday, part),
+        );
+      return day.isOpen
+        ? { open: readTime('open'), close: readTime('close') }
+        : null;
+    }),
+};
+
+export const FIELD_KINDS = {
+  text,
+  number,
+  money,
+  time,
+  geofence,
+  weeklyHours,
+  select: text,
+  date: text,
+  checkboxes: list,
+  chips: list,
+  dates: list,
+  flag: { toInput: Boolean, fromInput: Boolean },
+  names: {
+    toInput: (names = []) => names.join(', '),
+    fromInput: input =>
+      input
+        .split(',')
+        .map(name => name.trim())
+        .filter(Boolean),
+  },
+};

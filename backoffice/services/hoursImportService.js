@@ -1,0 +1,153 @@
+import { CsvError, readCsvTable } from '../../functions/contract/csvTable';
+import { readDateColumn } from '../../functions/contract/dateSpellings';
+import {
+  findRuleErrors,
+  MAX_CHANGE_COUNT,
+} from '../../functions/contract/editingRules';
+import {
+  matchParkId,
+  PARK_COLUMN_NAMES,
+} from '../../functions/contract/parkNames';
+import { getHoursExceptionId } from '../../functions/contract/recordTypes';
+import { parseTime } from '../../functions/contract/timeSpellings';
+import { groupBy, listUnique } from '../../utils/collections';
+import { formatCount, formatList } from '../../utils/text';
+
+const COLUMN_NAMES = {
+  park: PARK_COLUMN_NAMES,
+  date: ['date', 'day'],
+  open: ['open', 'opens', 'opening', 'open time', 'opening time'],
+  close: ['close', 'closes', 'closing', 'close time', 'closing time'],
+};
+const COLUMNS = Object.keys(COLUMN_NAMES);
+
+const readRows = text => {
+  const { headers, columnIndexes, rows } = readCsvTable(text, COLUMN_NAMES);
+  const missingColumns = COLUMNS.filter(column => !(column in columnIndexes));
+  if (missingColumns.length > 0) {
+    throw new CsvError(
+      `Start with a row that names the columns. Missing: ${formatList(missingColumns)}.`,
+    );
+  }
+  // Concatenated exports repeat their header row.
+  const dataRows = rows.filter(
+    ({ cells }) => cells[columnIndexes.date] !== headers[columnIndexes.date],
+  );
+  if (dataRows.length === 0) {
+    throw new CsvError('There are no rows under the column names.');
+  }
+  if (dataRows.length > MAX_CHANGE_COUNT) {
+    throw new CsvError(
+      `Import at most ${formatCount(MAX_CHANGE_COUNT, 'row')} at a time.`,
+    );
+  }
+  return dataRows.map(({ line, cells }) => ({
+    line,
+    ...Object.fromEntries(
+      COLUMNS.map(column => [column, cells[columnIndexes[column]] ?? '']),
+    ),
+  }));
+};
+
+const readHours = row => {
+  const cells = [row.open, row.close].filter(Boolean);
+  if (
+    cells.length > 0 &&
+    cells.every(cell => cell.toLowerCase() === 'closed')
+  ) {
+    return { hours: { closed: true } };
+  }
+  if (cells.length < 2) {
+    return { error: 'Give both times, or “closed”.' };
+  }
+  const badCell = cells.find(cell => !parseTime(cell));
+  return badCell
+    ? { error: `“${badCell}” is not a time.` }
+    : { hours: { open: parseTime(row.open), close: parseTime(row.close) } };
+};
+
+const readException = (index, row, parkId, { date, error: dateError }) => {
+  if (!parkId) {
+    return {
+      error: row.park
+        ? `Choose which park “${row.park}” is.`
+        : 'The park is missing.',
+    };
+  }
+  const { hours, error: hoursError } = readHours(row);
+  if (dateError || hoursError) {
+    return { error: dateError ?? hoursError };
+  }
+  const exception = { parkId, date, ...hours };
+  return {
+    exception,
+    error: findRuleErrors(index, 'hoursExceptions', exception)?.close,
+  };
+};
+
+const hasSameHours = (first, second) =>
+  Boolean(first.closed) === Boolean(second.closed) &&
+  first.open === second.open &&
+  first.close === second.close;
+
+const buildPreview = (index, rows, chosenParkIds) => {
+  const parks = [...index.parks.values()];
+  const parkNames = listUnique(rows.map(({ park }) => park).filter(Boolean));
+  const parkIds = new Map(
+    parkNames.map(name => [
+      name,
+      chosenParkIds.get(name) ?? matchParkId(parks, name),
+    ]),
+  );
+  const dates = readDateColumn(rows.map(({ date }) => date));
+  const results = rows.map(row => ({
+    line: row.line,
+    ...readException(index, row, parkIds.get(row.park), dates.get(row.date)),
+  }));
+
+  const rowErrors = results.filter(({ error }) => error);
+  const changes = [];
+  const resultsById = groupBy(
+    results.filter(({ error }) => !error),
+    ({ exception }) => getHoursExceptionId(exception),
+  );
+  resultsById.forEach((dayResults, id) => {
+    const [{ exception }] = dayResults;
+    const storedException = index.hoursExceptions.get(id) ?? { version: 0 };
+    if (dayResults.some(other => !hasSameHours(other.exception, exception))) {
+      rowErrors.push(
+        ...dayResults.map(({ line }) => ({
+          line,
+          error: 'Another row gives this park different hours that day.',
+        })),
+      );
+    } else if (!hasSameHours(storedException, exception)) {
+      changes.push({
+        type: 'hoursExceptions',
+        record: exception,
+        baseVersion: storedException.version,
+      });
+    }
+  });
+  return {
+    parkIds,
+    changes,
+    rowErrors: rowErrors.sort((first, second) => first.line - second.line),
+    unchangedCount: rows.length - changes.length - rowErrors.length,
+  };
+};
+
+/**
+ * Returns { fileError }, or the `changes` that `text` makes, its `rowErrors` ({ line, error }),
+ * `unchangedCount`, and `parkIds` by the names it uses. `chosenParkIds` overrides those matches.
+ */
+export const previewHoursImport = (index, text, chosenParkIds) => {
+  try {
+    return buildPreview(index, readRows(text), chosenParkIds);
+  } catch (error) {
+    if (error instanceof CsvError) {
+      return { fileError: error.message };
+    }
+    throw error;
+  }
+};

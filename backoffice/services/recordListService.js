@@ -1,0 +1,75 @@
+import { compareDates } from '../../functions/contract/calendarDates';
+import { normalizeName } from '../../functions/contract/csvTable';
+import { getResortId } from '../../functions/contract/editingRules';
+import { joinDetails } from '../../utils/text';
+import { getBlockoutCalendar } from './blockoutService';
+import { getRecordName, RECORD_LABELS } from './recordLabels';
+
+/** A resort that the editor's key owns but that has not been added yet. */
+export const findUnusedResortId = ({ editor, index }) =>
+  editor.resortIds.find(id => !index.resorts.has(id));
+
+export const canAddRecord = (workspace, type) =>
+  type === 'resorts'
+    ? Boolean(findUnusedResortId(workspace))
+    : type !== 'blockoutCalendars';
+
+export const hasSpecialHours = ({ closed, open, close }) =>
+  Boolean(closed || open || close);
+
+/** Every tier has a blockout calendar, stored or not. A park day with its usual hours is left out. */
+export const listRecords = (index, type) => {
+  if (type === 'blockoutCalendars') {
+    return [...index.tiers.values()].map(({ id, retired }) => ({
+      ...getBlockoutCalendar(index, id),
+      retired,
+    }));
+  }
+  const records = [...index[type].values()];
+  return type === 'hoursExceptions' ? records.filter(hasSpecialHours) : records;
+};
+
+const splitWords = text => text.split(/[\s-]+/).map(normalizeName);
+
+// Upcoming rows run forwards in time, and past rows backwards.
+const compareRows = (first, second) =>
+  first.isRetired - second.isRetired ||
+  first.isPast - second.isPast ||
+  compareDates(first.lastDate, second.lastDate) * (first.isPast ? -1 : 1);
+
+export const listRows = (workspace, type) => {
+  const { index, today } = workspace;
+  const { describe, getLastDate } = RECORD_LABELS[type];
+  const showsResort = type !== 'resorts' && index.resorts.size > 1;
+  const buildRow = record => {
+    const resortId = getResortId(index, type, record);
+    const name = getRecordName(index, type, record);
+    const detail = joinDetails([
+      showsResort && index.resorts.get(resortId).name,
+      describe(record, workspace),
+    ]);
+    const lastDate = getLastDate?.(record) ?? today;
+    return {
+      record,
+      name,
+      detail,
+      lastDate,
+      isPast: lastDate < today,
+      isRetired: Boolean(record.retired),
+      searchWords: splitWords(
+        [name, detail, ...(record.aliases ?? [])].join(' '),
+      ),
+    };
+  };
+  return listRecords(index, type).map(buildRow).sort(compareRows);
+};
+
+/** Keeps the rows in which each word of `query` starts a word. */
+export const searchRows = (rows, query) => {
+  const queryWords = splitWords(query);
+  return rows.filter(({ searchWords }) =>
+    queryWords.every(queryWord =>
+      searchWords.some(word => word.startsWith(queryWord)),
+    ),
+  );
+};

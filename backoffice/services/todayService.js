@@ -1,0 +1,78 @@
+import {
+  buildParkDay,
+  getFreshCrowd,
+  isOpenAt,
+} from '../../functions/contract/parkDays';
+import {
+  getParkTime,
+  toClosingMinutes,
+  toMinutes,
+} from '../../functions/contract/parkTime';
+import { getHoursExceptionId } from '../../functions/contract/recordTypes';
+import { formatAge } from '../../utils/dateFormats';
+import { buildChange, validateChanges } from './changeService';
+
+export const CROWD_LABELS = {
+  quiet: 'Quiet',
+  normal: 'Normal',
+  packed: 'Packed',
+};
+
+const getException = (index, parkId, date) =>
+  index.hoursExceptions.get(getHoursExceptionId({ parkId, date }));
+
+const describeWord = (word, now) => {
+  if (!word) {
+    return 'No crowd word today';
+  }
+  const age = formatAge(now - Date.parse(word.updatedAt));
+  if (!getFreshCrowd(word, now)) {
+    return `The last crowd word, from ${age}, has expired`;
+  }
+  return word.changedBy
+    ? `Set by ${word.changedBy}, ${age}`
+    : `From wait times, ${age}`;
+};
+
+/** Today's hours and crowd word of each park that is not retired. */
+export const listParkStatuses = ({ index, crowdWords, now, today }) =>
+  [...index.parks.values()]
+    .filter(({ retired }) => !retired)
+    .map(park => {
+      const exception = getException(index, park.id, today);
+      const parkDay = buildParkDay(park, today, exception);
+      const word =
+        crowdWords[park.id]?.date === today ? crowdWords[park.id] : null;
+      const crowd = word && getFreshCrowd(word, now);
+      return {
+        park,
+        parkDay,
+        crowd,
+        isOpenNow: isOpenAt(parkDay, getParkTime(now)),
+        isEditorWord: Boolean(crowd && word.changedBy),
+        canReopen:
+          parkDay.closed &&
+          !buildParkDay(park, today, { ...exception, closed: false }).closed,
+        wordDetail: describeWord(word, now),
+      };
+    });
+
+/** The whole hours, as `HH:MM`, after `open` and before `usualClose`. */
+export const listEarlyCloseTimes = ({ open, usualClose }) => {
+  const firstHour = Math.floor(toMinutes(open) / 60) + 1;
+  const endHour = Math.ceil(toClosingMinutes(open, usualClose) / 60);
+  return Array.from(
+    { length: endHour - firstHour },
+    (_, offset) => `${String((firstHour + offset) % 24).padStart(2, '0')}:00`,
+  );
+};
+
+/** Sets `fields` on the park's hours today. Returns { changes } or { fieldErrors }. */
+export const buildTodayChanges = ({ index, today }, parkId, fields) =>
+  validateChanges(index, [
+    buildChange('hoursExceptions', getException(index, parkId, today), {
+      parkId,
+      date: today,
+      ...fields,
+    }),
+  ]);
