@@ -1,20 +1,17 @@
-import { FlatList, StyleSheet } from 'react-native';
-import { layout, spacing } from '../theme';
+import { FlatList } from 'react-native';
+import { layout } from '../theme';
+import { getBodyScrollProps } from './bodyScrollProps';
 
 /** As ScrollBody, for a long list: rows are drawn only near the screen. `children` go above them. */
-const ListBody = ({ children, ...listProps }) => (
+const ListBody = ({ isRefreshing, onRefresh, children, ...listProps }) => (
   <FlatList
-    tabIndex={0}
     windowSize={5}
-    ListHeaderComponent={<>{children}</>}
+    ListHeaderComponent={children ? <>{children}</> : null}
     ListHeaderComponentStyle={layout.stack}
-    contentContainerStyle={[layout.column, styles.content]}
+    ListFooterComponentStyle={layout.stack}
+    {...getBodyScrollProps({ isRefreshing, onRefresh })}
     {...listProps}
   />
 );
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.small, padding: spacing.gutter },
-});
 
 export default ListBody;

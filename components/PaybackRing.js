@@ -4,7 +4,7 @@ import { colors, statusColors } from '../theme';
 import { formatMoney } from '../utils/money';
 import AppText from './AppText';
 
-const SIZE = 140;
+const SIZE = 132;
 const STROKE_WIDTH = 10;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;

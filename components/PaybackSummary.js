@@ -42,7 +42,7 @@ const PaybackSummary = ({
 };
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.wide },
+  row: { gap: spacing.gutter },
   figures: { flexGrow: 1, gap: spacing.small },
   outlook: { flexShrink: 1 },
 });

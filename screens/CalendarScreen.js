@@ -81,7 +81,7 @@ const CalendarScreen = ({ navigation }) => {
         initialNumToRender={3}
         windowSize={2}
         keyExtractor={({ event }) => event.id}
-        refreshing={catalogStatus.isPulling}
+        isRefreshing={catalogStatus.isPulling}
         onRefresh={catalogStatus.refresh}
         renderItem={({ item: { event, startDate } }) => (
           <Card>

@@ -7,12 +7,12 @@ import DayStrip from '../components/DayStrip';
 import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
 import Illustration from '../components/Illustration';
+import ListBody from '../components/ListBody';
 import ListRow from '../components/ListRow';
 import Notice from '../components/Notice';
 import PassCard from '../components/PassCard';
 import PillButton from '../components/PillButton';
 import ScreenFrame from '../components/ScreenFrame';
-import ScrollBody from '../components/ScrollBody';
 import TotalPill from '../components/TotalPill';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import { useFileActions } from '../hooks/useFileActions';
@@ -93,11 +93,93 @@ const HomeScreen = ({ navigation }) => {
     </>
   );
 
+  const emptyState = (
+    <EmptyState
+      artwork={<Illustration scene="payback" size={160} />}
+      title="Has your pass paid for itself?"
+      message="Add it, log your park days and watch the cost per visit fall."
+    >
+      <PillButton
+        label={pastPassCount > 0 ? 'Add pass' : 'Add your first pass'}
+        icon="add"
+        onPress={addPass}
+      />
+      <PillButton
+        label="Restore backup"
+        variant="secondary"
+        {...restoreBackup}
+      />
+    </EmptyState>
+  );
+
+  const footer = (
+    <>
+      {' '}
+      {nextPerkExpiry && (
+        <Card>
+          <ListRow
+            icon="hourglass-outline"
+            iconColor={statusColors.warning.onDark}
+            title={nextPerkExpiry.title}
+            detail={nextPerkExpiry.detail}
+            onPress={() => openPass(nextPerkExpiry.passId)}
+          />
+        </Card>
+      )}
+      {summaries.length > 0 && (
+        <PillButton
+          label="Add pass"
+          icon="add"
+          variant="secondary"
+          onPress={addPass}
+        />
+      )}
+      {parksToday.length > 0 && (
+        <>
+          <DayStrip
+            title="Today"
+            days={parksToday}
+            getCrowdBadge={parkDay => getCrowdBadge(parkDay, now)}
+            onOpenPark={openPark}
+          />
+          {parksTomorrow && (
+            <DayStrip
+              title="Tomorrow"
+              days={parksTomorrow}
+              onOpenPark={openPark}
+            />
+          )}
+          <CatalogNote status={catalogStatus} />
+        </>
+      )}
+      {pastPassCount > 0 && (
+        <Card>
+          <ListRow
+            icon="archive-outline"
+            title="Past passes"
+            detail={formatCount(pastPassCount, 'finished term')}
+            onPress={() => navigation.navigate('PastPasses')}
+          />
+        </Card>
+      )}
+    </>
+  );
+
   return (
     <ScreenFrame title="Gateworth" headerActions={headerActions} isTab>
-      <ScrollBody
+      <ListBody
+        data={summaries}
+        keyExtractor={({ pass }) => pass.id}
+        initialNumToRender={2}
         isRefreshing={catalogStatus.isPulling}
         onRefresh={catalogStatus.refresh}
+        renderItem={({ item: summary }) => (
+          <PassCard summary={summary} onOpen={() => openPass(summary.pass.id)}>
+            {renderActions(summary.pass)}
+          </PassCard>
+        )}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={footer}
       >
         {!catalogStatus.hasCatalog && catalogStatus.hasFailed && (
           <Notice
@@ -106,81 +188,7 @@ const HomeScreen = ({ navigation }) => {
             action={{ label: 'Retry', onPress: catalogStatus.refresh }}
           />
         )}
-        {summaries.length === 0 && (
-          <EmptyState
-            artwork={<Illustration scene="payback" size={160} />}
-            title="Has your pass paid for itself?"
-            message="Add it, log your park days and watch the cost per visit fall."
-          >
-            <PillButton
-              label={pastPassCount > 0 ? 'Add pass' : 'Add your first pass'}
-              icon="add"
-              onPress={addPass}
-            />
-            <PillButton
-              label="Restore backup"
-              variant="secondary"
-              {...restoreBackup}
-            />
-          </EmptyState>
-        )}
-        {summaries.map(summary => (
-          <PassCard
-            key={summary.pass.id}
-            summary={summary}
-            onOpen={() => openPass(summary.pass.id)}
-          >
-            {renderActions(summary.pass)}
-          </PassCard>
-        ))}
-        {nextPerkExpiry && (
-          <Card>
-            <ListRow
-              icon="hourglass-outline"
-              iconColor={statusColors.warning.onDark}
-              title={nextPerkExpiry.title}
-              detail={nextPerkExpiry.detail}
-              onPress={() => openPass(nextPerkExpiry.passId)}
-            />
-          </Card>
-        )}
-        {summaries.length > 0 && (
-          <PillButton
-            label="Add pass"
-            icon="add"
-            variant="secondary"
-            onPress={addPass}
-          />
-        )}
-        {parksToday.length > 0 && (
-          <>
-            <DayStrip
-              title="Today"
-              days={parksToday}
-              getCrowdBadge={parkDay => getCrowdBadge(parkDay, now)}
-              onOpenPark={openPark}
-            />
-            {parksTomorrow && (
-              <DayStrip
-                title="Tomorrow"
-                days={parksTomorrow}
-                onOpenPark={openPark}
-              />
-            )}
-            <CatalogNote status={catalogStatus} />
-          </>
-        )}
-        {pastPassCount > 0 && (
-          <Card>
-            <ListRow
-              icon="archive-outline"
-              title="Past passes"
-              detail={formatCount(pastPassCount, 'finished term')}
-              onPress={() => navigation.navigate('PastPasses')}
-            />
-          </Card>
-        )}
-      </ScrollBody>
+      </ListBody>
     </ScreenFrame>
   );
 };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import ButtonRow from '../components/ButtonRow';
 import CatalogNote from '../components/CatalogNote';
@@ -45,6 +45,12 @@ const PassDetailScreen = ({ navigation, route }) => {
   const isEventPass = pass.kind === 'event';
   const seasonEventId = pass.eventId ?? ledger.nights[0]?.eventId;
 
+  // A new visit scrolls the ring back into view.
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [ledger.visits.length]);
+
   const openScreen = (screenName, params) =>
     navigation.navigate(screenName, { passId, ...params });
   const openPaywall = () => navigation.navigate('Paywall');
@@ -90,7 +96,7 @@ const PassDetailScreen = ({ navigation, route }) => {
       }
       footer={!lockReason && footer}
     >
-      <ScrollBody>
+      <ScrollBody ref={scrollRef}>
         <LockNotice reason={lockReason} onUpgrade={openPaywall} />
         <PassCard summary={summary} />
         {seasonEventId && (
