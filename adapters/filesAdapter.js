@@ -1,10 +1,11 @@
+import { errorCodes, pick, types } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import {
-  errorCodes,
-  keepLocalCopy,
-  pick,
-  types,
-} from '@react-native-documents/picker';
-import { decodeLatin1 } from './latin1';
+  moveToTemporaryFile,
+  readFileSize,
+  readFileText,
+  removeTemporaryFiles,
+} from './fileSystemAdapter';
 
 const pickDocument = async () => {
   try {
@@ -19,18 +20,9 @@ const pickDocument = async () => {
   }
 };
 
-const copyToCache = async uri => {
-  const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: 'import.txt' }],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status !== 'success') {
-    throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
-  }
-  return copy.localUri;
-};
-
 export const files = {
+  removeTemporaryFiles,
+
   /** Resolves { name, size, readText }, or null when cancelled. */
   pickFile: async () => {
     const document = await pickDocument();
@@ -38,33 +30,16 @@ export const files = {
       return null;
     }
 
-    // Copied at most once, because on iOS keepLocalCopy moves the picked file.
-    let localUri;
-    const fetchCopy = async () => {
-      localUri ??= await copyToCache(document.uri);
-      return fetch(localUri);
-    };
-
-    const measureSize = async () => {
-      const response = await fetchCopy();
-      const blob = await response.blob();
-      return blob.size;
-    };
-
-    const readLatin1Text = async () => {
-      const response = await fetchCopy();
-      return decodeLatin1(new Uint8Array(await response.arrayBuffer()));
-    };
-
+    // iOS returns a private copy; Android returns the user's own document.
+    const uri =
+      Platform.OS === 'ios'
+        ? await moveToTemporaryFile(document.uri)
+        : document.uri;
     return {
       // An Android provider may omit the name or the size.
       name: document.name ?? '',
-      size: document.size ?? (await measureSize()),
-      readText: async () => {
-        const response = await fetchCopy();
-        // iOS resolves no string for invalid UTF-8, such as Excel's legacy CSV.
-        return (await response.text()) ?? readLatin1Text();
-      },
+      size: document.size ?? (await readFileSize(uri)),
+      readText: () => readFileText(uri),
     };
   },
 };

@@ -2,17 +2,22 @@ import { StyleSheet, View } from 'react-native';
 import { colors, eventKindStyles, radii, statusColors } from '../theme';
 import { formatLongDate, getDayOfMonth } from '../utils/dateFormats';
 import { formatCount } from '../utils/text';
-import AppText from './AppText';
+import DayNumber from './DayNumber';
 import EventDot from './EventDot';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const describeDay = (date, { eventCount, isBlocked }, isToday) =>
+export const BLOCKOUT_LABELS = {
+  all: 'Fully blocked out',
+  some: 'Partly blocked out',
+};
+
+const describeDay = (date, { eventCount, blockoutExtent }, isToday) =>
   [
     isToday && 'Today',
     formatLongDate(date),
     eventCount > 0 && formatCount(eventCount, 'event'),
-    isBlocked && 'A pass is blocked out',
+    BLOCKOUT_LABELS[blockoutExtent],
   ]
     .filter(Boolean)
     .join('. ');
@@ -23,13 +28,10 @@ const CalendarDay = ({ date, marks, isToday, onSelect }) => (
     onPress={() => onSelect(date)}
     style={[styles.cell, isToday && styles.today]}
   >
-    <AppText
-      variant="label"
-      maxFontSizeMultiplier={1.5}
-      style={marks.isBlocked && styles.blocked}
-    >
-      {getDayOfMonth(date)}
-    </AppText>
+    <DayNumber
+      day={getDayOfMonth(date)}
+      blockoutExtent={marks.blockoutExtent}
+    />
     <View style={styles.marks}>
       {marks.hasShortEvent && (
         <Icon name="star" size={10} color={statusColors.paidBack.onDark} />
@@ -50,10 +52,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.small,
   },
   today: { borderWidth: 2, borderColor: colors.sage },
-  blocked: {
-    color: statusColors.error.onDark,
-    textDecorationLine: 'line-through',
-  },
+
   marks: { height: 11, flexDirection: 'row', alignItems: 'center', gap: 2 },
 });
 

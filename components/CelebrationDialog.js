@@ -6,7 +6,7 @@ import PillButton from './PillButton';
 import TrophyBurst from './TrophyBurst';
 
 const describeSinglePass = ({ name, pass, payback }) =>
-  `${name} has recovered ${formatMoney(payback.recoveredCents)} of its ${formatMoney(pass.pricePaid)} in ${formatCount(payback.visitCount, 'visit')}.`;
+  `“${name}” has recovered ${formatMoney(payback.recoveredCents)} of its ${formatMoney(pass.pricePaid)} in ${formatCount(payback.visitCount, 'visit')}.`;
 
 const CelebrationDialog = ({ summaries, isMotionReduced, onClose }) => {
   const isSinglePass = summaries.length === 1;

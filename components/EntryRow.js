@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { layout, statusColors } from '../theme';
+import { colors, layout, statusColors } from '../theme';
 import { formatMoney } from '../utils/money';
 import AppText from './AppText';
 import DateTile from './DateTile';
@@ -8,7 +8,7 @@ const EntryRow = ({ entry: { kind, date, title, detail, note, cents } }) => (
   <View style={layout.row}>
     <DateTile
       date={date}
-      color={kind === 'night' ? statusColors.halloween.onDark : undefined}
+      color={kind === 'night' ? colors.halloween : undefined}
     />
     <View style={layout.fill}>
       <AppText variant="label">{title}</AppText>

@@ -1,7 +1,6 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors, statusColors } from '../theme';
 
-const ORANGE = statusColors.halloween.onDark;
 const BAT_PATH =
   'M0 0q5-6 11-2l2-3 1 3 1-3 2 3q6-4 11 2q-5-1-7 3q-4-2-7 3q-3-5-7-3q-2-4-7-3z';
 const WINDOWS = [
@@ -20,9 +19,9 @@ const HauntedSkyline = () => (
     preserveAspectRatio="xMaxYMax slice"
     aria-hidden
   >
-    <Circle cx={286} cy={60} r={56} fill={ORANGE} opacity={0.15} />
-    <Circle cx={286} cy={60} r={44} fill={ORANGE} />
-    <G fill={ORANGE} opacity={0.7}>
+    <Circle cx={286} cy={60} r={56} fill={colors.halloween} opacity={0.15} />
+    <Circle cx={286} cy={60} r={44} fill={colors.halloween} />
+    <G fill={colors.halloween} opacity={0.7}>
       <Path d={BAT_PATH} transform="translate(178 40) rotate(-12)" />
       <Path d={BAT_PATH} transform="translate(140 66) scale(0.7) rotate(10)" />
       <Circle cx={40} cy={44} r={1.5} />

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, radii, spacing, statusColors } from '../theme';
+import { colors, layout, radii, spacing } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import LinkButton from './LinkButton';
@@ -14,7 +14,7 @@ const HouseRow = ({ houseId, name, isStamped, rating, actions }) => {
       <Icon
         name={isStamped ? 'checkmark-circle' : 'ellipse-outline'}
         size={32}
-        color={isStamped ? statusColors.halloween.onDark : colors.textFaint}
+        color={isStamped ? colors.halloween : colors.textFaint}
       />
       <View style={layout.fill}>
         <AppText variant="cardTitle">{name}</AppText>

@@ -1,6 +1,6 @@
 import Notice from './Notice';
 
-/** Says why a pass takes no new logs. Draws nothing where `reason` is null. */
+/** Says why a pass takes no new logs. Renders nothing where `reason` is null. */
 const LockNotice = ({ reason, onUpgrade }) =>
   reason && (
     <Notice

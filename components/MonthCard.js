@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { eventKindStyles, sizes, spacing, statusColors } from '../theme';
-import AppText from './AppText';
-import CalendarDay from './CalendarDay';
+import CalendarDay, { BLOCKOUT_LABELS } from './CalendarDay';
 import Card from './Card';
+import DayNumber from './DayNumber';
 import EventDot from './EventDot';
 import Icon from './Icon';
 import Legend from './Legend';
@@ -39,14 +39,10 @@ const MonthCard = ({
       />
       <Legend
         items={[
-          {
-            label: 'Blockout',
-            symbol: (
-              <AppText variant="badge" style={styles.blockedSample}>
-                12
-              </AppText>
-            ),
-          },
+          ...Object.entries(BLOCKOUT_LABELS).map(([extent, label]) => ({
+            label,
+            symbol: <DayNumber day={12} blockoutExtent={extent} />,
+          })),
           {
             label: 'Short event',
             symbol: (
@@ -69,10 +65,6 @@ const MonthCard = ({
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 0, paddingTop: spacing.tiny, gap: spacing.small },
-  blockedSample: {
-    color: statusColors.error.onDark,
-    textDecorationLine: 'line-through',
-  },
 });
 
 export default MonthCard;

@@ -23,7 +23,7 @@ const listWeeks = monthStart => {
   );
 };
 
-/** A month's frame. `renderDay(date)` draws each cell. */
+/** A month's frame. `renderDay(date)` renders each cell. */
 const MonthGrid = ({ monthStart, renderDay, onMonthChange }) => {
   const previousMonth = addMonths(monthStart, -1);
   const nextMonth = addMonths(monthStart, 1);

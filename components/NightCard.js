@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, spacing, statusColors } from '../theme';
+import { colors, layout, spacing } from '../theme';
 import { formatLongDate } from '../utils/dateFormats';
 import AppText from './AppText';
 import HauntedSkyline from './HauntedSkyline';
@@ -10,7 +10,6 @@ export const NIGHT_CARD_SIZE = { width: 360, height: 450 };
 
 const MAX_LISTED_HOUSES = 12;
 const MAX_HOUSES_AT_FULL_SIZE = 6;
-const ORANGE = statusColors.halloween.onDark;
 
 // The image has a fixed size, so its text ignores the system's text size.
 const renderText = (text, textProps) => (
@@ -21,7 +20,7 @@ const renderText = (text, textProps) => (
 
 const renderFigure = (value, label) => (
   <View>
-    {renderText(value, { variant: 'title', color: ORANGE })}
+    {renderText(value, { variant: 'title', color: colors.halloween })}
     {renderText(label, { variant: 'caption' })}
   </View>
 );
@@ -49,7 +48,7 @@ const NightCard = ({ ref, eventName, date, houses, averageLabel }) => {
             variant: eventName.length > 30 ? 'cardTitle' : 'heading',
             numberOfLines: 2,
           })}
-          {renderText(formatLongDate(date), { color: ORANGE })}
+          {renderText(formatLongDate(date), { color: colors.halloween })}
         </View>
         <View style={[styles.houses, !isCompact && styles.spaciousHouses]}>
           {houses.length === 0 &&
@@ -63,13 +62,13 @@ const NightCard = ({ ref, eventName, date, houses, averageLabel }) => {
               {stamp.rating &&
                 renderText(stamp.rating, {
                   variant: 'badge',
-                  color: ORANGE,
+                  color: colors.halloween,
                   style: isCompact && styles.compactText,
                 })}
               <Icon
                 name={stamp.rating ? 'skull' : 'checkmark'}
                 size={isCompact ? 10 : 14}
-                color={ORANGE}
+                color={colors.halloween}
               />
             </View>
           ))}

@@ -13,7 +13,7 @@ const NightTracker = ({ eventName, houses, tally, averageLabel, actions }) => (
       averageLabel={averageLabel}
     />
     {houses.length === 0 && (
-      <Notice message="No houses have been announced for this event yet. The night still counts toward your pass." />
+      <Notice message="No houses are listed for this event yet. The night still counts toward your pass." />
     )}
     {actions && houses.length > 0 && (
       <AppText>Tap a house to stamp it.</AppText>

@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, layout, radii, statusColors } from '../theme';
+import { colors, layout, radii } from '../theme';
 import { joinDetails } from '../utils/text';
 import AppText from './AppText';
 import Card from './Card';
@@ -30,7 +30,7 @@ const PassCard = ({ summary, onOpen, children }) => {
             </View>
             <Icon
               name="chevron-forward"
-              color={isEventPass ? statusColors.halloween.onDark : colors.sage}
+              color={isEventPass ? colors.halloween : colors.sage}
             />
           </Touchable>
           {/* A wider target for touch; screen readers use the button above and read each figure. */}

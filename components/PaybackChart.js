@@ -12,6 +12,7 @@ const PLOT_TOP = 10;
 const PLOT_BOTTOM = HEIGHT - 26;
 const PLOT_RIGHT_MARGIN = 8;
 const LABEL_CHARACTER_WIDTH = 7;
+const MIN_WIDTH_FOR_MIDDLE_LABEL = 230;
 const GOLD = statusColors.paidBack.onDark;
 
 const LABEL = {
@@ -118,16 +119,17 @@ const PaybackChart = ({ chart, description }) => {
             <Text {...LABEL} x={plotLeft} y={HEIGHT - 6}>
               {formatDate(startDate)}
             </Text>
-            {dayCount > 10 && (
-              <Text
-                {...LABEL}
-                x={getX(middleDate)}
-                y={HEIGHT - 6}
-                textAnchor="middle"
-              >
-                {formatShortDate(middleDate)}
-              </Text>
-            )}
+            {dayCount > 10 &&
+              plotRight - plotLeft >= MIN_WIDTH_FOR_MIDDLE_LABEL && (
+                <Text
+                  {...LABEL}
+                  x={getX(middleDate)}
+                  y={HEIGHT - 6}
+                  textAnchor="middle"
+                >
+                  {formatShortDate(middleDate)}
+                </Text>
+              )}
             <Text {...LABEL} x={plotRight} y={HEIGHT - 6} textAnchor="end">
               {formatDate(endDate)}
             </Text>

@@ -21,7 +21,10 @@ const getAmountVariant = amount => {
   if (amount.length <= 5) {
     return 'hero';
   }
-  return amount.length <= 7 ? 'title' : 'heading';
+  if (amount.length <= 7) {
+    return 'title';
+  }
+  return amount.length <= 8 ? 'heading' : 'cardTitle';
 };
 
 const PaybackRing = ({ recoveredCents, priceCents, percent }) => {

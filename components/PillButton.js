@@ -9,7 +9,7 @@ const VARIANTS = {
   secondary: { backgroundColor: colors.track, color: colors.text },
   danger: { backgroundColor: colors.raised, color: statusColors.error.onDark },
   halloween: {
-    backgroundColor: statusColors.halloween.onDark,
+    backgroundColor: colors.halloween,
     color: colors.ink,
   },
 };

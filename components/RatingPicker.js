@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, statusColors } from '../theme';
+import { colors } from '../theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -19,7 +19,7 @@ const RatingPicker = ({ houseName, rating, onChange }) => {
       key={step}
       name={step <= rating ? 'skull' : 'skull-outline'}
       size={size}
-      color={step <= rating ? statusColors.halloween.onDark : colors.textFaint}
+      color={step <= rating ? colors.halloween : colors.textFaint}
     />
   );
 

@@ -44,10 +44,17 @@ const ReminderSettings = ({
   notificationPermission,
   locationPermission,
   onChange,
+  onAllowNotifications,
   onOpenNotificationSettings,
   onOpenLocationSettings,
 }) => (
   <>
+    {notificationPermission === 'undetermined' && (
+      <Notice
+        message="These reminders start once you allow notifications."
+        action={{ label: 'Allow notifications', onPress: onAllowNotifications }}
+      />
+    )}
     <ListCard>
       {REMINDERS.map(({ setting, icon, label, detail }) =>
         notificationPermission === 'denied' ? (
@@ -64,7 +71,7 @@ const ReminderSettings = ({
             icon={icon}
             label={label}
             detail={detail}
-            isOn={settings[setting] && notificationPermission === 'granted'}
+            isOn={settings[setting]}
             onChange={isOn => onChange(setting, isOn)}
           />
         ),

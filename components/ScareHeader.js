@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, radii, spacing, statusColors } from '../theme';
+import { colors, layout, radii, spacing } from '../theme';
 import AppText from './AppText';
 import FigureRow from './FigureRow';
 import HauntedSkyline from './HauntedSkyline';
@@ -13,7 +13,7 @@ const ScareHeader = ({ title, tallyLabel, tally, averageLabel }) => (
     <View style={[layout.tightStack, styles.totals]}>
       <AppText variant="cardTitle">{title}</AppText>
       <FigureRow
-        color={statusColors.halloween.onDark}
+        color={colors.halloween}
         figures={[
           { label: tallyLabel, value: tally },
           { label: 'Average rating', value: averageLabel },

@@ -1,4 +1,4 @@
-import { statusColors } from '../theme';
+import { colors } from '../theme';
 import { formatWeekdayDate } from '../utils/dateFormats';
 import { formatCount, joinDetails } from '../utils/text';
 import AppText from './AppText';
@@ -8,15 +8,13 @@ import ListRow from './ListRow';
 import ScareHeader from './ScareHeader';
 import SectionTitle from './SectionTitle';
 
-const ORANGE = statusColors.halloween.onDark;
-
 const ScareSeasonSection = ({ eventName, season, onOpenNight }) => {
   const { nights, rankedHouses, unwalkedHouses } = season;
   return (
     <>
       <SectionTitle
         title="Scare Season"
-        color={ORANGE}
+        color={colors.halloween}
         detail={formatCount(nights.length, 'night')}
       />
       <ScareHeader
@@ -33,7 +31,7 @@ const ScareSeasonSection = ({ eventName, season, onOpenNight }) => {
           <ListRow
             key={night.id}
             icon={night.state === 'finished' ? 'lock-closed-outline' : 'moon'}
-            iconColor={ORANGE}
+            iconColor={colors.halloween}
             title={formatWeekdayDate(night.date)}
             detail={joinDetails([
               formatCount(night.tally, 'house'),
@@ -66,7 +64,7 @@ const ScareSeasonSection = ({ eventName, season, onOpenNight }) => {
         </ListCard>
       )}
       {rankedHouses.length + unwalkedHouses.length === 0 && (
-        <AppText>No houses have been announced for this event yet.</AppText>
+        <AppText>No houses are listed for this event yet.</AppText>
       )}
     </>
   );

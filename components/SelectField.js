@@ -14,7 +14,10 @@ import Field from './Field';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** `options` are { value, label } with string values; '' is no selection. */
+/**
+ * `options` are { value, label } with string values; '' is no selection. `onConfirm`
+ * fires once a choice is final: the iOS wheel calls `onChange` wherever it pauses.
+ */
 const SelectField = ({
   label,
   value,
@@ -23,15 +26,35 @@ const SelectField = ({
   hint,
   error,
   onChange,
+  onConfirm,
 }) => {
   const [isExpanded, setIsExpanded] = useState(false);
-  // iOS draws a tall wheel, so there it stays collapsed behind the chosen value.
+  // iOS renders a tall wheel, so there it stays collapsed behind the chosen value.
   const isCollapsible = Platform.OS === 'ios';
   const items =
-    placeholder && value === ''
+    placeholder && !options.some(option => option.value === value)
       ? [{ value: '', label: placeholder }, ...options]
       : options;
-  const selectedLabel = items.find(item => item.value === value)?.label;
+  const selectedLabel = (items.find(item => item.value === value) ?? items[0])
+    ?.label;
+
+  const changeValue = selectedValue => {
+    // Android also reports a tap on the option that is already selected.
+    if (selectedValue === value) {
+      return;
+    }
+    onChange(selectedValue);
+    if (!isCollapsible) {
+      onConfirm?.(selectedValue);
+    }
+  };
+
+  const toggleWheel = () => {
+    setIsExpanded(!isExpanded);
+    if (isExpanded) {
+      onConfirm?.(value);
+    }
+  };
 
   return (
     <Field label={label} hint={hint} error={error}>
@@ -40,7 +63,7 @@ const SelectField = ({
           <Touchable
             label={`${label}: ${selectedLabel}`}
             aria-expanded={isExpanded}
-            onPress={() => setIsExpanded(!isExpanded)}
+            onPress={toggleWheel}
             style={[layout.row, styles.summary]}
           >
             <AppText variant="input" style={layout.fill}>
@@ -54,7 +77,7 @@ const SelectField = ({
             accessibilityLabel={label}
             prompt={label}
             selectedValue={value}
-            onValueChange={selectedValue => onChange(selectedValue)}
+            onValueChange={changeValue}
             dropdownIconColor={colors.text}
             itemStyle={styles.item}
             style={[styles.item, styles.picker]}

@@ -1,11 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import {
-  pickBackup,
-  pickSheet,
-  shareBackup,
-  shareHistory,
-} from '../store/fileThunks';
+import { pickBackup, shareBackup } from '../store/backupThunks';
+import { pickSheet, shareHistory } from '../store/sheetThunks';
 import { waitForDelay } from '../utils/tasks';
 import { useAction } from './useAction';
 
@@ -22,7 +18,7 @@ export const useFileActions = () => {
         return;
       }
       setRunningAction({ createThunk });
-      // Lets the spinner draw before a large file blocks the thread.
+      // Lets the spinner render before a large file blocks the thread.
       await waitForDelay(0);
       await runAction(
         createThunk(),

@@ -13,7 +13,7 @@ export const useFileCommit = () => {
 
   const commitFile = async (thunk, successMessage) => {
     setIsSaving(true);
-    // Lets the spinner draw before a large write blocks the thread.
+    // Lets the spinner render before a large write blocks the thread.
     await waitForDelay(0);
     await runAction(thunk, () => {
       showToast({ message: successMessage });

@@ -1,4 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -8,6 +12,7 @@ import { attemptThunk } from '../store/attemptThunks';
 export const useForm = createValues => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const route = useRoute();
   const [initialValues] = useState(createValues);
   const [values, setValues] = useState(initialValues);
   const [errors, setErrors] = useState({});
@@ -15,16 +20,22 @@ export const useForm = createValues => {
   const [isSaving, setIsSaving] = useState(false);
   const [blockedAction, setBlockedAction] = useState(null);
   // A ref, because a second tap can arrive before the state has rendered.
-  const isSubmitted = useRef(false);
+  const saveStatus = useRef('editing');
 
   const isDirty = Object.keys(values).some(
     field => values[field] !== initialValues[field],
   );
-  usePreventRemove(isDirty, ({ data }) =>
-    isSubmitted.current
-      ? navigation.dispatch(data.action)
-      : setBlockedAction(data.action),
-  );
+  usePreventRemove(isDirty || isSaving, ({ data }) => {
+    if (saveStatus.current === 'saved') {
+      navigation.dispatch(data.action);
+    } else if (saveStatus.current === 'editing') {
+      // The discard dialog is visible only while this screen is on top.
+      if (!navigation.isFocused()) {
+        navigation.popTo(route.name, route.params);
+      }
+      setBlockedAction(data.action);
+    }
+  });
 
   const changeValues = changes => {
     setValues(current => ({ ...current, ...changes }));
@@ -33,7 +44,7 @@ export const useForm = createValues => {
 
   /** `fieldErrors` has a message for each invalid field; `thunk` runs only where it has none. */
   const submit = async ({ fieldErrors, thunk, onSaved }) => {
-    if (isSubmitted.current) {
+    if (saveStatus.current !== 'editing') {
       return;
     }
     Keyboard.dismiss();
@@ -42,14 +53,15 @@ export const useForm = createValues => {
     if (Object.values(fieldErrors).some(Boolean)) {
       return;
     }
-    isSubmitted.current = true;
+    saveStatus.current = 'saving';
     setIsSaving(true);
     const outcome = await dispatch(attemptThunk(thunk));
     if (!outcome.failure) {
+      saveStatus.current = 'saved';
       onSaved();
       return;
     }
-    isSubmitted.current = false;
+    saveStatus.current = 'editing';
     setIsSaving(false);
     if (outcome.failure.requiresPro) {
       navigation.navigate('Paywall');

@@ -1,4 +1,4 @@
-import { getAdmissionWarning } from '../services/admissionService';
+import { listAdmissionWarnings } from '../services/admissionService';
 import {
   isUsualCompanion,
   listCompanionPasses,
@@ -56,13 +56,15 @@ export const useVisitForm = (liveContext, requestedDate) => {
     })),
     companionPassIds: chosenCompanions.map(companion => companion.id),
     entrySaving: getEntrySavingText(context, values),
+    defaultEntrySaving: getEntrySavingText(context, {
+      ...values,
+      entrySaving: null,
+    }),
     parkingDetail:
       passes.length > 1 && parking.cents > 0
         ? `${parking.detail} to ${getPassName(parking.pass)}`
         : parking.detail,
     sameDayVisit: listSameDayVisits(context, values.date)[0],
-    warnings: passes
-      .map(visitingPass => getAdmissionWarning(catalog, visitingPass, values))
-      .filter(Boolean),
+    warnings: listAdmissionWarnings(catalog, passes, values),
   };
 };

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import CatalogWaitScreen from '../screens/CatalogWaitScreen';
 import { selectTargetStatus } from '../store/routeSelectors';
 
-/** Draws a screen only while the records that its route names exist, and otherwise goes back. */
+/** Renders a screen only while the records that its route names exist, and otherwise goes back. */
 const TargetGuard = ({ navigation, route, children }) => {
   const isFocused = useIsFocused();
   const status = useSelector(state => selectTargetStatus(state, route.params));

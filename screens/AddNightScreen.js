@@ -1,6 +1,7 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import CatalogPlaceholder from '../components/CatalogPlaceholder';
+import ConfirmDialog from '../components/ConfirmDialog';
 import ListCard from '../components/ListCard';
 import ListRow from '../components/ListRow';
 import ScreenFrame from '../components/ScreenFrame';
@@ -13,11 +14,9 @@ import { listNightOptions } from '../services/seasonService';
 import { createRecordId } from '../store/commitThunks';
 import { addNight } from '../store/ledgerThunks';
 import { selectTonightDate } from '../store/selectors';
-import { statusColors } from '../theme';
+import { colors, statusColors } from '../theme';
 import { formatWeekdayDate } from '../utils/dateFormats';
 import { joinDetails } from '../utils/text';
-
-const ORANGE = statusColors.halloween.onDark;
 
 const describeOption = ({ loggedNightId, isWithinTerm, isSkipped }) => {
   if (loggedNightId) {
@@ -32,7 +31,7 @@ const describeOption = ({ loggedNightId, isWithinTerm, isSkipped }) => {
         : 'Outside your pass’s dates',
     };
   }
-  return { icon: 'moon-outline', iconColor: ORANGE };
+  return { icon: 'moon-outline', iconColor: colors.halloween };
 };
 
 const AddNightScreen = ({ navigation, route }) => {
@@ -45,26 +44,37 @@ const AddNightScreen = ({ navigation, route }) => {
     ledger,
     useSelector(selectTonightDate),
   );
+  const [unconfirmedOption, setUnconfirmedOption] = useState(null);
   const isAdding = useRef(false);
 
   const openNight = nightId =>
     navigation.replace('NightDetail', { passId, nightId });
 
-  const chooseOption = async ({ date, loggedNightId }) => {
-    if (loggedNightId) {
-      openNight(loggedNightId);
-    } else if (!isAdding.current) {
-      const id = createRecordId();
-      isAdding.current = true;
-      await runAction(addNight({ id, passId, date }), () => openNight(id));
-      isAdding.current = false;
+  const logNight = async date => {
+    if (isAdding.current) {
+      return;
+    }
+    const id = createRecordId();
+    isAdding.current = true;
+    setUnconfirmedOption(null);
+    await runAction(addNight({ id, passId, date }), () => openNight(id));
+    isAdding.current = false;
+  };
+
+  const chooseOption = option => {
+    if (option.loggedNightId) {
+      openNight(option.loggedNightId);
+    } else if (option.isWithinTerm && (option.isSkipped || option.isUpcoming)) {
+      setUnconfirmedOption(option);
+    } else {
+      logNight(option.date);
     }
   };
 
   const renderGroup = (title, groupOptions) =>
     groupOptions.length > 0 && (
       <>
-        {title && <SectionTitle title={title} color={ORANGE} />}
+        {title && <SectionTitle title={title} color={colors.halloween} />}
         <ListCard>
           {groupOptions.map(option => (
             <ListRow
@@ -98,6 +108,19 @@ const AddNightScreen = ({ navigation, route }) => {
           options.filter(option => option.isUpcoming),
         )}
       </ScrollBody>
+      {unconfirmedOption && (
+        <ConfirmDialog
+          title={
+            unconfirmedOption.isSkipped
+              ? 'Your pass skips this night'
+              : 'This night is still to come'
+          }
+          message="If you add it, it counts toward your payback right away."
+          confirmLabel="Add anyway"
+          onConfirm={() => logNight(unconfirmedOption.date)}
+          onCancel={() => setUnconfirmedOption(null)}
+        />
+      )}
     </ScreenFrame>
   );
 };

@@ -3,7 +3,7 @@ import ScreenFrame from '../components/ScreenFrame';
 import ScrollBody from '../components/ScrollBody';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 
-/** Stands in for a screen that cannot be drawn until the catalog has arrived. */
+/** The fallback for a screen that cannot be rendered until the catalog has arrived. */
 const CatalogWaitScreen = frameProps => (
   <ScreenFrame {...frameProps}>
     <ScrollBody>

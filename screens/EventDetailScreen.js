@@ -93,6 +93,12 @@ const EventDetailScreen = ({ navigation, route }) => {
           )}
         </ListCard>
         <SectionTitle title="Dates" />
+        {event.provisional && (
+          <AppText>
+            The full schedule isn’t confirmed. These dates may move, and the
+            event may run on others between them.
+          </AppText>
+        )}
         <ListCard>
           {listEventMonths(event).map(({ title, days }) => (
             <View key={title} accessible>

@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import AppText from '../components/AppText';
+import BadgeList from '../components/BadgeList';
 import ButtonRow from '../components/ButtonRow';
 import Card from '../components/Card';
 import CatalogNote from '../components/CatalogNote';
@@ -17,6 +18,7 @@ import TotalPill from '../components/TotalPill';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import { useFileActions } from '../hooks/useFileActions';
 import { useLogButton } from '../hooks/useLogButton';
+import { listBlockoutBadges } from '../services/admissionService';
 import { getCrowdBadge } from '../services/parkDayService';
 import { canAddPass, getLockReason } from '../services/planService';
 import { isRenewalDue, isWithinTerm } from '../services/termService';
@@ -32,6 +34,7 @@ import {
 import { selectContext, selectNow } from '../store/selectors';
 import { statusColors } from '../theme';
 import { sumBy } from '../utils/collections';
+import { formatMoney } from '../utils/money';
 import { formatCount } from '../utils/text';
 
 const HomeScreen = ({ navigation }) => {
@@ -45,6 +48,9 @@ const HomeScreen = ({ navigation }) => {
   const catalogStatus = useCatalogStatus();
   const getLogButton = useLogButton();
   const { restoreBackup } = useFileActions();
+
+  const totalCents = sumBy(summaries, ({ payback }) => payback.recoveredCents);
+  const totalPriceCents = sumBy(summaries, ({ pass }) => pass.pricePaid);
 
   const openPass = passId => navigation.navigate('PassDetail', { passId });
   const openPark = parkId => navigation.navigate('ParkDetail', { parkId });
@@ -80,11 +86,7 @@ const HomeScreen = ({ navigation }) => {
 
   const headerActions = (
     <>
-      {summaries.length > 0 && (
-        <TotalPill
-          cents={sumBy(summaries, ({ payback }) => payback.recoveredCents)}
-        />
-      )}
+      {summaries.length > 0 && <TotalPill cents={totalCents} />}
       <IconButton
         label="Settings"
         icon="settings-outline"
@@ -114,7 +116,6 @@ const HomeScreen = ({ navigation }) => {
 
   const footer = (
     <>
-      {' '}
       {nextPerkExpiry && (
         <Card>
           <ListRow
@@ -175,6 +176,7 @@ const HomeScreen = ({ navigation }) => {
         onRefresh={catalogStatus.refresh}
         renderItem={({ item: summary }) => (
           <PassCard summary={summary} onOpen={() => openPass(summary.pass.id)}>
+            <BadgeList badges={listBlockoutBadges(context, summary.pass)} />
             {renderActions(summary.pass)}
           </PassCard>
         )}
@@ -187,6 +189,9 @@ const HomeScreen = ({ navigation }) => {
             message="Can’t load parks and passes. Check your connection."
             action={{ label: 'Retry', onPress: catalogStatus.refresh }}
           />
+        )}
+        {summaries.length > 1 && (
+          <AppText variant="label">{`${formatMoney(totalCents)} recovered of ${formatMoney(totalPriceCents)} across ${summaries.length} passes`}</AppText>
         )}
       </ListBody>
     </ScreenFrame>

@@ -20,7 +20,7 @@ import { describeEntry, getEntrySaving } from '../services/historyService';
 import { createPassOption } from '../services/passSummaryService';
 import { listWritablePasses } from '../services/planService';
 import { listColumnOptions, SHEET_COLUMNS } from '../services/sheetService';
-import { commitImport } from '../store/fileThunks';
+import { commitImport } from '../store/sheetThunks';
 import { selectContext } from '../store/selectors';
 import { colors, statusColors } from '../theme';
 import { sumBy } from '../utils/collections';
@@ -42,6 +42,7 @@ const ImportVisitsScreen = ({ navigation }) => {
   const { isSaving, commitFile } = useFileCommit();
   const passOptions = listWritablePasses(context)
     .filter(pass => !pass.renewedFromId)
+    .sort((first, second) => first.kind.localeCompare(second.kind))
     .map(createPassOption);
   const [columnIndexes, setColumnIndexes] = useState(sheet.columnIndexes);
   const [preferredPassId, setPreferredPassId] = useState(passOptions[0]?.value);

@@ -1,10 +1,12 @@
+import { useState } from 'react';
+import ConfirmDialog from '../components/ConfirmDialog';
 import EmptyState from '../components/EmptyState';
 import PillButton from '../components/PillButton';
 import ScreenFrame from '../components/ScreenFrame';
 import ScrollBody from '../components/ScrollBody';
 import { useAction } from '../hooks/useAction';
-import { shareRawData } from '../store/fileThunks';
-import { loadStore } from '../store/storageThunks';
+import { shareRawData } from '../store/backupThunks';
+import { eraseAllData, loadStore } from '../store/storageThunks';
 
 const EXPLANATIONS = {
   unreadable: {
@@ -23,6 +25,14 @@ const EXPLANATIONS = {
 
 const LoadFailureScreen = ({ loadStatus }) => {
   const runAction = useAction();
+  const [hasSavedRawData, setHasSavedRawData] = useState(false);
+  const [isConfirmingErase, setIsConfirmingErase] = useState(false);
+
+  const confirmErase = () => {
+    setIsConfirmingErase(false);
+    runAction(eraseAllData());
+  };
+
   return (
     <ScreenFrame title="Gateworth">
       <ScrollBody>
@@ -31,10 +41,26 @@ const LoadFailureScreen = ({ loadStatus }) => {
           <PillButton
             label="Save raw data"
             variant="secondary"
-            onPress={() => runAction(shareRawData())}
+            onPress={() => runAction(shareRawData(), setHasSavedRawData)}
           />
+          {hasSavedRawData && loadStatus === 'unreadable' && (
+            <PillButton
+              label="Start over"
+              variant="danger"
+              onPress={() => setIsConfirmingErase(true)}
+            />
+          )}
         </EmptyState>
       </ScrollBody>
+      {isConfirmingErase && (
+        <ConfirmDialog
+          title="Erase and start over?"
+          message="Check that the raw data file arrived. Restore backup can then bring back every pass in it that isn’t damaged."
+          confirmLabel="Erase"
+          onConfirm={confirmErase}
+          onCancel={() => setIsConfirmingErase(false)}
+        />
+      )}
     </ScreenFrame>
   );
 };

@@ -75,7 +75,7 @@ const LogVisitScreen = ({ navigation, route }) => {
       ) : (
         <DateField {...dateField} {...form.getFieldProps('date')} />
       )}
-      {sameDayVisit && !savedVisit && (
+      {sameDayVisit && (
         <Notice
           message="This day is already logged. A park counts once a day."
           action={{
@@ -111,7 +111,7 @@ const LogVisitScreen = ({ navigation, route }) => {
       )}
       <MoneyField
         label="Entry saving"
-        hint="What one day ticket would have cost."
+        hint={`What admission would have cost without the pass: about $${visitForm.defaultEntrySaving}.`}
         {...form.getFieldProps('entrySaving')}
         value={visitForm.entrySaving}
       />

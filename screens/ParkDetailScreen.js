@@ -24,6 +24,7 @@ import { selectNow } from '../store/selectors';
 import { layout } from '../theme';
 import { formatWeekdayDate } from '../utils/dateFormats';
 
+const UPCOMING_EVENT_COUNT = 3;
 const ALL_ADMITTED_BADGE = {
   label: 'Good to go',
   tone: 'success',
@@ -41,7 +42,12 @@ const ParkDetailScreen = ({ navigation, route }) => {
   const forecast = listForecastDates(today).map(date =>
     describeParkDay(context, park, date),
   );
-  const occurrences = listEventsInRange(catalog, [park.id], today, MAX_DATE);
+  const occurrences = listEventsInRange(
+    catalog,
+    [park.id],
+    today,
+    MAX_DATE,
+  ).slice(0, UPCOMING_EVENT_COUNT);
 
   return (
     <ScreenFrame title={park.name} onBack={navigation.goBack}>
@@ -55,16 +61,17 @@ const ParkDetailScreen = ({ navigation, route }) => {
             titleBadge={getCrowdBadge(currentDay.parkDay, now)}
             day={currentDay}
           />
-          {passes.map(pass => (
-            <View key={pass.id} accessible style={layout.tightStack}>
-              <AppText variant="label">{getPassName(pass)}</AppText>
-              <Badge
-                {...getAdmissionBadge(
-                  getAdmission(catalog, pass, park.id, today),
-                )}
-              />
-            </View>
-          ))}
+          {!currentDay.parkDay.closed &&
+            passes.map(pass => (
+              <View key={pass.id} accessible style={layout.tightStack}>
+                <AppText variant="label">{getPassName(pass)}</AppText>
+                <Badge
+                  {...getAdmissionBadge(
+                    getAdmission(catalog, pass, park.id, today),
+                  )}
+                />
+              </View>
+            ))}
         </ListCard>
         <CatalogNote status={catalogStatus} />
 

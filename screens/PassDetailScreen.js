@@ -28,7 +28,6 @@ import { deletePass, setPerkMuted } from '../store/ledgerThunks';
 import { getPassSummary } from '../store/passSelectors';
 import { requestNotifications } from '../store/permissionThunks';
 import { selectNotificationPermission } from '../store/selectors';
-import { formatCount } from '../utils/text';
 
 const PassDetailScreen = ({ navigation, route }) => {
   const { passId } = route.params;
@@ -159,7 +158,7 @@ const PassDetailScreen = ({ navigation, route }) => {
       {isConfirmingDelete && (
         <ConfirmDialog
           title={`Delete ${summary.name}?`}
-          message={`Its ${formatCount(ledger.visits.length, isEventPass ? 'night' : 'visit')} and ${formatCount(ledger.redemptions.length, 'perk use')} go with it. This can’t be undone.`}
+          message="Everything logged on this pass goes with it. This can’t be undone."
           confirmLabel="Delete"
           onConfirm={confirmDelete}
           onCancel={() => setIsConfirmingDelete(false)}

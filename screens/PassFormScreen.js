@@ -61,8 +61,7 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
     form.changeValues({ isResident, tierId: losesTier ? '' : values.tierId });
   };
 
-  const changeTier = tierId => {
-    form.changeValues({ tierId });
+  const confirmTier = tierId => {
     if (catalog.tiers[tierId]?.eventId && !isPro) {
       navigation.navigate('Paywall');
     }
@@ -132,7 +131,7 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
           `Covers ${formatList(coveredParks.map(park => park.name))}.`
         }
         {...getFieldProps('tierId')}
-        onChange={changeTier}
+        onConfirm={confirmTier}
       />
       <MoneyField
         label="Price paid"
@@ -142,6 +141,10 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
       <DateField
         DateInput={DateInput}
         label="Purchase date"
+        hint={
+          previousTerm &&
+          'The day the new term starts, even if you paid earlier.'
+        }
         {...getFieldProps('purchaseDate')}
       />
       <DateField

@@ -12,7 +12,7 @@ import { useToast } from '../hooks/useToast';
 import { attemptThunk } from '../store/attemptThunks';
 import { purchasePro, restorePurchase } from '../store/planThunks';
 import { selectIsPro } from '../store/selectors';
-import { colors, statusColors } from '../theme';
+import { colors } from '../theme';
 
 const PRO_FEATURES = [
   {
@@ -27,7 +27,7 @@ const PRO_FEATURES = [
   },
   {
     icon: 'skull',
-    iconColor: statusColors.halloween.onDark,
+    iconColor: colors.halloween,
     title: 'Halloween event passes',
     detail: 'Stamp houses, rate the scares and share the night',
   },

@@ -22,6 +22,7 @@ const RenewalAdviceScreen = ({ navigation, route }) => {
     () => compareRenewalOptions(catalog, ledger),
     [catalog, ledger],
   );
+  const isMidTerm = today < getRenewalOfferDate(pass);
   const canRenew = !lockReason && isRenewable(ledgers, pass);
 
   return (
@@ -48,13 +49,13 @@ const RenewalAdviceScreen = ({ navigation, route }) => {
             aria-level={2}
           >
             {verdict.winner
-              ? `Best for you: ${verdict.winner.name}`
+              ? `${isMidTerm ? 'Best so far' : 'Best for you'}: ${verdict.winner.name}`
               : 'No verdict yet'}
           </AppText>
           <AppText color={colors.textOnLight}>
             {verdict.reason}
             {verdict.winner &&
-              today < getRenewalOfferDate(pass) &&
+              isMidTerm &&
               ` This term runs through ${formatDate(pass.expiryDate)}, so more visits may change that.`}
           </AppText>
         </Card>

@@ -12,26 +12,34 @@ import ScrollBody from '../components/ScrollBody';
 import SectionTitle from '../components/SectionTitle';
 import { useFileCommit } from '../hooks/useFileCommit';
 import { usePickedFile } from '../hooks/usePickedFile';
-import { countEntries, getPassName } from '../services/ledgerService';
+import {
+  countEntries,
+  getPassName,
+  listPasses,
+} from '../services/ledgerService';
 import { getRecoveredCents } from '../services/paybackService';
 import { listWritablePasses } from '../services/planService';
 import { mergeBackup } from '../services/restoreService';
 import { formatTerm } from '../services/termService';
-import { restoreBackup } from '../store/fileThunks';
+import { restoreBackup } from '../store/backupThunks';
 import { selectContext } from '../store/selectors';
 import { colors } from '../theme';
+import { listUnique } from '../utils/collections';
 import { formatTimestamp } from '../utils/dateFormats';
 import { formatMoney, groupDigits } from '../utils/money';
-import { formatCount, joinDetails } from '../utils/text';
+import { formatCount, formatList, joinDetails } from '../utils/text';
 
 const RestoreBackupScreen = ({ navigation }) => {
   const backup = usePickedFile();
   const { ledgers, isPro } = useSelector(selectContext);
   const { isSaving, commitFile } = useFileCommit();
   const [merge] = useState(() => mergeBackup(ledgers, backup));
-  const hasLockedPasses =
-    listWritablePasses({ ledgers: merge.ledgers, isPro }).length <
-    Object.keys(merge.ledgers).length;
+  const writablePasses = listWritablePasses({ ledgers: merge.ledgers, isPro });
+  const lockedNames = listUnique(
+    listPasses(merge.ledgers)
+      .filter(pass => !writablePasses.includes(pass))
+      .map(getPassName),
+  );
 
   return (
     <ScreenFrame
@@ -72,8 +80,10 @@ const RestoreBackupScreen = ({ navigation }) => {
             message={`${formatCount(merge.conflictCount, 'entry', 'entries')} will be left out, because a pass’s dates or a night has since changed on this phone.`}
           />
         )}
-        {hasLockedPasses && (
-          <Notice message="Every pass comes back. On the free plan, only the oldest annual pass takes new logs." />
+        {lockedNames.length > 0 && (
+          <Notice
+            message={`Every pass comes back. On the free plan only the oldest annual pass takes new logs, so ${formatList(lockedNames)} will be read-only.`}
+          />
         )}
         <SectionTitle title="In this file" />
         <ListCard>

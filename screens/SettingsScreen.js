@@ -18,6 +18,7 @@ import { useFileActions } from '../hooks/useFileActions';
 import { useToast } from '../hooks/useToast';
 import {
   openSystemSettings,
+  requestNotifications,
   setReminderEnabled,
 } from '../store/permissionThunks';
 import { restorePurchase } from '../store/planThunks';
@@ -95,6 +96,7 @@ const SettingsScreen = ({ navigation }) => {
           onChange={(setting, isEnabled) =>
             runAction(setReminderEnabled(setting, isEnabled))
           }
+          onAllowNotifications={() => runAction(requestNotifications())}
           onOpenNotificationSettings={() =>
             runAction(openSystemSettings('notifications'))
           }
@@ -110,7 +112,7 @@ const SettingsScreen = ({ navigation }) => {
             title="Back up"
             detail={
               settings.lastBackupAt
-                ? `Last backed up ${formatTimestamp(settings.lastBackupAt)}`
+                ? `Last backup shared ${formatTimestamp(settings.lastBackupAt)}`
                 : 'Never backed up. This phone holds the only copy.'
             }
             action={fileActions.backUp}

@@ -7,8 +7,10 @@ import ScreenFrame from '../components/ScreenFrame';
 import ScrollBody from '../components/ScrollBody';
 import { useAction } from '../hooks/useAction';
 import { useNight } from '../hooks/useNight';
-import { shareNightCard } from '../store/fileThunks';
+import { shareImage } from '../store/fileThunks';
 import { colors, radii } from '../theme';
+
+const IMAGE_PIXELS = { width: 1080, height: 1350 };
 
 const ShareCardScreen = ({ navigation, route }) => {
   const runAction = useAction();
@@ -19,7 +21,12 @@ const ShareCardScreen = ({ navigation, route }) => {
 
   const shareCard = async () => {
     setIsSharing(true);
-    await runAction(shareNightCard(cardRef, night.date));
+    await runAction(
+      shareImage(cardRef, {
+        fileName: `gateworth-night-${night.date}.png`,
+        ...IMAGE_PIXELS,
+      }),
+    );
     setIsSharing(false);
   };
 

@@ -1,7 +1,7 @@
 import { groupBy } from '../utils/collections';
 import { formatTime } from '../utils/dateFormats';
 import { formatList, joinDetails } from '../utils/text';
-import { coversPark, getParkName } from './catalogService';
+import { coversPark, getParkName, listTierParks } from './catalogService';
 import { getPassName } from './ledgerService';
 import { isWithinTerm } from './termService';
 
@@ -95,10 +95,9 @@ export const listAdmissionBadges = admissions => {
   }));
 };
 
-/** Log Visit's warning for one pass, or null where it gets in. */
-export const getAdmissionWarning = (catalog, pass, { parkIds, date }) => {
+const describeRestriction = (catalog, pass, { parkIds, date }) => {
   if (isWithinTerm(pass, date) && !isValidOnDate(catalog, pass, date)) {
-    return `This isn’t one of the event nights of ${getPassName(pass)}.`;
+    return 'Not an event night';
   }
   const restrictions = parkIds
     .map(parkId => ({
@@ -110,6 +109,31 @@ export const getAdmissionWarning = (catalog, pass, { parkIds, date }) => {
       until ? `${parkName} until ${formatTime(until)}` : parkName,
     );
   return restrictions.length > 0
-    ? `${getPassName(pass)} is blocked out on this date at ${formatList(restrictions)}.`
+    ? `Blocked out at ${formatList(restrictions)} on this date`
     : null;
+};
+
+/** Log Visit's warnings: one sentence for each restriction, naming its passes. */
+export const listAdmissionWarnings = (catalog, passes, day) =>
+  [...groupBy(passes, pass => describeRestriction(catalog, pass, day))]
+    .filter(([restriction]) => restriction)
+    .map(
+      ([restriction, group]) =>
+        `${restriction} for ${formatList(group.map(getPassName))}.`,
+    );
+
+/** A badge for an annual pass's card on a day when it is blocked, or none. */
+export const listBlockoutBadges = ({ catalog, today }, pass) => {
+  const parks =
+    pass.kind === 'annual' ? listTierParks(catalog, pass.tierId) : [];
+  const blockedParks = parks.filter(
+    park => getAdmission(catalog, pass, park.id, today).status === 'blocked',
+  );
+  const scope =
+    blockedParks.length < parks.length
+      ? ` at ${formatList(blockedParks.map(park => park.name))}`
+      : '';
+  return blockedParks.length > 0
+    ? [{ ...STATUS_BADGES.blocked, label: `Blocked today${scope}` }]
+    : [];
 };

@@ -24,13 +24,12 @@ const createBackupSchema = ledgerSchema =>
     ledgers: v.array(ledgerSchema),
   });
 
-export const serializeBackup = ({ ledgers, settings, now }) =>
+/** `content` is { createdAt, celebratedPassIds, ledgers }. */
+export const serializeBackup = content =>
   JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
-    createdAt: new Date(now).toISOString(),
-    celebratedPassIds: settings.celebratedPassIds,
-    ledgers: Object.values(ledgers),
+    ...content,
   });
 
 const parseJson = text => {

@@ -1,6 +1,10 @@
-import { getMonthEnd, listDates } from '../functions/contract/calendarDates';
+import {
+  addDays,
+  getMonthEnd,
+  listDates,
+} from '../functions/contract/calendarDates';
 import { listUnique } from '../utils/collections';
-import { getAdmission, isRestricted } from './admissionService';
+import { getAdmission, isRestricted, listAdmissions } from './admissionService';
 import { coversPark, listParks } from './catalogService';
 import { listEventsInRange } from './eventService';
 import { getPassName } from './ledgerService';
@@ -8,14 +12,23 @@ import { getPassName } from './ledgerService';
 // An event this short gets its own mark on the grid.
 const MAX_SHORT_EVENT_DAYS = 3;
 
-const hasBlockout = (catalog, passes, parkIds, date) =>
-  passes.some(
-    pass =>
-      catalog.blockouts[pass.tierId]?.[date] &&
-      parkIds.some(parkId =>
-        isRestricted(getAdmission(catalog, pass, parkId, date)),
-      ),
+/** 'all' where no pass gets into any of the parks, 'some' where only part is restricted, else null. */
+const getBlockoutExtent = (catalog, passes, parkIds, date) => {
+  if (!passes.some(pass => catalog.blockouts[pass.tierId]?.[date])) {
+    return null;
+  }
+  const admissions = parkIds.flatMap(parkId =>
+    listAdmissions(catalog, passes, parkId, date),
   );
+  if (!admissions.some(isRestricted)) {
+    return null;
+  }
+  return admissions.every(({ status }) =>
+    ['blocked', 'notValid'].includes(status),
+  )
+    ? 'all'
+    : 'some';
+};
 
 const hasUnpublishedBlockouts = (catalog, pass, parkIds, dates) => {
   const coveredParkId = parkIds.find(parkId =>
@@ -45,17 +58,19 @@ export const buildCalendarMonth = (
         eventCount: 0,
         eventKinds: new Set(),
         hasShortEvent: false,
-        isBlocked: hasBlockout(catalog, passes, parkIds, date),
+        blockoutExtent: getBlockoutExtent(catalog, passes, parkIds, date),
       },
     ]),
   );
-  occurrences.forEach(({ event, dates }) =>
+  occurrences.forEach(({ event, dates }) => {
+    const isShort =
+      event.dates.at(-1) < addDays(event.dates[0], MAX_SHORT_EVENT_DAYS);
     dates.forEach(date => {
       days[date].eventCount += 1;
       days[date].eventKinds.add(event.kind);
-      days[date].hasShortEvent ||= event.dates.length <= MAX_SHORT_EVENT_DAYS;
-    }),
-  );
+      days[date].hasShortEvent ||= isShort;
+    });
+  });
   const timeline = occurrences
     .map(({ event }) => ({
       event,

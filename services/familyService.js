@@ -26,7 +26,7 @@ export const listCompanionPasses = (context, pass, day) =>
       !hasLoggedParks(context.ledgers[other.id], day),
   );
 
-/** True where `companion`, in any of its terms, came along last time. */
+/** True where `companion`, in any of its terms, was included in the last group visit. */
 export const isUsualCompanion = (ledgers, pass, companion) =>
   pass.companionPassIds.some(
     passId =>
@@ -35,7 +35,7 @@ export const isUsualCompanion = (ledgers, pass, companion) =>
   );
 
 /**
- * Saves one visit for each pass. The first pass remembers who came, and keeps
+ * Saves one visit for each pass. Each pass stores the others as its companions, with
  * the usual companions who could not be offered for this day.
  */
 export const applyGroupVisit = (context, visits) => {
@@ -55,7 +55,12 @@ export const applyGroupVisit = (context, visits) => {
   const retainedIds = pass.companionPassIds.filter(
     passId => !decidedIds.includes(getFirstTermId(passId)),
   );
-  return updatePass(ledgers, pass.id, {
-    companionPassIds: [...retainedIds, ...presentIds],
-  });
+  const groupIds = [...retainedIds, pass.id, ...presentIds];
+  return visits.reduce(
+    (current, { passId }) =>
+      updatePass(current, passId, {
+        companionPassIds: groupIds.filter(id => id !== passId),
+      }),
+    ledgers,
+  );
 };

@@ -1,6 +1,5 @@
 import { getParkTime } from '../functions/contract/parkTime';
-import { isValidOnDate } from './admissionService';
-import { listTierParks } from './catalogService';
+import { getAdmission, isValidOnDate } from './admissionService';
 import { listWritablePasses } from './planService';
 
 const EARTH_RADIUS_M = 6371000;
@@ -37,16 +36,19 @@ export const listRemindablePasses = context => {
     : [];
 };
 
-/** A pass of the resort at `position`, preferring one that covers the park there. */
-export const findPassAtPosition = (catalog, passes, position) => {
+/** A pass of the resort at `position`, preferring one that gets into the park there today. */
+export const findPassAtPosition = ({ catalog, today }, passes, position) => {
   const nearbyParks = Object.values(catalog.parks).filter(park => {
     const geofence = park.geofence ?? catalog.resorts[park.resortId]?.geofence;
     return geofence && isInsideGeofence(position, geofence);
   });
   return (
     passes.find(pass =>
-      listTierParks(catalog, pass.tierId).some(park =>
-        nearbyParks.includes(park),
+      nearbyParks.some(
+        park =>
+          !['notCovered', 'blocked'].includes(
+            getAdmission(catalog, pass, park.id, today).status,
+          ),
       ),
     ) ??
     passes.find(pass =>

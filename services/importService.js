@@ -4,6 +4,7 @@ import { listUnique, memoizeByKey } from '../utils/collections';
 import { formatList } from '../utils/text';
 import { coversPark, getPerkTitle } from './catalogService';
 import { isRedemption } from './historyService';
+import { listEntryKeys } from './ledgerService';
 import { getLockReason } from './planService';
 import { validateRedemption } from './redemptionService';
 import { RuleError } from './ruleError';
@@ -22,11 +23,9 @@ import {
 } from './sheetService';
 import { validateVisit } from './visitService';
 
-const ALREADY_LOGGED_REASON = 'Already logged.';
-
 const getKey = (...parts) => parts.join(' ');
 
-/** Adds a sheet's rows, one at a time, to a copy of the ledgers. Its indexes keep the cost linear. */
+/** Adds a sheet's rows, one at a time, to a copy of the ledgers. */
 export class SheetImport {
   entries = [];
   skippedRows = [];
@@ -57,9 +56,7 @@ export class SheetImport {
     };
     [...visits, ...redemptions].forEach(entry => {
       this.indexEntry(entry);
-      (entry.parkIds ?? [entry.perkId]).forEach(id =>
-        this.savedEntryKeys.add(getKey(pass.id, entry.date, id)),
-      );
+      listEntryKeys(entry).forEach(key => this.savedEntryKeys.add(key));
     });
   }
 
@@ -85,13 +82,15 @@ export class SheetImport {
     return this.parkingResortDays.has(getKey(pass.resortId, date));
   }
 
-  assertImportable(pass, date, parkOrPerkIds) {
-    if (
-      parkOrPerkIds.every(id =>
-        this.savedEntryKeys.has(getKey(pass.id, date, id)),
-      )
-    ) {
-      throw new RuleError(ALREADY_LOGGED_REASON);
+  assertImportable(pass, entry) {
+    const keys = listEntryKeys({ ...entry, passId: pass.id });
+    const savedKeys = keys.filter(key => this.savedEntryKeys.has(key));
+    if (savedKeys.length > 0) {
+      throw new RuleError(
+        savedKeys.length === keys.length
+          ? 'Already logged.'
+          : 'One of these parks is already logged that day. Add the other to that visit in History.',
+      );
     }
     if (this.getLockReason(pass)) {
       throw new RuleError(this.getLockReason(pass));
@@ -101,8 +100,17 @@ export class SheetImport {
   readVisit(id, texts, date) {
     const { catalog } = this;
     const parkChoices = this.matchParks(texts.park);
-    const findCoveredPark = (pass, parks) =>
-      parks.find(park => coversPark(catalog, pass.tierId, park.id));
+    const findCoveredPark = (pass, parks) => {
+      const coveredParks = parks.filter(park =>
+        coversPark(catalog, pass.tierId, park.id),
+      );
+      if (coveredParks.length > 1) {
+        throw new RuleError(
+          `${quoteCell(texts.park)} fits both ${coveredParks[0].name} and ${coveredParks[1].name}.`,
+        );
+      }
+      return coveredParks[0];
+    };
     const pass = this.matchPasses(texts, date).find(term =>
       parkChoices.every(parks => findCoveredPark(term, parks)),
     );
@@ -114,12 +122,15 @@ export class SheetImport {
     const parkIds = listUnique(
       parkChoices.map(parks => findCoveredPark(pass, parks).id),
     );
-    this.assertImportable(pass, date, parkIds);
+    this.assertImportable(pass, { date, parkIds });
 
     const parking = readParkingCells(texts);
+    // A fee may be what the user paid, so it saves no more than the tier does.
+    const tierSaving = getTierParkingSaving(catalog, pass.tierId, date);
     const parkingCents =
       parking.isUsed && !this.isParkingCounted(pass, date)
-        ? (parking.cents ?? getTierParkingSaving(catalog, pass.tierId, date))
+        ? (parking.cents ??
+          Math.min(parking.feeCents ?? tierSaving, tierSaving))
         : 0;
     return validateVisit(catalog, pass, {
       id,
@@ -130,6 +141,7 @@ export class SheetImport {
         readAmountCell(texts, 'saving') ??
         getDefaultEntrySaving(
           catalog,
+          pass,
           parkIds,
           this.listLoggedParkIds(pass, date),
         ),
@@ -157,7 +169,7 @@ export class SheetImport {
       );
     }
     const perk = findPerk(pass);
-    this.assertImportable(pass, date, [perk.id]);
+    this.assertImportable(pass, { date, perkId: perk.id });
 
     const defaultCents =
       isParkingPerk(catalog, perk.id) && this.isParkingCounted(pass, date)

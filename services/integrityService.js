@@ -89,3 +89,18 @@ export const findIntegrityFault = ledgerList => {
   }
   return null;
 };
+
+/** Clears links to passes that are not in `ledgerList`. */
+export const removeDanglingLinks = ledgerList => {
+  const passIds = new Set(ledgerList.map(({ pass }) => pass.id));
+  return ledgerList.map(({ pass, ...records }) => ({
+    pass: {
+      ...pass,
+      renewedFromId: passIds.has(pass.renewedFromId)
+        ? pass.renewedFromId
+        : null,
+      companionPassIds: pass.companionPassIds.filter(id => passIds.has(id)),
+    },
+    ...records,
+  }));
+};

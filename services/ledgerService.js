@@ -2,8 +2,8 @@ import { sumBy } from '../utils/collections';
 import { groupDigits } from '../utils/money';
 import { RuleError } from './ruleError';
 
-export const MAX_PASS_COUNT = 200;
-export const MAX_ENTRIES_PER_PASS = 2000;
+const MAX_PASS_COUNT = 200;
+const MAX_ENTRIES_PER_PASS = 2000;
 export const MAX_ENTRY_COUNT = 30000;
 
 export const createLedger = pass => ({
@@ -14,6 +14,9 @@ export const createLedger = pass => ({
   stamps: [],
 });
 
+export const indexLedgers = ledgerList =>
+  Object.fromEntries(ledgerList.map(ledger => [ledger.pass.id, ledger]));
+
 export const listPasses = ledgers =>
   Object.values(ledgers).map(ledger => ledger.pass);
 
@@ -21,6 +24,10 @@ export const getPassName = pass => pass.nickname || pass.tierName;
 
 export const getVisitSaving = visit =>
   visit.entrySavingCents + visit.extraSavingCents;
+
+/** One key for each park or perk of an entry. Entries that share a key log the same thing. */
+export const listEntryKeys = ({ passId, date, parkIds, perkId }) =>
+  (parkIds ?? [perkId]).map(id => `${passId} ${date} ${id}`);
 
 export const requireLedger = (ledgers, passId) => {
   if (!ledgers[passId]) {

@@ -3,6 +3,7 @@ import { requireLedger, updateLedger } from './ledgerService';
 import { assertWritable } from './planService';
 import { StampSchema } from './recordSchemas';
 import { parseRecord, RuleError } from './ruleError';
+import { getDefaultEntrySaving } from './savingService';
 import { assertWithinTerm } from './termService';
 import { assertNightOpen } from './visitService';
 
@@ -23,7 +24,12 @@ export const applyNight = (context, { id, visitId, passId, date }) => {
     passId,
     date,
     parkIds: event.parkIds,
-    entrySavingCents: event.nightPriceCents ?? 0,
+    entrySavingCents: getDefaultEntrySaving(
+      context.catalog,
+      pass,
+      event.parkIds,
+      [],
+    ),
     extraSavingCents: 0,
     parkingUsed: false,
     parkingCents: 0,
@@ -47,7 +53,10 @@ export const applyNight = (context, { id, visitId, passId, date }) => {
 const requireWritableNight = (context, { passId, nightId }) => {
   const ledger = requireLedger(context.ledgers, passId);
   const night = findById(ledger.nights, nightId);
-  assertWritable(context, ledger.pass);
+  // Checked by plan, not by pass: an annual pass keeps its nights after a change of tier.
+  if (!context.isPro) {
+    throw new RuleError('Changing a night needs Pro.', { requiresPro: true });
+  }
   if (!night) {
     throw new RuleError('That night has been deleted.');
   }

@@ -14,6 +14,7 @@ import {
   listPurchasableTiers,
   listResorts,
 } from './catalogService';
+import { listPasses } from './ledgerService';
 import { getDefaultExpiryDate } from './termService';
 
 const BLANK_VALUES = {
@@ -26,12 +27,23 @@ const BLANK_VALUES = {
   nickname: '',
 };
 
-export const createPassValues = ({ savedPass, previousTerm }) => {
-  const { resortId, isResident, tierId, nickname } =
-    savedPass ?? previousTerm ?? BLANK_VALUES;
+export const createPassValues = ({
+  catalog,
+  ledgers,
+  savedPass,
+  previousTerm,
+}) => {
+  const { resortId, isResident, tierId, nickname } = savedPass ??
+    previousTerm ?? {
+      ...BLANK_VALUES,
+      isResident: listPasses(ledgers).some(pass => pass.isResident),
+    };
   const values = { ...BLANK_VALUES, resortId, isResident, tierId, nickname };
   if (!savedPass) {
-    return values;
+    const isPurchasable = listPurchasableTiers(catalog, values).some(
+      tier => tier.id === tierId,
+    );
+    return { ...values, tierId: isPurchasable ? tierId : '' };
   }
   const { pricePaid, purchaseDate, expiryDate } = savedPass;
   return {
@@ -44,7 +56,9 @@ export const createPassValues = ({ savedPass, previousTerm }) => {
 
 export const prefillPassValues = ({ catalog, today, previousTerm }, values) => {
   const tier = catalog.tiers[values.tierId];
-  const seasonDates = catalog.events[tier?.eventId]?.dates;
+  const seasonDates = catalog.events[tier?.eventId]?.dates.filter(
+    date => !catalog.blockouts[tier.id]?.[date],
+  );
   const startDate = previousTerm
     ? getLaterDate(addDays(previousTerm.expiryDate, 1), today)
     : today;

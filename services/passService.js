@@ -10,7 +10,7 @@ import {
 import { assertWritable, canAddPass } from './planService';
 import { MAX_NICKNAME_LENGTH, PassSchema } from './recordSchemas';
 import { parseRecord, RuleError } from './ruleError';
-import { findNextTerm, isWithinTerm } from './termService';
+import { doTermsOverlap, findNextTerm, isWithinTerm } from './termService';
 
 const assertPlanAllows = (context, pass) => {
   if (pass.kind === 'event' && !context.isPro) {
@@ -78,14 +78,13 @@ const assertTermsInSequence = (ledgers, pass) => {
 };
 
 // A family's passes share a tier, and lists and spreadsheets tell them apart by name.
-const getDistinctNickname = (ledgers, pass) => {
+export const getDistinctNickname = (ledgers, pass) => {
   const usedNames = listPasses(ledgers)
     .filter(
       other =>
         other.id !== pass.id &&
         other.tierId === pass.tierId &&
-        other.purchaseDate <= pass.expiryDate &&
-        other.expiryDate >= pass.purchaseDate,
+        doTermsOverlap(other, pass),
     )
     .map(getPassName);
   if (!usedNames.includes(getPassName(pass))) {

@@ -52,7 +52,10 @@ const describeTermStatus = ({ purchaseDate, expiryDate }, today) => {
 };
 
 /** Everything that a pass's card shows. */
-export const summarizePass = ({ catalog, today }, pass, payback) => {
+export const summarizePass = (context, pass, payback) => {
+  const { catalog } = context;
+  // An event pass's day runs past midnight.
+  const today = pass.kind === 'event' ? context.tonightDate : context.today;
   const projection = projectPayback(pass, payback, today);
   return {
     pass,

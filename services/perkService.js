@@ -82,7 +82,7 @@ export const listPerkRows = ({ catalog, today }, ledger) => {
   const { pass } = ledger;
   const date = clampToTerm(pass, today);
   return listTierPerks(catalog, pass.tierId)
-    .filter(perk => isPerkOffered(perk, today))
+    .filter(perk => isPerkOffered(perk, today) && isPerkOffered(perk, date))
     .map(perk => {
       const allowance = getPerkAllowance(perk, ledger, date);
       const hasExpired = today > pass.expiryDate;

@@ -1,7 +1,7 @@
 import { compareDates } from '../functions/contract/calendarDates';
 import { listPasses } from './ledgerService';
 import { RuleError } from './ruleError';
-import { getFirstTerm } from './termService';
+import { listTerms } from './termService';
 
 export const PRO_PRODUCT_ID = 'app.gateworth.pro.yearly';
 
@@ -25,9 +25,9 @@ export const listWritablePasses = ({ ledgers, isPro }) => {
   }
   const annualPasses = listAnnualPasses(ledgers).sort(compareCreationTimes);
   const oldestPass = annualPasses.find(pass => !pass.renewedFromId);
-  return annualPasses.filter(
-    pass => getFirstTerm(ledgers, pass) === oldestPass,
-  );
+  return oldestPass
+    ? listTerms(ledgers, oldestPass).sort(compareCreationTimes)
+    : [];
 };
 
 /** Why the pass takes no new logs, or null where it does. */

@@ -1,22 +1,23 @@
-import { addDays } from '../functions/contract/calendarDates';
+import { addDays, MINUTE_MS } from '../functions/contract/calendarDates';
 import { toTimestamp } from '../functions/contract/parkTime';
+import { groupBy } from '../utils/collections';
 import {
   formatDate,
   formatTime,
   formatWeekdayDate,
 } from '../utils/dateFormats';
 import { createLink } from '../utils/links';
+import { formatList } from '../utils/text';
+import { getAdmission } from './admissionService';
 import { getParkName } from './catalogService';
 import { getPassName, listPasses } from './ledgerService';
-import { getAdmission } from './admissionService';
+import { hasClosedForToday } from './parkDayService';
 import { listPerkExpiries } from './perkExpiryService';
 import { listWritablePasses } from './planService';
 import { getRenewalOfferDate, isRenewable } from './termService';
-import { groupBy } from '../utils/collections';
-import { formatList } from '../utils/text';
 
 // Android allows 50 pending notifications and iOS 64.
-export const MAX_PENDING_COUNT = 48;
+const MAX_PENDING_COUNT = 48;
 
 const PERK_LEAD_DAYS = 3;
 const PERK_HORIZON_DAYS = 366;
@@ -79,6 +80,14 @@ const parseAlertId = alertId => {
 export const wasAlertDelivered = ({ deliveryLog, now }, alertId) =>
   deliveryLog.earlyCloseAlertTimes[alertId] <= now;
 
+// An early close that becomes known after the morning is announced at once, while the park is open.
+const chooseAlertTime = ({ now }, parkDay) => {
+  const morning = toTimestamp(parkDay.date, MORNING_TIME);
+  return morning > now || hasClosedForToday(parkDay, now)
+    ? morning
+    : now + MINUTE_MS;
+};
+
 const listEarlyCloseAlerts = context =>
   Object.values(context.parkDays)
     .flatMap(Object.values)
@@ -87,10 +96,12 @@ const listEarlyCloseAlerts = context =>
     )
     .map(parkDay => {
       const alert = createEarlyCloseAlert(context.catalog, parkDay);
-      const fireAt = wasAlertDelivered(context, alert.id)
-        ? context.deliveryLog.earlyCloseAlertTimes[alert.id]
-        : toTimestamp(parkDay.date, MORNING_TIME);
-      return { ...alert, fireAt };
+      return {
+        ...alert,
+        fireAt:
+          context.deliveryLog.earlyCloseAlertTimes[alert.id] ??
+          chooseAlertTime(context, parkDay),
+      };
     });
 
 // A pushed alert can arrive before the cached park days know of its early close.

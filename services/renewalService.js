@@ -8,6 +8,7 @@ import {
   getTierParkingSaving,
   isParkingPerk,
 } from './savingService';
+import { getDefaultExpiryDate } from './termService';
 
 const MIN_VISITS_FOR_VERDICT = 3;
 
@@ -33,13 +34,19 @@ const getFirstListedYear = (catalog, tier) =>
 
 const replayTier = ({ catalog, pass, days, parkingRateCents }, tier) => {
   const firstListedYear = getFirstListedYear(catalog, tier);
+  const expiryDate = tier.endsWithCalendarYear
+    ? getDefaultExpiryDate(pass.purchaseDate, tier)
+    : pass.expiryDate;
+  const replayedPass = { ...pass, tierId: tier.id, expiryDate };
   const outcomes = days.map(({ date, parkIds, hasParking }) => {
     const admissions = parkIds.map(parkId => ({
       parkId,
-      ...getAdmission(catalog, { ...pass, tierId: tier.id }, parkId, date),
+      ...getAdmission(catalog, replayedPass, parkId, date),
     }));
     const refusals = admissions.filter(
-      admission => isRestricted(admission) || admission.status === 'notCovered',
+      admission =>
+        isRestricted(admission) ||
+        ['notCovered', 'notValid'].includes(admission.status),
     );
     const isPassUnusable =
       refusals.length > 0 && refusals.length === admissions.length;

@@ -1,102 +1,73 @@
 // Merges a backup into the phone's ledgers. The phone's copy of a record always wins.
 import { compareDates } from '../functions/contract/calendarDates';
-import { indexById, sumBy } from '../utils/collections';
-import { countEntries } from './ledgerService';
-import { isRenewable, isWithinTerm } from './termService';
+import { sumBy } from '../utils/collections';
+import { mergeLedger } from './ledgerMergeService';
+import {
+  countEntries,
+  indexLedgers,
+  listPasses,
+  updatePass,
+} from './ledgerService';
+import { getDistinctNickname } from './passService';
+import { doTermsOverlap, listTerms } from './termService';
 
-const listMissingRecords = (savedRecords, backupRecords) => {
-  const savedIds = new Set(savedRecords.map(record => record.id));
-  return backupRecords.filter(record => !savedIds.has(record.id));
-};
+const compareStartDates = (first, second) =>
+  compareDates(first.purchaseDate, second.purchaseDate);
 
-const mergeLedger = (saved, backup) => {
-  const isInTerm = record => isWithinTerm(saved.pass, record.date);
-  const missing = {
-    visits: listMissingRecords(saved.visits, backup.visits),
-    redemptions: listMissingRecords(saved.redemptions, backup.redemptions),
-    nights: listMissingRecords(saved.nights, backup.nights),
-    stamps: listMissingRecords(saved.stamps, backup.stamps),
-  };
+const chainTerms = (ledgers, terms) =>
+  [...terms]
+    .sort(compareStartDates)
+    .reduce((current, term, index, sortedTerms) => {
+      const renewedFromId = sortedTerms[index - 1]?.id ?? null;
+      return term.renewedFromId === renewedFromId
+        ? current
+        : updatePass(current, term.id, { renewedFromId });
+    }, ledgers);
 
-  // A date has one night, so a night that was logged again keeps the phone's version.
-  const savedNightDates = new Set(saved.nights.map(night => night.date));
-  const supersededVisitIds = new Set(
-    missing.nights
-      .filter(night => savedNightDates.has(night.date))
-      .map(night => night.visitId),
-  );
-  const visits = [
-    ...saved.visits,
-    ...missing.visits.filter(
-      visit => isInTerm(visit) && !supersededVisitIds.has(visit.id),
-    ),
-  ];
-  const visitsById = indexById(visits);
-  const addedNights = missing.nights.filter(
-    night =>
-      !savedNightDates.has(night.date) &&
-      visitsById[night.visitId]?.date === night.date,
+// A user with a new phone may add this year's term before restoring last year's.
+const findRetypedTerm = (savedLedgers, backupLedgers, pass) =>
+  listPasses(savedLedgers).find(
+    saved =>
+      !backupLedgers[saved.id] &&
+      saved.kind === pass.kind &&
+      saved.resortId === pass.resortId &&
+      saved.nickname === pass.nickname,
   );
 
-  const stampableNights = indexById([
-    ...saved.nights.filter(night => night.state === 'open'),
-    ...addedNights,
-  ]);
-  const getStampKey = stamp => `${stamp.nightId} ${stamp.houseId}`;
-  const savedStampKeys = new Set(saved.stamps.map(getStampKey));
-  const addedStamps = missing.stamps.filter(
-    stamp =>
-      stampableNights[stamp.nightId] && !savedStampKeys.has(getStampKey(stamp)),
+/** Links the term to its other terms on the phone. Where it overlaps one, it becomes a separate pass. */
+const addLedger = (savedLedgers, backupLedgers, pass) => {
+  const nickname = getDistinctNickname(savedLedgers, pass);
+  const ledgers = updatePass(
+    { ...savedLedgers, [pass.id]: backupLedgers[pass.id] },
+    pass.id,
+    { nickname },
   );
-
-  const merged = {
-    pass: saved.pass,
-    visits,
-    redemptions: [
-      ...saved.redemptions,
-      ...missing.redemptions.filter(isInTerm),
-    ],
-    nights: [...saved.nights, ...addedNights],
-    stamps: [...saved.stamps, ...addedStamps],
-  };
-  const addedCount = countEntries(merged) - countEntries(saved);
-  return {
-    ledger: addedCount + addedNights.length === 0 ? saved : merged,
-    conflictCount: countEntries(missing) - addedCount,
-  };
+  const relatedTerm =
+    listTerms(backupLedgers, pass).find(term => savedLedgers[term.id]) ??
+    findRetypedTerm(savedLedgers, backupLedgers, pass);
+  const savedTerms = relatedTerm
+    ? listTerms(savedLedgers, savedLedgers[relatedTerm.id].pass)
+    : [];
+  const canLink = savedTerms.every(
+    term => term.kind === 'annual' && !doTermsOverlap(term, pass),
+  );
+  return chainTerms(ledgers, canLink ? [...savedTerms, pass] : [pass]);
 };
 
-// A renewal that no longer follows its previous term comes back as a pass of its own.
-const attachLedger = (ledgers, ledger) => {
-  const previousTerm =
-    ledger.pass.renewedFromId && ledgers[ledger.pass.renewedFromId].pass;
-  const isDetached =
-    previousTerm &&
-    (!isRenewable(ledgers, previousTerm) ||
-      previousTerm.expiryDate >= ledger.pass.purchaseDate);
-  return isDetached
-    ? { ...ledger, pass: { ...ledger.pass, renewedFromId: null } }
-    : ledger;
-};
-
-/** `conflictCount` is the number of entries that contradict the phone's records and are left out. */
+/** `conflictCount` is the number of entries that repeat or contradict the phone's records and are left out. */
 export const mergeBackup = (savedLedgers, backup) => {
-  const ledgers = { ...savedLedgers };
+  const backupLedgers = indexLedgers(backup.ledgers);
+  let ledgers = { ...savedLedgers };
   let conflictCount = 0;
-  [...backup.ledgers]
-    .sort((first, second) =>
-      compareDates(first.pass.purchaseDate, second.pass.purchaseDate),
-    )
-    .forEach(backupLedger => {
-      const passId = backupLedger.pass.id;
-      if (ledgers[passId]) {
-        const result = mergeLedger(ledgers[passId], backupLedger);
-        ledgers[passId] = result.ledger;
-        conflictCount += result.conflictCount;
-      } else {
-        ledgers[passId] = attachLedger(ledgers, backupLedger);
-      }
-    });
+  listPasses(backupLedgers).forEach(pass => {
+    if (ledgers[pass.id]) {
+      const result = mergeLedger(ledgers[pass.id], backupLedgers[pass.id]);
+      ledgers[pass.id] = result.ledger;
+      conflictCount += result.conflictCount;
+    } else {
+      ledgers = addLedger(ledgers, backupLedgers, pass);
+    }
+  });
   const countAllEntries = ledgersById =>
     sumBy(Object.values(ledgersById), countEntries);
   return {

@@ -16,9 +16,22 @@ export const getTicketPrice = (catalog, parkIds) => {
 };
 
 /** What `parkIds` add to a day on which `loggedParkIds` are already logged. */
-export const getDefaultEntrySaving = (catalog, parkIds, loggedParkIds) =>
-  getTicketPrice(catalog, [...loggedParkIds, ...parkIds]) -
-  getTicketPrice(catalog, loggedParkIds);
+export const getDefaultEntrySaving = (
+  catalog,
+  pass,
+  parkIds,
+  loggedParkIds,
+) => {
+  if (pass.kind === 'event') {
+    return loggedParkIds.length > 0
+      ? 0
+      : (catalog.events[pass.eventId]?.nightPriceCents ?? 0);
+  }
+  return (
+    getTicketPrice(catalog, [...loggedParkIds, ...parkIds]) -
+    getTicketPrice(catalog, loggedParkIds)
+  );
+};
 
 export const getTierParkingSaving = (catalog, tierId, date) =>
   Math.max(

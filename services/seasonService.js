@@ -29,7 +29,7 @@ export const summarizeStamps = stamps => ({
 });
 
 /** The event's houses, plus any stamped house that the catalog has since dropped. */
-export const listHouses = (catalog, eventId, stamps) =>
+const listHouses = (catalog, eventId, stamps) =>
   listUnique([
     ...resolveActiveRecords(
       catalog.houses,

@@ -1,6 +1,6 @@
 // Matches the names in a spreadsheet to parks and passes.
 import { normalizeName } from '../functions/contract/csvTable';
-import { groupBy, listUnique, memoizeByKey } from '../utils/collections';
+import { listUnique, memoizeByKey } from '../utils/collections';
 import { formatDate } from '../utils/dateFormats';
 import { getPassName, listPasses } from './ledgerService';
 import { compareCreationTimes, listWritablePasses } from './planService';
@@ -8,22 +8,33 @@ import { RuleError } from './ruleError';
 import { quoteCell } from './sheetService';
 import { getFirstTerm, isWithinTerm } from './termService';
 
+const MIN_PARTIAL_NAME_LENGTH = 5;
+const PARENTHESIZED_REMARK = /\([^()]*\)/g;
 const PARK_SEPARATOR = /[,;+/&|>→\n]|\b(?:and|then)\b/i;
 
 /** Returns a function from a cell to one list of possible parks for each name in it. */
 export const createParkMatcher = catalog => {
-  const namedParks = Object.values(catalog.parks).flatMap(park =>
-    [park.name, ...park.aliases].map(name => ({ name, park })),
-  );
-  const matchesByName = groupBy(namedParks, ({ name }) => normalizeName(name));
-  const findParks = name =>
-    matchesByName.get(normalizeName(name))?.map(({ park }) => park);
+  const parks = Object.values(catalog.parks);
+  const findParks = memoizeByKey(text => {
+    const name = normalizeName(text);
+    const exactMatches = parks.filter(park =>
+      [park.name, ...park.aliases].map(normalizeName).includes(name),
+    );
+    return exactMatches.length > 0 || name.length < MIN_PARTIAL_NAME_LENGTH
+      ? exactMatches
+      : parks.filter(park => normalizeName(park.name).includes(name));
+  });
 
-  return memoizeByKey(text => {
-    const names = findParks(text)
-      ? [text]
-      : text.split(PARK_SEPARATOR).filter(normalizeName);
-    const unknownName = names.find(name => !findParks(name));
+  return memoizeByKey(cell => {
+    const text =
+      findParks(cell).length > 0
+        ? cell
+        : cell.replace(PARENTHESIZED_REMARK, '');
+    const names =
+      findParks(text).length > 0
+        ? [text]
+        : text.split(PARK_SEPARATOR).filter(normalizeName);
+    const unknownName = names.find(name => findParks(name).length === 0);
     if (names.length === 0) {
       throw new RuleError('The park is missing.');
     }
@@ -61,8 +72,12 @@ export const createPassMatcher = (context, preferredPassId) => {
     ...listWritablePasses(context),
     ...passes,
   ]);
+  // A daytime visit must not land on an event pass unless the row or the user chose it.
+  const defaultPasses = rankedPasses.filter(
+    pass => pass.kind === 'annual' || pass.id === preferredPassId,
+  );
   const listNamedPasses = memoizeByKey(name =>
-    name ? filterByName(rankedPasses, name) : rankedPasses,
+    name ? filterByName(rankedPasses, name) : defaultPasses,
   );
 
   return (texts, date) => {

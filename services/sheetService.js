@@ -51,7 +51,6 @@ export const SHEET_COLUMNS = {
     'Entry',
     'Worth',
     'Price',
-    'Cost',
   ],
   parking: [
     'Parking',
@@ -93,7 +92,8 @@ export const SHEET_COLUMNS = {
   perk: ['Perk', 'Perk used'],
 };
 
-const YES_PATTERN = /^(y|yes|true|x|1|used|free|[✓✔✅]\ufe0f?)$/i;
+const YES_PATTERN =
+  /^(y|yes|true|x|1|used|free|standard|preferred|prime|valet|[✓✔✅]\ufe0f?)$/i;
 const NO_PATTERN = /^(n|no|false|0)$/i;
 const BLANK_PATTERN = /^(|\$?\s*[-–—]|n\/?a|none|null)$/i;
 const TOTALS_PATTERN = /^(grand |sub-?)?(totals?|sum)\b|\btotal:?$/i;
@@ -149,7 +149,7 @@ export const readAmountCell = (texts, column) => {
   return cents;
 };
 
-/** The parking column holds yes, no or an amount. `cents` is null where the default applies. */
+/** The parking column holds yes, no or the fee. `cents` is a stated saving, or null. */
 export const readParkingCells = texts => {
   if (NO_PATTERN.test(texts.parking)) {
     return { isUsed: false };
@@ -157,9 +157,9 @@ export const readParkingCells = texts => {
   if (YES_PATTERN.test(texts.parking)) {
     return { isUsed: true, cents: readAmountCell(texts, 'parkingSaving') };
   }
-  const cents =
-    readAmountCell(texts, 'parking') ?? readAmountCell(texts, 'parkingSaving');
-  return { isUsed: cents > 0, cents };
+  const feeCents = readAmountCell(texts, 'parking');
+  const cents = readAmountCell(texts, 'parkingSaving');
+  return { isUsed: feeCents > 0 || cents > 0, cents, feeCents };
 };
 
 /** The choices for correcting a column: its header or, without one, its first cell. */

@@ -40,6 +40,18 @@ export const getFirstTerm = (ledgers, pass) =>
     ? getFirstTerm(ledgers, ledgers[pass.renewedFromId].pass)
     : pass;
 
+/** Every term of the pass that `term` belongs to. */
+export const listTerms = (ledgers, term) => {
+  const firstTerm = getFirstTerm(ledgers, term);
+  return listPasses(ledgers).filter(
+    pass => getFirstTerm(ledgers, pass) === firstTerm,
+  );
+};
+
+export const doTermsOverlap = (first, second) =>
+  first.purchaseDate <= second.expiryDate &&
+  second.purchaseDate <= first.expiryDate;
+
 export const findNextTerm = (ledgers, passId) =>
   listPasses(ledgers).find(pass => pass.renewedFromId === passId);
 

@@ -27,17 +27,46 @@ const getLastParkIds = (catalog, { pass, visits }) => {
   return lastParkId ? [lastParkId] : coveredIds.slice(0, 1);
 };
 
+/** The ledger's other visits on `date`. */
+export const listSameDayVisits = ({ ledger, savedVisit }, date) =>
+  ledger.visits.filter(
+    visit => visit.date === date && visit.id !== savedVisit?.id,
+  );
+
+export const getEntrySavingText = (context, { date, parkIds, entrySaving }) => {
+  const loggedParkIds = listSameDayVisits(context, date).flatMap(
+    visit => visit.parkIds,
+  );
+  return (
+    entrySaving ??
+    formatAmount(
+      getDefaultEntrySaving(
+        context.catalog,
+        context.ledger.pass,
+        parkIds,
+        loggedParkIds,
+      ),
+    )
+  );
+};
+
 export const createVisitValues = (
   { catalog, today, ledger, savedVisit },
   requestedDate,
 ) => {
   if (savedVisit) {
     const { date, parkIds, parkingUsed, note } = savedVisit;
+    const savedText = formatAmount(savedVisit.entrySavingCents);
+    const defaultText = getEntrySavingText(
+      { catalog, ledger, savedVisit },
+      { date, parkIds },
+    );
     const otherCents = savedVisit.extraSavingCents - savedVisit.parkingCents;
     return {
       date,
       parkIds,
-      entrySaving: formatAmount(savedVisit.entrySavingCents),
+      // An amount that is still the default follows a change of parks.
+      entrySaving: savedText === defaultText ? null : savedText,
       parkingUsed,
       otherSaving: otherCents === 0 ? '' : formatAmount(otherCents),
       note,
@@ -56,22 +85,6 @@ export const createVisitValues = (
     note: '',
     companionPassIds: null,
   };
-};
-
-/** The ledger's other visits on `date`. */
-export const listSameDayVisits = ({ ledger, savedVisit }, date) =>
-  ledger.visits.filter(
-    visit => visit.date === date && visit.id !== savedVisit?.id,
-  );
-
-export const getEntrySavingText = (context, { date, parkIds, entrySaving }) => {
-  const loggedParkIds = listSameDayVisits(context, date).flatMap(
-    visit => visit.parkIds,
-  );
-  return (
-    entrySaving ??
-    formatAmount(getDefaultEntrySaving(context.catalog, parkIds, loggedParkIds))
-  );
 };
 
 export const listParkOptions = ({ catalog, ledger, savedVisit }) =>

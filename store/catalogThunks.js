@@ -9,7 +9,7 @@ import { FORECAST_DAY_COUNT, indexParkDays } from '../services/parkDayService';
 import { catalogReceived } from './catalogSlice';
 import { catalogChecked, parkDaysReceived } from './parkDaysSlice';
 import { selectParkContext } from './parkSelectors';
-import { selectRefreshStatus } from './selectors';
+import { selectHasCatalog, selectRefreshStatus } from './selectors';
 import {
   clockTicked,
   monthParkDaysReceived,
@@ -36,7 +36,11 @@ const refreshCatalog =
 
 const refreshParkDays =
   () =>
-  async (dispatch, _getState, { catalogRepository, clock }) => {
+  async (dispatch, getState, { catalogRepository, clock }) => {
+    // Without a catalog nothing can show them, and a second timeout would delay the retry button.
+    if (!selectHasCatalog(getState())) {
+      return;
+    }
     const parkDays = await catalogRepository.fetchParkDays(
       getParkDate(clock.now()),
       CACHED_DAY_COUNT,

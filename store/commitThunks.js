@@ -30,7 +30,7 @@ const markCelebrated = (records, passIds) => {
   };
 };
 
-export const assertLoaded = state => {
+const assertLoaded = state => {
   if (selectLoadStatus(state) !== 'ready') {
     throw new Error(
       `Cannot write records while the load status is "${selectLoadStatus(state)}"`,

@@ -63,7 +63,7 @@ export const createStore = dependencies => {
     },
     devTools: false,
     middleware: getDefaultMiddleware =>
-      // Both checks walk the whole catalog and every entry on each action.
+      // Both checks traverse the whole catalog and every entry on each action.
       getDefaultMiddleware({
         thunk: { extraArgument },
         immutableCheck: false,

@@ -12,7 +12,7 @@ import {
   selectSettings,
 } from './selectors';
 
-// Lets the screen draw a save first, and merges a burst of changes into one run.
+// Lets the screen render a save first, and merges a burst of changes into one run.
 const DEBOUNCE_MS = 50;
 
 const selectPassTerms = state =>
@@ -20,8 +20,13 @@ const selectPassTerms = state =>
     .map(pass => pass.resortId + pass.expiryDate)
     .join();
 
-/** Returns the middleware that keeps the outside world in step with the loaded state. */
-export const createListeners = ({ crashReports, location, push }) => {
+/** Returns the middleware that synchronizes the adapters and the server with the loaded state. */
+export const createListeners = ({
+  crashReports,
+  location,
+  notifications,
+  push,
+}) => {
   const { middleware, startListening } = createListenerMiddleware({
     onError: error => crashReports.captureError(error),
   });
@@ -46,8 +51,18 @@ export const createListeners = ({ crashReports, location, push }) => {
   watchSetting('notifyEarlyClose', isEnabled =>
     push?.setEnabled('earlyClose', isEnabled),
   );
-  watchSetting('notifyOnProperty', isEnabled =>
-    location.setMonitoring(isEnabled),
+  watchState(
+    [
+      state => selectSettings(state).notifyOnProperty,
+      selectNotificationPermission,
+    ],
+    async ({ getState }) => {
+      // Read from the adapter, because a background launch never refreshes the state's copy.
+      const canNotify = (await notifications.getPermission()) === 'granted';
+      await location.setMonitoring(
+        canNotify && selectSettings(getState()).notifyOnProperty,
+      );
+    },
   );
 
   watchState(

@@ -109,11 +109,7 @@ export const checkOnProperty = knownPosition =>
       const context = getContext();
       const pass =
         position &&
-        findPassAtPosition(
-          context.catalog,
-          listRemindablePasses(context),
-          position,
-        );
+        findPassAtPosition(context, listRemindablePasses(context), position);
       if (pass) {
         await dispatch(
           updateDeliveryLog(context.settings.installId, {

@@ -1,6 +1,6 @@
 import { RuleError } from '../services/ruleError';
 import { updateSettings } from './commitThunks';
-import { selectSettings } from './selectors';
+import { selectLocationPermission, selectSettings } from './selectors';
 import {
   locationPermissionRead,
   notificationPermissionRead,
@@ -15,11 +15,15 @@ export const refreshPermissions =
   () =>
   async (dispatch, getState, { location, notifications }) => {
     dispatch(notificationPermissionRead(await notifications.getPermission()));
-    const permission = selectSettings(getState()).notifyOnProperty
-      ? await location.getPermission()
-      : null;
+    if (
+      !selectSettings(getState()).notifyOnProperty &&
+      !selectLocationPermission(getState())
+    ) {
+      return;
+    }
+    const permission = await location.getPermission();
     dispatch(locationPermissionRead(permission));
-    if (permission && !isLocationAllowed(permission)) {
+    if (!isLocationAllowed(permission)) {
       await dispatch(updateSettings({ notifyOnProperty: false }));
     }
   };

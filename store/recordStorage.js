@@ -1,18 +1,20 @@
 // Reads and writes the user's records. docs/formats.md describes the layout.
 import * as v from 'valibot';
+import { indexLedgers } from '../services/ledgerService';
 import {
   DeliveryLogSchema,
   LedgerOutlineSchema,
+  LedgerSchema,
   SettingsSchema,
 } from '../services/recordSchemas';
 
 const STORE_VERSION = 1;
 const KEY_PREFIX = 'records:';
-const SETTINGS_KEY = `${KEY_PREFIX}settings`;
+export const SETTINGS_KEY = `${KEY_PREFIX}settings`;
 const DELIVERY_LOG_KEY = `${KEY_PREFIX}deliveryLog`;
 const LEDGER_KEY_PREFIX = `${KEY_PREFIX}pass:`;
 // setMany cannot remove a key, so an atomic delete writes this value.
-const TOMBSTONE = 'deleted';
+const TOMBSTONE = '{"deleted":true}';
 
 export class NewerStoreError extends Error {}
 export class StorageWriteError extends Error {}
@@ -43,29 +45,38 @@ const deserializeValue = (text, schema) => {
 
 const serializeValue = data => JSON.stringify({ version: STORE_VERSION, data });
 
-export const readSettings = async storage => {
-  const text = await storage.getItem(SETTINGS_KEY);
-  return text === null || text === TOMBSTONE
-    ? null
-    : deserializeValue(text, SettingsSchema);
+const listLedgerKeys = textsByKey =>
+  Object.keys(textsByKey).filter(key => key.startsWith(LEDGER_KEY_PREFIX));
+
+const deserializeOrNull = (text, schema) => {
+  try {
+    return deserializeValue(text, schema);
+  } catch {
+    return null;
+  }
 };
 
-/** Rejects unless every stored value is readable. Parts never written take `defaults`. */
+export const readIntactLedgers = textsByKey =>
+  listLedgerKeys(textsByKey)
+    .map(key => deserializeOrNull(textsByKey[key], LedgerSchema))
+    .filter(Boolean);
+
+/** Rejects unless the settings and every pass are readable. Parts never written take `defaults`. */
 export const readRecords = async (storage, defaults) => {
   const textsByKey = await readRawRecords(storage);
-  const readValue = (key, schema) =>
-    key in textsByKey ? deserializeValue(textsByKey[key], schema) : null;
-  const ledgerKeys = Object.keys(textsByKey).filter(key =>
-    key.startsWith(LEDGER_KEY_PREFIX),
-  );
   return {
-    settings: readValue(SETTINGS_KEY, SettingsSchema) ?? defaults.settings,
+    settings:
+      SETTINGS_KEY in textsByKey
+        ? deserializeValue(textsByKey[SETTINGS_KEY], SettingsSchema)
+        : defaults.settings,
+    // Losing this log can only repeat a reminder, so it never blocks the load.
     deliveryLog:
-      readValue(DELIVERY_LOG_KEY, DeliveryLogSchema) ?? defaults.deliveryLog,
-    ledgers: Object.fromEntries(
-      ledgerKeys
-        .map(key => readValue(key, LedgerOutlineSchema))
-        .map(ledger => [ledger.pass.id, ledger]),
+      deserializeOrNull(textsByKey[DELIVERY_LOG_KEY], DeliveryLogSchema) ??
+      defaults.deliveryLog,
+    ledgers: indexLedgers(
+      listLedgerKeys(textsByKey).map(key =>
+        deserializeValue(textsByKey[key], LedgerOutlineSchema),
+      ),
     ),
   };
 };

@@ -30,7 +30,7 @@ export const createDefaultRecords = installId => ({
 // `status` is 'loading', 'ready', 'unreadable' or 'newer'.
 const initialState = { status: 'loading', data: createDefaultRecords(null) };
 
-// A plain reducer, because Immer would walk and freeze every entry at launch.
+// A plain reducer, because Immer would traverse and freeze every entry at launch.
 export const recordsReducer = (state = initialState, action) => {
   switch (action.type) {
     case loadStarted.type:

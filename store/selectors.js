@@ -49,8 +49,14 @@ export const selectNotificationPermission = state => {
 
 /** What the services need to answer a screen. It changes with the day, not the minute. */
 export const selectContext = createSelector(
-  [selectLedgers, selectCatalog, selectToday, selectIsPro],
-  (ledgers, catalog, today, isPro) => ({ ledgers, catalog, today, isPro }),
+  [selectLedgers, selectCatalog, selectToday, selectTonightDate, selectIsPro],
+  (ledgers, catalog, today, tonightDate, isPro) => ({
+    ledgers,
+    catalog,
+    today,
+    tonightDate,
+    isPro,
+  }),
 );
 
 /** What the services need to make a change at the instant `now`. */

@@ -1,4 +1,3 @@
-import { assertLoaded } from './commitThunks';
 import { unregisterInstall } from './installThunks';
 import {
   createDefaultRecords,
@@ -38,13 +37,21 @@ export const loadStore =
       }
     });
 
+/** Also the way to start over after a failed load, when the install id is unknown. */
 export const eraseAllData =
   () =>
-  (dispatch, getState, { createUuid, storage, writeQueue }) =>
+  (
+    dispatch,
+    getState,
+    { createUuid, files, loadCaches, storage, writeQueue },
+  ) =>
     writeQueue.enqueue(async () => {
-      assertLoaded(getState());
       const { installId } = selectSettings(getState());
+      await files.removeTemporaryFiles();
       await eraseRecords(storage);
+      await loadCaches();
       dispatch(recordsStored(createDefaultRecords(createUuid())));
-      dispatch(unregisterInstall(installId));
+      if (installId) {
+        dispatch(unregisterInstall(installId));
+      }
     });

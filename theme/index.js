@@ -16,6 +16,7 @@ export const colors = {
   lightTrack: '#AAAAAA',
   textOnLight: '#424242',
   inputBorder: '#7A7A7A',
+  halloween: '#FF9440',
   halloweenPanel: '#2B1C10',
   backdrop: 'rgba(0, 0, 0, 0.75)',
 };
@@ -27,7 +28,7 @@ export const statusColors = {
   packed: { onDark: '#F0A0B8', onLight: '#8A2450' },
   error: { onDark: '#FF7B72', onLight: '#9E1B1B' },
   warning: { onDark: '#E6D39A', onLight: '#5C5020' },
-  halloween: { onDark: '#FF9440', onLight: '#853800' },
+  halloween: { onDark: colors.halloween, onLight: '#853800' },
   success: { onDark: '#8FCB9B', onLight: '#1F5A30' },
   neutral: { onDark: colors.textMuted, onLight: colors.textOnLight },
 };
@@ -87,7 +88,7 @@ export const eventKindStyles = {
   halloween: {
     label: 'Halloween',
     icon: 'skull-outline',
-    color: statusColors.halloween.onDark,
+    color: colors.halloween,
   },
   food: {
     label: 'Food festival',

@@ -54,3 +54,10 @@ export const createDocumentPickerMock = () => ({
     { status: 'success', localUri: 'file:///cache/import.txt' },
   ]),
 });
+
+// The package's own mock lacks mkdir.
+export const createFileAccessMock = () => {
+  const { mockRnfaModule } = require('react-native-file-access/jest/mock');
+  mockRnfaModule.FileSystem.mkdir = jest.fn();
+  return mockRnfaModule;
+};

@@ -23,6 +23,9 @@ jest.mock('@sentry/react-native', () =>
 jest.mock('react-native-background-fetch', () =>
   require('../adapters/libraryMocks').createBackgroundFetchMock(),
 );
+jest.mock('react-native-file-access', () =>
+  require('../adapters/libraryMocks').createFileAccessMock(),
+);
 jest.mock('react-native-share', () =>
   require('../adapters/libraryMocks').createShareMock(),
 );

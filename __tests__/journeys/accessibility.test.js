@@ -79,6 +79,17 @@ const ROUTES = {
   ],
 };
 
+// A browser accepts a string outside <Text>, and a phone does not. react-native-web gives <Text> a `dir`.
+const listBareStrings = app =>
+  app.screen
+    .locator(':is(div, button):not([dir], [dir] *)')
+    .evaluateAll(views =>
+      views
+        .flatMap(view => [...view.childNodes])
+        .filter(node => node.nodeType === Node.TEXT_NODE)
+        .map(node => node.data),
+    );
+
 test.each(Object.entries(ROUTES))(
   'no serious fault or small control at 320 wide in %s',
   async (_name, steps) => {
@@ -86,6 +97,7 @@ test.each(Object.entries(ROUTES))(
     const faults = new Set();
     for (const step of ['Next', 'Skip', ...steps]) {
       await (typeof step === 'function' ? step(app) : app.press(step));
+      expect(await listBareStrings(app)).toEqual([]);
       (await listAccessibilityFaults(app.page)).forEach(fault =>
         faults.add(fault),
       );

@@ -45,7 +45,7 @@ test('Yesterday takes one tap', async () => {
 test('a blockout date shows a warning', () => {
   typeText('Date', '2026-07-04');
   expect(
-    screen.getByText(/Silver is blocked out on this date/),
+    screen.getByText(/Blocked out at Castle Park on this date for Silver/),
   ).toBeOnTheScreen();
 });
 
@@ -82,4 +82,11 @@ describe('when the write fails', () => {
     await pressControl('Try again');
     expect(listVisits()).toHaveLength(1);
   });
+});
+
+test('the form stays open until its write has finished', async () => {
+  phone.storage.setMany = () => new Promise(() => {});
+  await pressControl('Save visit');
+  await pressControl('Back');
+  expect(screen.getByLabelText('Note')).toBeOnTheScreen();
 });

@@ -57,3 +57,14 @@ test('deleting a night asks, then removes its visit too', async () => {
     visits: [],
   });
 });
+
+test('a night that the pass skips is added only after a question', async () => {
+  const countNights = () =>
+    phone.getRecords().ledgers[EVENT_PASS_FIELDS.id].nights.length;
+  for (const label of ['Back', /^Fear Pass/, 'Add night', /Oct 3 .*skips/]) {
+    await pressControl(label);
+  }
+  expect(countNights()).toBe(1);
+  await pressControl('Add anyway');
+  expect(countNights()).toBe(2);
+});

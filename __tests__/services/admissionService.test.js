@@ -1,7 +1,7 @@
 import {
   getAdmission,
   getAdmissionBadge,
-  getAdmissionWarning,
+  listAdmissionWarnings,
   listAdmissionBadges,
   listAdmissions,
 } from '../../services/admissionService';
@@ -43,9 +43,9 @@ test('passes that disagree are named', () => {
 
 test('the warning names the pass and only its blocked parks', () => {
   expect(
-    getAdmissionWarning(catalog, silverPass, {
+    listAdmissionWarnings(catalog, [buildPass(), silverPass], {
       parkIds: ['castle', 'future'],
       date: '2026-08-01',
     }),
-  ).toBe('Sam is blocked out on this date at Future Park.');
+  ).toEqual(['Blocked out at Future Park on this date for Sam.']);
 });

@@ -27,13 +27,17 @@ test('a one-night event has its own mark', () => {
 });
 
 test.each([
-  ['castle', false],
-  ['future', true],
-])('filtered to %s, a blockout of future is marked: %s', (parkId, expected) => {
-  expect(buildMonth('2026-08-01', [parkId]).days['2026-08-01'].isBlocked).toBe(
-    expected,
-  );
-});
+  [['castle'], null],
+  [['future'], 'all'],
+  [['castle', 'future'], 'some'],
+])(
+  'filtered to %j, a blockout of future is marked: %s',
+  (parkIds, expected) => {
+    expect(
+      buildMonth('2026-08-01', parkIds).days['2026-08-01'].blockoutExtent,
+    ).toBe(expected);
+  },
+);
 
 test('a pass whose blockouts are not published is named', () => {
   expect(buildMonth('2026-12-01').unpublishedPassNames).toEqual(['Silver']);

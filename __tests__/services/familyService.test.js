@@ -113,3 +113,9 @@ test.each([
     }),
   ).toEqual([]);
 });
+
+test('each pass remembers the others', () => {
+  expect(
+    logFamilyDay(familyContext, TODAY).ledgers.second.pass.companionPassIds,
+  ).toEqual(['pass', 'third', 'fourth']);
+});

@@ -8,11 +8,7 @@ import {
   buildPass,
   buildVisit,
 } from '../support/builders';
-import {
-  catalog,
-  LAKESIDE_POSITION,
-  SAFARI_POSITION,
-} from '../support/testCatalog';
+import { LAKESIDE_POSITION, SAFARI_POSITION } from '../support/testCatalog';
 
 const countRemindablePasses = (ledgerList, time) =>
   listRemindablePasses(
@@ -47,6 +43,8 @@ test.each([
   ['at another resort', 'gold', SAFARI_POSITION, false],
 ])('a position %s', (_name, tierId, position, expected) => {
   expect(
-    Boolean(findPassAtPosition(catalog, [buildPass({ tierId })], position)),
+    Boolean(
+      findPassAtPosition(buildContext([]), [buildPass({ tierId })], position),
+    ),
   ).toBe(expected);
 });

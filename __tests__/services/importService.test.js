@@ -9,7 +9,12 @@ import {
   emptyPassesContext,
   ledgersArbitrary,
 } from '../support/arbitraryLedgers';
-import { buildContext, buildLedger, buildVisit } from '../support/builders';
+import {
+  buildContext,
+  buildLedger,
+  buildVisit,
+  EVENT_PASS_FIELDS,
+} from '../support/builders';
 
 const CLEAN_SHEET =
   'Date,Park,Saving,Parking,Note\n2026-03-04,Castle Park,150.50,yes,Fun\n2026-03-25,Future Park,,no,\n';
@@ -217,4 +222,44 @@ test('a corrupted sheet gives valid records or a RuleError', () => {
     ),
     { seed: 5, numRuns: 1000 },
   );
+});
+
+test('a row that overlaps a saved visit is left out', () => {
+  const context = buildContext([buildLedger({}, { visits: [buildVisit()] })]);
+  expect(
+    importText('Date,Park,Saving\n2026-10-01,CP + FP,249', context).entries,
+  ).toEqual([]);
+});
+
+test('a row that names no pass never lands on an event pass', () => {
+  const context = buildContext(
+    [
+      buildLedger({ purchaseDate: '2026-11-01' }),
+      buildLedger(EVENT_PASS_FIELDS),
+    ],
+    { isPro: true },
+  );
+  expect(
+    importText('Date,Park\n2026-10-01,CP', context, { preferredPassId: 'pass' })
+      .entries,
+  ).toEqual([]);
+});
+
+test.each(['Future', 'FP (food & wine)'])('%p matches Future Park', name => {
+  expect(importText(`Date,Park\n2026-03-04,${name}`).entries).toMatchObject([
+    { parkIds: ['future'] },
+  ]);
+});
+
+test('a name that fits two of the pass’s parks is left out', () => {
+  expect(
+    importText('Date,Park\n2026-03-04,e Park').skippedRows[0].reason,
+  ).toMatch(/fits both Castle Park and Future Park/);
+});
+
+test('a parking fee saves nothing on a tier without parking', () => {
+  const context = buildContext([buildLedger({ tierId: 'silver' })]);
+  expect(
+    importText('Date,Park,Parking\n2026-03-04,CP,35', context).entries,
+  ).toMatchObject([{ parkingUsed: true, parkingCents: 0 }]);
 });

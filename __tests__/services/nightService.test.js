@@ -170,3 +170,9 @@ test.each([
     expected,
   );
 });
+
+test('a night on an annual pass cannot be stamped without Pro', () => {
+  getLedger().pass.kind = 'annual';
+  context.isPro = false;
+  expect(() => stampHouse('crypt')).toThrow(/needs Pro/);
+});

@@ -207,3 +207,26 @@ describe('the form', () => {
     ).toEqual(tierIds);
   });
 });
+
+test('a renewal does not prefill a retired tier', () => {
+  const catalog = {
+    ...context.catalog,
+    tiers: { gold: { ...context.catalog.tiers.gold, retired: true } },
+  };
+  expect(
+    createPassValues({ catalog, previousTerm: firstLedger.pass }).tierId,
+  ).toBe('');
+});
+
+test('an event pass’s prefilled term ends on its own last night', () => {
+  const catalog = {
+    ...context.catalog,
+    blockouts: { fear: { '2026-10-31': [{}] } },
+  };
+  expect(
+    prefillPassValues(
+      { ...context, catalog },
+      { ...createPassValues(context), tierId: 'fear' },
+    ).expiryDate,
+  ).toBe('2026-10-30');
+});

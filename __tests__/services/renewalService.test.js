@@ -59,3 +59,12 @@ test.each([
     compareVisits(dates, {}, { purchaseDate: '2025-11-01' }).verdict,
   ).toEqual({ reason: expect.stringMatching(reason) });
 });
+
+test('a tier that ends on December 31 does not cover January', () => {
+  const tiers = { gold: { ...catalog.tiers.gold, endsWithCalendarYear: true } };
+  const { options } = compareRenewalOptions(
+    { ...catalog, tiers },
+    buildLedger({}, { visits: buildVisits(['2026-12-31', '2027-01-01']) }),
+  );
+  expect(options.find(({ name }) => name === 'Gold').uncoveredDayCount).toBe(1);
+});

@@ -7,6 +7,7 @@ import {
   buildLedger,
   buildRedemption,
   buildVisit,
+  EVENT_PASS_FIELDS,
 } from '../support/builders';
 
 const readVisit = (ledgerList, changes, savedVisit) => {
@@ -104,4 +105,21 @@ test('an edit keeps saved amounts that differ from the catalog’s', () => {
       savedVisit,
     ),
   ).toMatchObject({ entrySavingCents: 12300, extraSavingCents: 3000 });
+});
+
+test('an event pass defaults to the night’s price, not the gate’s', () => {
+  expect(readVisit([buildLedger(EVENT_PASS_FIELDS)]).entrySavingCents).toBe(
+    9000,
+  );
+});
+
+test('adding a hop to a visit saved at the default adds the hopper', () => {
+  const savedVisit = buildVisit({ entrySavingCents: 16900 });
+  expect(
+    readVisit(
+      [buildLedger({}, { visits: [savedVisit] })],
+      { parkIds: ['castle', 'future'] },
+      savedVisit,
+    ).entrySavingCents,
+  ).toBe(24900);
 });

@@ -4,12 +4,11 @@ import { parseBackup } from '../../services/backupService';
 import { getRecoveredCents } from '../../services/paybackService';
 import { readSheet } from '../../services/sheetService';
 import {
-  commitImport,
   pickBackup,
-  previewImport,
   restoreBackup,
   shareBackup,
-} from '../../store/fileThunks';
+} from '../../store/backupThunks';
+import { commitImport, previewImport } from '../../store/sheetThunks';
 import { logVisits, savePass } from '../../store/ledgerThunks';
 import { selectIsPro } from '../../store/selectors';
 import { buildPassFields, buildVisit } from '../support/builders';
@@ -120,4 +119,16 @@ test('a stale preview cannot overwrite a later save', async () => {
   await expect(phone.dispatch(commitImport(preview))).rejects.toThrow(
     /changed since this preview/,
   );
+});
+
+test('a backup holds neither the plan nor the install id', async () => {
+  const phone = await launchWithPass();
+  await phone.dispatch(shareBackup());
+  expect(Object.keys(JSON.parse(phone.getSharedText()))).toEqual([
+    'format',
+    'version',
+    'createdAt',
+    'celebratedPassIds',
+    'ledgers',
+  ]);
 });

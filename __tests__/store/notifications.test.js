@@ -152,3 +152,21 @@ describe('the on-property reminder', () => {
     });
   });
 });
+
+test('with no push service, an early close learned at noon is announced', async () => {
+  phone.adapterOverrides = { push: null };
+  phone.parkDayExceptions[`castle ${TODAY}`] = { close: '17:00' };
+  await phone.launchApp();
+  await phone.setClock(TODAY, '12:01');
+  expect(listDisplayed()).toMatchObject([
+    { title: 'Castle Park closes early' },
+  ]);
+});
+
+test('location is not monitored while notifications are denied', async () => {
+  await phone.dispatch(setReminderEnabled('notifyOnProperty', true));
+  const setMonitoring = jest.spyOn(phone.adapters.location, 'setMonitoring');
+  phone.device.setState({ notificationPermission: 'denied' });
+  await phone.dispatch(refreshPermissions());
+  expect(setMonitoring).toHaveBeenLastCalledWith(false);
+});

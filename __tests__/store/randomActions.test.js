@@ -4,12 +4,8 @@ import { parseBackup } from '../../services/backupService';
 import { findIntegrityFault } from '../../services/integrityService';
 import { RuleError } from '../../services/ruleError';
 import { readSheet } from '../../services/sheetService';
-import {
-  commitImport,
-  previewImport,
-  restoreBackup,
-  shareBackup,
-} from '../../store/fileThunks';
+import { restoreBackup, shareBackup } from '../../store/backupThunks';
+import { commitImport, previewImport } from '../../store/sheetThunks';
 import * as thunks from '../../store/ledgerThunks';
 import { checkOnProperty } from '../../store/notificationThunks';
 import { getPassSummary } from '../../store/passSelectors';

@@ -1,5 +1,6 @@
+import { parseBackup } from '../../services/backupService';
 import { updateSettings } from '../../store/commitThunks';
-import { shareRawData } from '../../store/fileThunks';
+import { restoreBackup, shareRawData } from '../../store/backupThunks';
 import { deletePass, logVisits, savePass } from '../../store/ledgerThunks';
 import { purchasePro } from '../../store/planThunks';
 import { StorageWriteError } from '../../store/recordStorage';
@@ -107,7 +108,9 @@ test('unreadable data can be saved as it is', async () => {
   phone.storage.values.set(PASS_KEY, '{"broken');
   await phone.launchApp();
   await phone.dispatch(shareRawData());
-  expect(JSON.parse(phone.getSharedText())).toEqual(readStoredRecords());
+  expect(JSON.parse(phone.getSharedText()).rawValues).toEqual(
+    readStoredRecords(),
+  );
 });
 
 test('a save writes only the pass that it changed', async () => {
@@ -171,4 +174,26 @@ test('a save after erasing does not bring erased records back', async () => {
   expect([...phone.storage.values.values()].join()).not.toMatch(
     new RegExp(`Private note|${savedRecords.settings.installId}`),
   );
+});
+
+test('erasing removes the copies of shared files', async () => {
+  await phone.dispatch(eraseAllData());
+  expect(phone.adapters.files.removeTemporaryFiles).toHaveBeenCalledTimes(1);
+});
+
+test('the raw data restores the undamaged passes after starting over', async () => {
+  phone.storage.values.set(PASS_KEY, '{"broken');
+  await phone.launchApp();
+  await phone.dispatch(shareRawData());
+  await phone.dispatch(eraseAllData());
+  await phone.dispatch(restoreBackup(parseBackup(phone.getSharedText())));
+  expect(phone.getRecords().ledgers).toEqual({
+    second: savedRecords.ledgers.second,
+  });
+});
+
+test('a damaged delivery log does not hide the passes', async () => {
+  phone.storage.values.set('records:deliveryLog', '{"broken');
+  await phone.launchApp();
+  expect(phone.getRecords().ledgers).toEqual(savedRecords.ledgers);
 });

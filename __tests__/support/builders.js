@@ -1,5 +1,5 @@
 import { toTimestamp } from '../../functions/contract/parkTime';
-import { createLedger } from '../../services/ledgerService';
+import { createLedger, indexLedgers } from '../../services/ledgerService';
 import { createDefaultRecords } from '../../store/recordsSlice';
 import { catalog } from './testCatalog';
 
@@ -80,9 +80,7 @@ export const buildContext = (
   return {
     ...defaults,
     settings: { ...defaults.settings, ...settings },
-    ledgers: Object.fromEntries(
-      ledgerList.map(ledger => [ledger.pass.id, ledger]),
-    ),
+    ledgers: indexLedgers(ledgerList),
     ledger: ledgerList[0],
     catalog,
     parkDays: {},

@@ -84,7 +84,10 @@ export class TestPhone {
         shareFile: jest.fn(async () => true),
         shareView: jest.fn(async () => true),
       },
-      files: { pickFile: jest.fn(async () => null) },
+      files: {
+        pickFile: jest.fn(async () => null),
+        removeTemporaryFiles: jest.fn(async () => {}),
+      },
       ...this.adapterOverrides,
     };
     this.runtime = createRuntime(this.adapters);

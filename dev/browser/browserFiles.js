@@ -31,6 +31,8 @@ export const sharing = {
 };
 
 export const files = {
+  // A browser reads the user's file directly, so there are no copies.
+  removeTemporaryFiles: async () => {},
   pickFile: () =>
     new Promise(resolve => {
       const input = Object.assign(document.createElement('input'), {

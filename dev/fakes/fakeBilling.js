@@ -1,5 +1,5 @@
 import { addYears, toUtcDate } from '../../functions/contract/calendarDates';
-import { readSettings } from '../../store/recordStorage';
+import { SETTINGS_KEY } from '../../store/recordStorage';
 
 /** A BillingService whose only record of the plan is the app's stored settings. */
 export const createFakeBilling = ({ storage, clock, device }) => {
@@ -7,7 +7,7 @@ export const createFakeBilling = ({ storage, clock, device }) => {
 
   const readStoredPlan = async () => {
     const { plan = 'free', proExpiresAt = null } =
-      (await readSettings(storage)) ?? {};
+      JSON.parse(await storage.getItem(SETTINGS_KEY))?.data ?? {};
     return { plan, proExpiresAt };
   };
 

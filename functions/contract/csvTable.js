@@ -13,7 +13,7 @@ export const normalizeName = name =>
   name
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\s\u0300-\u036f\u2000-\u206f\u00ae!-/:-@[-`{-~]/g, '');
+    .replace(/[\s\u0300-\u036f\u2000-\u206f\u00ae\ufffd!-/:-@[-`{-~]/g, '');
 
 const findColumnIndexes = (cells, columnNames) => {
   const headers = cells.map(cell =>

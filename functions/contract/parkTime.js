@@ -2,6 +2,7 @@
 import { HOUR_MS, MINUTE_MS, toUtcDate } from './calendarDates.js';
 
 const MINUTES_PER_DAY = 24 * 60;
+const MAX_CACHED_OFFSETS = 1000;
 
 const hourFormat = new Intl.DateTimeFormat('en-US', {
   timeZone: 'America/New_York',
@@ -9,17 +10,20 @@ const hourFormat = new Intl.DateTimeFormat('en-US', {
   hour12: false,
 });
 
-let cachedOffset = { epochHour: null, offsetMs: 0 };
+const offsetsByEpochHour = new Map();
 
 // The only Intl call: it is slow on Hermes, where formatToParts is also unreliable.
 const getUtcOffsetMs = timestamp => {
   const epochHour = Math.floor(timestamp / HOUR_MS);
-  if (cachedOffset.epochHour !== epochHour) {
+  if (!offsetsByEpochHour.has(epochHour)) {
+    if (offsetsByEpochHour.size >= MAX_CACHED_OFFSETS) {
+      offsetsByEpochHour.clear();
+    }
     const parkHour = parseInt(hourFormat.format(new Date(timestamp)), 10);
     const hoursBehindUtc = (epochHour - parkHour) % 24;
-    cachedOffset = { epochHour, offsetMs: -hoursBehindUtc * HOUR_MS };
+    offsetsByEpochHour.set(epochHour, -hoursBehindUtc * HOUR_MS);
   }
-  return cachedOffset.offsetMs;
+  return offsetsByEpochHour.get(epochHour);
 };
 
 /** The `YYYY-MM-DD` date in Florida. */
