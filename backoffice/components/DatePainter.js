@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import Field from '../../components/Field';
 import MonthGrid from '../../components/MonthGrid';
 import { getMonthStart } from '../../functions/contract/calendarDates';
 import { colors, sizes, spacing } from '../../theme';
@@ -29,6 +30,7 @@ const TOOL_OPTIONS = Object.keys(TOOL_HINTS).map(tool => ({
   value: tool,
   label: tool,
 }));
+const WEEKDAYS_LABEL = 'Weekdays in the range';
 const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((name, value) => ({
   value,
   label: name.slice(0, 3),
@@ -87,6 +89,16 @@ const DatePainter = ({
         value={tool}
         onChange={selectTool}
       />
+      {tool === 'Range' && (
+        <Field label={WEEKDAYS_LABEL}>
+          <ChipGroup
+            label={WEEKDAYS_LABEL}
+            options={WEEKDAY_OPTIONS}
+            value={weekdays}
+            onChange={setWeekdays}
+          />
+        </Field>
+      )}
       <Card style={styles.calendar}>
         <MonthGrid
           monthStart={monthStart}
@@ -112,14 +124,6 @@ const DatePainter = ({
           ? `${value.includes(rangeStart) ? 'Clearing' : 'Painting'} from ${formatShortDate(rangeStart)}. Now choose the last day, in any month.`
           : TOOL_HINTS[tool]}
       </AppText>
-      {tool === 'Range' && (
-        <ChipGroup
-          label="Weekdays in the range"
-          options={WEEKDAY_OPTIONS}
-          value={weekdays}
-          onChange={setWeekdays}
-        />
-      )}
     </View>
   );
 };

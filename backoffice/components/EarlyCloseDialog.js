@@ -15,8 +15,18 @@ const EarlyCloseDialog = ({ park, parkDay, onSelect, onClose }) => {
   const [error, setError] = useState(null);
   const selectTime = time => setError(time ? onSelect(time) : TIME_MESSAGE);
   const submitText = () => selectTime(parseTime(text));
+  const footer = (
+    <ButtonRow>
+      <PillButton label="Cancel" variant="secondary" onPress={onClose} />
+      <PillButton label="Save time" onPress={submitText} />
+    </ButtonRow>
+  );
   return (
-    <Dialog title={`When does ${park.name} close?`} onClose={onClose}>
+    <Dialog
+      footer={footer}
+      title={`When does ${park.name} close?`}
+      onClose={onClose}
+    >
       <ChipGroup
         label="Closing time"
         options={listEarlyCloseTimes(parkDay).map(time => ({
@@ -33,10 +43,6 @@ const EarlyCloseDialog = ({ park, parkDay, onSelect, onClose }) => {
         onChange={setText}
         onSubmitEditing={submitText}
       />
-      <ButtonRow>
-        <PillButton label="Cancel" variant="secondary" onPress={onClose} />
-        <PillButton label="Save time" onPress={submitText} />
-      </ButtonRow>
     </Dialog>
   );
 };

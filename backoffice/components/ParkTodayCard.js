@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.wide,
+    columnGap: spacing.gap,
     marginBottom: -spacing.gap,
   },
 });

@@ -31,6 +31,8 @@ export const useSubmission = isDirty => {
     if (status.current !== 'idle') {
       return;
     }
+    // An earlier form's "Saved" must not appear to be this one's outcome.
+    showToast(null);
     if (fieldErrors) {
       setState({ errors: fieldErrors });
       return;

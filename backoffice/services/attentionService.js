@@ -1,4 +1,4 @@
-import { addDays } from '../../functions/contract/calendarDates';
+import { addDays, compareDates } from '../../functions/contract/calendarDates';
 import { formatDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
 import { listParkStatuses } from './todayService';
@@ -31,6 +31,7 @@ const listExpiringBlockouts = ({ index, today }) =>
 const listEventItems = ({ index, today }, needsAttention, getParams) =>
   listActive(index.events)
     .filter(event => event.dates.at(-1) >= today && needsAttention(event))
+    .sort((first, second) => compareDates(first.dates[0], second.dates[0]))
     .map(({ id, name, dates }) => ({
       id,
       title: name,

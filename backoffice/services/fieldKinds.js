@@ -79,7 +79,10 @@ export const FIELD_KINDS = {
   select: text,
   date: text,
   checkboxes: list,
-  chips: list,
+  chips: {
+    ...list,
+    fromInput: items => (items.length > 0 ? items : undefined),
+  },
   dates: list,
   flag: { toInput: Boolean, fromInput: Boolean },
   names: {

@@ -1,4 +1,5 @@
-import { CsvError, readCsvTable } from '../../functions/contract/csvTable';
+import { readCsvRows } from '../../functions/contract/csvRows';
+import { CsvError } from '../../functions/contract/csvTable';
 import { readDateColumn } from '../../functions/contract/dateSpellings';
 import {
   findRuleErrors,
@@ -11,42 +12,13 @@ import {
 import { getHoursExceptionId } from '../../functions/contract/recordTypes';
 import { parseTime } from '../../functions/contract/timeSpellings';
 import { groupBy, listUnique } from '../../utils/collections';
-import { formatCount, formatList } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 
 const COLUMN_NAMES = {
   park: PARK_COLUMN_NAMES,
   date: ['date', 'day'],
   open: ['open', 'opens', 'opening', 'open time', 'opening time'],
   close: ['close', 'closes', 'closing', 'close time', 'closing time'],
-};
-const COLUMNS = Object.keys(COLUMN_NAMES);
-
-const readRows = text => {
-  const { headers, columnIndexes, rows } = readCsvTable(text, COLUMN_NAMES);
-  const missingColumns = COLUMNS.filter(column => !(column in columnIndexes));
-  if (missingColumns.length > 0) {
-    throw new CsvError(
-      `Start with a row that names the columns. Missing: ${formatList(missingColumns)}.`,
-    );
-  }
-  // Concatenated exports repeat their header row.
-  const dataRows = rows.filter(
-    ({ cells }) => cells[columnIndexes.date] !== headers[columnIndexes.date],
-  );
-  if (dataRows.length === 0) {
-    throw new CsvError('There are no rows under the column names.');
-  }
-  if (dataRows.length > MAX_CHANGE_COUNT) {
-    throw new CsvError(
-      `Import at most ${formatCount(MAX_CHANGE_COUNT, 'row')} at a time.`,
-    );
-  }
-  return dataRows.map(({ line, cells }) => ({
-    line,
-    ...Object.fromEntries(
-      COLUMNS.map(column => [column, cells[columnIndexes[column]] ?? '']),
-    ),
-  }));
 };
 
 const readHours = row => {
@@ -143,7 +115,12 @@ const buildPreview = (index, rows, chosenParkIds) => {
  */
 export const previewHoursImport = (index, text, chosenParkIds) => {
   try {
-    return buildPreview(index, readRows(text), chosenParkIds);
+    const rows = readCsvRows(text, COLUMN_NAMES);
+    return rows.length > MAX_CHANGE_COUNT
+      ? {
+          fileError: `Import at most ${formatCount(MAX_CHANGE_COUNT, 'row')} at a time.`,
+        }
+      : buildPreview(index, rows, chosenParkIds);
   } catch (error) {
     if (error instanceof CsvError) {
       return { fileError: error.message };

@@ -101,14 +101,17 @@ export const RECORD_LABELS = {
         index.parks.get(parkId).name,
       ]),
     getLastDate: ({ date }) => date,
-    describe: (exception, { index }) =>
-      describeHours(
-        buildParkDay(
-          index.parks.get(exception.parkId),
-          exception.date,
-          exception,
-        ),
-      ),
+    describe: (exception, { index }) => {
+      const parkDay = buildParkDay(
+        index.parks.get(exception.parkId),
+        exception.date,
+        exception,
+      );
+      return joinDetails([
+        describeHours(parkDay),
+        parkDay.earlyClose && 'Closes early',
+      ]);
+    },
   },
 };
 
@@ -116,4 +119,4 @@ export const getRecordName = (index, type, record) =>
   RECORD_LABELS[type].getName?.(record, index) ?? record.name ?? record.title;
 
 export const describeLastChange = ({ changedBy, changedAt }) =>
-  `Last changed by ${changedBy}, ${formatTimestamp(changedAt)} at ${formatTime(getParkTime(Date.parse(changedAt)))}`;
+  `Saved by ${changedBy}, ${formatTimestamp(changedAt)}, ${formatTime(getParkTime(Date.parse(changedAt)))}`;

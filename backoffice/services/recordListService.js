@@ -1,6 +1,7 @@
 import { compareDates } from '../../functions/contract/calendarDates';
 import { normalizeName } from '../../functions/contract/csvTable';
 import { getResortId } from '../../functions/contract/editingRules';
+import { listUnique } from '../../utils/collections';
 import { joinDetails } from '../../utils/text';
 import { getBlockoutCalendar } from './blockoutService';
 import { getRecordName, RECORD_LABELS } from './recordLabels';
@@ -64,12 +65,15 @@ export const listRows = (workspace, type) => {
   return listRecords(index, type).map(buildRow).sort(compareRows);
 };
 
-/** Keeps the rows in which each word of `query` starts a word. */
+/** Keeps the rows in which each word of `query` starts a word. Names that contain all of `query` come first. */
 export const searchRows = (rows, query) => {
   const queryWords = splitWords(query);
-  return rows.filter(({ searchWords }) =>
+  const matches = rows.filter(({ searchWords }) =>
     queryWords.every(queryWord =>
       searchWords.some(word => word.startsWith(queryWord)),
     ),
   );
+  const isNameMatch = ({ name }) =>
+    normalizeName(name).includes(queryWords.join(''));
+  return listUnique([...matches.filter(isNameMatch), ...matches]);
 };

@@ -10,8 +10,11 @@ const RecordSetSchema = v.object(
 const parseRecordSet = recordSet =>
   parseInput(RecordSetSchema, recordSet, 'invalid_record');
 
-// Firestore rejects undefined values, which optional fields may hold.
-const omitUndefinedFields = record => JSON.parse(JSON.stringify(record));
+// Firestore rejects undefined values, which optional fields may hold, and lone surrogates.
+const toStorableRecord = record =>
+  JSON.parse(JSON.stringify(record), (_key, value) =>
+    typeof value === 'string' ? value.toWellFormed() : value,
+  );
 
 const indexById = records =>
   new Map(records.map(record => [record.id, record]));
@@ -24,7 +27,7 @@ const applyChanges = (currentRecords, changes, { changedBy, changedAt }) => {
   const changedRecords = createRecordSet(type => {
     const storedById = indexById(currentRecords[type]);
     return changes[type]
-      .map(omitUndefinedFields)
+      .map(toStorableRecord)
       .filter(record => !isUnchanged(type, storedById.get(record.id), record))
       .map(record => ({
         ...record,

@@ -1,7 +1,11 @@
 // An observation is { parkId, ride, date, time, minutes }, in Florida time. Observations
 // are stored as readings, { ride, hour, time, minutes }: the last of each ride and hour.
+import { normalizeName } from '../contract/csvTable.js';
 import { toMinutes } from '../contract/parkTime.js';
+import { ApiError } from './ApiError.js';
 
+// Keeps one faulty source from filling the document that all parks share.
+export const MAX_RIDE_COUNT = 200;
 const MAX_WAIT_MINUTES = 600;
 export const MAX_RIDE_NAME_LENGTH = 100;
 
@@ -23,6 +27,12 @@ export const mergeReadings = (storedReadings, newReadings) => {
   ];
 };
 
+/** One key for "Soarin’" and "SOARIN", and for the ids "12" and "12.0". */
+const getRideKey = ride =>
+  Number.isSafeInteger(Number(ride))
+    ? String(Number(ride))
+    : normalizeName(ride);
+
 /** Returns { [date]: { [parkId]: readings } }, not yet merged. */
 export const groupObservations = observations => {
   const readingsByDate = {};
@@ -30,18 +40,30 @@ export const groupObservations = observations => {
     const hour = Number(time.slice(0, 2));
     readingsByDate[date] ??= {};
     readingsByDate[date][parkId] ??= [];
-    readingsByDate[date][parkId].push({ ride, hour, time, minutes });
+    readingsByDate[date][parkId].push({
+      ride: getRideKey(ride),
+      hour,
+      time,
+      minutes,
+    });
   }
   return readingsByDate;
 };
 
 /** Returns `storedDay` ({ [parkId]: readings }) with `newDay` merged in. */
-export const mergeDay = (storedDay, newDay) => ({
-  ...storedDay,
-  ...Object.fromEntries(
-    Object.entries(newDay).map(([parkId, readings]) => [
-      parkId,
-      mergeReadings(storedDay[parkId] ?? [], readings),
-    ]),
-  ),
-});
+export const mergeDay = (storedDay, newDay) => {
+  const mergedDay = { ...storedDay };
+  for (const [parkId, readings] of Object.entries(newDay)) {
+    mergedDay[parkId] = mergeReadings(storedDay[parkId] ?? [], readings);
+    if (
+      new Set(mergedDay[parkId].map(({ ride }) => ride)).size > MAX_RIDE_COUNT
+    ) {
+      throw new ApiError(
+        400,
+        'too_many_rides',
+        `The park "${parkId}" has more than ${MAX_RIDE_COUNT} rides on one date.`,
+      );
+    }
+  }
+  return mergedDay;
+};

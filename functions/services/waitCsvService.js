@@ -1,5 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
-import { CsvError, readCsvTable } from '../contract/csvTable.js';
+import { DAY_MS, MINUTE_MS } from '../contract/calendarDates.js';
+import { readCsvRows } from '../contract/csvRows.js';
+import { CsvError } from '../contract/csvTable.js';
 import { readDateColumn } from '../contract/dateSpellings.js';
 import { PARK_COLUMN_NAMES } from '../contract/parkNames.js';
 import { getParkDate, getParkTime } from '../contract/parkTime.js';
@@ -19,10 +21,24 @@ const MAX_LISTED_ERRORS = 10;
 // Captures the date, the time and the UTC offset, of which only the time is required.
 const DATE_TIME_PATTERN =
   /^(?:(.+?)(?:T|,?\s+))??(\d\d?:\d\d[\d:.]*(?:\s*[ap]\.?m\.?)?)\s*(Z|UTC|[+-]\d\d(?::?\d\d)?)?$/i;
+const SERIAL_NUMBER_PATTERN = /^\d{5}(\.\d+)?$/;
 const MINUTES_PATTERN = /^([-+]?\d+(?:[.,]\d+)?)\s*(?:m|mins?|minutes)?$/i;
 const CLOSED_PATTERN = /^(|[-–—]|n\/?a|nan|null|none|closed|down)$/i;
 
+// A spreadsheet's serial number counts days, so its fraction is the time of day.
+const splitSerialNumber = serialNumber => {
+  const minuteOfDay = Math.round(((serialNumber % 1) * DAY_MS) / MINUTE_MS);
+  const timeOfDayMs = Math.min(minuteOfDay * MINUTE_MS, DAY_MS - MINUTE_MS);
+  return {
+    dateText: String(Math.floor(serialNumber)),
+    timeText: new Date(timeOfDayMs).toISOString().slice(11, 16),
+  };
+};
+
 const splitDateTime = (dateCell, timeCell) => {
+  if (SERIAL_NUMBER_PATTERN.test(timeCell)) {
+    return splitSerialNumber(Number(timeCell));
+  }
   const [, dateText = dateCell, timeText = timeCell, offset] =
     DATE_TIME_PATTERN.exec(timeCell) ?? [];
   return { dateText, timeText, offset };
@@ -50,7 +66,7 @@ const parseMinutes = text => {
 };
 
 const parseRow = (
-  { park, ride, dateText, timeText, offset, minutesText },
+  { park, ride, dateText, timeText, offset, minutes: minutesText },
   dates,
 ) => {
   const { date, error } = dates.get(dateText);
@@ -76,32 +92,13 @@ const parseRow = (
 
 /** Returns a file's rows as { park, ride, date, time, minutes }, or throws a CsvError that lists bad lines. */
 export const readWaitsCsv = text => {
-  const { headers, columnIndexes, rows } = readCsvTable(text, COLUMN_NAMES);
-  const missingColumns = REQUIRED_COLUMNS.filter(
-    column => !(column in columnIndexes),
+  const rawRows = readCsvRows(text, COLUMN_NAMES, REQUIRED_COLUMNS).map(
+    row => ({ ...row, ...splitDateTime(row.date, row.time) }),
   );
-  if (missingColumns.length > 0) {
-    throw new CsvError(
-      `The header row lacks these columns: ${missingColumns.join(', ')}.`,
-    );
-  }
-  // Concatenated exports repeat their header row.
-  const dataRows = rows.filter(
-    ({ cells }) => cells[columnIndexes.time] !== headers[columnIndexes.time],
-  );
-  const rawRows = dataRows.map(({ cells }) => {
-    const getCell = column => cells[columnIndexes[column]] ?? '';
-    return {
-      park: getCell('park'),
-      ride: getCell('ride'),
-      minutesText: getCell('minutes'),
-      ...splitDateTime(getCell('date'), getCell('time')),
-    };
-  });
   const dates = readDateColumn(rawRows.map(({ dateText }) => dateText));
   const parsedRows = rawRows.map(row => parseRow(row, dates));
   const errors = parsedRows.flatMap(({ error }, index) =>
-    error ? [`Line ${dataRows[index].line}: ${error}`] : [],
+    error ? [`Line ${rawRows[index].line}: ${error}`] : [],
   );
   if (errors.length > 0) {
     throw new CsvError(
