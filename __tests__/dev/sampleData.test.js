@@ -1,3 +1,4 @@
+import { buildSampleCrowdWords } from '../../dev/sampleData/sampleCrowds.mjs';
 import { SAMPLE_FACTS } from '../../dev/sampleData/sampleFacts.mjs';
 import { buildSampleRecords } from '../../dev/sampleData/sampleRecords.mjs';
 import { createSampleRefresher } from '../../dev/sampleData/sampleRefresher.mjs';
@@ -52,10 +53,31 @@ describe('buildSampleRecords', () => {
   });
 });
 
+describe('buildSampleCrowdWords', () => {
+  const updatedAt = '2027-01-08T17:00:00.000Z';
+  const word = { date: '2027-01-08', crowd: 'packed', updatedAt };
+  const buildWords = storedWords =>
+    buildSampleCrowdWords(
+      [{ id: 'epcot' }],
+      { epcot: storedWords },
+      Date.parse(updatedAt),
+    );
+
+  it('withdraws its word once waits give one', () => {
+    expect(buildWords({ computed: word })).toEqual({ epcot: null });
+  });
+
+  it('keeps a word that an editor set', () => {
+    expect(
+      buildWords({ editor: { ...word, changedBy: 'Test editor' } }),
+    ).toEqual({});
+  });
+});
+
 describe('createSampleRefresher', () => {
   let now;
   let saveRecords;
-  let saveCrowdWords;
+  let saveEditorWords;
   let refreshSampleData;
 
   beforeEach(async () => {
@@ -63,13 +85,15 @@ describe('createSampleRefresher', () => {
     saveRecords = jest.fn((_author, buildChanges) =>
       buildChanges(starterRecords),
     );
-    saveCrowdWords = jest.fn();
+    saveEditorWords = jest.fn();
     refreshSampleData = createSampleRefresher(
       {
         publishingService: { saveRecords },
-        recordRepository: { readSnapshot: () => ({ records: starterRecords }) },
-        crowdRepository: { saveCrowdWords },
+        waitService: { loadHistory: jest.fn() },
+        recordRepository: { readRecords: () => starterRecords },
+        crowdRepository: { saveEditorWords, readCrowdWords: () => ({}) },
       },
+      jest.fn(),
       { now: () => now },
     );
     await refreshSampleData();
@@ -80,14 +104,14 @@ describe('createSampleRefresher', () => {
     now += MINUTE_MS;
     await refreshSampleData();
     expect(saveRecords).not.toHaveBeenCalled();
-    expect(saveCrowdWords).not.toHaveBeenCalled();
+    expect(saveEditorWords).not.toHaveBeenCalled();
   });
 
   it('renews only the crowd words after ten minutes', async () => {
     now += 10 * MINUTE_MS;
     await refreshSampleData();
     expect(saveRecords).not.toHaveBeenCalled();
-    expect(saveCrowdWords).toHaveBeenCalledTimes(1);
+    expect(saveEditorWords).toHaveBeenCalledTimes(1);
   });
 
   it('moves to the new date at midnight in Florida', async () => {
@@ -96,6 +120,6 @@ describe('createSampleRefresher', () => {
     expect(saveRecords.mock.results[0].value.hoursExceptions).toMatchObject([
       { date: '2027-01-09' },
     ]);
-    expect(saveCrowdWords.mock.lastCall[0].epcot.date).toBe('2027-01-09');
+    expect(saveEditorWords.mock.lastCall[0].epcot.date).toBe('2027-01-09');
   });
 });

@@ -9,6 +9,8 @@ const COLLECTIONS = [
   ...RECORD_TYPES,
   'snapshots',
   'crowdWords',
+  'editorKeys',
+  'waitDays',
   'installs',
   'anyOtherCollection',
 ];

@@ -106,7 +106,13 @@ describe('parkDayService', () => {
 
   it('attaches a crowd word only to its own date', async () => {
     readCrowdWords.mockResolvedValue({
-      epcot: { date: '2026-09-30', crowd: 'packed', updatedAt: START_TIME },
+      epcot: {
+        computed: {
+          date: '2026-09-30',
+          crowd: 'packed',
+          updatedAt: START_TIME,
+        },
+      },
     });
     const parkDays = await getEpcotDays({ days: '2' });
     expect(parkDays.map(({ crowd }) => crowd)).toEqual(['packed', undefined]);

@@ -1,0 +1,165 @@
+import {
+  buildBlockoutChanges,
+  createBlockoutValues,
+  parseRule,
+} from '../../backoffice/services/blockoutService';
+import { rebaseValues } from '../../backoffice/services/draftService';
+import {
+  buildFormChanges,
+  createFormValues,
+} from '../../backoffice/services/recordFormService';
+import { parseRecord } from '../../functions/contract/editingRules';
+import { RECORD_FIELDS } from '../../backoffice/services/recordFields';
+import {
+  createWorkspace,
+  STORED_INDEX,
+  STORED_RECORDS,
+} from '../support/storedRecords';
+
+const workspace = createWorkspace();
+
+const submitForm = (type, id, typedValues) =>
+  buildFormChanges(
+    workspace,
+    { type, id, idSuffix: 'abc' },
+    { ...createFormValues(STORED_INDEX, type, id), ...typedValues },
+  );
+
+// An omitted flag and a false one are equivalent.
+const normalizeRecord = (type, record) =>
+  Object.fromEntries(
+    Object.entries(parseRecord(type, record).record).filter(
+      ([, value]) => value !== false,
+    ),
+  );
+
+describe('record forms', () => {
+  it.each(Object.keys(RECORD_FIELDS))('save untouched %s unchanged', type => {
+    const savedRecords = STORED_RECORDS[type].flatMap(({ id }) =>
+      submitForm(type, id).changes.map(({ record }) => record),
+    );
+    expect(savedRecords.map(record => normalizeRecord(type, record))).toEqual(
+      STORED_RECORDS[type].map(record => normalizeRecord(type, record)),
+    );
+  });
+
+  it('reads dollars as cents', () => {
+    const { changes } = submitForm('tiers', 'legoland-gold', {
+      listPriceCents: '$1,099.50',
+    });
+    expect(changes[0].record.listPriceCents).toBe(109950);
+  });
+
+  it('removes an optional value that was cleared', () => {
+    const { changes } = submitForm('resorts', 'legoland', {
+      parkingCents: ' ',
+    });
+    expect(changes[0].record.parkingCents).toBeUndefined();
+  });
+
+  it('reports every invalid field at once', () => {
+    const { fieldErrors } = submitForm('perks', 'legoland-parking', {
+      title: '',
+      defaultSavingCents: '12.345',
+      percentOff: 'ten',
+    });
+    expect(fieldErrors).toEqual({
+      title: 'Fill this in.',
+      defaultSavingCents: 'Use at most two digits for the cents.',
+      percentOff: 'Enter a whole number from 1 to 100.',
+    });
+  });
+
+  it('moves a perk between tiers', () => {
+    const { changes } = submitForm('perks', 'legoland-dining-10', {
+      tierIds: ['legoland-silver'],
+    });
+    expect(
+      changes
+        .slice(1)
+        .map(({ record }) => [
+          record.id,
+          record.perkIds.includes('legoland-dining-10'),
+        ]),
+    ).toEqual([
+      ['legoland-silver', true],
+      ['legoland-gold', false],
+    ]);
+  });
+
+  it('refuses to add a park day over an existing one', () => {
+    const { fieldErrors } = submitForm('hoursExceptions', undefined, {
+      parkId: 'volcano-bay',
+      date: '2027-01-08',
+      close: '3pm',
+    });
+    expect(fieldErrors).toEqual({ date: expect.stringContaining('already') });
+  });
+
+  it.each(Object.keys(RECORD_FIELDS))(
+    'explain a blank form of %s without schema jargon',
+    type => {
+      const messages = Object.values(submitForm(type).fieldErrors);
+      expect(messages.join(' ')).not.toMatch(/Invalid|undefined/);
+    },
+  );
+});
+
+describe('the blockout form', () => {
+  it.each(STORED_RECORDS.blockoutCalendars)(
+    'saves $id unchanged',
+    ({ id, blockouts }) => {
+      const serializeBlockouts = items =>
+        items
+          .map(({ date, parkIds = [], until }) =>
+            [date, [...parkIds].sort(), until].join(),
+          )
+          .sort();
+      const { changes } = buildBlockoutChanges(
+        STORED_INDEX,
+        id,
+        createBlockoutValues(STORED_INDEX, id),
+      );
+      expect(serializeBlockouts(changes[0].record.blockouts)).toEqual(
+        serializeBlockouts(blockouts),
+      );
+    },
+  );
+
+  it('saves the known-through date on the tier', () => {
+    const { changes } = buildBlockoutChanges(STORED_INDEX, 'legoland-gold', {
+      blockoutsKnownThrough: '2027-12-31',
+    });
+    expect(changes[1]).toMatchObject({
+      type: 'tiers',
+      record: { blockoutsKnownThrough: '2027-12-31' },
+    });
+  });
+
+  it('names no park in a rule for all of the tier’s parks', () => {
+    expect(
+      JSON.parse(parseRule(['a', 'b'], ['b', 'a'], '4pm').ruleKey),
+    ).toEqual({ until: '16:00' });
+  });
+});
+
+describe('rebaseValues', () => {
+  it('keeps typed fields and takes the newer value of the others', () => {
+    expect(
+      rebaseValues(
+        { name: 'a', price: '1' },
+        { name: 'typed', price: '1' },
+        { name: 'newer', price: '2' },
+      ),
+    ).toEqual({ name: 'typed', price: '2' });
+  });
+
+  it('keeps both editors’ additions to and removals from a list', () => {
+    const { ids } = rebaseValues(
+      { ids: ['a', 'b'] },
+      { ids: ['b', 'typed'] },
+      { ids: ['a', 'newer'] },
+    );
+    expect(ids).toEqual(['newer', 'typed']);
+  });
+});

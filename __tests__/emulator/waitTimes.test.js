@@ -1,0 +1,177 @@
+import { Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import {
+  buildSampleHistory,
+  buildSampleWaits,
+} from '../../dev/sampleData/sampleWaits.mjs';
+import { HOUR_MS, MINUTE_MS } from '../../functions/contract/calendarDates';
+import { createBackend } from '../../functions/createBackend';
+import { MAX_RIDE_COUNT } from '../../functions/services/readingService';
+import { ALL_RESORT_IDS, STORED_RECORDS } from '../support/storedRecords';
+import { startKeyedServer, stopKeyedServers } from './support/keyedServer';
+
+const TODAY = '2027-01-08';
+// 14:00 in Florida.
+const START_TIME = '2027-01-08T19:00:00.000Z';
+const PARKS_WITH_HISTORY = STORED_RECORDS.parks.slice(0, 3);
+
+let now;
+let server;
+let key;
+const clock = { now: () => now };
+
+const createWait = fields => ({
+  parkId: 'epcot',
+  ride: 'Coaster',
+  time: new Date(now).toISOString(),
+  minutes: 200,
+  ...fields,
+});
+
+const createRideWaits = (rideCount, fields) =>
+  Array.from({ length: rideCount }, (_, ride) =>
+    createWait({ ride, ...fields }),
+  );
+
+const postWaits = async (...waits) =>
+  (await server.sendRequest('waitTimes', key, { waits })).body;
+
+const setEditorWord = crowd =>
+  server.sendRequest('backoffice/api/crowdWord', key, {
+    parkId: 'epcot',
+    crowd,
+  });
+
+// A new backend has an empty cache.
+const readServedWord = async () => {
+  const { json } = await createBackend(
+    server.firestore,
+    clock,
+  ).parkDayService.getParkDaysPayload({ parkIds: 'epcot' });
+  const [{ crowd, updatedAt }] = JSON.parse(json).parkDays;
+  return { crowd, updatedAt };
+};
+
+const loadHistory = parks =>
+  server.backend.waitService.loadHistory(buildSampleHistory(parks, TODAY));
+
+beforeEach(async () => {
+  now = Date.parse(START_TIME);
+  server = await startKeyedServer(clock);
+  key = await server.issueKey('editor', ...ALL_RESORT_IDS);
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+afterAll(stopKeyedServers);
+
+describe('without history', () => {
+  it('stores the waits and gives no word', async () => {
+    expect(await postWaits(createWait())).toEqual(
+      expect.objectContaining({ accepted: 1, crowdWords: {} }),
+    );
+  });
+
+  it('uses history that is loaded after the day’s first batch', async () => {
+    await postWaits(createWait());
+    await loadHistory(PARKS_WITH_HISTORY);
+    expect((await postWaits(createWait())).crowdWords.epcot.crowd).toBe(
+      'packed',
+    );
+  });
+
+  it.each([
+    ['rideClosed', { minutes: null }],
+    ['rideClosed', { minutes: 0 }],
+    ['rideClosed', { minutes: -999 }],
+    ['parkClosed', { time: '2027-01-08T06:00:00-05:00' }],
+    ['parkClosed', { parkId: 'volcano-bay' }],
+    ['outOfRange', { time: '2027-01-08T15:00:00-05:00' }],
+    ['outOfRange', { time: '2027-01-06T14:00:00-05:00' }],
+  ])('ignores as %s a wait with %j', async (reason, fields) => {
+    expect(await postWaits(createWait(fields))).toMatchObject({
+      accepted: 0,
+      ignored: { [reason]: 1 },
+    });
+  });
+
+  it('refuses more rides than any park has', async () => {
+    const { error } = await postWaits(...createRideWaits(MAX_RIDE_COUNT + 1));
+    expect(error.code).toBe('too_many_rides');
+  });
+
+  it('reads five documents for a later batch of 60 rides in every park, with late waits', async () => {
+    const waits = STORED_RECORDS.parks.flatMap(({ id }) =>
+      createRideWaits(60, { parkId: id }),
+    );
+    await postWaits(createWait());
+    // DocumentReference.get calls Firestore.getAll.
+    const readSpies = [
+      jest.spyOn(Firestore.prototype, 'getAll'),
+      jest.spyOn(Transaction.prototype, 'get'),
+      jest.spyOn(Transaction.prototype, 'getAll'),
+    ];
+    const querySpy = jest.spyOn(Query.prototype, 'get');
+    await postWaits(
+      ...waits,
+      createWait({ time: '2027-01-07T14:00:00-05:00' }),
+    );
+    expect(readSpies.flatMap(spy => spy.mock.calls.flat())).toHaveLength(5);
+    expect(querySpy).not.toHaveBeenCalled();
+  });
+});
+
+describe('with history', () => {
+  beforeEach(() => loadHistory(PARKS_WITH_HISTORY));
+
+  it('gives each word to the simulated waits', async () => {
+    const { crowdWords } = await postWaits(
+      ...buildSampleWaits(PARKS_WITH_HISTORY, now),
+    );
+    expect(PARKS_WITH_HISTORY.map(({ id }) => crowdWords[id].crowd)).toEqual([
+      'quiet',
+      'normal',
+      'packed',
+    ]);
+  });
+
+  it('does not renew the word for a repeated batch', async () => {
+    const wait = createWait();
+    await postWaits(wait);
+    now += HOUR_MS;
+    await postWaits(wait);
+    expect(await readServedWord()).toEqual({
+      crowd: 'packed',
+      updatedAt: START_TIME,
+    });
+  });
+
+  it('keeps a reading when an earlier one of its hour arrives late', async () => {
+    const lateWait = createWait({ minutes: 5 });
+    now += 30 * MINUTE_MS;
+    await postWaits(createWait());
+    const expectedWord = await readServedWord();
+    await postWaits(lateWait);
+    expect(await readServedWord()).toEqual(expectedWord);
+  });
+
+  it.each([
+    [120, 'quiet'],
+    [121, 'packed'],
+  ])(
+    '%i minutes after an editor chose quiet, serves %s',
+    async (minuteCount, expectedCrowd) => {
+      await setEditorWord('quiet');
+      now += HOUR_MS;
+      await postWaits(createWait());
+      now = Date.parse(START_TIME) + minuteCount * MINUTE_MS;
+      expect((await readServedWord()).crowd).toBe(expectedCrowd);
+    },
+  );
+
+  it('serves the computed word once the editor withdraws theirs', async () => {
+    await postWaits(createWait());
+    await setEditorWord('quiet');
+    await setEditorWord(null);
+    expect((await readServedWord()).crowd).toBe('packed');
+  });
+});

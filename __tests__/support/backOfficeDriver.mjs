@@ -1,0 +1,44 @@
+import { AppDriver } from './appDriver.mjs';
+
+/** Operates the back office as an editor would. */
+export class BackOfficeDriver extends AppDriver {
+  static async open(browser, { pathSuffix = '', ...contextOptions } = {}) {
+    const { page } = await AppDriver.open(browser, {
+      path: `${process.env.GATEWORTH_SERVER_URL}/backoffice${pathSuffix}`,
+      ...contextOptions,
+    });
+    return new BackOfficeDriver(page);
+  }
+
+  async submitKey(key) {
+    await this.fillFields({ 'Editor key': key });
+    await this.press('Sign in');
+  }
+
+  async signIn(key) {
+    await this.submitKey(key);
+    await this.findControl('Sign out').waitFor();
+  }
+
+  openTile(title) {
+    return this.press(new RegExp(`^${title}`));
+  }
+
+  /** From the tiles to the form of the first record that `query` finds. */
+  async openRecord(tileTitle, query) {
+    await this.openTile(tileTitle);
+    await this.page.getByRole('searchbox').fill(query);
+    await this.press(/Saved by|upcoming day/);
+  }
+
+  async pressAndConfirm(name) {
+    await this.press(name);
+    await this.page.getByRole('dialog').getByRole('button', { name }).click();
+  }
+
+  pressInGroup(groupName, name, role = 'button') {
+    return this.findControl(groupName, 'group')
+      .getByRole(role, { name, exact: true })
+      .click();
+  }
+}
