@@ -14,7 +14,12 @@ const CaptionedRow = ({ caption, children }) => (
 );
 
 const styles = StyleSheet.create({
-  caption: { marginTop: -10, marginHorizontal: 34, pointerEvents: 'none' },
+  caption: {
+    marginTop: -10,
+    marginBottom: 4,
+    marginLeft: 34,
+    pointerEvents: 'none',
+  },
 });
 
 export default CaptionedRow;

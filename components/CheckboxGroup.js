@@ -4,7 +4,7 @@ import { toggleItem } from '../utils/collections';
 import CheckboxRow from './CheckboxRow';
 import Field from './Field';
 
-/** `options` are { value, label }; `value` lists the checked ones. */
+/** `options` are { value, label, detail? }; `value` lists the checked ones. */
 const CheckboxGroup = ({ label, hint, error, options, value, onChange }) => (
   <Field label={label} hint={hint} error={error}>
     <View style={styles.group}>
@@ -12,6 +12,7 @@ const CheckboxGroup = ({ label, hint, error, options, value, onChange }) => (
         <CheckboxRow
           key={option.value}
           label={option.label}
+          detail={option.detail}
           isChecked={value.includes(option.value)}
           onChange={isChecked =>
             onChange(toggleItem(value, option.value, isChecked))

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing, statusColors } from '../theme';
 import Announcement from './Announcement';
@@ -13,6 +13,7 @@ const BOTTOM_OFFSET = 84;
 /** The toast. `action` is { label, onPress }; `onDismiss` must be a stable function. */
 const Snackbar = ({ message, isError, action, onDismiss }) => {
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const durationMs = action || isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
   const color = isError ? colors.ink : colors.text;
 
@@ -27,7 +28,7 @@ const Snackbar = ({ message, isError, action, onDismiss }) => {
         styles.toast,
         isError && styles.error,
         !action && styles.passive,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
+        { bottom: insets.bottom + BOTTOM_OFFSET * Math.max(fontScale, 1) },
       ]}
     >
       <Announcement

@@ -1,4 +1,7 @@
-import { listAdmissionWarnings } from '../services/admissionService';
+import {
+  describeRestriction,
+  listAdmissionWarnings,
+} from '../services/admissionService';
 import {
   isUsualCompanion,
   listCompanionPasses,
@@ -53,6 +56,7 @@ export const useVisitForm = (liveContext, requestedDate) => {
     companionOptions: companionPasses.map(companion => ({
       value: companion.id,
       label: getPassName(companion),
+      detail: describeRestriction(catalog, companion, values),
     })),
     companionPassIds: chosenCompanions.map(companion => companion.id),
     entrySaving: getEntrySavingText(context, values),

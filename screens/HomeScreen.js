@@ -191,7 +191,7 @@ const HomeScreen = ({ navigation }) => {
           />
         )}
         {summaries.length > 1 && (
-          <AppText variant="label">{`${formatMoney(totalCents)} recovered of ${formatMoney(totalPriceCents)} across ${summaries.length} passes`}</AppText>
+          <AppText variant="label">{`${summaries.length} passes: ${formatMoney(totalCents)} recovered, ${formatMoney(totalPriceCents)} paid`}</AppText>
         )}
       </ListBody>
     </ScreenFrame>

@@ -16,6 +16,7 @@ import ScreenFrame from '../components/ScreenFrame';
 import ScrollBody from '../components/ScrollBody';
 import { useAction } from '../hooks/useAction';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
+import { useLogButton } from '../hooks/useLogButton';
 import { usePassContext } from '../hooks/usePassContext';
 import { useToast } from '../hooks/useToast';
 import { getEventName } from '../services/catalogService';
@@ -33,6 +34,7 @@ const PassDetailScreen = ({ navigation, route }) => {
   const { passId } = route.params;
   const runAction = useAction();
   const showToast = useToast();
+  const getLogButton = useLogButton();
   const catalogStatus = useCatalogStatus();
   const notificationPermission = useSelector(selectNotificationPermission);
   const context = usePassContext(passId);
@@ -61,15 +63,7 @@ const PassDetailScreen = ({ navigation, route }) => {
 
   const footer = (
     <ButtonRow>
-      {isEventPass ? (
-        <PillButton
-          label="Add night"
-          variant="halloween"
-          onPress={() => openScreen('AddNight')}
-        />
-      ) : (
-        <PillButton label="Log visit" onPress={() => openScreen('LogVisit')} />
-      )}
+      <PillButton {...getLogButton(pass)} icon={null} />
       {perkRows.length > 0 && (
         <PillButton
           label="Log perk use"

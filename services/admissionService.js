@@ -95,7 +95,7 @@ export const listAdmissionBadges = admissions => {
   }));
 };
 
-const describeRestriction = (catalog, pass, { parkIds, date }) => {
+export const describeRestriction = (catalog, pass, { parkIds, date }) => {
   if (isWithinTerm(pass, date) && !isValidOnDate(catalog, pass, date)) {
     return 'Not an event night';
   }
