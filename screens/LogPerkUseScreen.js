@@ -1,11 +1,8 @@
 import { View } from 'react-native';
 import AppText from '../components/AppText';
 import Badge from '../components/Badge';
-import ConfirmDialog from '../components/ConfirmDialog';
 import DateField from '../components/DateField';
-import FormFrame from '../components/FormFrame';
-import IconButton from '../components/IconButton';
-import LockNotice from '../components/LockNotice';
+import EntryFormFrame from '../components/EntryFormFrame';
 import MoneyField from '../components/MoneyField';
 import Notice from '../components/Notice';
 import SelectField from '../components/SelectField';
@@ -24,7 +21,7 @@ import {
   readRedemptionForm,
 } from '../services/redemptionFormService';
 import { saveRedemption } from '../store/ledgerThunks';
-import { colors, layout } from '../theme';
+import { layout } from '../theme';
 import { findById } from '../utils/collections';
 
 /** Logs a perk use or, with `redemptionId`, edits one. */
@@ -62,30 +59,18 @@ const LogPerkUseScreen = ({ navigation, route }) => {
   };
 
   return (
-    <FormFrame
-      title={savedRedemption ? 'Edit perk use' : 'Log perk use'}
-      headerActions={
-        savedRedemption && (
-          <IconButton
-            label="Delete perk use"
-            icon="trash-outline"
-            onPress={() => deletion.requestDelete(savedRedemption)}
-          />
-        )
-      }
+    <EntryFormFrame
+      entryName="perk use"
+      savedEntry={savedRedemption}
+      passName={getPassName(context.pass)}
+      lockReason={context.lockReason}
+      deletion={deletion}
       form={form}
-      saveLabel="Save perk use"
       isSaveDisabled={Boolean(context.lockReason || allowance?.refusal)}
       onSave={submitRedemption}
       onBack={navigation.goBack}
+      onUpgrade={() => navigation.navigate('Paywall')}
     >
-      <AppText variant="cardTitle" color={colors.sage}>
-        {getPassName(context.pass)}
-      </AppText>
-      <LockNotice
-        reason={context.lockReason}
-        onUpgrade={() => navigation.navigate('Paywall')}
-      />
       <SelectField
         label="Perk"
         placeholder="Choose a perk"
@@ -121,8 +106,7 @@ const LogPerkUseScreen = ({ navigation, route }) => {
       <AppText variant="caption">
         Perks and their values are illustrative. Check with the park.
       </AppText>
-      {deletion.prompt && <ConfirmDialog {...deletion.prompt} />}
-    </FormFrame>
+    </EntryFormFrame>
   );
 };
 

@@ -1,11 +1,8 @@
 import AppText from '../components/AppText';
 import CheckboxGroup from '../components/CheckboxGroup';
 import CheckboxRow from '../components/CheckboxRow';
-import ConfirmDialog from '../components/ConfirmDialog';
 import DateField from '../components/DateField';
-import FormFrame from '../components/FormFrame';
-import IconButton from '../components/IconButton';
-import LockNotice from '../components/LockNotice';
+import EntryFormFrame from '../components/EntryFormFrame';
 import MoneyField from '../components/MoneyField';
 import Notice from '../components/Notice';
 import TextField from '../components/TextField';
@@ -17,7 +14,6 @@ import { useVisitForm } from '../hooks/useVisitForm';
 import { getPassName } from '../services/ledgerService';
 import { MAX_NOTE_LENGTH } from '../services/recordSchemas';
 import { findOwningNight } from '../services/visitService';
-import { colors } from '../theme';
 import { findById } from '../utils/collections';
 import { formatLongDate } from '../utils/dateFormats';
 
@@ -46,30 +42,18 @@ const LogVisitScreen = ({ navigation, route }) => {
   };
 
   return (
-    <FormFrame
-      title={savedVisit ? 'Edit visit' : 'Log visit'}
-      headerActions={
-        savedVisit && (
-          <IconButton
-            label="Delete visit"
-            icon="trash-outline"
-            onPress={() => deletion.requestDelete(savedVisit)}
-          />
-        )
-      }
+    <EntryFormFrame
+      entryName="visit"
+      savedEntry={savedVisit}
+      passName={getPassName(context.pass)}
+      lockReason={context.lockReason}
+      deletion={deletion}
       form={form}
-      saveLabel="Save visit"
       isSaveDisabled={Boolean(context.lockReason)}
       onSave={() => visitForm.saveVisit(leaveAfterSave)}
       onBack={navigation.goBack}
+      onUpgrade={() => navigation.navigate('Paywall')}
     >
-      <AppText variant="cardTitle" color={colors.sage}>
-        {getPassName(context.pass)}
-      </AppText>
-      <LockNotice
-        reason={context.lockReason}
-        onUpgrade={() => navigation.navigate('Paywall')}
-      />
       {findOwningNight(context.ledger, visitId) ? (
         <AppText>{formatLongDate(savedVisit.date)}</AppText>
       ) : (
@@ -134,8 +118,7 @@ const LogVisitScreen = ({ navigation, route }) => {
         maxLength={MAX_NOTE_LENGTH}
         {...form.getFieldProps('note')}
       />
-      {deletion.prompt && <ConfirmDialog {...deletion.prompt} />}
-    </FormFrame>
+    </EntryFormFrame>
   );
 };
 
