@@ -53,6 +53,28 @@ it.each([
   expect(changes).toHaveLength(1);
 });
 
+it.each(['10', '11:00', '12:00', '4:00'])(
+  'asks for AM or PM on the close %s',
+  close => {
+    expect(
+      previewRows([`MK,2030-07-04,9:00,${close}`]).rowErrors,
+    ).toMatchObject([
+      { error: `Add AM or PM to the closing time “${close}”.` },
+    ]);
+  },
+);
+
+it('reads a close without AM or PM where another is in 24-hour time', () => {
+  const { changes } = previewRows([VALID_ROW, 'MK,2030-07-05,9:00,1:00']);
+  expect(changes[1].record.close).toBe('01:00');
+});
+
+it('reads a dash beside “closed” as blank', () => {
+  expect(previewRows(['MK,2030-07-04,Closed,-']).changes).toMatchObject([
+    { record: { closed: true } },
+  ]);
+});
+
 it('uses the park chosen for an unknown code', () => {
   expect(
     previewRows(['XX,2030-07-05,closed,'], [['XX', 'epcot']]).changes,

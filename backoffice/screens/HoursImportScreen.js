@@ -50,7 +50,7 @@ const HoursImportScreen = ({ navigation }) => {
       ) : (
         <TextField
           label="Paste rows"
-          hint="From a spreadsheet or CSV, with the columns park, date, open and close. For a closed day, write “closed” in place of the times."
+          hint="From a spreadsheet or CSV. The first row names the columns: park, date, open and close. For a closed day, write “closed” in place of the times."
           placeholder={EXAMPLE}
           multiline
           rows={6}

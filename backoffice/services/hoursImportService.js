@@ -21,8 +21,15 @@ const COLUMN_NAMES = {
   close: ['close', 'closes', 'closing', 'close time', 'closing time'],
 };
 
-const readHours = row => {
-  const cells = [row.open, row.close].filter(Boolean);
+const BLANK_CELL_PATTERN = /^[-–—]*$/;
+// Without AM or PM: an hour from 1 to 12, and an hour that only a 24-hour clock writes.
+const AMBIGUOUS_TIME_PATTERN = /^([1-9]|1[0-2])([:.]\d\d)*$/;
+const TIME_24_HOUR_PATTERN = /^(0\d?|1[3-9]|2\d)([:.]\d\d)*$/;
+
+const readHours = (row, is24Hour) => {
+  const cells = [row.open, row.close].filter(
+    cell => !BLANK_CELL_PATTERN.test(cell),
+  );
   if (
     cells.length > 0 &&
     cells.every(cell => cell.toLowerCase() === 'closed')
@@ -33,12 +40,16 @@ const readHours = row => {
     return { error: 'Give both times, or “closed”.' };
   }
   const badCell = cells.find(cell => !parseTime(cell));
-  return badCell
-    ? { error: `“${badCell}” is not a time.` }
+  if (badCell) {
+    return { error: `“${badCell}” is not a time.` };
+  }
+  return !is24Hour && AMBIGUOUS_TIME_PATTERN.test(row.close)
+    ? { error: `Add AM or PM to the closing time “${row.close}”.` }
     : { hours: { open: parseTime(row.open), close: parseTime(row.close) } };
 };
 
-const readException = (index, row, parkId, { date, error: dateError }) => {
+const readException = (index, row, { parkIds, dates, is24Hour }) => {
+  const parkId = parkIds.get(row.park);
   if (!parkId) {
     return {
       error: row.park
@@ -46,7 +57,8 @@ const readException = (index, row, parkId, { date, error: dateError }) => {
         : 'The park is missing.',
     };
   }
-  const { hours, error: hoursError } = readHours(row);
+  const { date, error: dateError } = dates.get(row.date);
+  const { hours, error: hoursError } = readHours(row, is24Hour);
   if (dateError || hoursError) {
     return { error: dateError ?? hoursError };
   }
@@ -72,9 +84,10 @@ const buildPreview = (index, rows, chosenParkIds) => {
     ]),
   );
   const dates = readDateColumn(rows.map(({ date }) => date));
+  const is24Hour = rows.some(({ close }) => TIME_24_HOUR_PATTERN.test(close));
   const results = rows.map(row => ({
     line: row.line,
-    ...readException(index, row, parkIds.get(row.park), dates.get(row.date)),
+    ...readException(index, row, { parkIds, dates, is24Hour }),
   }));
 
   const rowErrors = results.filter(({ error }) => error);
