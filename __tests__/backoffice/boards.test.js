@@ -6,6 +6,7 @@ import {
 import {
   buildTodayChanges,
   listEarlyCloseTimes,
+  validateEarlyClose,
 } from '../../backoffice/services/todayService';
 import { createChange, createWorkspace } from '../support/storedRecords';
 
@@ -92,6 +93,20 @@ describe('Today', () => {
     );
   });
 
+  it.each([
+    ['16:00', '21:00', true],
+    ['04:00', '21:00', false],
+    ['22:00', '21:00', false],
+    ['22:00', '23:00', true],
+    ['18:00', '17:00', true],
+  ])(
+    'an early close at %s on a day that closes at %s is valid: %s',
+    (time, close, expected) => {
+      const parkDay = { open: '09:00', close, usualClose: '21:00' };
+      expect(validateEarlyClose(parkDay, time) === null).toBe(expected);
+    },
+  );
+
   it('keeps the day’s own opening time when closing early', () => {
     const workspace = createWorkspace({
       changes: [
@@ -116,6 +131,56 @@ describe('lists', () => {
   ])('searching %s for "%s" finds %s first', (type, query, expectedName) => {
     expect(searchRows(listRows(createWorkspace(), type), query)[0].name).toBe(
       expectedName,
+    );
+  });
+
+  const findPerkRow = fields =>
+    listRows(
+      createWorkspace({
+        changes: [createChange('perks', 'legoland-parking', fields)],
+      }),
+      'perks',
+    ).find(({ record }) => record.id === 'legoland-parking');
+
+  it.each([
+    [
+      { validFrom: '2027-02-01', validTo: '2027-02-28' },
+      'Feb 1 – Feb 28, 2027',
+    ],
+    [{ validFrom: '2027-02-01' }, 'From Feb 1, 2027'],
+    [{ validTo: '2027-02-28' }, 'Through Feb 28, 2027'],
+  ])('describes a perk with %j as "%s"', (fields, expectedText) => {
+    expect(findPerkRow(fields).detail).toContain(expectedText);
+  });
+
+  it('marks an expired perk as past', () => {
+    expect(findPerkRow({ validTo: '2027-01-07' }).isPast).toBe(true);
+  });
+
+  it.each(['tiers', 'blockoutCalendars'])(
+    'marks the %s of a finished event as past',
+    type => {
+      const changes = [
+        createChange('tiers', 'legoland-gold', {
+          eventId: 'brick-or-treat-2026',
+        }),
+      ];
+      const rows = listRows(createWorkspace({ changes }), type);
+      expect(
+        rows.find(({ record }) => record.id === 'legoland-gold').isPast,
+      ).toBe(true);
+    },
+  );
+
+  it('lists next season’s houses before last season’s', () => {
+    const changes = [
+      createChange('houses', 'new-house', {
+        name: 'New house',
+        eventId: 'horror-nights-2027',
+      }),
+    ];
+    expect(listRows(createWorkspace({ changes }), 'houses')[0].name).toBe(
+      'New house',
     );
   });
 

@@ -5,7 +5,10 @@ import PillButton from '../../components/PillButton';
 import { parseTime } from '../../functions/contract/timeSpellings';
 import { formatTime } from '../../utils/dateFormats';
 import { TIME_MESSAGE } from '../services/fieldKinds';
-import { listEarlyCloseTimes } from '../services/todayService';
+import {
+  listEarlyCloseTimes,
+  validateEarlyClose,
+} from '../services/todayService';
 import ChipGroup from './ChipGroup';
 import TimeField from './TimeField';
 
@@ -13,7 +16,12 @@ import TimeField from './TimeField';
 const EarlyCloseDialog = ({ park, parkDay, onSelect, onClose }) => {
   const [text, setText] = useState('');
   const [error, setError] = useState(null);
-  const selectTime = time => setError(time ? onSelect(time) : TIME_MESSAGE);
+  const selectTime = time =>
+    setError(
+      time
+        ? (validateEarlyClose(parkDay, time) ?? onSelect(time))
+        : TIME_MESSAGE,
+    );
   const submitText = () => selectTime(parseTime(text));
   const footer = (
     <ButtonRow>

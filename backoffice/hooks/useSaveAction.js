@@ -1,9 +1,10 @@
 import { useWorkspace } from './useWorkspace';
 
-/** Returns `runSave(promise, successMessage)`, which shows the outcome as a toast and returns whether it succeeded. */
+/** Returns `runSave(promise, successMessage)`, which shows progress and the outcome as toasts and returns whether it succeeded. */
 export const useSaveAction = () => {
   const { showToast } = useWorkspace();
   return async (promise, successMessage) => {
+    showToast({ message: 'Saving…' });
     try {
       await promise;
       showToast({ message: successMessage });

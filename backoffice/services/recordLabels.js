@@ -28,6 +28,18 @@ const describeBlockouts = ({ id, blockouts }, { index, today }) => {
   ]);
 };
 
+const describeValidity = ({ validFrom, validTo }) => {
+  if (validFrom && validTo) {
+    return formatDateRange(validFrom, validTo);
+  }
+  return validFrom
+    ? `From ${formatDate(validFrom)}`
+    : validTo && `Through ${formatDate(validTo)}`;
+};
+
+const getEventLastDate = ({ eventId }, index) =>
+  index.events.get(eventId)?.dates.at(-1);
+
 export const RECORD_LABELS = {
   resorts: {
     title: 'Resorts',
@@ -50,6 +62,7 @@ export const RECORD_LABELS = {
     title: 'Tiers',
     noun: 'tier',
     icon: 'ticket-outline',
+    getLastDate: getEventLastDate,
     describe: tier =>
       joinDetails([
         formatMoney(tier.listPriceCents),
@@ -60,11 +73,13 @@ export const RECORD_LABELS = {
     title: 'Perks',
     noun: 'perk',
     icon: 'gift-outline',
+    getLastDate: ({ validTo }) => validTo,
     describe: perk =>
       joinDetails([
         PERK_CATEGORY_LABELS[perk.category],
         formatMoney(perk.defaultSavingCents),
         perk.usesPerPeriod && formatCount(perk.usesPerPeriod, 'use'),
+        describeValidity(perk),
       ]),
   },
   blockoutCalendars: {
@@ -72,6 +87,8 @@ export const RECORD_LABELS = {
     noun: 'calendar',
     icon: 'ban-outline',
     getName: ({ id }, index) => index.tiers.get(id).name,
+    getLastDate: ({ id }, index) =>
+      getEventLastDate(index.tiers.get(id), index),
     describe: describeBlockouts,
   },
   events: {
@@ -89,6 +106,7 @@ export const RECORD_LABELS = {
     title: 'Houses',
     noun: 'house',
     icon: 'skull-outline',
+    getLastDate: getEventLastDate,
     describe: ({ eventId }, { index }) => index.events.get(eventId).name,
   },
   hoursExceptions: {

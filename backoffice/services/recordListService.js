@@ -49,7 +49,7 @@ export const listRows = (workspace, type) => {
       showsResort && index.resorts.get(resortId).name,
       describe(record, workspace),
     ]);
-    const lastDate = getLastDate?.(record) ?? today;
+    const lastDate = getLastDate?.(record, index) ?? today;
     return {
       record,
       name,

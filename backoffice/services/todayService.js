@@ -9,7 +9,7 @@ import {
   toMinutes,
 } from '../../functions/contract/parkTime';
 import { getHoursExceptionId } from '../../functions/contract/recordTypes';
-import { formatAge } from '../../utils/dateFormats';
+import { formatAge, formatTime } from '../../utils/dateFormats';
 import { buildChange, validateChanges } from './changeService';
 
 export const CROWD_LABELS = {
@@ -66,6 +66,14 @@ export const listEarlyCloseTimes = ({ open, usualClose }) => {
     (_, offset) => `${String((firstHour + offset) % 24).padStart(2, '0')}:00`,
   );
 };
+
+/** Returns a message unless `time` is before the day's current or usual close. Catches "4" typed for 4:00 PM. */
+export const validateEarlyClose = ({ open, close, usualClose }, time) =>
+  [close, usualClose].some(
+    limit => toClosingMinutes(open, time) < toClosingMinutes(open, limit),
+  )
+    ? null
+    : `Enter a time between ${formatTime(open)} and ${formatTime(usualClose)}. Check AM and PM.`;
 
 /** Sets `fields` on the park's hours today. Returns { changes } or { fieldErrors }. */
 export const buildTodayChanges = ({ index, today }, parkId, fields) =>
