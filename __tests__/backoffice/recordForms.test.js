@@ -1,9 +1,15 @@
 import {
   buildBlockoutChanges,
+  chooseInitialRuleKey,
   createBlockoutValues,
   parseRule,
 } from '../../backoffice/services/blockoutService';
+import { areChangesStored } from '../../backoffice/services/changeService';
 import { rebaseValues } from '../../backoffice/services/draftService';
+import {
+  DATE_MESSAGE,
+  INCOMPLETE_DATE,
+} from '../../backoffice/services/fieldKinds';
 import {
   buildFormChanges,
   createFormValues,
@@ -11,6 +17,7 @@ import {
 import { parseRecord } from '../../functions/contract/editingRules';
 import { RECORD_FIELDS } from '../../backoffice/services/recordFields';
 import {
+  createChange,
   createWorkspace,
   STORED_INDEX,
   STORED_RECORDS,
@@ -69,6 +76,15 @@ describe('record forms', () => {
       percentOff: 'Enter a whole number from 1 to 100.',
     });
   });
+
+  it.each([INCOMPLETE_DATE, '0027-02-28'])(
+    'refuses the optional date %s',
+    validTo => {
+      expect(submitForm('perks', 'legoland-parking', { validTo })).toEqual({
+        fieldErrors: { validTo: DATE_MESSAGE },
+      });
+    },
+  );
 
   it('moves a perk between tiers', () => {
     const { changes } = submitForm('perks', 'legoland-dining-10', {
@@ -136,10 +152,38 @@ describe('the blockout form', () => {
     });
   });
 
+  it('opens on the rule with the most dates', () => {
+    expect(chooseInitialRuleKey({ unused: [], used: ['2027-01-01'] })).toBe(
+      'used',
+    );
+  });
+
   it('names no park in a rule for all of the tier’s parks', () => {
     expect(
       JSON.parse(parseRule(['a', 'b'], ['b', 'a'], '4pm').ruleKey),
     ).toEqual({ until: '16:00' });
+  });
+});
+
+describe('areChangesStored', () => {
+  it.each([
+    [
+      'the same content at another version',
+      'legoland-gold',
+      { version: 7 },
+      true,
+    ],
+    ['other content', 'legoland-gold', { name: 'Other' }, false],
+    [
+      'a new record',
+      'new-tier',
+      { ...STORED_INDEX.tiers.get('legoland-gold'), id: 'new-tier' },
+      false,
+    ],
+  ])('compares %s', (_description, id, fields, expected) => {
+    expect(
+      areChangesStored(STORED_INDEX, [createChange('tiers', id, fields)]),
+    ).toBe(expected);
   });
 });
 

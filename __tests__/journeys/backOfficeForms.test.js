@@ -16,7 +16,9 @@ test('a save over a newer one is refused, and a second save keeps both edits', a
 
   await second.fillFields({ Name: 'Platinum Plus' });
   await second.press('Save tier');
-  expect(await second.readText(/^Not saved/)).toContain('Price (to “333”)');
+  expect(await second.readText(/^Not saved/)).toContain(
+    `${EDITOR_NAME} changed Price (to “333”)`,
+  );
   await second.submitForm('Save tier');
   expect(await second.findControl(/^Platinum Plus/).innerText()).toContain(
     '$333',
@@ -54,6 +56,75 @@ test('a failed save keeps the typing and can be repeated', async () => {
   expect(await office.findControl(/^20% off merch/).innerText()).toContain(
     '$11',
   );
+});
+
+describe('after a save whose response was lost', () => {
+  const addPerk = async title => {
+    const office = await openBackOffice();
+    await office.openTile('Perks');
+    await office.page.getByRole('searchbox').fill(title);
+    await office.press('Add perk');
+    await office.fillFields({ Title: title, 'Usual saving': '5' });
+    await office.chooseOption('Category', 'Dining');
+    await office.saveAndDropResponse('Save perk');
+    return office;
+  };
+
+  test('a retry succeeds', async () => {
+    const office = await addPerk('Churro');
+    await office.submitForm('Save perk');
+    expect(await office.findControl(/^Churro/).count()).toBe(1);
+  });
+
+  test('a retry with another title adds no duplicate', async () => {
+    const office = await addPerk('Pretzel');
+    await office.fillFields({ Title: 'Pretzel bites' });
+    await office.press('Save perk');
+    await office.readText(/^Not saved/);
+    await office.submitForm('Save perk');
+    expect(await office.findText(/^Pretzel/).allInnerTexts()).toEqual([
+      'Pretzel bites',
+    ]);
+  });
+});
+
+test.each([
+  ['Blockouts', 'gold', 'Blockouts known through', ['Backspace']],
+  ['Perks', 'parking', 'Last day', [...'02302027']],
+])(
+  '%s refuses an incomplete date instead of saving it as blank',
+  async (tileTitle, query, label, keys) => {
+    const office = await openForm(tileTitle, query);
+    await office.findField(label).focus();
+    for (const key of keys) {
+      await office.page.keyboard.press(key);
+    }
+    await office.press(/^Save /);
+    const fieldError = office.findText(label).locator('..').getByRole('alert');
+    expect(await fieldError.innerText()).toMatch(/^Enter a real date/);
+  },
+);
+
+test('a refused save scrolls to its first error', async () => {
+  const office = await openForm('Parks', 'peppa');
+  await office.fillFields({ Name: '' });
+  await office.findControl('Retire park').scrollIntoViewIfNeeded();
+  await office.press('Save park');
+  const errorBox = await office.findText('Fill this in.').boundingBox();
+  expect(errorBox.y).toBeGreaterThan(0);
+});
+
+test('Back from a reloaded form leads to its list', async () => {
+  const office = await openForm('Tiers', 'gold');
+  await office.restart();
+  await office.press('Back');
+  expect(await office.page.getByRole('heading').innerText()).toBe('Tiers');
+});
+
+test('a double click does not press a control of the screen that it opens', async () => {
+  const office = await openBackOffice({ resortIds: ['universal'] });
+  await office.findControl(/^Tiers/).dblclick({ delay: 80 });
+  expect(await office.page.getByRole('heading').innerText()).toBe('Tiers');
 });
 
 test.each([
@@ -112,6 +183,11 @@ describe('painting an event of 17 days', () => {
     expect(await office.readText(/^\d+ days/)).toBe(
       '20 days · Sep 5 – Nov 3, 2026',
     );
+  });
+
+  test('a double click on Next month moves two months', async () => {
+    await office.findControl('Next month').dblclick();
+    expect(await office.readText(/^[A-Z][a-z]+ 2026$/)).toBe('December 2026');
   });
 
   test('a weekday is cleared for the month', async () => {

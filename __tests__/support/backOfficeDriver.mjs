@@ -36,6 +36,20 @@ export class BackOfficeDriver extends AppDriver {
     await this.page.getByRole('dialog').getByRole('button', { name }).click();
   }
 
+  /** The server stores the save, but the page sees a network failure. */
+  async saveAndDropResponse(buttonName) {
+    await this.page.route(
+      '**/api/changes',
+      async route => {
+        await route.fetch();
+        await route.abort();
+      },
+      { times: 1 },
+    );
+    await this.press(buttonName);
+    await this.readText(/^Can’t reach the server/);
+  }
+
   pressInGroup(groupName, name, role = 'button') {
     return this.findControl(groupName, 'group')
       .getByRole(role, { name, exact: true })

@@ -31,7 +31,7 @@ export const useDraftForm = ({ createValues, describeField }) => {
     );
     setConflict({
       cause: submission.failure,
-      message: describeConflict(descriptions),
+      message: describeConflict(descriptions, submission.failure.changedBy),
     });
     setValues(rebaseValues(base.values, values, latestValues));
     setBase({ index, values: latestValues });

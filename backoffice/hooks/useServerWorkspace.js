@@ -2,6 +2,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { indexRecords } from '../../functions/contract/editingRules';
 import { getParkDate } from '../../functions/contract/parkTime';
 import { mergeRecordSets } from '../../functions/contract/recordTypes';
+import { areChangesStored } from '../services/changeService';
 
 const REFRESH_INTERVAL_MS = 60 * 1000;
 
@@ -12,6 +13,7 @@ export const useServerWorkspace = ({ repository, initialWorkspace }) => {
   // Incremented by each save and refresh, so that an older response is discarded.
   const generation = useRef(0);
 
+  /** Returns the fetched workspace, or null where the request fails. */
   const refresh = useCallback(async () => {
     generation.current += 1;
     const requestGeneration = generation.current;
@@ -21,8 +23,10 @@ export const useServerWorkspace = ({ repository, initialWorkspace }) => {
         setWorkspace(latestWorkspace);
       }
       setRefreshError(null);
+      return latestWorkspace;
     } catch (error) {
       setRefreshError(error.message);
+      return null;
     }
   }, [repository]);
 
@@ -49,10 +53,15 @@ export const useServerWorkspace = ({ repository, initialWorkspace }) => {
         records: mergeRecordSets([current.records, records]),
       }));
     } catch (error) {
-      if (error.code === 'version_conflict') {
-        await refresh();
+      const latestWorkspace =
+        error.code === 'version_conflict' ? await refresh() : null;
+      // A retry after a lost response conflicts with its own first attempt.
+      const isAlreadySaved =
+        latestWorkspace &&
+        areChangesStored(indexRecords(latestWorkspace.records), changes);
+      if (!isAlreadySaved) {
+        throw error;
       }
-      throw error;
     }
   };
 

@@ -4,11 +4,18 @@ import { useWorkspace } from './useWorkspace';
 
 const preventUnload = event => event.preventDefault();
 
+// Screens lower in the stack stay mounted but hidden, and have no offsetParent.
+const scrollToFirstError = () =>
+  [...document.querySelectorAll('[role="alert"]')]
+    .find(element => element.offsetParent)
+    ?.scrollIntoView({ block: 'center' });
+
 /** The saving state that FormFrame shows. While `isDirty`, leaving asks first. */
 export const useSubmission = isDirty => {
   const navigation = useNavigation();
   const { saveChanges, showToast } = useWorkspace();
   const [state, setState] = useState({});
+  const [failureCount, setFailureCount] = useState(0);
   const [blockedAction, setBlockedAction] = useState(null);
   // A ref, because a second click can arrive before the state has rendered.
   const status = useRef('idle');
@@ -26,6 +33,17 @@ export const useSubmission = isDirty => {
     return () => window.removeEventListener('beforeunload', preventUnload);
   }, [isDirty]);
 
+  useEffect(() => {
+    if (failureCount > 0) {
+      scrollToFirstError();
+    }
+  }, [failureCount]);
+
+  const showFailure = (errors, failure) => {
+    setState({ errors, failure });
+    setFailureCount(count => count + 1);
+  };
+
   /** Shows `fieldErrors` if there are any; otherwise saves `changes` and goes back. */
   const submit = async ({ changes, fieldErrors, successMessage = 'Saved' }) => {
     if (status.current !== 'idle') {
@@ -34,7 +52,7 @@ export const useSubmission = isDirty => {
     // An earlier form's "Saved" must not appear to be this one's outcome.
     showToast(null);
     if (fieldErrors) {
-      setState({ errors: fieldErrors });
+      showFailure(fieldErrors);
       return;
     }
     status.current = 'saving';
@@ -48,7 +66,7 @@ export const useSubmission = isDirty => {
       }
     } catch (error) {
       status.current = 'idle';
-      setState({ errors: error.fieldErrors, failure: error });
+      showFailure(error.fieldErrors, error);
     }
   };
 

@@ -1,13 +1,25 @@
 // The route is kept in the query string, as the page's own path depends on the deployment.
 import { RECORD_LABELS } from '../services/recordLabels';
 
-const TYPED_SCREENS = ['RecordList', 'Record'];
-const OTHER_SCREENS = ['Today', 'Attention', 'HoursImport'];
+const buildListRoute = type => ({ name: 'RecordList', params: { type } });
 
-const isKnownRoute = (screen, { type }) =>
-  TYPED_SCREENS.includes(screen)
-    ? Object.hasOwn(RECORD_LABELS, type)
-    : OTHER_SCREENS.includes(screen);
+/** The stack above the tiles, so that Back from a reloaded form still leads to its list. */
+const listLinkedRoutes = (name, params) => {
+  const isKnownType = Object.hasOwn(RECORD_LABELS, params.type);
+  switch (name) {
+    case 'Today':
+    case 'Attention':
+      return [{ name }];
+    case 'HoursImport':
+      return [buildListRoute('hoursExceptions'), { name }];
+    case 'RecordList':
+      return isKnownType ? [buildListRoute(params.type)] : [];
+    case 'Record':
+      return isKnownType ? [buildListRoute(params.type), { name, params }] : [];
+    default:
+      return [];
+  }
+};
 
 export const linking = {
   prefixes: [],
@@ -25,9 +37,6 @@ export const linking = {
     const { screen, ...params } = Object.fromEntries(
       new URL(path, location.origin).searchParams,
     );
-    const linkedRoutes = isKnownRoute(screen, params)
-      ? [{ name: screen, params }]
-      : [];
-    return { routes: [{ name: 'Tiles' }, ...linkedRoutes] };
+    return { routes: [{ name: 'Tiles' }, ...listLinkedRoutes(screen, params)] };
   },
 };

@@ -13,10 +13,10 @@ const MESSAGES_BY_CODE = {
   storage_full: 'The catalog is full. Tell whoever runs the server.',
 };
 
-/** `message` is in the user's words. `code` and `fieldErrors` are the server's, if it sent any. */
+/** `message` is in the user's words. `code`, `fieldErrors` and `changedBy` are the server's, if it sent any. */
 class RequestError extends Error {
   constructor(cause) {
-    const { code, fieldErrors } = cause.response?.data?.error ?? {};
+    const { code, fieldErrors, changedBy } = cause.response?.data?.error ?? {};
     const fallbackMessage = cause.response
       ? 'The server had a problem. Try again.'
       : 'Can’t reach the server. Check your connection and try again.';
@@ -28,6 +28,7 @@ class RequestError extends Error {
     );
     this.code = code;
     this.fieldErrors = fieldErrors;
+    this.changedBy = changedBy;
   }
 }
 

@@ -13,8 +13,8 @@ import LastChange from '../components/LastChange';
 import { useDraftForm } from '../hooks/useDraftForm';
 import { useWorkspace } from '../hooks/useWorkspace';
 import {
-  ALL_DAY_RULE_KEY,
   buildBlockoutChanges,
+  chooseInitialRuleKey,
   createBlockoutValues,
   describeRule,
 } from '../services/blockoutService';
@@ -30,10 +30,12 @@ const BlockoutFormScreen = ({ navigation, tierId }) => {
     describeField: name =>
       name === 'blockoutsKnownThrough' ? KNOWN_THROUGH_LABEL : DATES_LABEL,
   });
-  const [ruleKey, setRuleKey] = useState(ALL_DAY_RULE_KEY);
-  const [isAddingRule, setIsAddingRule] = useState(false);
   const { baseIndex, values, errors, changeValues } = form;
   const { blockoutsKnownThrough, ...datesByRule } = values;
+  const [ruleKey, setRuleKey] = useState(() =>
+    chooseInitialRuleKey(datesByRule),
+  );
+  const [isAddingRule, setIsAddingRule] = useState(false);
   const tier = baseIndex.tiers.get(tierId);
   const ruleKeys = listUnique([...Object.keys(datesByRule), ruleKey]);
 

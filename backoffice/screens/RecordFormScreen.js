@@ -28,7 +28,8 @@ const ID_SUFFIX_LENGTH = 8;
 const RecordFormScreen = ({ navigation, type, id, eventId }) => {
   const workspace = useWorkspace();
   const runSave = useSaveAction();
-  // Constant for the form's lifetime, so that a retried save cannot add the record twice.
+  // Both outlive a failed save, which may have been stored, so a retry cannot add a duplicate.
+  const [submittedId, setSubmittedId] = useState(null);
   const [idSuffix] = useState(() =>
     crypto.randomUUID().slice(0, ID_SUFFIX_LENGTH),
   );
@@ -52,6 +53,18 @@ const RecordFormScreen = ({ navigation, type, id, eventId }) => {
       name === 'resortId' ? selectResort(type, value) : { [name]: value },
     );
 
+  const saveRecord = () => {
+    const result = buildFormChanges(
+      baseWorkspace,
+      { type, id, idSuffix, submittedId },
+      values,
+    );
+    if (result.changes) {
+      setSubmittedId(result.changes[0].record.id);
+    }
+    form.submit(result);
+  };
+
   const openEvent = event =>
     navigation.replace('Record', { type, id: event.id });
 
@@ -69,11 +82,7 @@ const RecordFormScreen = ({ navigation, type, id, eventId }) => {
       title={record ? getRecordName(baseIndex, type, record) : `Add ${noun}`}
       form={form}
       saveLabel={`Save ${noun}`}
-      onSave={() =>
-        form.submit(
-          buildFormChanges(baseWorkspace, { type, id, idSuffix }, values),
-        )
-      }
+      onSave={saveRecord}
       onBack={navigation.goBack}
     >
       <LastChange record={record} />

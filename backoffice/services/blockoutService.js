@@ -1,17 +1,20 @@
 // A tier's blockouts are edited as one list of dates for each rule, { parkIds?, until? }.
 // The form's values are `blockoutsKnownThrough` and those lists, under their rule keys.
-import { compareDates } from '../../functions/contract/calendarDates';
+import {
+  compareDates,
+  isValidDate,
+} from '../../functions/contract/calendarDates';
 import { parseTime } from '../../functions/contract/timeSpellings';
 import { groupBy } from '../../utils/collections';
 import { formatTime } from '../../utils/dateFormats';
 import { formatList } from '../../utils/text';
 import { buildChange, validateChanges } from './changeService';
-import { TIME_MESSAGE } from './fieldKinds';
+import { DATE_MESSAGE, TIME_MESSAGE } from './fieldKinds';
 
-export const getRuleKey = ({ parkIds, until }) =>
+const getRuleKey = ({ parkIds, until }) =>
   JSON.stringify({ parkIds: parkIds && [...parkIds].sort(), until });
 
-export const ALL_DAY_RULE_KEY = getRuleKey({});
+const ALL_DAY_RULE_KEY = getRuleKey({});
 
 /** Returns { ruleKey } or { fieldErrors }. A rule for all of the tier's parks names none. */
 export const parseRule = (tierParkIds, parkIds, untilText) => {
@@ -58,12 +61,21 @@ export const createBlockoutValues = (index, tierId) => {
   };
 };
 
+/** The rule that the form opens on: the one with the most dates. */
+export const chooseInitialRuleKey = datesByRule =>
+  Object.keys(datesByRule).sort(
+    (first, second) => datesByRule[second].length - datesByRule[first].length,
+  )[0];
+
 /** Returns { changes } or { fieldErrors }. */
 export const buildBlockoutChanges = (
   index,
   tierId,
   { blockoutsKnownThrough, ...datesByRule },
 ) => {
+  if (blockoutsKnownThrough && !isValidDate(blockoutsKnownThrough)) {
+    return { fieldErrors: { blockoutsKnownThrough: DATE_MESSAGE } };
+  }
   const tier = index.tiers.get(tierId);
   const blockouts = Object.entries(datesByRule)
     .flatMap(([ruleKey, dates]) =>

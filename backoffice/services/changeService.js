@@ -20,6 +20,18 @@ export const buildChange = (type, storedRecord, fields) => ({
   baseVersion: storedRecord?.version ?? 0,
 });
 
+/** Whether `index` already holds the content of every change, whatever its version. */
+export const areChangesStored = (index, changes) =>
+  changes.every(({ type, record: input }) => {
+    const { record } = parseRecord(type, input);
+    const { record: storedRecord } = parseRecord(
+      type,
+      index[type].get(record.id),
+    );
+    // Parsing strips the version fields and puts keys in the schema's order.
+    return JSON.stringify(record) === JSON.stringify(storedRecord);
+  });
+
 /** Applies the server's rules. Returns { changes }, or the first invalid one's { fieldErrors }. */
 export const validateChanges = (index, changes) => {
   const records = createRecordSet(type => [...index[type].values()]);

@@ -35,7 +35,10 @@ export const rebaseValues = (baseValues, typedValues, latestValues) => ({
   ),
 });
 
-export const describeConflict = fieldDescriptions => {
+export const describeConflict = (
+  fieldDescriptions,
+  changedBy = 'someone else',
+) => {
   const fields = formatList(listUnique(fieldDescriptions)) || 'this';
-  return `Not saved: someone else changed ${fields} first. Your typing is kept on top of their version. Check it and save again.`;
+  return `Not saved: ${changedBy} changed ${fields} first. Your typing is kept on top of that version. Check it and save again.`;
 };

@@ -1,11 +1,16 @@
 // For each kind of field: `toInput` turns a stored value into what the form holds, and
 // `fromInput(input, reportError)` turns it back. `reportError` takes a message and, for
 // a part of the field, its sub-path. Blank input is undefined; the schema decides if it may be.
+import { isValidDate } from '../../functions/contract/calendarDates';
 import { parseTime } from '../../functions/contract/timeSpellings';
 import { formatTime, WEEKDAY_NAMES } from '../../utils/dateFormats';
 import { formatAmount, parseMoney } from '../../utils/money';
 
 export const TIME_MESSAGE = 'Enter a time such as 9:30 PM.';
+export const DATE_MESSAGE =
+  'Enter a real date, with its month, day and full year.';
+/** A date input's value while it is partly typed or does not exist, such as February 30. */
+export const INCOMPLETE_DATE = 'incomplete';
 const DEFAULT_HOURS = { open: '09:00', close: '18:00' };
 
 const createTextKind = (format, parse) => ({
@@ -29,6 +34,10 @@ const money = createTextKind(formatAmount, (input, reportError) => {
 const time = createTextKind(
   formatTime,
   (input, reportError) => parseTime(input) ?? reportError(TIME_MESSAGE),
+);
+
+const date = createTextKind(String, (input, reportError) =>
+  isValidDate(input) ? input : reportError(DATE_MESSAGE),
 );
 
 const list = { toInput: (items = []) => items, fromInput: items => items };
@@ -74,10 +83,10 @@ export const FIELD_KINDS = {
   number,
   money,
   time,
+  date,
   geofence,
   weeklyHours,
   select: text,
-  date: text,
   checkboxes: list,
   chips: {
     ...list,

@@ -85,12 +85,15 @@ const readFields = (type, values) => {
   return { fields: Object.fromEntries(entries), inputErrors };
 };
 
-const chooseNewId = (workspace, type, fields, idSuffix) => {
-  if (type === 'resorts') {
-    return findUnusedResortId(workspace);
+const chooseNewId = (workspace, type, fields, { idSuffix, submittedId }) => {
+  if (type === 'hoursExceptions') {
+    return getHoursExceptionId(fields);
   }
-  return type === 'hoursExceptions'
-    ? getHoursExceptionId(fields)
+  if (submittedId) {
+    return submittedId;
+  }
+  return type === 'resorts'
+    ? findUnusedResortId(workspace)
     : buildRecordId(fields.name ?? fields.title ?? '', idSuffix);
 };
 
@@ -103,14 +106,21 @@ const listTierChanges = (index, perkId, tierIds) =>
       }),
     );
 
-/** Turns the form's `values` into { changes } or { fieldErrors }. Without `id`, the record is new. */
-export const buildFormChanges = (workspace, { type, id, idSuffix }, values) => {
+/**
+ * Turns the form's `values` into { changes }, the form's own record first, or { fieldErrors }.
+ * Without `id` the record is new, and keeps the `submittedId` of an earlier attempt.
+ */
+export const buildFormChanges = (
+  workspace,
+  { type, id, ...idOptions },
+  values,
+) => {
   const { index } = workspace;
   const {
     fields: { tierIds, ...fields },
     inputErrors,
   } = readFields(type, values);
-  const recordId = id ?? chooseNewId(workspace, type, fields, idSuffix);
+  const recordId = id ?? chooseNewId(workspace, type, fields, idOptions);
   const storedRecord = index[type].get(recordId);
   if (
     !id &&
