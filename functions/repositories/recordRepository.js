@@ -36,6 +36,14 @@ export const createRecordRepository = firestore => {
   const lockSnapshots = transaction =>
     transaction.getAll(...SNAPSHOT_NAMES.map(getSnapshotRef));
 
+  const writeDocuments = (transaction, records) => {
+    for (const type of RECORD_TYPES) {
+      for (const record of records[type]) {
+        transaction.set(firestore.collection(type).doc(record.id), record);
+      }
+    }
+  };
+
   const writeSnapshot = (transaction, name, records, publishedAt) => {
     const snapshotRecords = createRecordSet(
       type => records[type],
@@ -75,11 +83,7 @@ export const createRecordRepository = firestore => {
         const documents = await lockSnapshots(transaction);
         const result = update(mergeSnapshots(documents));
         const { records, changedRecords, publishedAt } = result;
-        for (const type of RECORD_TYPES) {
-          for (const record of changedRecords[type]) {
-            transaction.set(firestore.collection(type).doc(record.id), record);
-          }
-        }
+        writeDocuments(transaction, changedRecords);
         for (const [name, types] of Object.entries(SNAPSHOT_TYPES)) {
           if (types.some(type => changedRecords[type].length > 0)) {
             writeSnapshot(transaction, name, records, publishedAt);
@@ -89,16 +93,26 @@ export const createRecordRepository = firestore => {
       }, TRANSACTION_OPTIONS);
     },
 
-    /** Rebuilds the snapshots from every document, unless `validate(records)` throws. */
-    rebuildSnapshots(validate, publishedAt) {
+    /**
+     * As updateRecords, for `rebuild(publishedRecords, documents)`, where `documents`
+     * is a record set of every { documentId, data }. Returns the records.
+     */
+    rebuildSnapshots(rebuild) {
       return firestore.runTransaction(async transaction => {
-        await lockSnapshots(transaction);
-        const records = {};
+        const snapshots = await lockSnapshots(transaction);
+        const documents = {};
         for (const type of RECORD_TYPES) {
           const { docs } = await transaction.get(firestore.collection(type));
-          records[type] = docs.map(document => document.data());
+          documents[type] = docs.map(document => ({
+            documentId: document.id,
+            data: document.data(),
+          }));
         }
-        validate(records);
+        const { records, changedRecords, publishedAt } = rebuild(
+          mergeSnapshots(snapshots),
+          documents,
+        );
+        writeDocuments(transaction, changedRecords);
         for (const name of SNAPSHOT_NAMES) {
           writeSnapshot(transaction, name, records, publishedAt);
         }

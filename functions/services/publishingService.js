@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import * as v from 'valibot';
 import { createRecordSet, RECORD_SCHEMAS } from '../contract/recordTypes.js';
 import { parseInput } from './inputService.js';
+import { buildRepublication } from './republishingService.js';
 
 const RecordSetSchema = v.object(
   createRecordSet(type => v.optional(v.array(RECORD_SCHEMAS[type]), [])),
@@ -81,9 +82,12 @@ export const createPublishingService = ({ recordRepository, clock }) => {
 
   /** Publishes the documents as they are, after a restore or an edit in the console. */
   const republishRecords = () =>
-    recordRepository.rebuildSnapshots(
-      parseRecordSet,
-      new Date(clock.now()).toISOString(),
+    recordRepository.rebuildSnapshots((publishedRecords, documents) =>
+      buildRepublication(
+        publishedRecords,
+        documents,
+        new Date(clock.now()).toISOString(),
+      ),
     );
 
   return { saveRecords, addMissingRecords, republishRecords };
