@@ -123,10 +123,13 @@ const assertMoveBreaksNoReference = (changes, storedIndex, nextIndex) => {
   }
 };
 
-/** The changes that make each event's `houseIds` list exactly its houses. */
-const listHouseListChanges = index => {
+/** The changes that make `houseIds` list exactly its houses, for each event of `resortIds`. */
+const listHouseListChanges = (index, resortIds) => {
   const houses = [...index.houses.values()];
-  return [...index.events.values()].flatMap(event => {
+  const events = [...index.events.values()].filter(({ resortId }) =>
+    resortIds.includes(resortId),
+  );
+  return events.flatMap(event => {
     const ownIds = houses
       .filter(({ eventId }) => eventId === event.id)
       .map(({ id }) => id);
@@ -153,7 +156,10 @@ export const approveChanges = (key, changes, storedRecords) => {
     }
   });
 
-  const allChanges = [...changes, ...listHouseListChanges(nextIndex)];
+  const allChanges = [
+    ...changes,
+    ...listHouseListChanges(nextIndex, key.resortIds),
+  ];
   assertMoveBreaksNoReference(
     changes,
     storedIndex,

@@ -148,3 +148,18 @@ it('updates both events when a house moves', () => {
     ['horror-nights-2027', true],
   ]);
 });
+
+it('does not update the house list of another resort’s event', () => {
+  // Seeding adds a house without changing its stored event.
+  const unlistedHouse = {
+    id: 'new',
+    name: 'New',
+    eventId: 'horror-nights-2027',
+  };
+  const { events } = approveChanges(
+    { resortIds: ['disney'] },
+    parseChanges({ changes: [createChange('parks', 'epcot')] }),
+    { ...STORED_RECORDS, houses: [...STORED_RECORDS.houses, unlistedHouse] },
+  );
+  expect(events).toEqual([]);
+});
