@@ -79,6 +79,19 @@ describe('without history', () => {
     );
   });
 
+  it('uses history that is loaded during the day’s first batch', async () => {
+    jest
+      .spyOn(server.backend.waitRepository, 'summarizeHistory')
+      .mockImplementationOnce(async () => {
+        await loadHistory(PARKS_WITH_HISTORY);
+        return {};
+      });
+    await postWaits(createWait());
+    expect((await postWaits(createWait())).crowdWords.epcot.crowd).toBe(
+      'packed',
+    );
+  });
+
   it.each([
     ['rideClosed', { minutes: null }],
     ['rideClosed', { minutes: 0 }],
@@ -97,6 +110,22 @@ describe('without history', () => {
   it('refuses more rides than any park has', async () => {
     const { error } = await postWaits(...createRideWaits(MAX_RIDE_COUNT + 1));
     expect(error.code).toBe('too_many_rides');
+  });
+
+  it('stores none of a refused batch’s late waits', async () => {
+    await postWaits(
+      createWait({ time: '2027-01-07T14:00:00-05:00' }),
+      ...createRideWaits(MAX_RIDE_COUNT + 1),
+    );
+    const { size } = await server.firestore.collection('waitDays').get();
+    expect(size).toBe(0);
+  });
+
+  it('refuses a time on a date that does not exist', async () => {
+    const { error } = await postWaits(
+      createWait({ time: '2027-02-30T14:00:00-05:00' }),
+    );
+    expect(error.message).toContain('waits.0.time');
   });
 
   it('reads five documents for a later batch of 60 rides in every park, with late waits', async () => {

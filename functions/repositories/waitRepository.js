@@ -12,10 +12,15 @@ const mapValues = (object, transform) =>
   );
 
 const decodeDay = document => {
-  const { readings = {}, baselines } = document.data() ?? {};
+  const {
+    readings = {},
+    baselines,
+    historyVersion = 0,
+  } = document.data() ?? {};
   return {
     readings: mapValues(readings, decompressJson),
     baselines: baselines && decompressJson(baselines),
+    historyVersion,
   };
 };
 
@@ -26,28 +31,35 @@ const encodeDay = (date, day) => {
     [...Object.values(readings), baselines],
     `The waits of ${date}`,
   );
-  return { date, readings, baselines };
+  return { date, readings, baselines, historyVersion: day.historyVersion };
 };
 
 /**
  * Stores one document a date, so that a batch costs one read whatever its parks
- * and rides. A day is { readings, baselines? }, each keyed by park id.
+ * and rides. A day is { readings, baselines?, historyVersion }: the first two are
+ * keyed by park id, and the last counts the calls of clearBaselines.
  */
 export const createWaitRepository = (firestore, crowdRepository) => {
   const days = firestore.collection('waitDays');
 
   return {
-    /** Stores the { readings, baselines?, crowdWords? } that `update(day)` returns, atomically. */
-    updateDay(date, update) {
+    /**
+     * Atomically stores the day that `update(day, date)` returns for each of `dates`,
+     * and its optional `crowdWords`. Returns { [date]: day }.
+     */
+    updateDays(dates, update) {
       return firestore.runTransaction(async transaction => {
-        const day = await update(
-          decodeDay(await transaction.get(days.doc(date))),
-        );
-        transaction.set(days.doc(date), encodeDay(date, day));
-        if (day.crowdWords) {
-          crowdRepository.saveComputedWords(transaction, day.crowdWords);
+        const updatedDays = {};
+        // A fixed order of locks keeps concurrent batches from deadlocking.
+        for (const date of [...dates].sort()) {
+          const document = await transaction.get(days.doc(date));
+          updatedDays[date] = update(decodeDay(document), date);
         }
-        return day;
+        for (const [date, day] of Object.entries(updatedDays)) {
+          transaction.set(days.doc(date), encodeDay(date, day));
+          crowdRepository.saveComputedWords(transaction, day.crowdWords ?? {});
+        }
+        return updatedDays;
       }, TRANSACTION_OPTIONS);
     },
 
@@ -80,7 +92,13 @@ export const createWaitRepository = (firestore, crowdRepository) => {
     async clearBaselines(date) {
       await days
         .doc(date)
-        .set({ baselines: FieldValue.delete() }, { merge: true });
+        .set(
+          {
+            baselines: FieldValue.delete(),
+            historyVersion: FieldValue.increment(1),
+          },
+          { merge: true },
+        );
     },
   };
 };

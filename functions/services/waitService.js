@@ -1,3 +1,5 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 import { addDays, MINUTE_MS } from '../contract/calendarDates.js';
 import { createTextSchema, IdSchema } from '../contract/fieldSchemas.js';
@@ -20,7 +22,7 @@ import {
   mergeDay,
 } from './readingService.js';
 
-export const MAX_BATCH_SIZE = 5000;
+const MAX_BATCH_SIZE = 5000;
 const CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 const TIME_MESSAGE =
@@ -39,6 +41,8 @@ const BatchSchema = v.object({
         time: v.pipe(
           v.string(),
           v.isoTimestamp(TIME_MESSAGE),
+          // Date.parse reads February 30 as March 2.
+          v.check(text => isValid(parseISO(text.slice(0, 10))), TIME_MESSAGE),
           v.transform(Date.parse),
           v.number(TIME_MESSAGE),
         ),
@@ -97,37 +101,60 @@ const computeWord = (baseline, readings, date) => {
   );
 };
 
+const addReadings = (day, newReadings) => ({
+  ...day,
+  readings: mergeDay(day.readings, newReadings),
+});
+
+/** Returns `day` with the `crowdWords` of those `parkIds` that have one. */
+const addCrowdWords = (day, date, parkIds) => {
+  const words = parkIds.map(parkId => [
+    parkId,
+    computeWord(day.baselines?.[parkId], day.readings[parkId], date),
+  ]);
+  return {
+    ...day,
+    crowdWords: Object.fromEntries(words.filter(([, word]) => word)),
+  };
+};
+
 export const createWaitService = ({
   waitRepository,
   recordRepository,
   clock,
 }) => {
-  const savePastDay = (date, newReadings) =>
-    waitRepository.updateDay(date, day => ({
-      readings: mergeDay(day.readings, newReadings),
-    }));
-
-  const buildBaselines = date =>
-    waitRepository.summarizeHistory(
+  // Summarizes outside the transaction, whose locks Firestore releases after 20 s.
+  const saveBaselines = async (date, historyVersion, parkIds) => {
+    const baselines = await waitRepository.summarizeHistory(
       addDays(date, -HISTORY_DAY_COUNT),
       date,
       parkDays => buildBaseline(parkDays, date),
     );
+    // Where history was loaded meanwhile, the next batch summarizes it again.
+    const days = await waitRepository.updateDays([date], day =>
+      day.historyVersion === historyVersion
+        ? addCrowdWords({ ...day, baselines }, date, parkIds)
+        : day,
+    );
+    return days[date];
+  };
 
-  const saveToday = (today, newReadings) =>
-    waitRepository.updateDay(today, async day => {
-      const readings = mergeDay(day.readings, newReadings);
-      const baselines = day.baselines ?? (await buildBaselines(today));
-      const words = Object.keys(newReadings).map(parkId => [
-        parkId,
-        computeWord(baselines[parkId], readings[parkId], today),
-      ]);
-      return {
-        readings,
-        baselines,
-        crowdWords: Object.fromEntries(words.filter(([, word]) => word)),
-      };
-    });
+  /** Stores all of `readingsByDate` or none. Returns the words of the parks with readings `today`. */
+  const saveBatch = async (readingsByDate, today) => {
+    const parkIds = Object.keys(readingsByDate[today] ?? {});
+    const days = await waitRepository.updateDays(
+      Object.keys(readingsByDate),
+      (storedDay, date) => {
+        const day = addReadings(storedDay, readingsByDate[date]);
+        return date === today ? addCrowdWords(day, date, parkIds) : day;
+      },
+    );
+    const needsBaselines = days[today] && !days[today].baselines;
+    const currentDay = needsBaselines
+      ? await saveBaselines(today, days[today].historyVersion, parkIds)
+      : days[today];
+    return currentDay?.crowdWords ?? {};
+  };
 
   const matchParkIds = async parkNames => {
     const { parks } = await recordRepository.readRecords();
@@ -155,20 +182,15 @@ export const createWaitService = ({
         ),
       );
       const now = clock.now();
-      const today = getParkDate(now);
       const { observations, ignored } = selectObservations(
         waits,
         indexRecords(records),
         now,
       );
-      const { [today]: currentReadings, ...lateReadingsByDate } =
-        groupObservations(observations);
-      for (const [date, readings] of Object.entries(lateReadingsByDate)) {
-        await savePastDay(date, readings);
-      }
-      const { crowdWords = {} } = currentReadings
-        ? await saveToday(today, currentReadings)
-        : {};
+      const crowdWords = await saveBatch(
+        groupObservations(observations),
+        getParkDate(now),
+      );
       return { accepted: observations.length, ignored, crowdWords };
     },
 
@@ -181,7 +203,9 @@ export const createWaitService = ({
         .map(row => ({ ...row, parkId: parkIds.get(row.park) }));
       const readingsByDate = groupObservations(observations);
       for (const [date, readings] of Object.entries(readingsByDate)) {
-        await savePastDay(date, readings);
+        await waitRepository.updateDays([date], day =>
+          addReadings(day, readings),
+        );
       }
       await waitRepository.clearBaselines(today);
       return {
