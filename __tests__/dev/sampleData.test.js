@@ -45,6 +45,15 @@ describe('buildSampleRecords', () => {
     );
   });
 
+  it('keeps a house that an editor added to a sample season', () => {
+    const { eventId } = SAMPLE_FACTS.seasons[0];
+    const { events } = buildSampleRecords(
+      { ...starterRecords, houses: [{ id: 'added', eventId, name: 'Added' }] },
+      '2027-01-08',
+    );
+    expect(events[0].houseIds).toContain('added');
+  });
+
   it('does not repeat the perks of a tier kept from an earlier day', () => {
     const { tiers } = buildSampleRecords(starterRecords, '2027-01-08');
     expect(

@@ -100,11 +100,11 @@ export const serveSampleData = async (server, { signal, onReady }) => {
   signal.throwIfAborted();
   await onReady();
 
-  const timer = setInterval(() => {
-    refreshSampleData().catch(error =>
+  // A loop, as a refresh at midnight can outlast the interval.
+  while (!signal.aborted) {
+    await refreshSampleData().catch(error =>
       console.error(`Refreshing the sample data failed: ${error.message}`),
     );
-  }, SAMPLE_POLL_INTERVAL_MS);
-  await waitForAbort(signal);
-  clearInterval(timer);
+    await waitForAbort(signal, SAMPLE_POLL_INTERVAL_MS);
+  }
 };

@@ -1,13 +1,11 @@
-import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 // 'disconnect' fires in a forked process when its parent exits.
 const STOP_EVENTS = ['SIGINT', 'SIGTERM', 'SIGHUP', 'disconnect'];
 
-export const waitForAbort = async signal => {
-  if (!signal.aborted) {
-    await once(signal, 'abort');
-  }
-};
+/** Resolves when `signal` aborts, or after `timeoutMs`. */
+export const waitForAbort = (signal, timeoutMs) =>
+  sleep(timeoutMs, undefined, { signal }).catch(() => {});
 
 /**
  * Runs `main(signal)` and exits. Ctrl-C aborts `signal` instead of ending the

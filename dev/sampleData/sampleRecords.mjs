@@ -62,6 +62,9 @@ const buildSeason = (currentRecords, today, season) => {
     eventId,
     name,
   }));
+  const storedHouses = currentRecords.houses.filter(
+    house => house.eventId === eventId,
+  );
   const event = {
     id: eventId,
     resortId,
@@ -72,7 +75,7 @@ const buildSeason = (currentRecords, today, season) => {
       addDays(today, -SEASON_RADIUS_DAYS),
       addDays(today, SEASON_RADIUS_DAYS),
     ),
-    houseIds: houses.map(({ id }) => id),
+    houseIds: [...new Set([...houses, ...storedHouses].map(({ id }) => id))],
     open: '18:30',
     close: '02:00',
     nightPriceCents: 9000,

@@ -9,7 +9,7 @@ import { buildSampleHistory, buildSampleWaits } from './sampleWaits.mjs';
 
 /**
  * Returns a function that brings the sample data up to date. It is cheap to poll:
- * records are written once per Florida date, so edits made that day survive.
+ * records are reset only by the first call, and the first of each later Florida date.
  */
 export const createSampleRefresher = (
   { publishingService, waitService, recordRepository, crowdRepository },
