@@ -98,6 +98,21 @@ describe('Today', () => {
     );
   });
 
+  test('two quick crowd words are saved in order', async () => {
+    const savedWords = [];
+    await office.delayNextRequest('crowdWord');
+    const lastResponse = office.page.waitForResponse(response => {
+      if (response.url().endsWith('/crowdWord')) {
+        savedWords.push(response.request().postDataJSON().crowd);
+      }
+      return savedWords.length === 2;
+    });
+    await office.pressInGroup(PARK_NAME, 'Normal', 'radio');
+    await office.pressInGroup(PARK_NAME, 'Quiet', 'radio');
+    await lastResponse;
+    expect(savedWords).toEqual(['normal', 'quiet']);
+  });
+
   test('a closed park can be reopened', async () => {
     await office.pressInGroup(PARK_NAME, 'Close all day');
     await office.press('Close park');

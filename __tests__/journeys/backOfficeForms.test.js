@@ -167,6 +167,22 @@ test('an event is copied to next season', async () => {
   );
 });
 
+test('a copy that finishes after its form has closed does not navigate', async () => {
+  const office = await openForm('Events', 'bricktacular 2027');
+  await office.delayNextRequest('changes');
+  await office.pressAndConfirm('Copy to next season');
+  await office.press('Back');
+  await office.readText('Copied to next season');
+  expect(await office.page.getByRole('heading').innerText()).toBe('Events');
+});
+
+test('Enter in a text field saves the form', async () => {
+  const office = await openForm('Perks', '10% dining');
+  await office.fillFields({ 'Usual saving': '13' });
+  await office.page.keyboard.press('Enter');
+  expect(await office.findControl(/^10% off/).innerText()).toContain('$13');
+});
+
 describe('painting an event of 17 days', () => {
   let office;
 

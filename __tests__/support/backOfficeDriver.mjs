@@ -1,4 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { AppDriver } from './appDriver.mjs';
+
+const REQUEST_DELAY_MS = 2000;
 
 /** Operates the back office as an editor would. */
 export class BackOfficeDriver extends AppDriver {
@@ -48,6 +51,17 @@ export class BackOfficeDriver extends AppDriver {
     );
     await this.press(buttonName);
     await this.readText(/^Can’t reach the server/);
+  }
+
+  delayNextRequest(endpoint) {
+    return this.page.route(
+      `**/api/${endpoint}`,
+      async route => {
+        await sleep(REQUEST_DELAY_MS);
+        await route.continue();
+      },
+      { times: 1 },
+    );
   }
 
   pressInGroup(groupName, name, role = 'button') {

@@ -15,21 +15,30 @@ import TimeField from './TimeField';
 import WeeklyHoursField from './WeeklyHoursField';
 
 /** The input for one entry of RECORD_FIELDS. `errors` are the whole form's, by dot path. */
-const RecordField = ({ field, value, options, errors, today, onChange }) => {
+const RecordField = ({
+  field,
+  value,
+  options,
+  errors,
+  today,
+  onChange,
+  onSubmit,
+}) => {
   const { name, kind, label, hint, emptyLabel } = field;
   const error = Object.entries(errors).find(
     ([path]) => path.split('.')[0] === name,
   )?.[1];
   const getError = (...subPath) => errors[[name, ...subPath].join('.')];
   const props = { label, hint, error, value, onChange };
+  const textProps = { ...props, onSubmitEditing: onSubmit };
 
   switch (kind) {
     case 'money':
-      return <MoneyField {...props} />;
+      return <MoneyField {...textProps} />;
     case 'number':
-      return <TextField inputMode="numeric" {...props} />;
+      return <TextField inputMode="numeric" {...textProps} />;
     case 'time':
-      return <TimeField {...props} />;
+      return <TimeField {...textProps} />;
     case 'date':
       return <DateField DateInput={BrowserDateInput} {...props} />;
     case 'flag':
@@ -75,7 +84,7 @@ const RecordField = ({ field, value, options, errors, today, onChange }) => {
         </Field>
       );
     default:
-      return <TextField autoComplete="off" {...props} />;
+      return <TextField autoComplete="off" {...textProps} />;
   }
 };
 

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { createTaskQueue } from '../../utils/tasks';
 
 // Long enough for a cold start followed by the largest import.
 const TIMEOUT_MS = 60 * 1000;
@@ -44,10 +45,12 @@ export const createEditorRepository = key => {
     response => response.data,
     error => Promise.reject(new RequestError(error)),
   );
+  // Crowd words have no version, so only their order makes the last choice win.
+  const crowdWordQueue = createTaskQueue();
   return {
     fetchWorkspace: () => client.get('workspace'),
     saveChanges: changes => client.post('changes', { changes }),
     saveCrowdWord: (parkId, crowd) =>
-      client.post('crowdWord', { parkId, crowd }),
+      crowdWordQueue.enqueue(() => client.post('crowdWord', { parkId, crowd })),
   };
 };

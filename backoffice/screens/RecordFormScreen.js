@@ -70,9 +70,11 @@ const RecordFormScreen = ({ navigation, type, id, eventId }) => {
 
   const copySeason = async () => {
     const changes = buildSeasonCopy(workspace.index, record, idSuffix);
-    if (
-      await runSave(workspace.saveChanges(changes), 'Copied to next season')
-    ) {
+    const isSaved = await runSave(
+      workspace.saveChanges(changes),
+      'Copied to next season',
+    );
+    if (isSaved && navigation.isFocused()) {
       openEvent(changes[0].record);
     }
   };
@@ -100,6 +102,7 @@ const RecordFormScreen = ({ navigation, type, id, eventId }) => {
           errors={errors}
           today={workspace.today}
           onChange={value => changeField(field.name, value)}
+          onSubmit={saveRecord}
         />
       ))}
       {record && (

@@ -40,8 +40,9 @@ export const describeRule = (index, ruleKey) => {
   const { parkIds, until } = JSON.parse(ruleKey);
   const parks = parkIds
     ? formatList(parkIds.map(id => index.parks.get(id).name))
-    : 'All parks';
-  return `${parks}, ${until ? `until ${formatTime(until)}` : 'all day'}`;
+    : 'all parks';
+  // The hours come first, as a narrow picker truncates the end.
+  return `${until ? `Until ${formatTime(until)}` : 'All day'}, ${parks}`;
 };
 
 export const createBlockoutValues = (index, tierId) => {
