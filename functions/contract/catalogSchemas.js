@@ -12,9 +12,9 @@ import {
 } from './fieldSchemas.js';
 
 export const CROWD_WORDS = ['quiet', 'normal', 'packed'];
-export const EVENT_KINDS = ['halloween', 'food', 'seasonal', 'other'];
-export const PERK_PERIODS = ['none', 'month', 'year'];
-export const PERK_CATEGORIES = [
+const EVENT_KINDS = ['halloween', 'food', 'seasonal', 'other'];
+const PERK_PERIODS = ['none', 'month', 'year'];
+const PERK_CATEGORIES = [
   'parking',
   'dining',
   'merch',
@@ -157,7 +157,7 @@ export const HouseSchema = v.object({
   retired: FlagSchema,
 });
 
-export const ParkDaySchema = v.object({
+const ParkDaySchema = v.object({
   parkId: IdSchema,
   date: DateSchema,
   closed: v.boolean(),

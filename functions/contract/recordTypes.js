@@ -17,7 +17,7 @@ import {
 } from './fieldSchemas.js';
 
 /** All of one tier's blockouts. `id` is the tier's id. */
-export const BlockoutCalendarSchema = v.object({
+const BlockoutCalendarSchema = v.object({
   id: IdSchema,
   blockouts: createListSchema(v.omit(BlockoutSchema, ['tierId']), 3000),
 });
