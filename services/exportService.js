@@ -1,4 +1,3 @@
-import Papa from 'papaparse';
 import { getParkName, getPerkTitle } from './catalogService';
 import { getEntrySaving, isRedemption, listEntries } from './historyService';
 import { getPassName } from './ledgerService';
@@ -7,6 +6,8 @@ import { getPassName } from './ledgerService';
 const BYTE_ORDER_MARK = '\ufeff';
 // Text that already starts with apostrophes is escaped too, so that importing can undo it exactly.
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+
+const QUOTED_CHARACTERS = /["',;\t\r\n]/;
 
 const COLUMNS = [
   'Date',
@@ -41,21 +42,33 @@ const getRedemptionCells = (catalog, redemption) => ({
   Saving: formatDollars(redemption.savingCents),
 });
 
-export const serializeHistory = ({ ledgers, catalog }) => {
-  const rows = listEntries(Object.values(ledgers)).map(entry => ({
+// Not Papa.unparse: it concatenates cell by cell, so its time grows faster than the row count.
+const serializeCell = (text = '') => {
+  const safeText = FORMULA_PATTERN.test(text) ? `'${text}` : text;
+  return QUOTED_CHARACTERS.test(safeText)
+    ? `"${safeText.replace(/"/g, '""')}"`
+    : safeText;
+};
+
+const serializeEntry = ({ ledgers, catalog }, entry) => {
+  const { pass } = ledgers[entry.passId];
+  const commonCells = {
     Date: entry.date,
-    Pass: getPassName(ledgers[entry.passId].pass),
-    Tier: ledgers[entry.passId].pass.tierName,
+    Pass: getPassName(pass),
+    Tier: pass.tierName,
     Total: formatDollars(getEntrySaving(entry)),
-    ...(isRedemption(entry)
-      ? getRedemptionCells(catalog, entry)
-      : getVisitCells(catalog, entry)),
-  }));
-  return (
-    BYTE_ORDER_MARK +
-    Papa.unparse(
-      { fields: COLUMNS, data: rows },
-      { escapeFormulae: FORMULA_PATTERN },
-    )
+  };
+  const entryCells = isRedemption(entry)
+    ? getRedemptionCells(catalog, entry)
+    : getVisitCells(catalog, entry);
+  return COLUMNS.map(column =>
+    serializeCell(commonCells[column] ?? entryCells[column]),
+  ).join(',');
+};
+
+export const serializeHistory = context => {
+  const lines = listEntries(Object.values(context.ledgers)).map(entry =>
+    serializeEntry(context, entry),
   );
+  return BYTE_ORDER_MARK + [COLUMNS.join(',')].concat(lines).join('\r\n');
 };

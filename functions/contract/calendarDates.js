@@ -18,7 +18,7 @@ export const toUtcDate = timestamp =>
 export const isValidDate = value =>
   typeof value === 'string' &&
   DATE_PATTERN.test(value) &&
-  toUtcDate(Date.parse(value)) === value;
+  (value.slice(8) <= '28' || toUtcDate(Date.parse(value)) === value);
 
 /** Noon, because some zones skip midnight when the clocks change. */
 export const toLocalNoon = date => {
