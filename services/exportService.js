@@ -1,5 +1,9 @@
 import { getParkName, getPerkTitle } from './catalogService';
-import { getEntrySaving, isRedemption, listEntries } from './historyService';
+import {
+  getEntrySaving,
+  isRedemption,
+  listEntriesByDate,
+} from './historyService';
 import { getPassName } from './ledgerService';
 
 // Excel needs the mark to read the file as UTF-8.
@@ -7,6 +11,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 // Text that already starts with apostrophes is escaped too, so that importing can undo it exactly.
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
+const LINE_BREAK = '\r\n';
 const QUOTED_CHARACTERS = /["',;\t\r\n]/;
 
 const COLUMNS = [
@@ -42,7 +47,7 @@ const getRedemptionCells = (catalog, redemption) => ({
   Saving: formatDollars(redemption.savingCents),
 });
 
-// Not Papa.unparse: it concatenates cell by cell, so its time grows faster than the row count.
+// Not Papa.unparse, which is much slower on a long history.
 const serializeCell = (text = '') => {
   const safeText = FORMULA_PATTERN.test(text) ? `'${text}` : text;
   return QUOTED_CHARACTERS.test(safeText)
@@ -67,8 +72,12 @@ const serializeEntry = ({ ledgers, catalog }, entry) => {
 };
 
 export const serializeHistory = context => {
-  const lines = listEntries(Object.values(context.ledgers)).map(entry =>
-    serializeEntry(context, entry),
+  // Joined a day at a time, so that the garbage collector can free each line early.
+  const dayTexts = listEntriesByDate(Object.values(context.ledgers)).map(
+    entries =>
+      entries.map(entry => serializeEntry(context, entry)).join(LINE_BREAK),
   );
-  return BYTE_ORDER_MARK + [COLUMNS.join(',')].concat(lines).join('\r\n');
+  return (
+    BYTE_ORDER_MARK + [COLUMNS.join(',')].concat(dayTexts).join(LINE_BREAK)
+  );
 };

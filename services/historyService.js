@@ -1,4 +1,3 @@
-import { compareDates } from '../functions/contract/calendarDates';
 import { groupBy, sumBy } from '../utils/collections';
 import { formatCount, formatList, joinDetails } from '../utils/text';
 import { getEventName, getParkName, getPerkTitle } from './catalogService';
@@ -11,26 +10,30 @@ export const isRedemption = entry => 'perkId' in entry;
 export const getEntrySaving = entry =>
   isRedemption(entry) ? entry.savingCents : getVisitSaving(entry);
 
-/** Oldest first; on one date, visits come before perk uses. */
-export const listEntries = ledgerList => {
+/** One list of entries a date, oldest first. In each, visits come before perk uses. */
+export const listEntriesByDate = ledgerList => {
   const entries = [].concat(
     ...ledgerList.map(ledger => ledger.visits),
     ...ledgerList.map(ledger => ledger.redemptions),
   );
-  return entries.sort((first, second) => compareDates(first.date, second.date));
+  const entriesByDate = groupBy(entries, entry => entry.date);
+  return [...entriesByDate.keys()].sort().map(date => entriesByDate.get(date));
 };
 
 /** One section a month, newest first. */
-export const listHistorySections = ledgerList =>
-  [
-    ...groupBy(listEntries(ledgerList).reverse(), entry =>
-      entry.date.slice(0, 7),
-    ),
-  ].map(([month, entries]) => ({
-    key: month,
-    totalCents: sumBy(entries, getEntrySaving),
-    data: entries,
-  }));
+export const listHistorySections = ledgerList => {
+  const daysByMonth = groupBy(listEntriesByDate(ledgerList), ([entry]) =>
+    entry.date.slice(0, 7),
+  );
+  return [...daysByMonth].reverse().map(([month, days]) => {
+    const entries = [].concat(...days).reverse();
+    return {
+      key: month,
+      totalCents: sumBy(entries, getEntrySaving),
+      data: entries,
+    };
+  });
+};
 
 /** What an entry's row shows. `kind` is 'visit', 'perk' or 'night'. */
 export const describeEntry = ({ ledgers, catalog }, entry) => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { serializeHistory } from '../../services/exportService';
-import { listEntries } from '../../services/historyService';
+import { listEntriesByDate } from '../../services/historyService';
 import { SheetImport } from '../../services/importService';
 import { findIntegrityFault } from '../../services/integrityService';
 import { RuleError } from '../../services/ruleError';
@@ -188,7 +188,9 @@ test('an exported formula stays text', () => {
 
 test('every entry survives export and import', () => {
   const listContent = ledgers =>
-    listEntries(Object.values(ledgers)).map(({ id, ...content }) => content);
+    listEntriesByDate(Object.values(ledgers))
+      .flat()
+      .map(({ id, ...content }) => content);
   fc.assert(
     fc.property(ledgersArbitrary, ledgers => {
       const text = serializeHistory({ ...emptyPassesContext, ledgers });
