@@ -90,15 +90,13 @@ export const createWaitRepository = (firestore, crowdRepository) => {
     },
 
     async clearBaselines(date) {
-      await days
-        .doc(date)
-        .set(
-          {
-            baselines: FieldValue.delete(),
-            historyVersion: FieldValue.increment(1),
-          },
-          { merge: true },
-        );
+      await days.doc(date).set(
+        {
+          baselines: FieldValue.delete(),
+          historyVersion: FieldValue.increment(1),
+        },
+        { merge: true },
+      );
     },
   };
 };
