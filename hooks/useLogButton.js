@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { selectLedgers, selectTonightDate } from '../store/selectors';
 
-/** Returns a function from a pass to the props of its main logging button. */
+/** Returns a function from a pass to the props of its logging button on Home. */
 export const useLogButton = () => {
   const navigation = useNavigation();
   const ledgers = useSelector(selectLedgers);

@@ -16,7 +16,6 @@ import ScreenFrame from '../components/ScreenFrame';
 import ScrollBody from '../components/ScrollBody';
 import { useAction } from '../hooks/useAction';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
-import { useLogButton } from '../hooks/useLogButton';
 import { usePassContext } from '../hooks/usePassContext';
 import { useToast } from '../hooks/useToast';
 import { getEventName } from '../services/catalogService';
@@ -34,7 +33,6 @@ const PassDetailScreen = ({ navigation, route }) => {
   const { passId } = route.params;
   const runAction = useAction();
   const showToast = useToast();
-  const getLogButton = useLogButton();
   const catalogStatus = useCatalogStatus();
   const notificationPermission = useSelector(selectNotificationPermission);
   const context = usePassContext(passId);
@@ -63,7 +61,15 @@ const PassDetailScreen = ({ navigation, route }) => {
 
   const footer = (
     <ButtonRow>
-      <PillButton {...getLogButton(pass)} icon={null} />
+      {isEventPass ? (
+        <PillButton
+          label="Add night"
+          variant="halloween"
+          onPress={() => openScreen('AddNight')}
+        />
+      ) : (
+        <PillButton label="Log visit" onPress={() => openScreen('LogVisit')} />
+      )}
       {perkRows.length > 0 && (
         <PillButton
           label="Log perk use"
