@@ -8,7 +8,8 @@ import { celebrationChanged } from './transientSlice';
 
 const RECORD_ID_LENGTH = 12;
 
-export const createRecordId = () => nanoid(RECORD_ID_LENGTH);
+// The prefix is needed because nanoid can start with "__", which IdSchema reserves.
+export const createRecordId = () => `r${nanoid(RECORD_ID_LENGTH - 1)}`;
 
 // Keeps the object's identity where nothing differs, so that it is not written again.
 export const mergeChanges = (value, changes) =>

@@ -151,6 +151,14 @@ export class AppDriver {
 
   async submitForm(buttonName) {
     await this.press(buttonName);
-    await this.findControl(buttonName).waitFor({ state: 'detached' });
+    try {
+      await this.findControl(buttonName).waitFor({ state: 'detached' });
+    } catch (cause) {
+      const screenTexts = await this.screen.allInnerTexts();
+      throw new Error(
+        `"${buttonName}" did not close its form. Screen text: ${JSON.stringify(screenTexts)}`,
+        { cause },
+      );
+    }
   }
 }
