@@ -1,4 +1,4 @@
-import { indexById } from '../utils/collections';
+import { indexById, listUnique } from '../utils/collections';
 
 const indexBlockouts = blockouts => {
   const index = {};
@@ -49,9 +49,10 @@ export const listParks = catalog =>
 
 /** Ordered as their first parks are. */
 export const listResorts = catalog =>
-  resolveActiveRecords(catalog.resorts, [
-    ...new Set(listParks(catalog).map(park => park.resortId)),
-  ]);
+  resolveActiveRecords(
+    catalog.resorts,
+    listUnique(listParks(catalog).map(park => park.resortId)),
+  );
 
 export const getTierPrice = (tier, isResident) =>
   isResident

@@ -1,6 +1,6 @@
 // The rules between records. Each fault is a clause in the user's words.
 import { indexById } from '../utils/collections';
-import { getPassName } from './ledgerService';
+import { getPassName, getStampKey } from './ledgerService';
 import { isWithinTerm } from './termService';
 
 const hasDuplicates = values => new Set(values).size < values.length;
@@ -59,7 +59,7 @@ const findNightFault = ({ visits, nights, stamps }) => {
   if (stamps.some(stamp => !nightsById[stamp.nightId])) {
     return 'has a house stamp without its night';
   }
-  if (hasDuplicates(stamps.map(stamp => `${stamp.nightId} ${stamp.houseId}`))) {
+  if (hasDuplicates(stamps.map(getStampKey))) {
     return 'has a house stamped twice in one night';
   }
   return null;

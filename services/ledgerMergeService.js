@@ -1,5 +1,5 @@
 import { indexById } from '../utils/collections';
-import { countEntries, listEntryKeys } from './ledgerService';
+import { countEntries, getStampKey, listEntryKeys } from './ledgerService';
 import { isWithinTerm } from './termService';
 
 const subtractRecords = (records, excludedRecords) => {
@@ -21,8 +21,6 @@ const mergeEntries = (pass, savedEntries, backupEntries) => {
     ),
   ];
 };
-
-const getStampKey = stamp => `${stamp.nightId} ${stamp.houseId}`;
 
 /** Adds to `saved` the records that only `backup`, a copy of the same pass, holds. */
 export const mergeLedger = (saved, backup) => {

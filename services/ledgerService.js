@@ -29,6 +29,9 @@ export const getVisitSaving = visit =>
 export const listEntryKeys = ({ passId, date, parkIds, perkId }) =>
   (parkIds ?? [perkId]).map(id => `${passId} ${date} ${id}`);
 
+/** A house is stamped at most once a night, so this key is unique. */
+export const getStampKey = stamp => `${stamp.nightId} ${stamp.houseId}`;
+
 export const requireLedger = (ledgers, passId) => {
   if (!ledgers[passId]) {
     throw new RuleError('That pass has been deleted.');

@@ -5,6 +5,7 @@ import {
   getEarlierDate,
   getMonthStart,
 } from '../functions/contract/calendarDates';
+import { toggleItem } from '../utils/collections';
 import { formatDate } from '../utils/dateFormats';
 import { formatMoney } from '../utils/money';
 import { joinDetails } from '../utils/text';
@@ -103,10 +104,8 @@ export const listPerkRows = ({ catalog, today }, ledger) => {
 };
 
 export const applyPerkMuting = ({ ledgers }, { passId, perkId, isMuted }) => {
-  const otherIds = requireLedger(ledgers, passId).pass.mutedPerkIds.filter(
-    id => id !== perkId,
-  );
+  const { mutedPerkIds } = requireLedger(ledgers, passId).pass;
   return updatePass(ledgers, passId, {
-    mutedPerkIds: isMuted ? [...otherIds, perkId] : otherIds,
+    mutedPerkIds: toggleItem(mutedPerkIds, perkId, isMuted),
   });
 };

@@ -1,6 +1,6 @@
 // In a form's values, null means "not typed": the field shows its prefill.
 import { isValidDate } from '../functions/contract/calendarDates';
-import { listUnique, removeById } from '../utils/collections';
+import { listUnique } from '../utils/collections';
 import { formatAmount, parseMoney, parseOptionalMoney } from '../utils/money';
 import { getPerkTitle, listTierPerks } from './catalogService';
 import {
@@ -10,7 +10,7 @@ import {
   isPerkOffered,
   listPerkRows,
 } from './perkService';
-import { describeNoUsesLeft } from './redemptionService';
+import { getAllowanceRefusal } from './redemptionService';
 import {
   getPercentSaving,
   isParkingCounted,
@@ -54,19 +54,12 @@ export const describeChosenAllowance = (
     return null;
   }
   const allowance = getPerkAllowance(perk, ledger, date);
-  const otherRedemptions = removeById(ledger.redemptions, savedRedemption?.id);
-  const { usesLeft } = getPerkAllowance(
-    perk,
-    { ...ledger, redemptions: otherRedemptions },
-    date,
-  );
   return {
     usesLabel: describeUsesLeft(allowance),
     refillLabel: describeRefill(perk, allowance),
-    refusal:
-      usesLeft === 0 && !isUnmoved(savedRedemption, { perkId, date })
-        ? describeNoUsesLeft(allowance)
-        : null,
+    refusal: isUnmoved(savedRedemption, { perkId, date })
+      ? null
+      : getAllowanceRefusal(perk, ledger, { id: savedRedemption?.id, date }),
   };
 };
 

@@ -7,23 +7,29 @@ import { RedemptionSchema } from './recordSchemas';
 import { parseRecord, RuleError } from './ruleError';
 import { assertWithinTerm } from './termService';
 
-export const describeNoUsesLeft = ({ refillDate }) =>
-  refillDate
-    ? `No uses left. More arrive on ${formatDate(refillDate)}.`
-    : 'No uses left, and no more arrive on this pass.';
-
-const assertUseLeft = (perk, ledger, redemption) => {
+/** Why the use with this `id` cannot be on `date`, or null. The use itself is not counted. */
+export const getAllowanceRefusal = (perk, ledger, { id, date }) => {
   if (!perk || perk.usesPerPeriod === null) {
-    return;
+    return null;
   }
-  const redemptions = removeById(ledger.redemptions, redemption.id);
-  const allowance = getPerkAllowance(
+  const redemptions = removeById(ledger.redemptions, id);
+  const { usesLeft, refillDate } = getPerkAllowance(
     perk,
     { ...ledger, redemptions },
-    redemption.date,
+    date,
   );
-  if (allowance.usesLeft === 0) {
-    throw new RuleError(describeNoUsesLeft(allowance), { field: 'perkId' });
+  if (usesLeft > 0) {
+    return null;
+  }
+  return refillDate
+    ? `No uses left. More arrive on ${formatDate(refillDate)}.`
+    : 'No uses left, and no more arrive on this pass.';
+};
+
+const assertUseLeft = (perk, ledger, redemption) => {
+  const refusal = getAllowanceRefusal(perk, ledger, redemption);
+  if (refusal) {
+    throw new RuleError(refusal, { field: 'perkId' });
   }
 };
 

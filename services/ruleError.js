@@ -12,6 +12,11 @@ export class RuleError extends Error {
   }
 }
 
+/** Returns a `catch` handler that replaces any error with a RuleError. */
+export const rejectWithMessage = message => () => {
+  throw new RuleError(message);
+};
+
 /** Returns the normalized record, or throws RuleError for its first issue. */
 export const parseRecord = (schema, record) => {
   const { success, output, issues } = v.safeParse(schema, record, {

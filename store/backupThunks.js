@@ -1,7 +1,7 @@
 import { parseBackup, serializeBackup } from '../services/backupService';
 import { removeDanglingLinks } from '../services/integrityService';
 import { mergeBackup } from '../services/restoreService';
-import { RuleError } from '../services/ruleError';
+import { rejectWithMessage } from '../services/ruleError';
 import { listUnique } from '../utils/collections';
 import { commitRecords, mergeChanges, updateSettings } from './commitThunks';
 import { pickAndParseFile, shareText } from './fileThunks';
@@ -27,11 +27,11 @@ export const shareBackup =
 export const shareRawData =
   () =>
   async (dispatch, _getState, { clock, storage }) => {
-    const rawValues = await readRawRecords(storage).catch(() => {
-      throw new RuleError(
+    const rawValues = await readRawRecords(storage).catch(
+      rejectWithMessage(
         'The phone’s storage can’t be read right now. Restart the phone and try again.',
-      );
-    });
+      ),
+    );
     const text = serializeBackup({
       createdAt: new Date(clock.now()).toISOString(),
       celebratedPassIds: [],

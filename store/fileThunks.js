@@ -1,13 +1,9 @@
 import { getParkDate } from '../functions/contract/parkTime';
-import { RuleError } from '../services/ruleError';
+import { rejectWithMessage, RuleError } from '../services/ruleError';
 import { pickedFileChanged } from './transientSlice';
 
 const MAX_FILE_MEGABYTES = 30;
 const MIME_TYPES = { json: 'application/json', csv: 'text/csv' };
-
-const rejectWithMessage = message => () => {
-  throw new RuleError(message);
-};
 
 /** Resolves false where the user cancels the share sheet. */
 export const shareText =

@@ -1,4 +1,4 @@
-import { createListenerMiddleware } from '@reduxjs/toolkit';
+import { createListenerMiddleware, createSelector } from '@reduxjs/toolkit';
 import { listPasses } from '../services/ledgerService';
 import { syncRegistration } from './installThunks';
 import { syncNotifications } from './notificationThunks';
@@ -15,10 +15,11 @@ import {
 // Lets the screen render a save first, and merges a burst of changes into one run.
 const DEBOUNCE_MS = 50;
 
-const selectPassTerms = state =>
-  listPasses(selectLedgers(state))
+const selectPassTerms = createSelector([selectLedgers], ledgers =>
+  listPasses(ledgers)
     .map(pass => pass.resortId + pass.expiryDate)
-    .join();
+    .join(),
+);
 
 /** Returns the middleware that synchronizes the adapters and the server with the loaded state. */
 export const createListeners = ({

@@ -1,5 +1,5 @@
 import { hasPro, PRO_PRODUCT_ID } from '../services/planService';
-import { RuleError } from '../services/ruleError';
+import { rejectWithMessage, RuleError } from '../services/ruleError';
 import { updateSettings } from './commitThunks';
 
 export const storePlan = ({ plan, proExpiresAt }) =>
@@ -29,11 +29,13 @@ export const purchasePro =
 export const restorePurchase =
   () =>
   async (dispatch, _getState, { billing, clock }) => {
-    const subscription = await billing.restore().catch(() => {
-      throw new RuleError(
-        'The purchase couldn’t be restored. Your plan hasn’t changed.',
+    const subscription = await billing
+      .restore()
+      .catch(
+        rejectWithMessage(
+          'The purchase couldn’t be restored. Your plan hasn’t changed.',
+        ),
       );
-    });
     if (!hasPro(subscription, clock.now())) {
       throw new RuleError('There is no active Pro purchase to restore.');
     }

@@ -50,9 +50,6 @@ export const createDocumentPickerMock = () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   types: { allFiles: '*/*' },
   pick: jest.fn(),
-  keepLocalCopy: jest.fn(async () => [
-    { status: 'success', localUri: 'file:///cache/import.txt' },
-  ]),
 });
 
 // The package's own mock lacks mkdir.
