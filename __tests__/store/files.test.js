@@ -25,7 +25,7 @@ const FIXTURE_TOTALS = {
   second: 16000,
   'event-pass': 9000,
 };
-const backupText = readFixture('backup-v1.json');
+const backupText = readFixture('version1/backup.json');
 
 const getTotals = phone =>
   Object.fromEntries(
@@ -46,7 +46,7 @@ const buildSheet = rowCount =>
 
 test('a version 1 store opens whole', async () => {
   const phone = await launchPhone({
-    storedValues: JSON.parse(readFixture('store-v1.json')),
+    storedValues: JSON.parse(readFixture('version1/store.json')),
   });
   expect(Object.values(phone.getRecords().ledgers)).toEqual(
     JSON.parse(backupText).ledgers,
