@@ -7,7 +7,7 @@ import {
   checkOnProperty,
   showPushedEarlyClose,
 } from './store/notificationThunks';
-import { storePlan } from './store/planThunks';
+import { storePlan } from './store/subscriptionThunks';
 import { loadStore } from './store/storageThunks';
 import { clockTicked, pendingLinkChanged } from './store/transientSlice';
 

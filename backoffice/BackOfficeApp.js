@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import ErrorBoundary from '../components/ErrorBoundary';
-import LoadingState from '../components/LoadingState';
+import ErrorBoundary from '../components/common/ErrorBoundary';
+import LoadingState from '../components/common/LoadingState';
 import { colors } from '../theme';
 import { useSignIn } from './hooks/useSignIn';
 import WorkspaceRoot from './navigation/WorkspaceRoot';

@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
 import { useStore } from 'react-redux';
-import { isRedemption } from '../services/historyService';
-import { getLockReason } from '../services/planService';
+import { isRedemption } from '../services/visits/historyService';
+import { getLockReason } from '../services/passes/subscriptionService';
 import {
   findOwningNight,
   FINISHED_NIGHT_MESSAGE,
-} from '../services/visitService';
+} from '../services/visits/visitService';
 import { deleteEntry, undoDeleteEntry } from '../store/ledgerThunks';
 import { selectContext } from '../store/selectors';
 import { useAction } from './useAction';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { pickBackup, shareBackup } from '../store/backupThunks';
-import { pickSheet, shareHistory } from '../store/sheetThunks';
+import { pickSheet, shareHistory } from '../store/spreadsheetThunks';
 import { waitForDelay } from '../utils/tasks';
 import { useAction } from './useAction';
 

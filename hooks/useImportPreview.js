@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { attemptThunk } from '../store/attemptThunks';
-import { previewImport } from '../store/sheetThunks';
+import { previewImport } from '../store/spreadsheetThunks';
 
 /** Returns { progress }, then { preview } or { failure }. It starts over when an argument changes. */
 export const useImportPreview = (rows, columnIndexes, preferredPassId) => {

@@ -1,5 +1,8 @@
-import { getEventName } from '../services/catalogService';
-import { listNightHouses, summarizeStamps } from '../services/seasonService';
+import { getEventName } from '../services/catalog/catalogService';
+import {
+  listNightHouses,
+  summarizeStamps,
+} from '../services/nights/seasonService';
 import { findById } from '../utils/collections';
 import { usePassContext } from './usePassContext';
 

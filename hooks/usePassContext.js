@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { getLockReason } from '../services/planService';
+import { getLockReason } from '../services/passes/subscriptionService';
 import { selectContext } from '../store/selectors';
 
 /** The services' context with one pass's `ledger`. The route guard ensures that it exists. */

@@ -1,12 +1,12 @@
 import {
   describeRestriction,
   listAdmissionWarnings,
-} from '../services/admissionService';
+} from '../services/parks/admissionService';
 import {
   isUsualCompanion,
   listCompanionPasses,
-} from '../services/familyService';
-import { getPassName } from '../services/ledgerService';
+} from '../services/visits/familyService';
+import { getPassName } from '../services/records/ledgerService';
 import {
   createVisitValues,
   getEntrySavingText,
@@ -14,7 +14,7 @@ import {
   listParkOptions,
   listSameDayVisits,
   readVisitForm,
-} from '../services/visitFormService';
+} from '../services/visits/visitForm';
 import { editVisit, logVisits } from '../store/ledgerThunks';
 import { useForm } from './useForm';
 import { useFrozenValue } from './useFrozenValue';

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
-import ErrorBoundary from '../components/ErrorBoundary';
-import LoadingState from '../components/LoadingState';
+import ErrorBoundary from '../components/common/ErrorBoundary';
+import LoadingState from '../components/common/LoadingState';
 import { useAdapters } from '../hooks/useAdapters';
 import { useIncomingLinks } from '../hooks/useIncomingLinks';
 import CrashScreen from '../screens/CrashScreen';

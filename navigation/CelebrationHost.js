@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import CelebrationDialog from '../components/CelebrationDialog';
+import CelebrationDialog from '../components/payback/CelebrationDialog';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { selectCelebratedSummaries } from '../store/passSelectors';
 import { celebrationChanged } from '../store/transientSlice';

@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, View } from 'react-native';
-import AppText from '../components/AppText';
-import Icon from '../components/Icon';
-import Touchable from '../components/Touchable';
+import AppText from '../components/common/AppText';
+import Icon from '../components/common/Icon';
+import Touchable from '../components/common/Touchable';
 import { colors, layout, spacing } from '../theme';
 
 const TAB_ICONS = {

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import Snackbar from '../components/Snackbar';
+import Snackbar from '../components/common/Snackbar';
 import { ToastContext } from '../context/ToastContext';
 
 /** Shows one toast at a time, above the screens, so that it outlives a navigation. */

@@ -1,25 +1,28 @@
 import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import AppText from '../components/AppText';
-import Card from '../components/Card';
-import CatalogNote from '../components/CatalogNote';
-import DayDialog from '../components/DayDialog';
-import EventRow from '../components/EventRow';
-import IconButton from '../components/IconButton';
-import ListBody from '../components/ListBody';
-import MonthCard from '../components/MonthCard';
-import Notice from '../components/Notice';
-import ScreenFrame from '../components/ScreenFrame';
-import SectionTitle from '../components/SectionTitle';
-import SelectField from '../components/SelectField';
+import AppText from '../components/common/AppText';
+import Card from '../components/common/Card';
+import CatalogNote from '../components/catalog/CatalogNote';
+import DayDialog from '../components/parks/DayDialog';
+import EventRow from '../components/parks/EventRow';
+import IconButton from '../components/common/IconButton';
+import ListBody from '../components/common/ListBody';
+import MonthCard from '../components/parks/MonthCard';
+import Notice from '../components/common/Notice';
+import ScreenFrame from '../components/common/ScreenFrame';
+import SectionTitle from '../components/common/SectionTitle';
+import SelectField from '../components/common/SelectField';
 import { getMonthStart } from '../functions/contract/calendarDates';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import {
   buildCalendarMonth,
   listParkFilters,
-} from '../services/calendarService';
-import { describeEvent, listEventsOnDate } from '../services/eventService';
-import { describeParkDay } from '../services/parkDayService';
+} from '../services/parks/calendarService';
+import {
+  describeEvent,
+  listEventsOnDate,
+} from '../services/parks/eventService';
+import { describeParkDay } from '../services/parks/parkDayService';
 import { loadParkDaysForDate } from '../store/catalogThunks';
 import { selectParkContext, selectUserParks } from '../store/parkSelectors';
 import { formatMonth } from '../utils/dateFormats';

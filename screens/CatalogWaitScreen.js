@@ -1,6 +1,6 @@
-import CatalogPlaceholder from '../components/CatalogPlaceholder';
-import ScreenFrame from '../components/ScreenFrame';
-import ScrollBody from '../components/ScrollBody';
+import CatalogPlaceholder from '../components/catalog/CatalogPlaceholder';
+import ScreenFrame from '../components/common/ScreenFrame';
+import ScrollBody from '../components/common/ScrollBody';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 
 /** The fallback for a screen that cannot be rendered until the catalog has arrived. */

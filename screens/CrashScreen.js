@@ -1,7 +1,7 @@
-import EmptyState from '../components/EmptyState';
-import PillButton from '../components/PillButton';
-import ScreenFrame from '../components/ScreenFrame';
-import ScrollBody from '../components/ScrollBody';
+import EmptyState from '../components/common/EmptyState';
+import PillButton from '../components/common/PillButton';
+import ScreenFrame from '../components/common/ScreenFrame';
+import ScrollBody from '../components/common/ScrollBody';
 
 const CrashScreen = ({ onReset }) => (
   <ScreenFrame title="Gateworth">

@@ -1,22 +1,22 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import AppText from '../components/AppText';
-import BadgeList from '../components/BadgeList';
-import Card from '../components/Card';
-import CatalogNote from '../components/CatalogNote';
-import ListCard from '../components/ListCard';
-import ListRow from '../components/ListRow';
-import PillButton from '../components/PillButton';
-import ScreenFrame from '../components/ScreenFrame';
-import ScrollBody from '../components/ScrollBody';
-import SectionTitle from '../components/SectionTitle';
+import AppText from '../components/common/AppText';
+import BadgeList from '../components/common/BadgeList';
+import Card from '../components/common/Card';
+import CatalogNote from '../components/catalog/CatalogNote';
+import ListCard from '../components/common/ListCard';
+import ListRow from '../components/common/ListRow';
+import PillButton from '../components/common/PillButton';
+import ScreenFrame from '../components/common/ScreenFrame';
+import ScrollBody from '../components/common/ScrollBody';
+import SectionTitle from '../components/common/SectionTitle';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import {
   listActiveRecords,
   resolveActiveRecords,
-} from '../services/catalogService';
-import { describeEvent, listEventMonths } from '../services/eventService';
-import { listPasses } from '../services/ledgerService';
+} from '../services/catalog/catalogService';
+import { describeEvent, listEventMonths } from '../services/parks/eventService';
+import { listPasses } from '../services/records/ledgerService';
 import { selectContext } from '../store/selectors';
 import { colors, eventKindStyles } from '../theme';
 import { formatHours } from '../utils/dateFormats';

@@ -1,24 +1,24 @@
 import { useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import AppText from '../components/AppText';
-import ConfirmDialog from '../components/ConfirmDialog';
-import EmptyState from '../components/EmptyState';
-import HistoryRow from '../components/HistoryRow';
-import PillButton from '../components/PillButton';
-import ScreenFrame from '../components/ScreenFrame';
-import SectionTitle from '../components/SectionTitle';
-import SelectField from '../components/SelectField';
+import AppText from '../components/common/AppText';
+import ConfirmDialog from '../components/common/ConfirmDialog';
+import EmptyState from '../components/common/EmptyState';
+import HistoryRow from '../components/visits/HistoryRow';
+import PillButton from '../components/common/PillButton';
+import ScreenFrame from '../components/common/ScreenFrame';
+import SectionTitle from '../components/common/SectionTitle';
+import SelectField from '../components/common/SelectField';
 import { useEntryDeletion } from '../hooks/useEntryDeletion';
 import {
   describeEntry,
   isRedemption,
   listHistorySections,
-} from '../services/historyService';
-import { listPasses } from '../services/ledgerService';
-import { createPassOption } from '../services/passSummaryService';
-import { compareCreationTimes } from '../services/planService';
-import { findOwningNight } from '../services/visitService';
+} from '../services/visits/historyService';
+import { listPasses } from '../services/records/ledgerService';
+import { createPassOption } from '../services/payback/paybackPresenter';
+import { compareCreationTimes } from '../services/passes/subscriptionService';
+import { findOwningNight } from '../services/visits/visitService';
 import { selectContext } from '../store/selectors';
 import { layout, spacing } from '../theme';
 import { formatMonth } from '../utils/dateFormats';

@@ -1,27 +1,30 @@
 import { useSelector } from 'react-redux';
-import AppText from '../components/AppText';
-import BadgeList from '../components/BadgeList';
-import ButtonRow from '../components/ButtonRow';
-import Card from '../components/Card';
-import CatalogNote from '../components/CatalogNote';
-import DayStrip from '../components/DayStrip';
-import EmptyState from '../components/EmptyState';
-import IconButton from '../components/IconButton';
-import Illustration from '../components/Illustration';
-import ListBody from '../components/ListBody';
-import ListRow from '../components/ListRow';
-import Notice from '../components/Notice';
-import PassCard from '../components/PassCard';
-import PillButton from '../components/PillButton';
-import ScreenFrame from '../components/ScreenFrame';
-import TotalPill from '../components/TotalPill';
+import AppText from '../components/common/AppText';
+import BadgeList from '../components/common/BadgeList';
+import ButtonRow from '../components/common/ButtonRow';
+import Card from '../components/common/Card';
+import CatalogNote from '../components/catalog/CatalogNote';
+import DayStrip from '../components/parks/DayStrip';
+import EmptyState from '../components/common/EmptyState';
+import IconButton from '../components/common/IconButton';
+import Illustration from '../components/common/Illustration';
+import ListBody from '../components/common/ListBody';
+import ListRow from '../components/common/ListRow';
+import Notice from '../components/common/Notice';
+import PassCard from '../components/payback/PassCard';
+import PillButton from '../components/common/PillButton';
+import ScreenFrame from '../components/common/ScreenFrame';
+import TotalPill from '../components/payback/TotalPill';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import { useFileActions } from '../hooks/useFileActions';
 import { useLogButton } from '../hooks/useLogButton';
-import { listBlockoutBadges } from '../services/admissionService';
-import { getCrowdBadge } from '../services/parkDayService';
-import { canAddPass, getLockReason } from '../services/planService';
-import { isRenewalDue, isWithinTerm } from '../services/termService';
+import { listBlockoutBadges } from '../services/parks/admissionService';
+import { getCrowdBadge } from '../services/parks/parkDayService';
+import {
+  canAddPass,
+  getLockReason,
+} from '../services/passes/subscriptionService';
+import { isRenewalDue, isWithinTerm } from '../services/passes/termService';
 import {
   selectTomorrowOnceClosed,
   selectUserParksToday,

@@ -1,26 +1,32 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import AppText from '../components/AppText';
-import Card from '../components/Card';
-import ColumnMapper from '../components/ColumnMapper';
-import EntryRow from '../components/EntryRow';
-import FigureRow from '../components/FigureRow';
-import ListBody from '../components/ListBody';
-import ListRow from '../components/ListRow';
-import LoadingState from '../components/LoadingState';
-import Notice from '../components/Notice';
-import PillButton from '../components/PillButton';
-import ScreenFrame from '../components/ScreenFrame';
-import SectionTitle from '../components/SectionTitle';
-import SelectField from '../components/SelectField';
+import AppText from '../components/common/AppText';
+import Card from '../components/common/Card';
+import ColumnMapper from '../components/spreadsheets/ColumnMapper';
+import EntryRow from '../components/visits/EntryRow';
+import FigureRow from '../components/common/FigureRow';
+import ListBody from '../components/common/ListBody';
+import ListRow from '../components/common/ListRow';
+import LoadingState from '../components/common/LoadingState';
+import Notice from '../components/common/Notice';
+import PillButton from '../components/common/PillButton';
+import ScreenFrame from '../components/common/ScreenFrame';
+import SectionTitle from '../components/common/SectionTitle';
+import SelectField from '../components/common/SelectField';
 import { useFileCommit } from '../hooks/useFileCommit';
 import { useImportPreview } from '../hooks/useImportPreview';
 import { usePickedFile } from '../hooks/usePickedFile';
-import { describeEntry, getEntrySaving } from '../services/historyService';
-import { createPassOption } from '../services/passSummaryService';
-import { listWritablePasses } from '../services/planService';
-import { listColumnOptions, SHEET_COLUMNS } from '../services/sheetService';
-import { commitImport } from '../store/sheetThunks';
+import {
+  describeEntry,
+  getEntrySaving,
+} from '../services/visits/historyService';
+import { createPassOption } from '../services/payback/paybackPresenter';
+import { listWritablePasses } from '../services/passes/subscriptionService';
+import {
+  listColumnOptions,
+  SHEET_COLUMNS,
+} from '../services/spreadsheets/spreadsheetService';
+import { commitImport } from '../store/spreadsheetThunks';
 import { selectContext } from '../store/selectors';
 import { colors, statusColors } from '../theme';
 import { sumBy } from '../utils/collections';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import ConfirmDialog from '../components/ConfirmDialog';
-import EmptyState from '../components/EmptyState';
-import PillButton from '../components/PillButton';
-import ScreenFrame from '../components/ScreenFrame';
-import ScrollBody from '../components/ScrollBody';
+import ConfirmDialog from '../components/common/ConfirmDialog';
+import EmptyState from '../components/common/EmptyState';
+import PillButton from '../components/common/PillButton';
+import ScreenFrame from '../components/common/ScreenFrame';
+import ScrollBody from '../components/common/ScrollBody';
 import { useAction } from '../hooks/useAction';
 import { shareRawData } from '../store/backupThunks';
 import { eraseAllData, loadStore } from '../store/storageThunks';

@@ -1,25 +1,25 @@
 import { View } from 'react-native';
-import AppText from '../components/AppText';
-import Badge from '../components/Badge';
-import DateField from '../components/DateField';
-import EntryFormFrame from '../components/EntryFormFrame';
-import MoneyField from '../components/MoneyField';
-import Notice from '../components/Notice';
-import SelectField from '../components/SelectField';
+import AppText from '../components/common/AppText';
+import Badge from '../components/common/Badge';
+import DateField from '../components/common/DateField';
+import EntryFormFrame from '../components/visits/EntryFormFrame';
+import MoneyField from '../components/common/MoneyField';
+import Notice from '../components/common/Notice';
+import SelectField from '../components/common/SelectField';
 import { useEntryDateField } from '../hooks/useEntryDateField';
 import { useEntryDeletion } from '../hooks/useEntryDeletion';
 import { useForm } from '../hooks/useForm';
 import { useFrozenValue } from '../hooks/useFrozenValue';
 import { usePassContext } from '../hooks/usePassContext';
 import { useToast } from '../hooks/useToast';
-import { getPassName } from '../services/ledgerService';
+import { getPassName } from '../services/records/ledgerService';
 import {
   createRedemptionValues,
   describeChosenAllowance,
   getSavingPrefill,
   listPerkOptions,
   readRedemptionForm,
-} from '../services/redemptionFormService';
+} from '../services/visits/redemptionForm';
 import { saveRedemption } from '../store/ledgerThunks';
 import { layout } from '../theme';
 import { findById } from '../utils/collections';

@@ -1,20 +1,20 @@
 import { useMemo } from 'react';
-import ButtonRow from '../components/ButtonRow';
-import Card from '../components/Card';
-import ConfirmDialog from '../components/ConfirmDialog';
-import IconButton from '../components/IconButton';
-import ListRow from '../components/ListRow';
-import LockNotice from '../components/LockNotice';
-import NightTracker from '../components/NightTracker';
-import Notice from '../components/Notice';
-import PillButton from '../components/PillButton';
-import ScreenFrame from '../components/ScreenFrame';
-import ScrollBody from '../components/ScrollBody';
+import ButtonRow from '../components/common/ButtonRow';
+import Card from '../components/common/Card';
+import ConfirmDialog from '../components/common/ConfirmDialog';
+import IconButton from '../components/common/IconButton';
+import ListRow from '../components/common/ListRow';
+import LockNotice from '../components/passes/LockNotice';
+import NightTracker from '../components/nights/NightTracker';
+import Notice from '../components/common/Notice';
+import PillButton from '../components/common/PillButton';
+import ScreenFrame from '../components/common/ScreenFrame';
+import ScrollBody from '../components/common/ScrollBody';
 import { useAction } from '../hooks/useAction';
 import { useEntryDeletion } from '../hooks/useEntryDeletion';
 import { useNight } from '../hooks/useNight';
-import { getVisitSaving } from '../services/ledgerService';
-import { FINISHED_NIGHT_MESSAGE } from '../services/visitService';
+import { getVisitSaving } from '../services/records/ledgerService';
+import { FINISHED_NIGHT_MESSAGE } from '../services/visits/visitService';
 import {
   rateHouse,
   setNightState,

@@ -1,24 +1,30 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import AppText from '../components/AppText';
-import Badge from '../components/Badge';
-import CatalogNote from '../components/CatalogNote';
-import EventRow from '../components/EventRow';
-import ListCard from '../components/ListCard';
-import ParkDaySummary from '../components/ParkDaySummary';
-import ScreenFrame from '../components/ScreenFrame';
-import ScrollBody from '../components/ScrollBody';
-import SectionTitle from '../components/SectionTitle';
+import AppText from '../components/common/AppText';
+import Badge from '../components/common/Badge';
+import CatalogNote from '../components/catalog/CatalogNote';
+import EventRow from '../components/parks/EventRow';
+import ListCard from '../components/common/ListCard';
+import ParkDaySummary from '../components/parks/ParkDaySummary';
+import ScreenFrame from '../components/common/ScreenFrame';
+import ScrollBody from '../components/common/ScrollBody';
+import SectionTitle from '../components/common/SectionTitle';
 import { MAX_DATE } from '../functions/contract/calendarDates';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
-import { getAdmission, getAdmissionBadge } from '../services/admissionService';
-import { describeEvent, listEventsInRange } from '../services/eventService';
-import { getPassName } from '../services/ledgerService';
+import {
+  getAdmission,
+  getAdmissionBadge,
+} from '../services/parks/admissionService';
+import {
+  describeEvent,
+  listEventsInRange,
+} from '../services/parks/eventService';
+import { getPassName } from '../services/records/ledgerService';
 import {
   describeParkDay,
   getCrowdBadge,
   listForecastDates,
-} from '../services/parkDayService';
+} from '../services/parks/parkDayService';
 import { selectParkContext } from '../store/parkSelectors';
 import { selectNow } from '../store/selectors';
 import { layout } from '../theme';

@@ -1,16 +1,19 @@
 import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
-import Card from '../components/Card';
-import CatalogNote from '../components/CatalogNote';
-import CatalogPlaceholder from '../components/CatalogPlaceholder';
-import IconButton from '../components/IconButton';
-import ParkDaySummary from '../components/ParkDaySummary';
-import ScreenFrame from '../components/ScreenFrame';
-import ScrollBody from '../components/ScrollBody';
-import SectionTitle from '../components/SectionTitle';
+import Card from '../components/common/Card';
+import CatalogNote from '../components/catalog/CatalogNote';
+import CatalogPlaceholder from '../components/catalog/CatalogPlaceholder';
+import IconButton from '../components/common/IconButton';
+import ParkDaySummary from '../components/parks/ParkDaySummary';
+import ScreenFrame from '../components/common/ScreenFrame';
+import ScrollBody from '../components/common/ScrollBody';
+import SectionTitle from '../components/common/SectionTitle';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
-import { listParks, listResorts } from '../services/catalogService';
-import { describeParkDay, getCrowdBadge } from '../services/parkDayService';
+import { listParks, listResorts } from '../services/catalog/catalogService';
+import {
+  describeParkDay,
+  getCrowdBadge,
+} from '../services/parks/parkDayService';
 import { selectParkContext, selectUserParks } from '../store/parkSelectors';
 import { selectNow } from '../store/selectors';
 

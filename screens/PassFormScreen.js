@@ -1,24 +1,24 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import CheckboxRow from '../components/CheckboxRow';
-import DateField from '../components/DateField';
-import FormFrame from '../components/FormFrame';
-import MoneyField from '../components/MoneyField';
-import Notice from '../components/Notice';
-import SelectField from '../components/SelectField';
-import TextField from '../components/TextField';
+import CheckboxRow from '../components/common/CheckboxRow';
+import DateField from '../components/common/DateField';
+import FormFrame from '../components/common/FormFrame';
+import MoneyField from '../components/common/MoneyField';
+import Notice from '../components/common/Notice';
+import SelectField from '../components/common/SelectField';
+import TextField from '../components/common/TextField';
 import { useAdapters } from '../hooks/useAdapters';
 import { useForm } from '../hooks/useForm';
 import { useToast } from '../hooks/useToast';
-import { listTierParks } from '../services/catalogService';
+import { listTierParks } from '../services/catalog/catalogService';
 import {
   createPassValues,
   listResortOptions,
   listTierOptions,
   prefillPassValues,
   readPassForm,
-} from '../services/passFormService';
-import { MAX_NICKNAME_LENGTH } from '../services/recordSchemas';
+} from '../services/passes/passForm';
+import { MAX_NICKNAME_LENGTH } from '../services/records/recordSchemas';
 import { createRecordId } from '../store/commitThunks';
 import { savePass } from '../store/ledgerThunks';
 import { selectContext, selectHasCatalog } from '../store/selectors';

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import AppText from '../components/AppText';
-import LinkButton from '../components/LinkButton';
-import Notice from '../components/Notice';
-import PillButton from '../components/PillButton';
-import PlanCard from '../components/PlanCard';
-import ScreenFrame from '../components/ScreenFrame';
-import ScrollBody from '../components/ScrollBody';
+import AppText from '../components/common/AppText';
+import LinkButton from '../components/common/LinkButton';
+import Notice from '../components/common/Notice';
+import PillButton from '../components/common/PillButton';
+import PlanCard from '../components/passes/SubscriptionCard';
+import ScreenFrame from '../components/common/ScreenFrame';
+import ScrollBody from '../components/common/ScrollBody';
 import { useAdapters } from '../hooks/useAdapters';
 import { useToast } from '../hooks/useToast';
 import { attemptThunk } from '../store/attemptThunks';
-import { purchasePro, restorePurchase } from '../store/planThunks';
+import { purchasePro, restorePurchase } from '../store/subscriptionThunks';
 import { selectIsPro } from '../store/selectors';
 import { colors } from '../theme';
 

@@ -1,8 +1,8 @@
-import AppText from '../components/AppText';
-import Card from '../components/Card';
-import Illustration from '../components/Illustration';
-import ScreenFrame from '../components/ScreenFrame';
-import ScrollBody from '../components/ScrollBody';
+import AppText from '../components/common/AppText';
+import Card from '../components/common/Card';
+import Illustration from '../components/common/Illustration';
+import ScreenFrame from '../components/common/ScreenFrame';
+import ScrollBody from '../components/common/ScrollBody';
 
 const TOPICS = [
   {

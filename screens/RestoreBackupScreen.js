@@ -1,26 +1,26 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import AppText from '../components/AppText';
-import Card from '../components/Card';
-import FigureRow from '../components/FigureRow';
-import ListCard from '../components/ListCard';
-import ListRow from '../components/ListRow';
-import Notice from '../components/Notice';
-import PillButton from '../components/PillButton';
-import ScreenFrame from '../components/ScreenFrame';
-import ScrollBody from '../components/ScrollBody';
-import SectionTitle from '../components/SectionTitle';
+import AppText from '../components/common/AppText';
+import Card from '../components/common/Card';
+import FigureRow from '../components/common/FigureRow';
+import ListCard from '../components/common/ListCard';
+import ListRow from '../components/common/ListRow';
+import Notice from '../components/common/Notice';
+import PillButton from '../components/common/PillButton';
+import ScreenFrame from '../components/common/ScreenFrame';
+import ScrollBody from '../components/common/ScrollBody';
+import SectionTitle from '../components/common/SectionTitle';
 import { useFileCommit } from '../hooks/useFileCommit';
 import { usePickedFile } from '../hooks/usePickedFile';
 import {
   countEntries,
   getPassName,
   listPasses,
-} from '../services/ledgerService';
-import { getRecoveredCents } from '../services/paybackService';
-import { listWritablePasses } from '../services/planService';
-import { mergeBackup } from '../services/restoreService';
-import { formatTerm } from '../services/termService';
+} from '../services/records/ledgerService';
+import { getRecoveredCents } from '../services/payback/paybackService';
+import { listWritablePasses } from '../services/passes/subscriptionService';
+import { mergeBackup } from '../services/backup/restoreService';
+import { formatTerm } from '../services/passes/termService';
 import { restoreBackup } from '../store/backupThunks';
 import { selectContext } from '../store/selectors';
 import { colors } from '../theme';

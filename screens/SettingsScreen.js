@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import AppText from '../components/AppText';
-import ButtonRow from '../components/ButtonRow';
-import Card from '../components/Card';
-import ConfirmDialog from '../components/ConfirmDialog';
-import FileActionRow from '../components/FileActionRow';
-import ListCard from '../components/ListCard';
-import ListRow from '../components/ListRow';
-import PillButton from '../components/PillButton';
-import ReminderSettings from '../components/ReminderSettings';
-import ScreenFrame from '../components/ScreenFrame';
-import ScrollBody from '../components/ScrollBody';
-import SectionTitle from '../components/SectionTitle';
+import AppText from '../components/common/AppText';
+import ButtonRow from '../components/common/ButtonRow';
+import Card from '../components/common/Card';
+import ConfirmDialog from '../components/common/ConfirmDialog';
+import FileActionRow from '../components/common/FileActionRow';
+import ListCard from '../components/common/ListCard';
+import ListRow from '../components/common/ListRow';
+import PillButton from '../components/common/PillButton';
+import ReminderSettings from '../components/reminders/ReminderSettings';
+import ScreenFrame from '../components/common/ScreenFrame';
+import ScrollBody from '../components/common/ScrollBody';
+import SectionTitle from '../components/common/SectionTitle';
 import { useAction } from '../hooks/useAction';
 import { useAdapters } from '../hooks/useAdapters';
 import { useFileActions } from '../hooks/useFileActions';
@@ -21,7 +21,7 @@ import {
   requestNotifications,
   setReminderEnabled,
 } from '../store/permissionThunks';
-import { restorePurchase } from '../store/planThunks';
+import { restorePurchase } from '../store/subscriptionThunks';
 import {
   selectIsPro,
   selectLocationPermission,

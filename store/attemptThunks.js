@@ -1,4 +1,4 @@
-import { RuleError } from '../services/ruleError';
+import { RuleError } from '../services/records/ruleError';
 import { StorageWriteError } from './recordStorage';
 
 /** Runs a user's action. Resolves { result } or { failure }, whose message is in the user's words. */

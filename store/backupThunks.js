@@ -1,7 +1,7 @@
-import { parseBackup, serializeBackup } from '../services/backupService';
-import { removeDanglingLinks } from '../services/integrityService';
-import { mergeBackup } from '../services/restoreService';
-import { rejectWithMessage } from '../services/ruleError';
+import { parseBackup, serializeBackup } from '../services/backup/backupService';
+import { removeDanglingLinks } from '../services/records/integrityService';
+import { mergeBackup } from '../services/backup/restoreService';
+import { rejectWithMessage } from '../services/records/ruleError';
 import { listUnique } from '../utils/collections';
 import { commitRecords, mergeChanges, updateSettings } from './commitThunks';
 import { pickAndParseFile, shareText } from './fileThunks';

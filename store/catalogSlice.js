@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { indexCatalog } from '../services/catalogService';
+import { indexCatalog } from '../services/catalog/catalogService';
 
 export const catalogSlice = createSlice({
   name: 'catalog',

@@ -4,8 +4,11 @@ import {
   getMonthStart,
 } from '../functions/contract/calendarDates';
 import { getParkDate } from '../functions/contract/parkTime';
-import { indexCatalog } from '../services/catalogService';
-import { FORECAST_DAY_COUNT, indexParkDays } from '../services/parkDayService';
+import { indexCatalog } from '../services/catalog/catalogService';
+import {
+  FORECAST_DAY_COUNT,
+  indexParkDays,
+} from '../services/parks/parkDayService';
 import { catalogReceived } from './catalogSlice';
 import { catalogChecked, parkDaysReceived } from './parkDaysSlice';
 import { selectParkContext } from './parkSelectors';

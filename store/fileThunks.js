@@ -1,5 +1,5 @@
 import { getParkDate } from '../functions/contract/parkTime';
-import { rejectWithMessage, RuleError } from '../services/ruleError';
+import { rejectWithMessage, RuleError } from '../services/records/ruleError';
 import { pickedFileChanged } from './transientSlice';
 
 const MAX_FILE_MEGABYTES = 30;

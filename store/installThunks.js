@@ -1,5 +1,5 @@
 import { DAY_MS } from '../functions/contract/calendarDates';
-import { listPasses } from '../services/ledgerService';
+import { listPasses } from '../services/records/ledgerService';
 import { listUnique } from '../utils/collections';
 import { updateDeliveryLog } from './commitThunks';
 import { getChangeContext } from './selectors';

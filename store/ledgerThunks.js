@@ -1,24 +1,24 @@
-import { applyGroupVisit } from '../services/familyService';
-import { isRedemption } from '../services/historyService';
+import { applyGroupVisit } from '../services/visits/familyService';
+import { isRedemption } from '../services/visits/historyService';
 import {
   applyNight,
   applyNightState,
   applyRating,
   applyStamp,
   removeStamp,
-} from '../services/nightService';
-import { applyPass, removePass } from '../services/passService';
-import { applyPerkMuting } from '../services/perkService';
+} from '../services/nights/nightService';
+import { applyPass, removePass } from '../services/passes/passService';
+import { applyPerkMuting } from '../services/perks/perkService';
 import {
   applyRedemption,
   reinstateRedemption,
   removeRedemption,
-} from '../services/redemptionService';
+} from '../services/perks/redemptionService';
 import {
   applyVisit,
   reinstateVisit,
   removeVisit,
-} from '../services/visitService';
+} from '../services/visits/visitService';
 import { commitRecords, createRecordId, mergeChanges } from './commitThunks';
 
 const commitLedgers = (applyChange, payload) =>

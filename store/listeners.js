@@ -1,5 +1,5 @@
 import { createListenerMiddleware, createSelector } from '@reduxjs/toolkit';
-import { listPasses } from '../services/ledgerService';
+import { listPasses } from '../services/records/ledgerService';
 import { syncRegistration } from './installThunks';
 import { syncNotifications } from './notificationThunks';
 import {

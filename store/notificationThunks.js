@@ -1,7 +1,7 @@
 import {
   findPassAtPosition,
   listRemindablePasses,
-} from '../services/geofenceService';
+} from '../services/reminders/geofenceService';
 import {
   createEarlyCloseAlert,
   createVisitReminder,
@@ -9,7 +9,7 @@ import {
   isEarlyCloseRelevant,
   planNotifications,
   wasAlertDelivered,
-} from '../services/reminderService';
+} from '../services/reminders/reminderService';
 import { findById, listUnique } from '../utils/collections';
 import { updateDeliveryLog } from './commitThunks';
 import { getChangeContext, selectLoadStatus } from './selectors';

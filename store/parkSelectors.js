@@ -4,7 +4,7 @@ import {
   describeParkDay,
   hasClosedForToday,
   listCoveredParks,
-} from '../services/parkDayService';
+} from '../services/parks/parkDayService';
 import { selectCurrentPasses } from './passSelectors';
 import {
   selectCachedParkDays,

@@ -1,4 +1,4 @@
-import { RuleError } from '../services/ruleError';
+import { RuleError } from '../services/records/ruleError';
 import { updateSettings } from './commitThunks';
 import { selectLocationPermission, selectSettings } from './selectors';
 import {

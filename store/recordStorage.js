@@ -1,12 +1,12 @@
 // Reads and writes the user's records. docs/formats.md describes the layout.
 import * as v from 'valibot';
-import { indexLedgers } from '../services/ledgerService';
+import { indexLedgers } from '../services/records/ledgerService';
 import {
   DeliveryLogSchema,
   LedgerOutlineSchema,
   LedgerSchema,
   SettingsSchema,
-} from '../services/recordSchemas';
+} from '../services/records/recordSchemas';
 
 const STORE_VERSION = 1;
 const KEY_PREFIX = 'records:';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
 import { MINUTE_MS } from '../../functions/contract/calendarDates';
-import * as chartService from '../../services/chartService';
+import * as chartService from '../../services/payback/chartService';
 import { savePass } from '../../store/ledgerThunks';
 import { buildPassFields } from '../support/builders';
 import { pressControl, renderApp } from '../support/renderApp';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addNight, savePass } from '../../store/ledgerThunks';
-import { purchasePro } from '../../store/planThunks';
+import { purchasePro } from '../../store/subscriptionThunks';
 import { buildPassFields, EVENT_PASS_FIELDS, TODAY } from '../support/builders';
 import { pressControl, renderApp } from '../support/renderApp';
 import { launchPhone } from '../support/testPhone';

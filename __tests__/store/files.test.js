@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { parseBackup } from '../../services/backupService';
-import { getRecoveredCents } from '../../services/paybackService';
-import { readSheet } from '../../services/sheetService';
+import { parseBackup } from '../../services/backup/backupService';
+import { getRecoveredCents } from '../../services/payback/paybackService';
+import { readSheet } from '../../services/spreadsheets/spreadsheetService';
 import {
   pickBackup,
   restoreBackup,
   shareBackup,
 } from '../../store/backupThunks';
-import { commitImport, previewImport } from '../../store/sheetThunks';
+import { commitImport, previewImport } from '../../store/spreadsheetThunks';
 import { logVisits, savePass } from '../../store/ledgerThunks';
 import { selectIsPro } from '../../store/selectors';
 import { buildPassFields, buildVisit } from '../support/builders';

@@ -1,8 +1,8 @@
-import { parseBackup } from '../../services/backupService';
+import { parseBackup } from '../../services/backup/backupService';
 import { updateSettings } from '../../store/commitThunks';
 import { restoreBackup, shareRawData } from '../../store/backupThunks';
 import { deletePass, logVisits, savePass } from '../../store/ledgerThunks';
-import { purchasePro } from '../../store/planThunks';
+import { purchasePro } from '../../store/subscriptionThunks';
 import { StorageWriteError } from '../../store/recordStorage';
 import { selectHasCatalog, selectLoadStatus } from '../../store/selectors';
 import { eraseAllData, loadStore } from '../../store/storageThunks';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { addDays } from '../../functions/contract/calendarDates';
-import { applyRedemption } from '../../services/redemptionService';
-import { applyVisit } from '../../services/visitService';
+import { applyRedemption } from '../../services/perks/redemptionService';
+import { applyVisit } from '../../services/visits/visitService';
 import {
   buildContext,
   buildLedger,

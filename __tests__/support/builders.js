@@ -1,5 +1,8 @@
 import { toTimestamp } from '../../functions/contract/parkTime';
-import { createLedger, indexLedgers } from '../../services/ledgerService';
+import {
+  createLedger,
+  indexLedgers,
+} from '../../services/records/ledgerService';
 import { createDefaultRecords } from '../../store/recordsSlice';
 import { catalog } from './testCatalog';
 

@@ -1,5 +1,5 @@
 import { listDates } from '../../functions/contract/calendarDates';
-import { indexCatalog } from '../../services/catalogService';
+import { indexCatalog } from '../../services/catalog/catalogService';
 
 const createPark = (id, resortId, name, gatePriceCents, fields) => ({
   id,

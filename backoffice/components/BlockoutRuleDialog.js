@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import ButtonRow from '../../components/ButtonRow';
-import CheckboxGroup from '../../components/CheckboxGroup';
-import Dialog from '../../components/Dialog';
-import PillButton from '../../components/PillButton';
+import ButtonRow from '../../components/common/ButtonRow';
+import CheckboxGroup from '../../components/common/CheckboxGroup';
+import Dialog from '../../components/common/Dialog';
+import PillButton from '../../components/common/PillButton';
 import { parseRule } from '../services/blockoutService';
 import TimeField from './TimeField';
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Chip from '../../components/Chip';
+import Chip from '../../components/common/Chip';
 import { layout } from '../../theme';
 import { toggleItem } from '../../utils/collections';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import AppText from '../../components/AppText';
-import ButtonRow from '../../components/ButtonRow';
-import Dialog from '../../components/Dialog';
-import PillButton from '../../components/PillButton';
+import AppText from '../../components/common/AppText';
+import ButtonRow from '../../components/common/ButtonRow';
+import Dialog from '../../components/common/Dialog';
+import PillButton from '../../components/common/PillButton';
 
 /** A button that asks first. The dialog's own button repeats its `label`. */
 const ConfirmButton = ({

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import Field from '../../components/Field';
-import MonthGrid from '../../components/MonthGrid';
+import AppText from '../../components/common/AppText';
+import Card from '../../components/common/Card';
+import Field from '../../components/common/Field';
+import MonthGrid from '../../components/common/MonthGrid';
 import { getMonthStart } from '../../functions/contract/calendarDates';
 import { colors, sizes, spacing } from '../../theme';
 import {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import ButtonRow from '../../components/ButtonRow';
-import Dialog from '../../components/Dialog';
-import PillButton from '../../components/PillButton';
-import { parseTime } from '../../functions/contract/timeSpellings';
+import ButtonRow from '../../components/common/ButtonRow';
+import Dialog from '../../components/common/Dialog';
+import PillButton from '../../components/common/PillButton';
+import { parseTime } from '../../functions/contract/timeParser';
 import { formatTime } from '../../utils/dateFormats';
 import { TIME_MESSAGE } from '../services/fieldKinds';
 import {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import Card from '../../components/Card';
-import Field from '../../components/Field';
-import TextField from '../../components/TextField';
+import Card from '../../components/common/Card';
+import Field from '../../components/common/Field';
+import TextField from '../../components/common/TextField';
 
 const PART_LABELS = {
   lat: 'Latitude',

@@ -1,5 +1,5 @@
-import ListRow from '../../components/ListRow';
-import Notice from '../../components/Notice';
+import ListRow from '../../components/common/ListRow';
+import Notice from '../../components/common/Notice';
 import { getHoursExceptionId } from '../../functions/contract/recordTypes';
 import { statusColors } from '../../theme';
 import { formatCount } from '../../utils/text';

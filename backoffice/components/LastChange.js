@@ -1,4 +1,4 @@
-import AppText from '../../components/AppText';
+import AppText from '../../components/common/AppText';
 import { describeLastChange } from '../services/recordLabels';
 
 /** Draws nothing for a record that has never been saved. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import LinkButton from '../../components/LinkButton';
-import ListCard from '../../components/ListCard';
-import SectionTitle from '../../components/SectionTitle';
+import LinkButton from '../../components/common/LinkButton';
+import ListCard from '../../components/common/ListCard';
+import SectionTitle from '../../components/common/SectionTitle';
 import { formatCount } from '../../utils/text';
 
 const INITIAL_ROW_COUNT = 5;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Touchable from '../../components/Touchable';
+import AppText from '../../components/common/AppText';
+import Touchable from '../../components/common/Touchable';
 import { colors, radii } from '../../theme';
 import { formatLongDate, getDayOfMonth } from '../../utils/dateFormats';
 

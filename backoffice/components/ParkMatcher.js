@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import SelectField from '../../components/SelectField';
+import AppText from '../../components/common/AppText';
+import Card from '../../components/common/Card';
+import SelectField from '../../components/common/SelectField';
 import { spacing } from '../../theme';
 
 // More distinct names than this means that the column does not hold parks.

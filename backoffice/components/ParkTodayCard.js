@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Badge from '../../components/Badge';
-import Card from '../../components/Card';
-import LinkButton from '../../components/LinkButton';
+import AppText from '../../components/common/AppText';
+import Badge from '../../components/common/Badge';
+import Card from '../../components/common/Card';
+import LinkButton from '../../components/common/LinkButton';
 import { layout, spacing } from '../../theme';
 import { describeHours } from '../services/recordLabels';
 import { CROWD_LABELS } from '../services/todayService';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Badge from '../../components/Badge';
-import Card from '../../components/Card';
-import Icon from '../../components/Icon';
+import AppText from '../../components/common/AppText';
+import Badge from '../../components/common/Badge';
+import Card from '../../components/common/Card';
+import Icon from '../../components/common/Icon';
 import { colors, layout, spacing } from '../../theme';
 import LastChange from './LastChange';
 

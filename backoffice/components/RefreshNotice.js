@@ -1,4 +1,4 @@
-import Notice from '../../components/Notice';
+import Notice from '../../components/common/Notice';
 
 /** Draws nothing while the last refresh succeeded. */
 const RefreshNotice = ({ workspace: { refreshError, refresh } }) =>

@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
-import Icon from '../../components/Icon';
-import IconButton from '../../components/IconButton';
+import Icon from '../../components/common/Icon';
+import IconButton from '../../components/common/IconButton';
 import {
   colors,
   inputBox,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import Icon from '../../components/Icon';
+import AppText from '../../components/common/AppText';
+import Card from '../../components/common/Card';
+import Icon from '../../components/common/Icon';
 import { colors, radii, spacing } from '../../theme';
 
 const Tile = ({

@@ -1,5 +1,5 @@
-import TextField from '../../components/TextField';
-import { parseTime } from '../../functions/contract/timeSpellings';
+import TextField from '../../components/common/TextField';
+import { parseTime } from '../../functions/contract/timeParser';
 import { formatTime } from '../../utils/dateFormats';
 
 /** Shows how shorthand such as "5" or "17:00" is being read. */

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import CheckboxRow from '../../components/CheckboxRow';
-import Field from '../../components/Field';
-import LinkButton from '../../components/LinkButton';
-import ListCard from '../../components/ListCard';
+import CheckboxRow from '../../components/common/CheckboxRow';
+import Field from '../../components/common/Field';
+import LinkButton from '../../components/common/LinkButton';
+import ListCard from '../../components/common/ListCard';
 import { layout, spacing } from '../../theme';
 import { WEEKDAY_NAMES } from '../../utils/dateFormats';
 import TimeField from './TimeField';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import EmptyState from '../../components/EmptyState';
-import ScreenFrame from '../../components/ScreenFrame';
-import ScrollBody from '../../components/ScrollBody';
+import EmptyState from '../../components/common/EmptyState';
+import ScreenFrame from '../../components/common/ScreenFrame';
+import ScrollBody from '../../components/common/ScrollBody';
 import { useWorkspace } from '../hooks/useWorkspace';
 import BlockoutFormScreen from '../screens/BlockoutFormScreen';
 import RecordFormScreen from '../screens/RecordFormScreen';

@@ -1,7 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCallback, useState } from 'react';
-import Snackbar from '../../components/Snackbar';
+import Snackbar from '../../components/common/Snackbar';
 import { WorkspaceContext } from '../context/WorkspaceContext';
 import { useServerWorkspace } from '../hooks/useServerWorkspace';
 import AttentionScreen from '../screens/AttentionScreen';

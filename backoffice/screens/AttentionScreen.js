@@ -1,10 +1,10 @@
 import { Fragment } from 'react';
-import EmptyState from '../../components/EmptyState';
-import ListCard from '../../components/ListCard';
-import ListRow from '../../components/ListRow';
-import ScreenFrame from '../../components/ScreenFrame';
-import ScrollBody from '../../components/ScrollBody';
-import SectionTitle from '../../components/SectionTitle';
+import EmptyState from '../../components/common/EmptyState';
+import ListCard from '../../components/common/ListCard';
+import ListRow from '../../components/common/ListRow';
+import ScreenFrame from '../../components/common/ScreenFrame';
+import ScrollBody from '../../components/common/ScrollBody';
+import SectionTitle from '../../components/common/SectionTitle';
 import RefreshNotice from '../components/RefreshNotice';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { listAttentionSections } from '../services/attentionService';

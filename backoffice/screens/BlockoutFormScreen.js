@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import DateField from '../../components/DateField';
-import Field from '../../components/Field';
-import FormFrame from '../../components/FormFrame';
-import LinkButton from '../../components/LinkButton';
-import SelectField from '../../components/SelectField';
+import DateField from '../../components/common/DateField';
+import Field from '../../components/common/Field';
+import FormFrame from '../../components/common/FormFrame';
+import LinkButton from '../../components/common/LinkButton';
+import SelectField from '../../components/common/SelectField';
 import { statusColors } from '../../theme';
 import { listUnique } from '../../utils/collections';
 import BlockoutRuleDialog from '../components/BlockoutRuleDialog';

@@ -1,10 +1,10 @@
-import Card from '../../components/Card';
-import FormFrame from '../../components/FormFrame';
-import IconButton from '../../components/IconButton';
-import ListRow from '../../components/ListRow';
-import Notice from '../../components/Notice';
-import PillButton from '../../components/PillButton';
-import TextField from '../../components/TextField';
+import Card from '../../components/common/Card';
+import FormFrame from '../../components/common/FormFrame';
+import IconButton from '../../components/common/IconButton';
+import ListRow from '../../components/common/ListRow';
+import Notice from '../../components/common/Notice';
+import PillButton from '../../components/common/PillButton';
+import TextField from '../../components/common/TextField';
 import { formatCount } from '../../utils/text';
 import HoursPreview from '../components/HoursPreview';
 import { useHoursImport } from '../hooks/useHoursImport';

@@ -1,6 +1,6 @@
-import EmptyState from '../../components/EmptyState';
-import PillButton from '../../components/PillButton';
-import ScrollBody from '../../components/ScrollBody';
+import EmptyState from '../../components/common/EmptyState';
+import PillButton from '../../components/common/PillButton';
+import ScrollBody from '../../components/common/ScrollBody';
 
 const PageFailureScreen = ({ onRetry }) => (
   <ScrollBody>

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import AppText from '../../components/AppText';
-import ButtonRow from '../../components/ButtonRow';
-import FormFrame from '../../components/FormFrame';
-import Notice from '../../components/Notice';
-import PillButton from '../../components/PillButton';
+import AppText from '../../components/common/AppText';
+import ButtonRow from '../../components/common/ButtonRow';
+import FormFrame from '../../components/common/FormFrame';
+import Notice from '../../components/common/Notice';
+import PillButton from '../../components/common/PillButton';
 import ConfirmButton from '../components/ConfirmButton';
 import LastChange from '../components/LastChange';
 import RecordField from '../components/RecordField';

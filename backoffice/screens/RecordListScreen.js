@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
-import EmptyState from '../../components/EmptyState';
-import ListBody from '../../components/ListBody';
-import PillButton from '../../components/PillButton';
-import ScreenFrame from '../../components/ScreenFrame';
+import EmptyState from '../../components/common/EmptyState';
+import ListBody from '../../components/common/ListBody';
+import PillButton from '../../components/common/PillButton';
+import ScreenFrame from '../../components/common/ScreenFrame';
 import RecordRow from '../components/RecordRow';
 import RefreshNotice from '../components/RefreshNotice';
 import SearchBar from '../components/SearchBar';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import EmptyState from '../../components/EmptyState';
-import PillButton from '../../components/PillButton';
-import ScreenFrame from '../../components/ScreenFrame';
-import ScrollBody from '../../components/ScrollBody';
-import TextField from '../../components/TextField';
+import EmptyState from '../../components/common/EmptyState';
+import PillButton from '../../components/common/PillButton';
+import ScreenFrame from '../../components/common/ScreenFrame';
+import ScrollBody from '../../components/common/ScrollBody';
+import TextField from '../../components/common/TextField';
 
 const SignInScreen = ({ error, isBusy, onSignIn }) => {
   const [key, setKey] = useState('');

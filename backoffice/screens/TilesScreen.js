@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import IconButton from '../../components/IconButton';
-import ScreenFrame from '../../components/ScreenFrame';
-import ScrollBody from '../../components/ScrollBody';
+import AppText from '../../components/common/AppText';
+import IconButton from '../../components/common/IconButton';
+import ScreenFrame from '../../components/common/ScreenFrame';
+import ScrollBody from '../../components/common/ScrollBody';
 import { colors, spacing, statusColors } from '../../theme';
 import { sumBy } from '../../utils/collections';
 import { formatWeekdayDate } from '../../utils/dateFormats';

@@ -1,10 +1,10 @@
 import { Fragment, useState } from 'react';
-import AppText from '../../components/AppText';
-import ConfirmDialog from '../../components/ConfirmDialog';
-import EmptyState from '../../components/EmptyState';
-import ScreenFrame from '../../components/ScreenFrame';
-import ScrollBody from '../../components/ScrollBody';
-import SectionTitle from '../../components/SectionTitle';
+import AppText from '../../components/common/AppText';
+import ConfirmDialog from '../../components/common/ConfirmDialog';
+import EmptyState from '../../components/common/EmptyState';
+import ScreenFrame from '../../components/common/ScreenFrame';
+import ScrollBody from '../../components/common/ScrollBody';
+import SectionTitle from '../../components/common/SectionTitle';
 import { buildParkDay } from '../../functions/contract/parkDays';
 import { groupBy } from '../../utils/collections';
 import { formatWeekdayDate } from '../../utils/dateFormats';

@@ -4,7 +4,7 @@ import {
   compareDates,
   isValidDate,
 } from '../../functions/contract/calendarDates';
-import { parseTime } from '../../functions/contract/timeSpellings';
+import { parseTime } from '../../functions/contract/timeParser';
 import { groupBy } from '../../utils/collections';
 import { formatTime } from '../../utils/dateFormats';
 import { formatList } from '../../utils/text';

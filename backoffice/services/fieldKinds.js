@@ -2,7 +2,7 @@
 // `fromInput(input, reportError)` turns it back. `reportError` takes a message and, for
 // a part of the field, its sub-path. Blank input is undefined; the schema decides if it may be.
 import { isValidDate } from '../../functions/contract/calendarDates';
-import { parseTime } from '../../functions/contract/timeSpellings';
+import { parseTime } from '../../functions/contract/timeParser';
 import { formatTime, WEEKDAY_NAMES } from '../../utils/dateFormats';
 import { formatAmount, parseMoney } from '../../utils/money';
 

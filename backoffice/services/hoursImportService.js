@@ -1,6 +1,6 @@
 import { readCsvRows } from '../../functions/contract/csvRows';
 import { CsvError } from '../../functions/contract/csvTable';
-import { readDateColumn } from '../../functions/contract/dateSpellings';
+import { readDateColumn } from '../../functions/contract/dateParser';
 import {
   findRuleErrors,
   MAX_CHANGE_COUNT,
@@ -10,7 +10,7 @@ import {
   PARK_COLUMN_NAMES,
 } from '../../functions/contract/parkNames';
 import { getHoursExceptionId } from '../../functions/contract/recordTypes';
-import { parseTime } from '../../functions/contract/timeSpellings';
+import { parseTime } from '../../functions/contract/timeParser';
 import { groupBy, listUnique } from '../../utils/collections';
 import { formatCount } from '../../utils/text';
 

@@ -2,10 +2,10 @@ import { parseISO } from 'date-fns/parseISO';
 import { DAY_MS, MINUTE_MS } from '../contract/calendarDates.js';
 import { readCsvRows } from '../contract/csvRows.js';
 import { CsvError } from '../contract/csvTable.js';
-import { readDateColumn } from '../contract/dateSpellings.js';
+import { readDateColumn } from '../contract/dateParser.js';
 import { PARK_COLUMN_NAMES } from '../contract/parkNames.js';
 import { getParkDate, getParkTime } from '../contract/parkTime.js';
-import { parseTime } from '../contract/timeSpellings.js';
+import { parseTime } from '../contract/timeParser.js';
 import { MAX_RIDE_NAME_LENGTH } from './readingService.js';
 
 const COLUMN_NAMES = {

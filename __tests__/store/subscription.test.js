@@ -1,0 +1,73 @@
+import {
+  deleteEntry,
+  editVisit,
+  logVisits,
+  savePass,
+  undoDeleteEntry,
+} from '../../store/ledgerThunks';
+import { purchasePro, restorePurchase } from '../../store/subscriptionThunks';
+import { selectIsPro } from '../../store/selectors';
+import { buildPassFields, buildVisit } from '../support/builders';
+import { launchPhone } from '../support/testPhone';
+
+jest.useFakeTimers();
+
+test.each(['refused', 'cancelled'])(
+  'a %s purchase leaves the plan unchanged',
+  async purchaseOutcome => {
+    const phone = await launchPhone({ deviceState: { purchaseOutcome } });
+    await expect(phone.dispatch(purchasePro())).rejects.toThrow(
+      /hasn’t changed/,
+    );
+    expect(phone.select(selectIsPro)).toBe(false);
+  },
+);
+
+test('restoring without a purchase is refused', async () => {
+  const phone = await launchPhone();
+  await expect(phone.dispatch(restorePurchase())).rejects.toThrow(
+    /no active Pro purchase/,
+  );
+});
+
+test('Pro ends after a year without a restart', async () => {
+  const phone = await launchPhone();
+  await phone.dispatch(purchasePro());
+  await phone.setClock('2027-10-01', '11:59');
+  expect(phone.select(selectIsPro)).toBe(true);
+  await phone.setClock('2027-10-01', '12:00');
+  expect(phone.select(selectIsPro)).toBe(false);
+});
+
+describe('a second pass after Pro lapses', () => {
+  const visit = buildVisit({ passId: 'second' });
+  let phone;
+
+  beforeEach(async () => {
+    phone = await launchPhone();
+    await phone.dispatch(purchasePro());
+    await phone.dispatch(savePass(buildPassFields()));
+    await phone.dispatch(savePass(buildPassFields({ id: 'second' })));
+    await phone.dispatch(logVisits([visit]));
+    await phone.adapters.billing.lapsePlan();
+  });
+
+  test.each([
+    ['a visit', logVisits([buildVisit({ passId: 'second' })])],
+    [
+      'a family visit',
+      logVisits([buildVisit(), buildVisit({ passId: 'second' })]),
+    ],
+    ['an edit', editVisit({ ...visit, date: '2026-10-02' })],
+    ['an undo', undoDeleteEntry(buildVisit({ passId: 'second' }))],
+  ])('refuses %s', async (_name, thunk) => {
+    await expect(phone.dispatch(thunk)).rejects.toMatchObject({
+      requiresPro: true,
+    });
+  });
+
+  test('allows a delete', async () => {
+    await phone.dispatch(deleteEntry(visit));
+    expect(phone.getRecords().ledgers.second.visits).toEqual([]);
+  });
+});

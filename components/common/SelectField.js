@@ -1,0 +1,111 @@
+import { Picker } from '@react-native-picker/picker';
+import { memo, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import {
+  colors,
+  inputBox,
+  layout,
+  sizes,
+  statusColors,
+  typography,
+} from '../../theme';
+import AppText from './AppText';
+import Field from './Field';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/**
+ * `options` are { value, label } with string values; '' is no selection. `onConfirm`
+ * fires once a choice is final: the iOS wheel calls `onChange` wherever it pauses.
+ */
+const SelectField = ({
+  label,
+  value,
+  options,
+  placeholder,
+  hint,
+  error,
+  onChange,
+  onConfirm,
+}) => {
+  const [isExpanded, setIsExpanded] = useState(false);
+  // iOS renders a tall wheel, so there it stays collapsed behind the chosen value.
+  const isCollapsible = Platform.OS === 'ios';
+  const items =
+    placeholder && !options.some(option => option.value === value)
+      ? [{ value: '', label: placeholder }, ...options]
+      : options;
+  const selectedLabel = (items.find(item => item.value === value) ?? items[0])
+    ?.label;
+
+  const changeValue = selectedValue => {
+    // Android also reports a tap on the option that is already selected.
+    if (selectedValue === value) {
+      return;
+    }
+    onChange(selectedValue);
+    if (!isCollapsible) {
+      onConfirm?.(selectedValue);
+    }
+  };
+
+  const toggleWheel = () => {
+    setIsExpanded(!isExpanded);
+    if (isExpanded) {
+      onConfirm?.(value);
+    }
+  };
+
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View style={[inputBox, error && styles.invalid]}>
+        {isCollapsible && (
+          <Touchable
+            label={`${label}: ${selectedLabel}`}
+            aria-expanded={isExpanded}
+            onPress={toggleWheel}
+            style={[layout.row, styles.summary]}
+          >
+            <AppText variant="input" style={layout.fill}>
+              {selectedLabel}
+            </AppText>
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+          </Touchable>
+        )}
+        {(isExpanded || !isCollapsible) && (
+          <Picker
+            accessibilityLabel={label}
+            prompt={label}
+            selectedValue={value}
+            onValueChange={changeValue}
+            dropdownIconColor={colors.text}
+            itemStyle={styles.item}
+            style={[styles.item, styles.picker]}
+          >
+            {items.map(item => (
+              <Picker.Item
+                key={item.value}
+                value={item.value}
+                label={item.label}
+                fontFamily={typography.input.fontFamily}
+              />
+            ))}
+          </Picker>
+        )}
+      </View>
+    </Field>
+  );
+};
+
+const styles = StyleSheet.create({
+  invalid: { borderColor: statusColors.error.onDark },
+  summary: { minHeight: sizes.control - 2 },
+  item: { ...typography.input, color: colors.text },
+  picker: {
+    minHeight: sizes.control - 2,
+    borderWidth: 0,
+    backgroundColor: colors.card,
+  },
+});
+
+export default memo(SelectField);

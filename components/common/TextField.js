@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import {
+  colors,
+  inputBox,
+  sizes,
+  spacing,
+  statusColors,
+  typography,
+} from '../../theme';
+import AppText from './AppText';
+import Field from './Field';
+
+const TextField = ({ label, hint, error, prefix, onChange, ...inputProps }) => {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          error && styles.invalid,
+        ]}
+      >
+        {prefix && (
+          <AppText variant="input" color={colors.textMuted} aria-hidden>
+            {prefix}
+          </AppText>
+        )}
+        <TextInput
+          aria-label={label}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.textFaint}
+          selectionColor={colors.sage}
+          onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+          {...inputProps}
+        />
+      </View>
+    </Field>
+  );
+};
+
+const styles = StyleSheet.create({
+  box: {
+    ...inputBox,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tiny,
+  },
+  focused: { borderColor: colors.text },
+  invalid: { borderColor: statusColors.error.onDark },
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control - 2,
+    padding: 0,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 84,
+    paddingVertical: spacing.gap,
+    textAlignVertical: 'top',
+  },
+});
+
+export default TextField;

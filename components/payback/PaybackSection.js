@@ -1,0 +1,32 @@
+import { formatMoney } from '../../utils/money';
+import AmountRow from '../common/AmountRow';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import PaybackChart from './PaybackChart';
+import SectionTitle from '../common/SectionTitle';
+
+const PaybackSection = ({
+  summary: { pass, payback, outlook },
+  chart,
+  sources,
+}) => (
+  <>
+    <SectionTitle title="Payback" detail={`${payback.percent}% of the price`} />
+    <Card>
+      <PaybackChart
+        chart={chart}
+        description={`Payback chart. The value recovered has reached ${formatMoney(payback.recoveredCents)}, against a price of ${formatMoney(pass.pricePaid)}. ${outlook}`}
+      />
+    </Card>
+    {sources.length > 0 && (
+      <Card>
+        <AppText variant="cardTitle">Where it came from</AppText>
+        {sources.map(source => (
+          <AmountRow key={source.label} {...source} />
+        ))}
+      </Card>
+    )}
+  </>
+);
+
+export default PaybackSection;

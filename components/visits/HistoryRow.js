@@ -1,0 +1,79 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Swipeable } from 'react-native-gesture-handler';
+import { colors, radii, spacing, statusColors } from '../../theme';
+import { formatShortWeekday, getDayOfMonth } from '../../utils/dateFormats';
+import { formatMoney } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
+import AppText from '../common/AppText';
+import EntryRow from './EntryRow';
+import Icon from '../common/Icon';
+import Touchable from '../common/Touchable';
+
+const DELETE_DISTANCE = 96;
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+const renderDeleteBackground = () => (
+  <View aria-hidden style={styles.deleteBackground}>
+    <Icon name="trash" color={colors.ink} />
+    <AppText variant="label" color={colors.ink}>
+      Delete
+    </AppText>
+  </View>
+);
+
+const HistoryRow = ({ entry, onOpen, onDelete }) => {
+  // A swipe can end with the pointer still on the row, which would also count as a press.
+  const isSwiping = useRef(false);
+  return (
+    <Swipeable
+      rightThreshold={DELETE_DISTANCE}
+      renderRightActions={renderDeleteBackground}
+      containerStyle={styles.container}
+      childrenContainerStyle={styles.surface}
+      onSwipeableOpenStartDrag={() => {
+        isSwiping.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwiping.current = false;
+      }}
+      onSwipeableOpen={(_direction, swipeable) => {
+        swipeable.close();
+        onDelete();
+      }}
+    >
+      <Touchable
+        label={joinDetails([
+          `${formatShortWeekday(entry.date)} ${getDayOfMonth(entry.date)}`,
+          entry.title,
+          entry.detail,
+          entry.note,
+          `${formatMoney(entry.cents)} saved`,
+        ])}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={onDelete}
+        onPress={() => !isSwiping.current && onOpen()}
+        style={styles.row}
+      >
+        <EntryRow entry={entry} />
+      </Touchable>
+    </Swipeable>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { marginTop: spacing.small, borderRadius: radii.medium },
+  surface: { backgroundColor: colors.card },
+  row: { padding: spacing.gap },
+  deleteBackground: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.small,
+    padding: spacing.gutter,
+    backgroundColor: statusColors.error.onDark,
+  },
+});
+
+export default HistoryRow;

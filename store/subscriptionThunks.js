@@ -1,0 +1,43 @@
+import { hasPro, PRO_PRODUCT_ID } from '../services/passes/subscriptionService';
+import { rejectWithMessage, RuleError } from '../services/records/ruleError';
+import { updateSettings } from './commitThunks';
+
+export const storePlan = ({ plan, proExpiresAt }) =>
+  updateSettings({ plan, proExpiresAt: proExpiresAt ?? null });
+
+/** Where billing cannot be reached, the stored copy of the plan stands. */
+export const syncPlan =
+  () =>
+  async (dispatch, _getState, { billing }) => {
+    const subscription = await billing?.getPlan().catch(() => null);
+    if (subscription) {
+      await dispatch(storePlan(subscription));
+    }
+  };
+
+export const purchasePro =
+  () =>
+  async (dispatch, _getState, { billing }) => {
+    const subscription = await billing.purchase(PRO_PRODUCT_ID).catch(error => {
+      const outcome =
+        error.code === 'cancelled' ? 'was cancelled' : 'didn’t go through';
+      throw new RuleError(`The purchase ${outcome}. Your plan hasn’t changed.`);
+    });
+    await dispatch(storePlan(subscription));
+  };
+
+export const restorePurchase =
+  () =>
+  async (dispatch, _getState, { billing, clock }) => {
+    const subscription = await billing
+      .restore()
+      .catch(
+        rejectWithMessage(
+          'The purchase couldn’t be restored. Your plan hasn’t changed.',
+        ),
+      );
+    if (!hasPro(subscription, clock.now())) {
+      throw new RuleError('There is no active Pro purchase to restore.');
+    }
+    await dispatch(storePlan(subscription));
+  };
