@@ -35,14 +35,39 @@ const CLIENT_LAYERS = {
   backoffice: ['components', 'reactNativeWeb.config.mjs'],
 };
 
+const IMPORT_MESSAGE =
+  'docs/architecture.md lists what each directory may import.';
+
 const createZone = (target, allowedPaths) => ({
   target,
   from: '.',
   except: [...new Set([target, 'node_modules', ...allowedPaths])],
-  message: 'docs/architecture.md lists what each directory may import.',
+  message: IMPORT_MESSAGE,
 });
 
+// A folder of services/ or components/ may import only from the rows above its own.
+const FOLDER_ROWS = [
+  ['common'],
+  ['catalog', 'records'],
+  ['passes'],
+  ['perks', 'parks'],
+  ['visits'],
+  ['nights', 'payback', 'reminders'],
+  ['backup', 'spreadsheets'],
+];
+
+const listFolderZones = layer =>
+  FOLDER_ROWS.flatMap((folders, rowIndex) =>
+    folders.map(folder => ({
+      target: `${layer}/${folder}`,
+      from: layer,
+      except: [folder, ...FOLDER_ROWS.slice(0, rowIndex).flat()],
+      message: IMPORT_MESSAGE,
+    })),
+  );
+
 const zones = [
+  ...['services', 'components'].flatMap(listFolderZones),
   ...Object.entries(CLIENT_LAYERS).map(([layer, allowedPaths]) =>
     createZone(layer, [...allowedPaths, ...OPEN_TO_CLIENTS]),
   ),
@@ -69,6 +94,7 @@ export default [
   {
     ignores: [
       '.dev/',
+      '__tests__/fixtures/',
       'android/',
       'ios/',
       'build/',

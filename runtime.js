@@ -2,12 +2,12 @@ import { createCatalogRepository } from './repositories/catalogRepository';
 import { createHttpClient } from './repositories/httpClient';
 import { createInstallRepository } from './repositories/installRepository';
 import { createStore } from './store/createStore';
-import { runUnattended } from './store/attemptThunks';
+import { runInBackground } from './store/attemptThunks';
 import {
   checkOnProperty,
   showPushedEarlyClose,
 } from './store/notificationThunks';
-import { storePlan } from './store/subscriptionThunks';
+import { storeSubscription } from './store/subscriptionThunks';
 import { loadStore } from './store/storageThunks';
 import { clockTicked, pendingLinkChanged } from './store/transientSlice';
 
@@ -32,13 +32,13 @@ export const createRuntime = adapters => {
   clock.subscribe(readClock);
   notifications.onPress(link => dispatch(pendingLinkChanged(link)));
   location.onWake(position =>
-    dispatch(runUnattended(checkOnProperty(position))),
+    dispatch(runInBackground(checkOnProperty(position))),
   );
   billing?.onChange(subscription =>
-    dispatch(runUnattended(storePlan(subscription))),
+    dispatch(runInBackground(storeSubscription(subscription))),
   );
   push?.onEarlyClose(earlyClose =>
-    dispatch(runUnattended(showPushedEarlyClose(earlyClose))),
+    dispatch(runInBackground(showPushedEarlyClose(earlyClose))),
   );
 
   return { adapters, store };

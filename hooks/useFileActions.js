@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { pickBackup, shareBackup } from '../store/backupThunks';
-import { pickSheet, shareHistory } from '../store/spreadsheetThunks';
+import { pickSpreadsheet, shareHistory } from '../store/spreadsheetThunks';
 import { waitForDelay } from '../utils/tasks';
 import { useAction } from './useAction';
 
@@ -33,6 +33,6 @@ export const useFileActions = () => {
     backUp: createAction(shareBackup),
     restoreBackup: createAction(pickBackup, 'RestoreBackup'),
     exportHistory: createAction(shareHistory),
-    importVisits: createAction(pickSheet, 'ImportVisits'),
+    importVisits: createAction(pickSpreadsheet, 'ImportVisits'),
   };
 };

@@ -24,7 +24,7 @@ import { createPassOption } from '../services/payback/paybackPresenter';
 import { listWritablePasses } from '../services/passes/subscriptionService';
 import {
   listColumnOptions,
-  SHEET_COLUMNS,
+  SPREADSHEET_COLUMNS,
 } from '../services/spreadsheets/spreadsheetService';
 import { commitImport } from '../store/spreadsheetThunks';
 import { selectContext } from '../store/selectors';
@@ -34,7 +34,7 @@ import { formatLongDate } from '../utils/dateFormats';
 import { formatMoney, groupDigits } from '../utils/money';
 import { formatCount } from '../utils/text';
 
-const COLUMNS = Object.entries(SHEET_COLUMNS).map(([key, [label]]) => ({
+const COLUMNS = Object.entries(SPREADSHEET_COLUMNS).map(([key, [label]]) => ({
   key,
   label,
 }));

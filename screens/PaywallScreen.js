@@ -4,7 +4,7 @@ import AppText from '../components/common/AppText';
 import LinkButton from '../components/common/LinkButton';
 import Notice from '../components/common/Notice';
 import PillButton from '../components/common/PillButton';
-import PlanCard from '../components/passes/SubscriptionCard';
+import SubscriptionCard from '../components/passes/SubscriptionCard';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
 import { useAdapters } from '../hooks/useAdapters';
@@ -99,13 +99,17 @@ const PaywallScreen = ({ navigation }) => {
         <AppText variant="title" color={colors.sage}>
           More passes. More nights in the fog.
         </AppText>
-        <PlanCard
+        <SubscriptionCard
           name="Pro"
           features={PRO_FEATURES}
           isCurrent={isPro}
           isHighlighted
         />
-        <PlanCard name="Free" features={FREE_FEATURES} isCurrent={!isPro} />
+        <SubscriptionCard
+          name="Free"
+          features={FREE_FEATURES}
+          isCurrent={!isPro}
+        />
         <AppText variant="caption">
           Pro runs for a year. If it ends, every pass stays here to read and
           export, and your oldest annual pass keeps taking new logs.

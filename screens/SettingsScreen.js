@@ -32,7 +32,7 @@ import { eraseAllData } from '../store/storageThunks';
 import { colors } from '../theme';
 import { formatTimestamp } from '../utils/dateFormats';
 
-const describePlan = (isPro, { proExpiresAt }) => {
+const describeSubscription = (isPro, { proExpiresAt }) => {
   if (isPro) {
     return `Unlimited passes and event passes${proExpiresAt ? `, through ${formatTimestamp(proExpiresAt)}` : ''}.`;
   }
@@ -66,7 +66,7 @@ const SettingsScreen = ({ navigation }) => {
           <AppText variant="heading">
             {isPro ? 'Pro plan' : 'Free plan'}
           </AppText>
-          <AppText>{describePlan(isPro, settings)}</AppText>
+          <AppText>{describeSubscription(isPro, settings)}</AppText>
           <ButtonRow>
             {!isPro && (
               <PillButton

@@ -27,7 +27,7 @@ export const attemptThunk =
   };
 
 /** Runs a thunk that no screen waits for, and reports its failure. */
-export const runUnattended =
+export const runInBackground =
   thunk =>
   (dispatch, _getState, { crashReports }) =>
     dispatch(thunk).catch(error => crashReports.captureError(error));

@@ -1,16 +1,16 @@
-import { runUnattended } from './attemptThunks';
+import { runInBackground } from './attemptThunks';
 import { refreshParkData } from './catalogThunks';
 import { checkOnProperty } from './notificationThunks';
 import { refreshPermissions } from './permissionThunks';
-import { syncPlan } from './subscriptionThunks';
+import { syncSubscription } from './subscriptionThunks';
 
 /** Reads again whatever can change outside the app. */
 export const refreshExternalState = () => dispatch =>
   Promise.all(
     [
       refreshParkData(),
-      syncPlan(),
+      syncSubscription(),
       refreshPermissions(),
       checkOnProperty(),
-    ].map(thunk => dispatch(runUnattended(thunk))),
+    ].map(thunk => dispatch(runInBackground(thunk))),
   );

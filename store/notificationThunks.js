@@ -7,7 +7,7 @@ import {
   createVisitReminder,
   getAlertTimes,
   isEarlyCloseRelevant,
-  planNotifications,
+  buildNotificationSchedule,
   wasAlertDelivered,
 } from '../services/reminders/reminderService';
 import { findById, listUnique } from '../utils/collections';
@@ -16,7 +16,7 @@ import { getChangeContext, selectLoadStatus } from './selectors';
 import { loadStore } from './storageThunks';
 
 const NOTIFICATION_FIELDS = ['title', 'body', 'link', 'fireAt'];
-const EMPTY_PLAN = { pending: [], dueIds: [] };
+const EMPTY_SCHEDULE = { pending: [], dueIds: [] };
 
 const isScheduled = (scheduledNotifications, expected) => {
   const scheduled = findById(scheduledNotifications, expected.id);
@@ -38,7 +38,7 @@ const enqueueNotificationTask = runTask => (dispatch, getState, dependencies) =>
     }
   });
 
-/** The one place that makes the system's notifications match planNotifications. */
+/** The one place that makes the system's notifications match buildNotificationSchedule. */
 export const syncNotifications = () =>
   enqueueNotificationTask(
     async ({ dispatch, getContext, isPermitted, notifications }) => {
@@ -48,8 +48,8 @@ export const syncNotifications = () =>
       ]);
       const context = getContext();
       const { pending, dueIds } = isPermitted
-        ? planNotifications(context)
-        : EMPTY_PLAN;
+        ? buildNotificationSchedule(context)
+        : EMPTY_SCHEDULE;
       const expectedIds = new Set([...pending.map(({ id }) => id), ...dueIds]);
       const obsoleteIds = listUnique(
         [...scheduled, ...displayed].map(({ id }) => id),

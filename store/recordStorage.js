@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { indexLedgers } from '../services/records/ledgerService';
 import {
   DeliveryLogSchema,
-  LedgerOutlineSchema,
+  ShallowLedgerSchema,
   LedgerSchema,
   SettingsSchema,
 } from '../services/records/recordSchemas';
@@ -75,7 +75,7 @@ export const readRecords = async (storage, defaults) => {
       defaults.deliveryLog,
     ledgers: indexLedgers(
       listLedgerKeys(textsByKey).map(key =>
-        deserializeValue(textsByKey[key], LedgerOutlineSchema),
+        deserializeValue(textsByKey[key], ShallowLedgerSchema),
       ),
     ),
   };

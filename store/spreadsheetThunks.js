@@ -1,9 +1,9 @@
 import { serializeHistory } from '../services/spreadsheets/exportService';
-import { SheetImport } from '../services/spreadsheets/importService';
+import { SpreadsheetImport } from '../services/spreadsheets/importService';
 import { assertWithinLimits } from '../services/records/ledgerService';
 import { assertWritable } from '../services/passes/subscriptionService';
 import { RuleError } from '../services/records/ruleError';
-import { readSheet } from '../services/spreadsheets/spreadsheetService';
+import { readSpreadsheet } from '../services/spreadsheets/spreadsheetService';
 import { waitForDelay } from '../utils/tasks';
 import { commitRecords, createRecordId } from './commitThunks';
 import { pickAndParseFile, shareText } from './fileThunks';
@@ -16,7 +16,7 @@ export const shareHistory = () => (dispatch, getState) =>
     shareText('history', 'csv', serializeHistory(selectContext(getState()))),
   );
 
-export const pickSheet = () => async (dispatch, getState) => {
+export const pickSpreadsheet = () => async (dispatch, getState) => {
   if (Object.keys(selectLedgers(getState())).length === 0) {
     throw new RuleError('Add your pass first, then import its visits.');
   }
@@ -25,7 +25,7 @@ export const pickSheet = () => async (dispatch, getState) => {
       'Connect once so that Gateworth can load the parks, then import.',
     );
   }
-  return dispatch(pickAndParseFile(readSheet));
+  return dispatch(pickAndParseFile(readSpreadsheet));
 };
 
 /**
@@ -36,7 +36,7 @@ export const previewImport =
   (sheet, { onProgress, signal } = {}) =>
   async (_dispatch, getState) => {
     const context = selectContext(getState());
-    const sheetImport = new SheetImport(context, sheet);
+    const sheetImport = new SpreadsheetImport(context, sheet);
     for (
       let rowIndex = 0;
       rowIndex < sheet.rows.length;

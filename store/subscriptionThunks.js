@@ -2,16 +2,16 @@ import { hasPro, PRO_PRODUCT_ID } from '../services/passes/subscriptionService';
 import { rejectWithMessage, RuleError } from '../services/records/ruleError';
 import { updateSettings } from './commitThunks';
 
-export const storePlan = ({ plan, proExpiresAt }) =>
+export const storeSubscription = ({ plan, proExpiresAt }) =>
   updateSettings({ plan, proExpiresAt: proExpiresAt ?? null });
 
 /** Where billing cannot be reached, the stored copy of the plan stands. */
-export const syncPlan =
+export const syncSubscription =
   () =>
   async (dispatch, _getState, { billing }) => {
     const subscription = await billing?.getPlan().catch(() => null);
     if (subscription) {
-      await dispatch(storePlan(subscription));
+      await dispatch(storeSubscription(subscription));
     }
   };
 
@@ -23,7 +23,7 @@ export const purchasePro =
         error.code === 'cancelled' ? 'was cancelled' : 'didn’t go through';
       throw new RuleError(`The purchase ${outcome}. Your plan hasn’t changed.`);
     });
-    await dispatch(storePlan(subscription));
+    await dispatch(storeSubscription(subscription));
   };
 
 export const restorePurchase =
@@ -39,5 +39,5 @@ export const restorePurchase =
     if (!hasPro(subscription, clock.now())) {
       throw new RuleError('There is no active Pro purchase to restore.');
     }
-    await dispatch(storePlan(subscription));
+    await dispatch(storeSubscription(subscription));
   };

@@ -14,7 +14,7 @@ import {
   buildFormChanges,
   createFormValues,
 } from '../../backoffice/services/recordFormService';
-import { parseRecord } from '../../functions/contract/editingRules';
+import { safeParseCatalogRecord } from '../../functions/contract/editingRules';
 import { RECORD_FIELDS } from '../../backoffice/services/recordFields';
 import {
   createChange,
@@ -35,7 +35,7 @@ const submitForm = (type, id, typedValues) =>
 // An omitted flag and a false one are equivalent.
 const normalizeRecord = (type, record) =>
   Object.fromEntries(
-    Object.entries(parseRecord(type, record).record).filter(
+    Object.entries(safeParseCatalogRecord(type, record).record).filter(
       ([, value]) => value !== false,
     ),
   );

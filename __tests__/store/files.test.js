@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseBackup } from '../../services/backup/backupService';
 import { getRecoveredCents } from '../../services/payback/paybackService';
-import { readSheet } from '../../services/spreadsheets/spreadsheetService';
+import { readSpreadsheet } from '../../services/spreadsheets/spreadsheetService';
 import {
   pickBackup,
   restoreBackup,
@@ -42,7 +42,7 @@ const launchWithPass = async () => {
 };
 
 const buildSheet = rowCount =>
-  readSheet(`Date,Park\n${'2026-03-04,CP\n'.repeat(rowCount)}`);
+  readSpreadsheet(`Date,Park\n${'2026-03-04,CP\n'.repeat(rowCount)}`);
 
 test('a version 1 store opens whole', async () => {
   const phone = await launchPhone({

@@ -3,7 +3,7 @@ import { addDays } from '../../functions/contract/calendarDates';
 import { parseBackup } from '../../services/backup/backupService';
 import { findIntegrityFault } from '../../services/records/integrityService';
 import { RuleError } from '../../services/records/ruleError';
-import { readSheet } from '../../services/spreadsheets/spreadsheetService';
+import { readSpreadsheet } from '../../services/spreadsheets/spreadsheetService';
 import { restoreBackup, shareBackup } from '../../store/backupThunks';
 import { commitImport, previewImport } from '../../store/spreadsheetThunks';
 import * as thunks from '../../store/ledgerThunks';
@@ -97,7 +97,7 @@ const USER_ACTIONS = {
       dispatch(
         commitImport(
           await dispatch(
-            previewImport(readSheet(`Date,Park,Parking\n${date},FP,yes`)),
+            previewImport(readSpreadsheet(`Date,Park,Parking\n${date},FP,yes`)),
           ),
         ),
       ),

@@ -1,7 +1,7 @@
 import {
   findRuleErrors,
   indexRecords,
-  parseRecord,
+  safeParseCatalogRecord,
 } from '../../functions/contract/editingRules';
 import { createRecordSet } from '../../functions/contract/recordTypes';
 
@@ -23,8 +23,8 @@ export const buildChange = (type, storedRecord, fields) => ({
 /** Whether `index` already holds the content of every change, whatever its version. */
 export const areChangesStored = (index, changes) =>
   changes.every(({ type, record: input }) => {
-    const { record } = parseRecord(type, input);
-    const { record: storedRecord } = parseRecord(
+    const { record } = safeParseCatalogRecord(type, input);
+    const { record: storedRecord } = safeParseCatalogRecord(
       type,
       index[type].get(record.id),
     );
@@ -37,7 +37,10 @@ export const validateChanges = (index, changes) => {
   const records = createRecordSet(type => [...index[type].values()]);
   const nextIndex = indexRecords(records, changes);
   for (const { type, record: input } of changes) {
-    const { record, fieldErrors: schemaErrors } = parseRecord(type, input);
+    const { record, fieldErrors: schemaErrors } = safeParseCatalogRecord(
+      type,
+      input,
+    );
     const fieldErrors = schemaErrors ?? findRuleErrors(nextIndex, type, record);
     if (fieldErrors) {
       return { fieldErrors };

@@ -5,7 +5,7 @@ import Badge from '../common/Badge';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 
-const PlanCard = ({ name, features, isCurrent, isHighlighted }) => (
+const SubscriptionCard = ({ name, features, isCurrent, isHighlighted }) => (
   <Card color={isHighlighted ? colors.greenPanel : colors.card}>
     <View style={layout.row}>
       <AppText
@@ -24,4 +24,4 @@ const PlanCard = ({ name, features, isCurrent, isHighlighted }) => (
   </Card>
 );
 
-export default PlanCard;
+export default SubscriptionCard;

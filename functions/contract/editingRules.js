@@ -40,7 +40,7 @@ export const getResortId = (index, type, record) => {
 };
 
 /** Returns { record }, or { fieldErrors } keyed by dot path. */
-export const parseRecord = (type, input) => {
+export const safeParseCatalogRecord = (type, input) => {
   const { success, output, issues } = v.safeParse(RECORD_SCHEMAS[type], input, {
     abortPipeEarly: true,
   });

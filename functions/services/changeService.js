@@ -7,7 +7,7 @@ import {
   indexRecords,
   MAX_CHANGE_COUNT,
   PARENT_REFERENCES,
-  parseRecord,
+  safeParseCatalogRecord,
 } from '../contract/editingRules.js';
 import {
   CATALOG_RECORD_TYPES,
@@ -52,7 +52,10 @@ export const parseChanges = body => {
   const paths = new Set();
   return parseInput(BodySchema, body, 'invalid_body').changes.map(
     (change, changeIndex) => {
-      const { record, fieldErrors } = parseRecord(change.type, change.record);
+      const { record, fieldErrors } = safeParseCatalogRecord(
+        change.type,
+        change.record,
+      );
       if (fieldErrors) {
         throw createRecordError(changeIndex, fieldErrors);
       }

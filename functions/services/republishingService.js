@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   findRuleErrors,
   indexRecords,
-  parseRecord,
+  safeParseCatalogRecord,
 } from '../contract/editingRules.js';
 import {
   createRecordSet,
@@ -19,7 +19,7 @@ const createDocumentError = (type, documentId, fieldErrors) =>
   );
 
 const parseDocument = (type, { documentId, data }) => {
-  const { record, fieldErrors } = parseRecord(type, data);
+  const { record, fieldErrors } = safeParseCatalogRecord(type, data);
   if (fieldErrors) {
     throw createDocumentError(type, documentId, fieldErrors);
   }

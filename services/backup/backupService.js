@@ -5,7 +5,7 @@ import {
 } from '../../functions/contract/fieldSchemas';
 import { findIntegrityFault } from '../records/integrityService';
 import { assertWithinLimits } from '../records/ledgerService';
-import { LedgerOutlineSchema, LedgerSchema } from '../records/recordSchemas';
+import { ShallowLedgerSchema, LedgerSchema } from '../records/recordSchemas';
 import { RuleError } from '../records/ruleError';
 
 const BACKUP_FORMAT = 'gateworth-backup';
@@ -88,7 +88,7 @@ export const parseBackup = text => {
     );
   }
   // The outline is cheap to check, so an oversized file is refused before its records are read.
-  assertWithinLimits(parseContent(LedgerOutlineSchema, content).ledgers);
+  assertWithinLimits(parseContent(ShallowLedgerSchema, content).ledgers);
   const backup = parseContent(LedgerSchema, content);
   const fault = findIntegrityFault(backup.ledgers);
   if (fault) {

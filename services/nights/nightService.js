@@ -2,7 +2,7 @@ import { findById, upsertById } from '../../utils/collections';
 import { requireLedger, updateLedger } from '../records/ledgerService';
 import { assertWritable } from '../passes/subscriptionService';
 import { StampSchema } from '../records/recordSchemas';
-import { parseRecord, RuleError } from '../records/ruleError';
+import { validateRecord, RuleError } from '../records/ruleError';
 import { getDefaultEntrySaving } from '../visits/savingService';
 import { assertWithinTerm } from '../passes/termService';
 import { assertNightOpen } from '../visits/visitService';
@@ -92,7 +92,7 @@ export const applyStamp = (context, target) =>
       ? stamps
       : [
           ...stamps,
-          parseRecord(StampSchema, {
+          validateRecord(StampSchema, {
             ...target,
             stampedAt: new Date(context.now).toISOString(),
             rating: null,
@@ -103,7 +103,10 @@ export const applyStamp = (context, target) =>
 export const applyRating = (context, { rating, ...target }) =>
   changeStamps(context, target, (stamps, savedStamp) =>
     savedStamp
-      ? upsertById(stamps, parseRecord(StampSchema, { ...savedStamp, rating }))
+      ? upsertById(
+          stamps,
+          validateRecord(StampSchema, { ...savedStamp, rating }),
+        )
       : stamps,
   );
 

@@ -9,7 +9,7 @@ import {
 } from '../records/ledgerService';
 import { assertWritable, canAddPass } from './subscriptionService';
 import { MAX_NICKNAME_LENGTH, PassSchema } from '../records/recordSchemas';
-import { parseRecord, RuleError } from '../records/ruleError';
+import { validateRecord, RuleError } from '../records/ruleError';
 import { doTermsOverlap, findNextTerm, isWithinTerm } from './termService';
 
 const assertPlanAllows = (context, pass) => {
@@ -102,7 +102,7 @@ export const getDistinctNickname = (ledgers, pass) => {
 export const applyPass = (context, fields) => {
   const { ledgers, now } = context;
   const previousTerm = ledgers[fields.renewedFromId]?.pass;
-  const pass = parseRecord(PassSchema, {
+  const pass = validateRecord(PassSchema, {
     renewedFromId: null,
     mutedPerkIds: previousTerm?.mutedPerkIds ?? [],
     companionPassIds: previousTerm?.companionPassIds ?? [],

@@ -4,7 +4,7 @@ import { requireLedger, updateLedger } from '../records/ledgerService';
 import { getPerkAllowance, isPerkOffered } from './perkService';
 import { assertWritable } from '../passes/subscriptionService';
 import { RedemptionSchema } from '../records/recordSchemas';
-import { parseRecord, RuleError } from '../records/ruleError';
+import { validateRecord, RuleError } from '../records/ruleError';
 import { assertWithinTerm } from '../passes/termService';
 
 /** Why the use with this `id` cannot be on `date`, or null. The use itself is not counted. */
@@ -40,7 +40,7 @@ export const validateRedemption = (
   fields,
   savedRedemption,
 ) => {
-  const redemption = parseRecord(RedemptionSchema, fields);
+  const redemption = validateRecord(RedemptionSchema, fields);
   const { perkId, date } = redemption;
   const perk = catalog.perks[perkId];
   const isSamePerk = savedRedemption?.perkId === perkId;

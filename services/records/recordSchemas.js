@@ -119,7 +119,7 @@ const RecordListSchema = v.custom(
 );
 
 /** A ledger's shape, without the cost of checking every entry's fields. */
-export const LedgerOutlineSchema = v.object({
+export const ShallowLedgerSchema = v.object({
   pass: PassSchema,
   visits: RecordListSchema,
   redemptions: RecordListSchema,

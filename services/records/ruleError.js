@@ -18,7 +18,7 @@ export const rejectWithMessage = message => () => {
 };
 
 /** Returns the normalized record, or throws RuleError for its first issue. */
-export const parseRecord = (schema, record) => {
+export const validateRecord = (schema, record) => {
   const { success, output, issues } = v.safeParse(schema, record, {
     abortEarly: true,
   });

@@ -148,7 +148,7 @@ const listUnansweredVisitReminderIds = context => {
  * `dueIds` are those whose time has come and whose cause still holds: they may
  * stay on screen, or still be waiting on an inexact alarm.
  */
-export const planNotifications = context => {
+export const buildNotificationSchedule = context => {
   const { settings, now } = context;
   const notifications = [
     ...(settings.notifyPerks ? listPerkReminders(context) : []),

@@ -26,7 +26,7 @@ import { validateVisit } from '../visits/visitService';
 const getKey = (...parts) => parts.join(' ');
 
 /** Adds a sheet's rows, one at a time, to a copy of the ledgers. */
-export class SheetImport {
+export class SpreadsheetImport {
   entries = [];
   skippedRows = [];
   ledgers = {};

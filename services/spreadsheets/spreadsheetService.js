@@ -9,7 +9,7 @@ import { RuleError } from '../records/ruleError';
 const MAX_LINE_COUNT = 3 * MAX_ENTRY_COUNT;
 
 /** The first header of each column is also its label on screen. */
-export const SHEET_COLUMNS = {
+export const SPREADSHEET_COLUMNS = {
   date: [
     'Date',
     'Visit date',
@@ -102,10 +102,10 @@ const isTotalsRow = (cells, columnIndexes) =>
   TOTALS_PATTERN.test(cells[columnIndexes.date] || cells.find(Boolean));
 
 /** Returns { headers, columnIndexes, rows }, or throws RuleError. */
-export const readSheet = text => {
+export const readSpreadsheet = text => {
   let sheet;
   try {
-    sheet = readCsvTable(text, SHEET_COLUMNS, MAX_LINE_COUNT);
+    sheet = readCsvTable(text, SPREADSHEET_COLUMNS, MAX_LINE_COUNT);
   } catch (error) {
     throw error instanceof CsvError ? new RuleError(error.message) : error;
   }
@@ -126,7 +126,7 @@ export const readSheet = text => {
 /** Returns each column's text, or '' where the sheet lacks the column. */
 export const readCells = (cells, columnIndexes) => {
   const texts = {};
-  Object.keys(SHEET_COLUMNS).forEach(column => {
+  Object.keys(SPREADSHEET_COLUMNS).forEach(column => {
     texts[column] = unescapeFormula(cells[columnIndexes[column]] ?? '');
   });
   return texts;
@@ -143,7 +143,7 @@ export const readAmountCell = (texts, column) => {
   const { cents, error } = parseMoney(texts[column]);
   if (error) {
     throw new RuleError(
-      `${SHEET_COLUMNS[column][0]} ${quoteCell(texts[column])}: ${error}`,
+      `${SPREADSHEET_COLUMNS[column][0]} ${quoteCell(texts[column])}: ${error}`,
     );
   }
   return cents;

@@ -7,7 +7,7 @@ import {
 import { requireLedger, updateLedger } from '../records/ledgerService';
 import { assertWritable } from '../passes/subscriptionService';
 import { VisitSchema } from '../records/recordSchemas';
-import { parseRecord, RuleError } from '../records/ruleError';
+import { validateRecord, RuleError } from '../records/ruleError';
 import { assertWithinTerm } from '../passes/termService';
 
 export const FINISHED_NIGHT_MESSAGE =
@@ -45,7 +45,7 @@ const assertParksCovered = (catalog, pass, visit, savedVisit) => {
 
 /** The rules for one visit, typed or imported. Returns it normalized. */
 export const validateVisit = (catalog, pass, fields, savedVisit) => {
-  const visit = parseRecord(VisitSchema, fields);
+  const visit = validateRecord(VisitSchema, fields);
   assertWithinTerm(pass, visit.date);
   assertParksCovered(catalog, pass, visit, savedVisit);
   return visit;

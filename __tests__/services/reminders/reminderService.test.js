@@ -2,7 +2,7 @@ import { listDates } from '../../../functions/contract/calendarDates';
 import { buildParkDay } from '../../../functions/contract/parkDays';
 import { toTimestamp } from '../../../functions/contract/parkTime';
 import { indexParkDays } from '../../../services/parks/parkDayService';
-import { planNotifications } from '../../../services/reminders/reminderService';
+import { buildNotificationSchedule } from '../../../services/reminders/reminderService';
 import {
   buildContext,
   buildLedger,
@@ -11,7 +11,7 @@ import {
 import { CATALOG_RECORDS } from '../../support/testCatalog';
 
 const listPending = (...contextArguments) =>
-  planNotifications(buildContext(...contextArguments)).pending;
+  buildNotificationSchedule(buildContext(...contextArguments)).pending;
 const filterById = (notifications, idPrefix) =>
   notifications.filter(({ id }) => id.startsWith(idPrefix));
 

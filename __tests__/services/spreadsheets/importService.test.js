@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { serializeHistory } from '../../../services/spreadsheets/exportService';
 import { listEntriesByDate } from '../../../services/visits/historyService';
-import { SheetImport } from '../../../services/spreadsheets/importService';
+import { SpreadsheetImport } from '../../../services/spreadsheets/importService';
 import { findIntegrityFault } from '../../../services/records/integrityService';
 import { RuleError } from '../../../services/records/ruleError';
-import { readSheet } from '../../../services/spreadsheets/spreadsheetService';
+import { readSpreadsheet } from '../../../services/spreadsheets/spreadsheetService';
 import {
   emptyPassesContext,
   ledgersArbitrary,
@@ -24,8 +24,8 @@ const importText = (
   context = buildContext([buildLedger()]),
   options = {},
 ) => {
-  const sheet = { ...readSheet(text), ...options };
-  const sheetImport = new SheetImport(context, sheet);
+  const sheet = { ...readSpreadsheet(text), ...options };
+  const sheetImport = new SpreadsheetImport(context, sheet);
   sheet.rows.forEach((row, index) =>
     sheetImport.addRow(row, `imported-${index}`),
   );
@@ -173,7 +173,7 @@ test.each([
   ],
   ['a million rows', `Date,Park\n${'a,b\n'.repeat(1000000)}`, /at most 30,000/],
 ])('refuses %s by cause', (_name, text, message) => {
-  expect(() => readSheet(text)).toThrow(message);
+  expect(() => readSpreadsheet(text)).toThrow(message);
 });
 
 test('an exported formula stays text', () => {
