@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   'react-native[^/]*',
   'react-redux',
   'standard-navigation',
+  'uuid',
 ];
 
 const nodeProject = {

@@ -1,14 +1,14 @@
 import { createCatalogRepository } from './repositories/catalogRepository';
 import { createHttpClient } from './repositories/httpClient';
 import { createInstallRepository } from './repositories/installRepository';
-import { createStore } from './store/createStore';
 import { runInBackground } from './store/attemptThunks';
+import { createStore } from './store/createStore';
 import {
   checkOnProperty,
   showPushedEarlyClose,
 } from './store/notificationThunks';
-import { storeSubscription } from './store/subscriptionThunks';
 import { loadStore } from './store/storageThunks';
+import { storeSubscription } from './store/subscriptionThunks';
 import { clockTicked, pendingLinkChanged } from './store/transientSlice';
 
 /**
@@ -20,7 +20,9 @@ export const createRuntime = adapters => {
   const sendRequest = createHttpClient(server);
   const store = createStore({
     ...adapters,
-    catalogRepository: createCatalogRepository(sendRequest),
+    catalogRepository: createCatalogRepository(sendRequest, error =>
+      adapters.crashReports.captureError(error),
+    ),
     installRepository: createInstallRepository(sendRequest),
   });
   const { dispatch } = store;

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useStore } from 'react-redux';
-import { isRedemption } from '../services/visits/historyService';
 import { getLockReason } from '../services/passes/subscriptionService';
+import { isRedemption } from '../services/visits/historyService';
 import {
   findOwningNight,
   FINISHED_NIGHT_MESSAGE,

@@ -2,11 +2,11 @@ import {
   describeRestriction,
   listAdmissionWarnings,
 } from '../services/parks/admissionService';
+import { getPassName } from '../services/records/ledgerService';
 import {
   isUsualCompanion,
   listCompanionPasses,
 } from '../services/visits/familyService';
-import { getPassName } from '../services/records/ledgerService';
 import {
   createVisitValues,
   getEntrySavingText,

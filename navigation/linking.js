@@ -1,8 +1,8 @@
 import { getStateFromPath } from '@react-navigation/native';
 import * as v from 'valibot';
 import { IdSchema } from '../functions/contract/fieldSchemas';
-import { listPasses } from '../services/records/ledgerService';
 import { isCoveringPass } from '../services/nights/seasonService';
+import { listPasses } from '../services/records/ledgerService';
 import { LINK_PREFIX } from '../utils/links';
 
 const MAX_LINK_LENGTH = 2000;

@@ -1,8 +1,17 @@
 import axios from 'axios';
+import axiosRetry from 'axios-retry';
 
 const REQUEST_TIMEOUT_MS = 10000;
 
-const isRetryable = error => !error.response || error.response.status >= 500;
+// axios's own `timeout` arrives as a plain network error on Android.
+const startTimeout = config => {
+  const controller = new AbortController();
+  return {
+    ...config,
+    signal: controller.signal,
+    timeoutId: Number(setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS)),
+  };
+};
 
 /** Returns a function that sends an axios request with a timeout and one retry. */
 export const createHttpClient = serverConfig => {
@@ -10,26 +19,22 @@ export const createHttpClient = serverConfig => {
     ...serverConfig,
     validateStatus: status => (status >= 200 && status < 300) || status === 304,
   });
-
-  // axios's own `timeout` arrives as a plain network error on Android.
-  const sendOnce = async request => {
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-    try {
-      return await client.request({ ...request, signal: controller.signal });
-    } finally {
-      clearTimeout(timer);
-    }
-  };
-
-  return async request => {
-    try {
-      return await sendOnce(request);
-    } catch (error) {
-      if (!isRetryable(error)) {
-        throw error;
-      }
-      return sendOnce(request);
-    }
-  };
+  client.interceptors.request.use(startTimeout);
+  client.interceptors.response.use(
+    response => {
+      clearTimeout(response.config.timeoutId);
+      return response;
+    },
+    error => {
+      clearTimeout(error.config?.timeoutId);
+      throw error;
+    },
+  );
+  axiosRetry(client, {
+    retries: 1,
+    retryCondition: error => !error.response || error.response.status >= 500,
+    // The default honors Retry-After, which would stall the request queue.
+    retryDelay: () => 0,
+  });
+  return client.request;
 };

@@ -1,17 +1,17 @@
 import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import CatalogNote from '../components/catalog/CatalogNote';
 import AppText from '../components/common/AppText';
 import Card from '../components/common/Card';
-import CatalogNote from '../components/catalog/CatalogNote';
-import DayDialog from '../components/parks/DayDialog';
-import EventRow from '../components/parks/EventRow';
 import IconButton from '../components/common/IconButton';
 import ListBody from '../components/common/ListBody';
-import MonthCard from '../components/parks/MonthCard';
 import Notice from '../components/common/Notice';
 import ScreenFrame from '../components/common/ScreenFrame';
 import SectionTitle from '../components/common/SectionTitle';
 import SelectField from '../components/common/SelectField';
+import DayDialog from '../components/parks/DayDialog';
+import EventRow from '../components/parks/EventRow';
+import MonthCard from '../components/parks/MonthCard';
 import { getMonthStart } from '../functions/contract/calendarDates';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import {

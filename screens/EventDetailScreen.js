@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import CatalogNote from '../components/catalog/CatalogNote';
 import AppText from '../components/common/AppText';
 import BadgeList from '../components/common/BadgeList';
 import Card from '../components/common/Card';
-import CatalogNote from '../components/catalog/CatalogNote';
 import ListCard from '../components/common/ListCard';
 import ListRow from '../components/common/ListRow';
 import PillButton from '../components/common/PillButton';

@@ -4,20 +4,20 @@ import { useSelector } from 'react-redux';
 import AppText from '../components/common/AppText';
 import ConfirmDialog from '../components/common/ConfirmDialog';
 import EmptyState from '../components/common/EmptyState';
-import HistoryRow from '../components/visits/HistoryRow';
 import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import SectionTitle from '../components/common/SectionTitle';
 import SelectField from '../components/common/SelectField';
+import HistoryRow from '../components/visits/HistoryRow';
 import { useEntryDeletion } from '../hooks/useEntryDeletion';
+import { compareCreationTimes } from '../services/passes/subscriptionService';
+import { createPassOption } from '../services/payback/paybackPresenter';
+import { listPasses } from '../services/records/ledgerService';
 import {
   describeEntry,
   isRedemption,
   listHistorySections,
 } from '../services/visits/historyService';
-import { listPasses } from '../services/records/ledgerService';
-import { createPassOption } from '../services/payback/paybackPresenter';
-import { compareCreationTimes } from '../services/passes/subscriptionService';
 import { findOwningNight } from '../services/visits/visitService';
 import { selectContext } from '../store/selectors';
 import { layout, spacing } from '../theme';

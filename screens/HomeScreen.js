@@ -1,19 +1,19 @@
 import { useSelector } from 'react-redux';
+import CatalogNote from '../components/catalog/CatalogNote';
 import AppText from '../components/common/AppText';
 import BadgeList from '../components/common/BadgeList';
 import ButtonRow from '../components/common/ButtonRow';
 import Card from '../components/common/Card';
-import CatalogNote from '../components/catalog/CatalogNote';
-import DayStrip from '../components/parks/DayStrip';
 import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
 import Illustration from '../components/common/Illustration';
 import ListBody from '../components/common/ListBody';
 import ListRow from '../components/common/ListRow';
 import Notice from '../components/common/Notice';
-import PassCard from '../components/payback/PassCard';
 import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
+import DayStrip from '../components/parks/DayStrip';
+import PassCard from '../components/payback/PassCard';
 import TotalPill from '../components/payback/TotalPill';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import { useFileActions } from '../hooks/useFileActions';
@@ -24,7 +24,8 @@ import {
   canAddPass,
   getLockReason,
 } from '../services/passes/subscriptionService';
-import { isRenewalDue, isWithinTerm } from '../services/passes/termService';
+import { isRenewalDue } from '../services/passes/termService';
+import { isWithinTerm } from '../services/records/ledgerService';
 import {
   selectTomorrowOnceClosed,
   selectUserParksToday,

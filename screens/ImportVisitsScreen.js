@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import AppText from '../components/common/AppText';
 import Card from '../components/common/Card';
-import ColumnMapper from '../components/spreadsheets/ColumnMapper';
-import EntryRow from '../components/visits/EntryRow';
 import FigureRow from '../components/common/FigureRow';
 import ListBody from '../components/common/ListBody';
 import ListRow from '../components/common/ListRow';
@@ -13,21 +11,23 @@ import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import SectionTitle from '../components/common/SectionTitle';
 import SelectField from '../components/common/SelectField';
+import ColumnMapper from '../components/spreadsheets/ColumnMapper';
+import EntryRow from '../components/visits/EntryRow';
 import { useFileCommit } from '../hooks/useFileCommit';
 import { useImportPreview } from '../hooks/useImportPreview';
 import { usePickedFile } from '../hooks/usePickedFile';
-import {
-  describeEntry,
-  getEntrySaving,
-} from '../services/visits/historyService';
-import { createPassOption } from '../services/payback/paybackPresenter';
 import { listWritablePasses } from '../services/passes/subscriptionService';
+import { createPassOption } from '../services/payback/paybackPresenter';
 import {
   listColumnOptions,
   SPREADSHEET_COLUMNS,
 } from '../services/spreadsheets/spreadsheetService';
-import { commitImport } from '../store/spreadsheetThunks';
+import {
+  describeEntry,
+  getEntrySaving,
+} from '../services/visits/historyService';
 import { selectContext } from '../store/selectors';
+import { commitImport } from '../store/spreadsheetThunks';
 import { colors, statusColors } from '../theme';
 import { sumBy } from '../utils/collections';
 import { formatLongDate } from '../utils/dateFormats';

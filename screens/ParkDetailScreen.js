@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import CatalogNote from '../components/catalog/CatalogNote';
 import AppText from '../components/common/AppText';
 import Badge from '../components/common/Badge';
-import CatalogNote from '../components/catalog/CatalogNote';
-import EventRow from '../components/parks/EventRow';
 import ListCard from '../components/common/ListCard';
-import ParkDaySummary from '../components/parks/ParkDaySummary';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
 import SectionTitle from '../components/common/SectionTitle';
+import EventRow from '../components/parks/EventRow';
+import ParkDaySummary from '../components/parks/ParkDaySummary';
 import { MAX_DATE } from '../functions/contract/calendarDates';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import {
@@ -19,12 +19,12 @@ import {
   describeEvent,
   listEventsInRange,
 } from '../services/parks/eventService';
-import { getPassName } from '../services/records/ledgerService';
 import {
   describeParkDay,
   getCrowdBadge,
   listForecastDates,
 } from '../services/parks/parkDayService';
+import { getPassName } from '../services/records/ledgerService';
 import { selectParkContext } from '../store/parkSelectors';
 import { selectNow } from '../store/selectors';
 import { layout } from '../theme';

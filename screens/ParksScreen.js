@@ -1,13 +1,13 @@
 import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
-import Card from '../components/common/Card';
 import CatalogNote from '../components/catalog/CatalogNote';
 import CatalogPlaceholder from '../components/catalog/CatalogPlaceholder';
+import Card from '../components/common/Card';
 import IconButton from '../components/common/IconButton';
-import ParkDaySummary from '../components/parks/ParkDaySummary';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
 import SectionTitle from '../components/common/SectionTitle';
+import ParkDaySummary from '../components/parks/ParkDaySummary';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import { listParks, listResorts } from '../services/catalog/catalogService';
 import {

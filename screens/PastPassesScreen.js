@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 import EmptyState from '../components/common/EmptyState';
 import ListBody from '../components/common/ListBody';
-import PassCard from '../components/payback/PassCard';
 import ScreenFrame from '../components/common/ScreenFrame';
+import PassCard from '../components/payback/PassCard';
 import { getPassSummary, selectPastPasses } from '../store/passSelectors';
 import { selectContext } from '../store/selectors';
 

@@ -4,14 +4,14 @@ import AppText from '../components/common/AppText';
 import LinkButton from '../components/common/LinkButton';
 import Notice from '../components/common/Notice';
 import PillButton from '../components/common/PillButton';
-import SubscriptionCard from '../components/passes/SubscriptionCard';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
+import SubscriptionCard from '../components/passes/SubscriptionCard';
 import { useAdapters } from '../hooks/useAdapters';
 import { useToast } from '../hooks/useToast';
 import { attemptThunk } from '../store/attemptThunks';
-import { purchasePro, restorePurchase } from '../store/subscriptionThunks';
 import { selectIsPro } from '../store/selectors';
+import { purchasePro, restorePurchase } from '../store/subscriptionThunks';
 import { colors } from '../theme';
 
 const PRO_FEATURES = [

@@ -2,16 +2,16 @@ import { useMemo } from 'react';
 import AppText from '../components/common/AppText';
 import Card from '../components/common/Card';
 import PillButton from '../components/common/PillButton';
-import RenewalOptionCard from '../components/payback/RenewalOptionCard';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
 import SectionTitle from '../components/common/SectionTitle';
+import RenewalOptionCard from '../components/payback/RenewalOptionCard';
 import { usePassContext } from '../hooks/usePassContext';
-import { compareRenewalOptions } from '../services/payback/renewalService';
 import {
   getRenewalOfferDate,
   isRenewable,
 } from '../services/passes/termService';
+import { compareRenewalOptions } from '../services/payback/renewalService';
 import { colors } from '../theme';
 import { formatDate } from '../utils/dateFormats';
 import { formatMoney } from '../utils/money';

@@ -12,15 +12,15 @@ import ScrollBody from '../components/common/ScrollBody';
 import SectionTitle from '../components/common/SectionTitle';
 import { useFileCommit } from '../hooks/useFileCommit';
 import { usePickedFile } from '../hooks/usePickedFile';
+import { mergeBackup } from '../services/backup/restoreService';
+import { listWritablePasses } from '../services/passes/subscriptionService';
+import { formatTerm } from '../services/passes/termService';
+import { getRecoveredCents } from '../services/payback/paybackService';
 import {
   countEntries,
   getPassName,
   listPasses,
 } from '../services/records/ledgerService';
-import { getRecoveredCents } from '../services/payback/paybackService';
-import { listWritablePasses } from '../services/passes/subscriptionService';
-import { mergeBackup } from '../services/backup/restoreService';
-import { formatTerm } from '../services/passes/termService';
 import { restoreBackup } from '../store/backupThunks';
 import { selectContext } from '../store/selectors';
 import { colors } from '../theme';

@@ -8,10 +8,10 @@ import FileActionRow from '../components/common/FileActionRow';
 import ListCard from '../components/common/ListCard';
 import ListRow from '../components/common/ListRow';
 import PillButton from '../components/common/PillButton';
-import ReminderSettings from '../components/reminders/ReminderSettings';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
 import SectionTitle from '../components/common/SectionTitle';
+import ReminderSettings from '../components/reminders/ReminderSettings';
 import { useAction } from '../hooks/useAction';
 import { useAdapters } from '../hooks/useAdapters';
 import { useFileActions } from '../hooks/useFileActions';
@@ -21,7 +21,6 @@ import {
   requestNotifications,
   setReminderEnabled,
 } from '../store/permissionThunks';
-import { restorePurchase } from '../store/subscriptionThunks';
 import {
   selectIsPro,
   selectLocationPermission,
@@ -29,6 +28,7 @@ import {
   selectSettings,
 } from '../store/selectors';
 import { eraseAllData } from '../store/storageThunks';
+import { restorePurchase } from '../store/subscriptionThunks';
 import { colors } from '../theme';
 import { formatTimestamp } from '../utils/dateFormats';
 

@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ButtonRow from '../components/common/ButtonRow';
-import NightCard, { NIGHT_CARD_SIZE } from '../components/nights/NightCard';
 import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
+import NightCard, { NIGHT_CARD_SIZE } from '../components/nights/NightCard';
 import { useAction } from '../hooks/useAction';
 import { useNight } from '../hooks/useNight';
 import { shareImage } from '../store/fileThunks';

@@ -1,6 +1,6 @@
 import { parseBackup, serializeBackup } from '../services/backup/backupService';
-import { removeDanglingLinks } from '../services/records/integrityService';
 import { mergeBackup } from '../services/backup/restoreService';
+import { removeDanglingLinks } from '../services/records/integrityService';
 import { rejectWithMessage } from '../services/records/ruleError';
 import { listUnique } from '../utils/collections';
 import { commitRecords, mergeChanges, updateSettings } from './commitThunks';

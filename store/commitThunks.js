@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { assertWithinLimits } from '../services/records/ledgerService';
 import { listPassIdsToCelebrate } from '../services/payback/paybackService';
+import { assertWithinLimits } from '../services/records/ledgerService';
 import { recordsStored } from './recordsSlice';
 import { writeRecordChanges } from './recordStorage';
 import { getChangeContext, selectLoadStatus, selectRecords } from './selectors';

@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
+import { indexCatalog } from '../services/catalog/catalogService';
 import { createTaskQueue } from '../utils/tasks';
 import { catalogSlice } from './catalogSlice';
 import { createListeners } from './listeners';
@@ -7,22 +8,34 @@ import { parkDaysSlice } from './parkDaysSlice';
 import { recordsReducer } from './recordsSlice';
 import { transientSlice } from './transientSlice';
 
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 
-const discardOtherVersions = async state =>
-  state?._persist?.version === CACHE_VERSION ? state : undefined;
+// An older version dropped the fields that it did not know, so its ETag would prevent their download.
+const upgradeCatalogCache = state => ({
+  ...state,
+  index: { ...indexCatalog({}), ...state.index },
+  etag: null,
+});
+
+const createCacheMigration = upgradeCache => async state => {
+  const version = state?._persist?.version;
+  if (version < CACHE_VERSION) {
+    return upgradeCache(state);
+  }
+  return version === CACHE_VERSION ? state : undefined;
+};
 
 /** `dependencies` are the adapters and repositories, which thunks get as their third argument. */
 export const createStore = dependencies => {
   const { crashReports, storage } = dependencies;
 
-  const persistCache = ({ name, reducer }) =>
+  const persistCache = ({ name, reducer }, upgradeCache = state => state) =>
     persistReducer(
       {
         key: name,
         keyPrefix: 'cache:',
         version: CACHE_VERSION,
-        migrate: discardOtherVersions,
+        migrate: createCacheMigration(upgradeCache),
         blacklist: ['hasServerData'],
         timeout: 0,
         storage: {
@@ -57,7 +70,7 @@ export const createStore = dependencies => {
   const store = configureStore({
     reducer: {
       records: recordsReducer,
-      catalog: persistCache(catalogSlice),
+      catalog: persistCache(catalogSlice, upgradeCatalogCache),
       parkDays: persistCache(parkDaysSlice),
       transient: transientSlice.reducer,
     },

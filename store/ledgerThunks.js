@@ -1,5 +1,3 @@
-import { applyGroupVisit } from '../services/visits/familyService';
-import { isRedemption } from '../services/visits/historyService';
 import {
   applyNight,
   applyNightState,
@@ -14,6 +12,8 @@ import {
   reinstateRedemption,
   removeRedemption,
 } from '../services/perks/redemptionService';
+import { applyGroupVisit } from '../services/visits/familyService';
+import { isRedemption } from '../services/visits/historyService';
 import {
   applyVisit,
   reinstateVisit,

@@ -1,11 +1,11 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { addDays, compareDates } from '../functions/contract/calendarDates';
-import { listPasses } from '../services/records/ledgerService';
+import { compareCreationTimes } from '../services/passes/subscriptionService';
+import { isPastTerm } from '../services/passes/termService';
 import { summarizePass } from '../services/payback/paybackPresenter';
 import { computePayback } from '../services/payback/paybackService';
 import { listPerkExpiries } from '../services/perks/perkExpiryService';
-import { compareCreationTimes } from '../services/passes/subscriptionService';
-import { isPastTerm, isWithinTerm } from '../services/passes/termService';
+import { isWithinTerm, listPasses } from '../services/records/ledgerService';
 import { selectContext, selectLedgers, selectToday } from './selectors';
 
 const PERK_WARNING_DAYS = 31;

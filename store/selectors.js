@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getParkDate } from '../functions/contract/parkTime';
-import { hasPro } from '../services/passes/subscriptionService';
 import { getTonightDate } from '../services/nights/seasonService';
+import { hasPro } from '../services/passes/subscriptionService';
 
 export const selectLoadStatus = state => state.records.status;
 export const selectRecords = state => state.records.data;

@@ -1,8 +1,8 @@
+import { assertWritable } from '../services/passes/subscriptionService';
+import { assertWithinLimits } from '../services/records/ledgerService';
+import { RuleError } from '../services/records/ruleError';
 import { serializeHistory } from '../services/spreadsheets/exportService';
 import { SpreadsheetImport } from '../services/spreadsheets/importService';
-import { assertWithinLimits } from '../services/records/ledgerService';
-import { assertWritable } from '../services/passes/subscriptionService';
-import { RuleError } from '../services/records/ruleError';
 import { readSpreadsheet } from '../services/spreadsheets/spreadsheetService';
 import { waitForDelay } from '../utils/tasks';
 import { commitRecords, createRecordId } from './commitThunks';

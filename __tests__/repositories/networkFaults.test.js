@@ -12,7 +12,13 @@ import { buildPassFields, buildVisit, TODAY } from '../support/builders';
 import { catalog, CATALOG_RECORDS } from '../support/testCatalog';
 import { flushListeners, launchPhone } from '../support/testPhone';
 
-jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+// The timers also advance in real time, because a retry waits on one.
+beforeEach(() => {
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'setImmediate'],
+  });
+});
 
 const CATALOG_BODY = {
   ...CATALOG_RECORDS,
@@ -104,6 +110,7 @@ describe('a server that never answers', () => {
   let phone;
 
   beforeEach(async () => {
+    jest.useFakeTimers();
     phone = await launchPhone();
     await phone.dispatch(savePass(buildPassFields()));
     phone.answerRequest = jest.fn(({ signal }) =>

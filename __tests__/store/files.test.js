@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { parseBackup } from '../../services/backup/backupService';
 import { getRecoveredCents } from '../../services/payback/paybackService';
 import { readSpreadsheet } from '../../services/spreadsheets/spreadsheetService';
@@ -8,16 +6,14 @@ import {
   restoreBackup,
   shareBackup,
 } from '../../store/backupThunks';
-import { commitImport, previewImport } from '../../store/spreadsheetThunks';
 import { logVisits, savePass } from '../../store/ledgerThunks';
 import { selectIsPro } from '../../store/selectors';
+import { commitImport, previewImport } from '../../store/spreadsheetThunks';
 import { buildPassFields, buildVisit } from '../support/builders';
+import { readFixture } from '../support/fixtures';
 import { launchPhone } from '../support/testPhone';
 
 jest.useFakeTimers({ advanceTimers: true });
-
-const readFixture = fileName =>
-  readFileSync(path.join(__dirname, '../fixtures', fileName), 'utf8');
 
 const FIXTURE_TOTALS = {
   pass: 20700,

@@ -5,15 +5,15 @@ import { findIntegrityFault } from '../../services/records/integrityService';
 import { RuleError } from '../../services/records/ruleError';
 import { readSpreadsheet } from '../../services/spreadsheets/spreadsheetService';
 import { restoreBackup, shareBackup } from '../../store/backupThunks';
-import { commitImport, previewImport } from '../../store/spreadsheetThunks';
 import * as thunks from '../../store/ledgerThunks';
 import { checkOnProperty } from '../../store/notificationThunks';
 import { getPassSummary } from '../../store/passSelectors';
 import { setReminderEnabled } from '../../store/permissionThunks';
-import { purchasePro } from '../../store/subscriptionThunks';
 import { readRecords, StorageWriteError } from '../../store/recordStorage';
 import { selectContext } from '../../store/selectors';
+import { commitImport, previewImport } from '../../store/spreadsheetThunks';
 import { eraseAllData, loadStore } from '../../store/storageThunks';
+import { purchasePro } from '../../store/subscriptionThunks';
 import {
   buildPassFields,
   buildRedemption,

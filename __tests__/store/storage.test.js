@@ -1,11 +1,11 @@
 import { parseBackup } from '../../services/backup/backupService';
-import { updateSettings } from '../../store/commitThunks';
 import { restoreBackup, shareRawData } from '../../store/backupThunks';
+import { updateSettings } from '../../store/commitThunks';
 import { deletePass, logVisits, savePass } from '../../store/ledgerThunks';
-import { purchasePro } from '../../store/subscriptionThunks';
 import { StorageWriteError } from '../../store/recordStorage';
 import { selectHasCatalog, selectLoadStatus } from '../../store/selectors';
 import { eraseAllData, loadStore } from '../../store/storageThunks';
+import { purchasePro } from '../../store/subscriptionThunks';
 import { buildPassFields, buildVisit } from '../support/builders';
 import { launchPhone } from '../support/testPhone';
 

@@ -5,8 +5,8 @@ import {
   savePass,
   undoDeleteEntry,
 } from '../../store/ledgerThunks';
-import { purchasePro, restorePurchase } from '../../store/subscriptionThunks';
 import { selectIsPro } from '../../store/selectors';
+import { purchasePro, restorePurchase } from '../../store/subscriptionThunks';
 import { buildPassFields, buildVisit } from '../support/builders';
 import { launchPhone } from '../support/testPhone';
 

@@ -10,8 +10,6 @@ import { selectRecords } from '../../store/selectors';
 import { TODAY } from './builders';
 import { CATALOG_RECORDS } from './testCatalog';
 
-const ETAG = '"catalog-1"';
-
 /** Lets the store's listeners finish. Needs Jest's fake timers. */
 export const flushListeners = () => jest.advanceTimersByTimeAsync(200);
 
@@ -22,11 +20,18 @@ export class TestPhone {
   // By `${parkId} ${date}`.
   parkDayExceptions = {};
   clockListeners = new Set();
+  catalogRecords = CATALOG_RECORDS;
+  catalogVersion = 1;
 
   constructor({ storedValues, deviceState, adapters } = {}) {
     this.storage = createMemoryStorage(storedValues);
     this.device = createSimulatedDevice(deviceState);
     this.adapterOverrides = adapters;
+  }
+
+  publishCatalog(changes) {
+    this.catalogRecords = { ...this.catalogRecords, ...changes };
+    this.catalogVersion += 1;
   }
 
   async answerRequest(request) {
@@ -35,13 +40,14 @@ export class TestPhone {
     }
     this.requests.push(request);
     if (request.url === '/catalog') {
-      return request.headers['If-None-Match'] === ETAG
+      const etag = `"catalog-${this.catalogVersion}"`;
+      return request.headers['If-None-Match'] === etag
         ? { status: 304 }
         : {
             status: 200,
-            headers: { etag: ETAG },
+            headers: { etag },
             data: {
-              ...CATALOG_RECORDS,
+              ...this.catalogRecords,
               serverTime: new Date(this.now).toISOString(),
             },
           };
@@ -52,7 +58,7 @@ export class TestPhone {
         addDays(request.params.date, request.params.days - 1),
       );
       const parkDays = dates.flatMap(date =>
-        CATALOG_RECORDS.parks.map(park =>
+        this.catalogRecords.parks.map(park =>
           buildParkDay(
             park,
             date,
@@ -78,7 +84,12 @@ export class TestPhone {
         clock,
         storage: this.storage,
       }),
-      server: { adapter: request => this.answerRequest(request) },
+      server: {
+        adapter: async config => ({
+          config,
+          ...(await this.answerRequest(config)),
+        }),
+      },
       crashReports: { setInstallId: jest.fn(), captureError: jest.fn() },
       sharing: {
         shareFile: jest.fn(async () => true),

@@ -4,8 +4,8 @@ import { colors, layout, radii, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import LinkButton from '../common/LinkButton';
-import RatingPicker, { RATING_NAMES } from './RatingPicker';
 import Touchable from '../common/Touchable';
+import RatingPicker, { RATING_NAMES } from './RatingPicker';
 
 /** `actions` ({ stamp, rate, unstamp }) must be stable; without it the row is read-only. */
 const HouseRow = ({ houseId, name, isStamped, rating, actions }) => {

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, layout, spacing } from '../../theme';
 import { formatLongDate } from '../../utils/dateFormats';
 import AppText from '../common/AppText';
-import HauntedSkyline from './HauntedSkyline';
 import Icon from '../common/Icon';
+import HauntedSkyline from './HauntedSkyline';
 
 // Exported at three pixels a point: 1080 × 1350.
 export const NIGHT_CARD_SIZE = { width: 360, height: 450 };

@@ -1,6 +1,6 @@
 import AppText from '../common/AppText';
-import HouseRow from './HouseRow';
 import Notice from '../common/Notice';
+import HouseRow from './HouseRow';
 import ScareHeader from './ScareHeader';
 
 /** One night's totals and houses. Without `actions` it is read-only. */

@@ -5,8 +5,8 @@ import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
-import ScareHeader from './ScareHeader';
 import SectionTitle from '../common/SectionTitle';
+import ScareHeader from './ScareHeader';
 
 const ScareSeasonSection = ({ eventName, season, onOpenNight }) => {
   const { nights, rankedHouses, unwalkedHouses } = season;

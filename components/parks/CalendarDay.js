@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { colors, eventKindStyles, radii, statusColors } from '../../theme';
 import { formatLongDate, getDayOfMonth } from '../../utils/dateFormats';
 import { formatCount } from '../../utils/text';
-import DayNumber from './DayNumber';
-import EventDot from './EventDot';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
+import DayNumber from './DayNumber';
+import EventDot from './EventDot';
 
 export const BLOCKOUT_LABELS = {
   all: 'Fully blocked out',

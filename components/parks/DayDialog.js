@@ -5,8 +5,8 @@ import { joinDetails } from '../../utils/text';
 import AppText from '../common/AppText';
 import Dialog from '../common/Dialog';
 import ListRow from '../common/ListRow';
-import ParkDaySummary from './ParkDaySummary';
 import PillButton from '../common/PillButton';
+import ParkDaySummary from './ParkDaySummary';
 
 /** One calendar day: its events, then each park's hours and who is blocked. */
 const DayDialog = ({ date, days, events, onOpenEvent, onClose }) => (

@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { formatWeekdayDate } from '../../utils/dateFormats';
 import Card from '../common/Card';
-import ParkDaySummary from './ParkDaySummary';
 import SectionTitle from '../common/SectionTitle';
 import Touchable from '../common/Touchable';
+import ParkDaySummary from './ParkDaySummary';
 
 /** Home's light card: the user's parks on one date. */
 const DayStrip = ({ title, days, getCrowdBadge, onOpenPark }) => (

@@ -1,12 +1,12 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { eventKindStyles, sizes, spacing, statusColors } from '../../theme';
-import CalendarDay, { BLOCKOUT_LABELS } from './CalendarDay';
 import Card from '../common/Card';
-import DayNumber from './DayNumber';
-import EventDot from './EventDot';
 import Icon from '../common/Icon';
 import Legend from '../common/Legend';
 import MonthGrid from '../common/MonthGrid';
+import CalendarDay, { BLOCKOUT_LABELS } from './CalendarDay';
+import DayNumber from './DayNumber';
+import EventDot from './EventDot';
 
 const MIN_GRID_WIDTH = 7 * sizes.touchTarget;
 

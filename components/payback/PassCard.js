@@ -4,8 +4,8 @@ import { joinDetails } from '../../utils/text';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
-import PaybackSummary from './PaybackSummary';
 import Touchable from '../common/Touchable';
+import PaybackSummary from './PaybackSummary';
 
 /** With `onOpen` the card is titled with the pass's name and opens it. `children` are its actions. */
 const PassCard = ({ summary, onOpen, children }) => {

@@ -2,8 +2,8 @@ import { formatMoney } from '../../utils/money';
 import AmountRow from '../common/AmountRow';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import PaybackChart from './PaybackChart';
 import SectionTitle from '../common/SectionTitle';
+import PaybackChart from './PaybackChart';
 
 const PaybackSection = ({
   summary: { pass, payback, outlook },

@@ -14,6 +14,7 @@ const CATEGORY_ICONS = {
   guest: 'people-outline',
   monthly: 'gift-outline',
   offer: 'pricetag-outline',
+  other: 'star-outline',
 };
 
 const PerkRow = ({

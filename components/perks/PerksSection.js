@@ -1,8 +1,8 @@
 import AppText from '../common/AppText';
 import ListCard from '../common/ListCard';
 import Notice from '../common/Notice';
-import PerkRow from './PerkRow';
 import SectionTitle from '../common/SectionTitle';
+import PerkRow from './PerkRow';
 
 /** `onEnableReminders` is given only while notifications have never been asked for. */
 const PerksSection = ({ rows, onUse, onMutedChange, onEnableReminders }) => (

@@ -6,9 +6,9 @@ import { formatShortWeekday, getDayOfMonth } from '../../utils/dateFormats';
 import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import AppText from '../common/AppText';
-import EntryRow from './EntryRow';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
+import EntryRow from './EntryRow';
 
 const DELETE_DISTANCE = 96;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];

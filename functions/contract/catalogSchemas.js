@@ -49,6 +49,11 @@ const GeofenceSchema = v.object(
   'Enter a latitude, a longitude and a radius.',
 );
 
+const PositionSchema = v.object(
+  { lat: createDegreesSchema(90), lon: createDegreesSchema(180) },
+  'Enter a latitude and a longitude.',
+);
+
 const HoursSchema = v.object({ open: TimeSchema, close: TimeSchema });
 
 export const ResortSchema = v.object({
@@ -70,12 +75,15 @@ export const ParkSchema = v.object({
   aliases: v.optional(createListSchema(createTextSchema(60), 20), () => []),
   isWaterPark: v.boolean(),
   gatePriceCents: CentsSchema,
+  // Omitted where the resort's fee applies.
+  parkingCents: v.optional(CentsSchema),
   // Indexed by weekday from Sunday; null is closed.
   usualHours: v.pipe(v.array(v.nullable(HoursSchema)), v.length(7)),
   // Months (1 to 12) in which a seasonal park is closed every year.
   closedMonths: v.optional(
     createListSchema(createIntegerSchema(1, 12, 'Choose a month.'), 12),
   ),
+  position: v.optional(PositionSchema),
   geofence: v.optional(GeofenceSchema),
   retired: FlagSchema,
 });
@@ -106,6 +114,7 @@ export const PerkSchema = v.object({
   title: NameSchema,
   category: v.picklist(PERK_CATEGORIES, 'Choose a category.'),
   defaultSavingCents: CentsSchema,
+  // For a parking perk, the share of the park's fee.
   percentOff: v.optional(
     createIntegerSchema(1, 100, 'Enter a whole number from 1 to 100.'),
   ),
@@ -117,6 +126,8 @@ export const PerkSchema = v.object({
   period: v.picklist(PERK_PERIODS, 'Choose how often it refills.'),
   validFrom: v.optional(DateSchema),
   validTo: v.optional(DateSchema),
+  // A parking perk that saves nothing on a new pass's first day.
+  startsAfterFirstVisit: FlagSchema,
   retired: FlagSchema,
 });
 
@@ -147,6 +158,8 @@ export const EventSchema = v.object({
   // An annual pass does not admit to the event.
   separateTicket: FlagSchema,
   provisional: FlagSchema,
+  // The event also runs on dates between its first and last that are not listed.
+  partialDates: FlagSchema,
   retired: FlagSchema,
 });
 
@@ -169,6 +182,7 @@ const ParkDaySchema = v.object({
   crowd: v.optional(v.picklist(CROWD_WORDS, 'Choose a crowd level.')),
   // When `crowd` was last determined.
   updatedAt: v.optional(TimestampSchema),
+  outlook: v.optional(v.picklist(CROWD_WORDS)),
 });
 
 export const CatalogResponseSchema = v.object({

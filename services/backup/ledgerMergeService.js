@@ -2,9 +2,9 @@ import { indexById } from '../../utils/collections';
 import {
   countEntries,
   getStampKey,
+  isWithinTerm,
   listEntryKeys,
 } from '../records/ledgerService';
-import { isWithinTerm } from '../passes/termService';
 
 const subtractRecords = (records, excludedRecords) => {
   const excludedIds = new Set(excludedRecords.map(record => record.id));

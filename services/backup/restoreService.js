@@ -1,15 +1,15 @@
 // Merges a backup into the phone's ledgers. The phone's copy of a record always wins.
 import { compareDates } from '../../functions/contract/calendarDates';
 import { sumBy } from '../../utils/collections';
-import { mergeLedger } from './ledgerMergeService';
+import { getDistinctNickname } from '../passes/passService';
+import { doTermsOverlap, listTerms } from '../passes/termService';
 import {
   countEntries,
   indexLedgers,
   listPasses,
   updatePass,
 } from '../records/ledgerService';
-import { getDistinctNickname } from '../passes/passService';
-import { doTermsOverlap, listTerms } from '../passes/termService';
+import { mergeLedger } from './ledgerMergeService';
 
 const compareStartDates = (first, second) =>
   compareDates(first.purchaseDate, second.purchaseDate);

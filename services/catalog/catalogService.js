@@ -19,6 +19,7 @@ export const indexCatalog = ({
   events = [],
   houses = [],
   blockouts = [],
+  unreadableBlockouts = [],
 }) => ({
   resorts: indexById(resorts),
   parks: indexById(parks),
@@ -27,6 +28,7 @@ export const indexCatalog = ({
   events: indexById(events),
   houses: indexById(houses),
   blockouts: indexBlockouts(blockouts),
+  unreadableBlockouts,
 });
 
 export const listActiveRecords = recordsById =>
@@ -72,6 +74,15 @@ export const listTierPerks = (catalog, tierId) =>
 
 export const coversPark = (catalog, tierId, parkId) =>
   catalog.tiers[tierId]?.parkIds.includes(parkId) ?? false;
+
+/** False past the tier's published dates, and where a blockout that could not be read may apply. */
+export const areBlockoutsKnown = (catalog, tier, date) =>
+  date <= (tier.blockoutsKnownThrough ?? date) &&
+  !catalog.unreadableBlockouts.some(
+    blockout =>
+      (blockout.tierId ?? tier.id) === tier.id &&
+      (blockout.date ?? date) === date,
+  );
 
 export const getParkName = (catalog, parkId) =>
   catalog.parks[parkId]?.name ?? 'Unlisted park';

@@ -1,10 +1,10 @@
 import { findById, upsertById } from '../../utils/collections';
-import { requireLedger, updateLedger } from '../records/ledgerService';
 import { assertWritable } from '../passes/subscriptionService';
-import { StampSchema } from '../records/recordSchemas';
-import { validateRecord, RuleError } from '../records/ruleError';
-import { getDefaultEntrySaving } from '../visits/savingService';
 import { assertWithinTerm } from '../passes/termService';
+import { requireLedger, updateLedger } from '../records/ledgerService';
+import { StampSchema } from '../records/recordSchemas';
+import { RuleError, validateRecord } from '../records/ruleError';
+import { getDefaultEntrySaving } from '../visits/savingService';
 import { assertNightOpen } from '../visits/visitService';
 
 /** Adds a night with its visit, adopting a visit that is already logged on the date. */

@@ -1,13 +1,13 @@
 import { addDays, compareDates } from '../../functions/contract/calendarDates';
 import { getParkDate, getParkTime } from '../../functions/contract/parkTime';
 import { groupBy, listUnique, sumBy } from '../../utils/collections';
-import { getAdmission } from '../parks/admissionService';
 import {
   compareNames,
   getHouseName,
   resolveActiveRecords,
 } from '../catalog/catalogService';
-import { isWithinTerm } from '../passes/termService';
+import { getAdmission } from '../parks/admissionService';
+import { isWithinTerm } from '../records/ledgerService';
 
 const NIGHT_END_TIME = '04:00';
 

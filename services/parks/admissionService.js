@@ -2,12 +2,12 @@ import { groupBy } from '../../utils/collections';
 import { formatTime } from '../../utils/dateFormats';
 import { formatList, joinDetails } from '../../utils/text';
 import {
+  areBlockoutsKnown,
   coversPark,
   getParkName,
   listTierParks,
 } from '../catalog/catalogService';
-import { getPassName } from '../records/ledgerService';
-import { isWithinTerm } from '../passes/termService';
+import { getPassName, isWithinTerm } from '../records/ledgerService';
 
 const STATUS_BADGES = {
   notCovered: {
@@ -58,7 +58,7 @@ export const getAdmission = (catalog, pass, parkId, date) => {
         .at(-1),
     };
   }
-  if (tier.blockoutsKnownThrough && date > tier.blockoutsKnownThrough) {
+  if (!areBlockoutsKnown(catalog, tier, date)) {
     return { status: 'unpublished' };
   }
   return { status: 'allowed', note: tier.entryNote };

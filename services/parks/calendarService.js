@@ -4,10 +4,10 @@ import {
   listDates,
 } from '../../functions/contract/calendarDates';
 import { listUnique } from '../../utils/collections';
-import { getAdmission, isRestricted, listAdmissions } from './admissionService';
 import { coversPark, listParks } from '../catalog/catalogService';
-import { listEventsInRange } from './eventService';
 import { getPassName } from '../records/ledgerService';
+import { getAdmission, isRestricted, listAdmissions } from './admissionService';
+import { listEventsInRange } from './eventService';
 
 // An event this short gets its own mark on the grid.
 const MAX_SHORT_EVENT_DAYS = 3;

@@ -6,8 +6,8 @@ import {
   toMinutes,
 } from '../../functions/contract/parkTime';
 import { formatHours, formatTime } from '../../utils/dateFormats';
-import { listAdmissionBadges, listAdmissions } from './admissionService';
 import { coversPark, listParks } from '../catalog/catalogService';
+import { listAdmissionBadges, listAdmissions } from './admissionService';
 import { listEventsOnDate } from './eventService';
 
 export const FORECAST_DAY_COUNT = 14;

@@ -3,14 +3,15 @@ import { formatCount } from '../../utils/text';
 import {
   createLedger,
   getPassName,
+  isWithinTerm,
   listPasses,
   requireLedger,
   updatePass,
 } from '../records/ledgerService';
-import { assertWritable, canAddPass } from './subscriptionService';
 import { MAX_NICKNAME_LENGTH, PassSchema } from '../records/recordSchemas';
-import { validateRecord, RuleError } from '../records/ruleError';
-import { doTermsOverlap, findNextTerm, isWithinTerm } from './termService';
+import { RuleError, validateRecord } from '../records/ruleError';
+import { assertWritable, canAddPass } from './subscriptionService';
+import { doTermsOverlap, findNextTerm } from './termService';
 
 const assertPlanAllows = (context, pass) => {
   if (pass.kind === 'event' && !context.isPro) {

@@ -6,14 +6,11 @@ import {
   countDaysBetween,
 } from '../../functions/contract/calendarDates';
 import { formatDateRange } from '../../utils/dateFormats';
-import { listPasses } from '../records/ledgerService';
+import { isWithinTerm, listPasses } from '../records/ledgerService';
 import { RuleError } from '../records/ruleError';
 
 const RENEWAL_WINDOW_DAYS = 30;
 const EVENT_PASS_ARCHIVE_DAYS = 120;
-
-export const isWithinTerm = (pass, date) =>
-  pass.purchaseDate <= date && date <= pass.expiryDate;
 
 export const clampToTerm = (pass, date) =>
   clampDate(date, pass.purchaseDate, pass.expiryDate);

@@ -1,14 +1,14 @@
 import { groupBy, listUnique, sumBy } from '../../utils/collections';
 import { formatMoney } from '../../utils/money';
 import { formatCount } from '../../utils/text';
-import { getAdmission, isRestricted } from '../parks/admissionService';
 import { getTierPrice, listPurchasableTiers } from '../catalog/catalogService';
+import { getAdmission, isRestricted } from '../parks/admissionService';
+import { getDefaultExpiryDate } from '../passes/termService';
 import {
   getTicketPrice,
   getTierParkingSaving,
   isParkingPerk,
 } from '../visits/savingService';
-import { getDefaultExpiryDate } from '../passes/termService';
 
 const MIN_VISITS_FOR_VERDICT = 3;
 

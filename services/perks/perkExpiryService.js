@@ -7,8 +7,8 @@ import { formatShortDate } from '../../utils/dateFormats';
 import { formatMoney } from '../../utils/money';
 import { formatList } from '../../utils/text';
 import { listTierPerks } from '../catalog/catalogService';
-import { getPerkAllowance, isPerkOffered } from './perkService';
 import { listWritablePasses } from '../passes/subscriptionService';
+import { getPerkAllowance, isPerkOffered } from './perkService';
 
 const listUnusedAllowances = (perk, ledger, today, horizonDate) => {
   const { pass } = ledger;

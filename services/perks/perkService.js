@@ -10,8 +10,8 @@ import { formatDate } from '../../utils/dateFormats';
 import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { listTierPerks } from '../catalog/catalogService';
-import { requireLedger, updatePass } from '../records/ledgerService';
 import { clampToTerm } from '../passes/termService';
+import { requireLedger, updatePass } from '../records/ledgerService';
 
 export const isPerkOffered = ({ validFrom, validTo }, date) =>
   (!validFrom || validFrom <= date) && (!validTo || date <= validTo);

@@ -1,11 +1,11 @@
 import { findById, removeById, upsertById } from '../../utils/collections';
 import { formatDate } from '../../utils/dateFormats';
-import { requireLedger, updateLedger } from '../records/ledgerService';
-import { getPerkAllowance, isPerkOffered } from './perkService';
 import { assertWritable } from '../passes/subscriptionService';
-import { RedemptionSchema } from '../records/recordSchemas';
-import { validateRecord, RuleError } from '../records/ruleError';
 import { assertWithinTerm } from '../passes/termService';
+import { requireLedger, updateLedger } from '../records/ledgerService';
+import { RedemptionSchema } from '../records/recordSchemas';
+import { RuleError, validateRecord } from '../records/ruleError';
+import { getPerkAllowance, isPerkOffered } from './perkService';
 
 /** Why the use with this `id` cannot be on `date`, or null. The use itself is not counted. */
 export const getAllowanceRefusal = (perk, ledger, { id, date }) => {

@@ -1,7 +1,6 @@
 // The rules between records. Each fault is a clause in the user's words.
 import { indexById } from '../../utils/collections';
-import { getPassName, getStampKey } from './ledgerService';
-import { isWithinTerm } from '../passes/termService';
+import { getPassName, getStampKey, isWithinTerm } from './ledgerService';
 
 const hasDuplicates = values => new Set(values).size < values.length;
 

@@ -22,6 +22,9 @@ export const listPasses = ledgers =>
 
 export const getPassName = pass => pass.nickname || pass.tierName;
 
+export const isWithinTerm = (pass, date) =>
+  pass.purchaseDate <= date && date <= pass.expiryDate;
+
 export const getVisitSaving = visit =>
   visit.entrySavingCents + visit.extraSavingCents;
 

@@ -8,13 +8,13 @@ import {
 } from '../../utils/dateFormats';
 import { createLink } from '../../utils/links';
 import { formatList } from '../../utils/text';
-import { getAdmission } from '../parks/admissionService';
 import { getParkName } from '../catalog/catalogService';
-import { getPassName, listPasses } from '../records/ledgerService';
+import { getAdmission } from '../parks/admissionService';
 import { hasClosedForToday } from '../parks/parkDayService';
-import { listPerkExpiries } from '../perks/perkExpiryService';
 import { listWritablePasses } from '../passes/subscriptionService';
 import { getRenewalOfferDate, isRenewable } from '../passes/termService';
+import { listPerkExpiries } from '../perks/perkExpiryService';
+import { getPassName, listPasses } from '../records/ledgerService';
 
 // Android allows 50 pending notifications and iOS 64.
 const MAX_PENDING_COUNT = 48;

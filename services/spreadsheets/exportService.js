@@ -1,10 +1,10 @@
 import { getParkName, getPerkTitle } from '../catalog/catalogService';
+import { getPassName } from '../records/ledgerService';
 import {
   getEntrySaving,
   isRedemption,
   listEntriesByDate,
 } from '../visits/historyService';
-import { getPassName } from '../records/ledgerService';
 
 // Excel needs the mark to read the file as UTF-8.
 const BYTE_ORDER_MARK = '\ufeff';

@@ -3,17 +3,18 @@ import { readDateColumn } from '../../functions/contract/dateParser';
 import { listUnique, memoizeByKey } from '../../utils/collections';
 import { formatList } from '../../utils/text';
 import { coversPark, getPerkTitle } from '../catalog/catalogService';
-import { isRedemption } from '../visits/historyService';
-import { listEntryKeys } from '../records/ledgerService';
 import { getLockReason } from '../passes/subscriptionService';
 import { validateRedemption } from '../perks/redemptionService';
+import { listEntryKeys } from '../records/ledgerService';
 import { RuleError } from '../records/ruleError';
+import { isRedemption } from '../visits/historyService';
 import {
   getDefaultEntrySaving,
   getTierParkingSaving,
   hasParkingSaving,
   isParkingPerk,
 } from '../visits/savingService';
+import { validateVisit } from '../visits/visitService';
 import { createParkMatcher, createPassMatcher } from './nameMatchingService';
 import {
   quoteCell,
@@ -21,7 +22,6 @@ import {
   readCells,
   readParkingCells,
 } from './spreadsheetService';
-import { validateVisit } from '../visits/visitService';
 
 const getKey = (...parts) => parts.join(' ');
 

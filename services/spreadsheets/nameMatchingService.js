@@ -2,14 +2,18 @@
 import { normalizeName } from '../../functions/contract/csvTable';
 import { listUnique, memoizeByKey } from '../../utils/collections';
 import { formatDate } from '../../utils/dateFormats';
-import { getPassName, listPasses } from '../records/ledgerService';
 import {
   compareCreationTimes,
   listWritablePasses,
 } from '../passes/subscriptionService';
+import { getFirstTerm } from '../passes/termService';
+import {
+  getPassName,
+  isWithinTerm,
+  listPasses,
+} from '../records/ledgerService';
 import { RuleError } from '../records/ruleError';
 import { quoteCell } from './spreadsheetService';
-import { getFirstTerm, isWithinTerm } from '../passes/termService';
 
 const MIN_PARTIAL_NAME_LENGTH = 5;
 const PARENTHESIZED_REMARK = /\([^()]*\)/g;

@@ -1,9 +1,9 @@
 // Reads the cells of a user's spreadsheet.
 import { CsvError, readCsvTable } from '../../functions/contract/csvTable';
 import { groupDigits, parseMoney } from '../../utils/money';
-import { unescapeFormula } from './exportService';
 import { MAX_ENTRY_COUNT } from '../records/ledgerService';
 import { RuleError } from '../records/ruleError';
+import { unescapeFormula } from './exportService';
 
 // Leaves room for titles, totals and an empty row after each entry.
 const MAX_LINE_COUNT = 3 * MAX_ENTRY_COUNT;

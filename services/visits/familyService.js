@@ -1,7 +1,7 @@
 import { coversPark } from '../catalog/catalogService';
-import { updatePass } from '../records/ledgerService';
 import { listWritablePasses } from '../passes/subscriptionService';
-import { getFirstTerm, isWithinTerm } from '../passes/termService';
+import { getFirstTerm } from '../passes/termService';
+import { isWithinTerm, updatePass } from '../records/ledgerService';
 import { applyVisit } from './visitService';
 
 const hasLoggedParks = (ledger, { date, parkIds }) =>

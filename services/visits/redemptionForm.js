@@ -7,6 +7,7 @@ import {
   parseOptionalMoney,
 } from '../../utils/money';
 import { getPerkTitle, listTierPerks } from '../catalog/catalogService';
+import { clampToTerm } from '../passes/termService';
 import {
   describeRefill,
   describeUsesLeft,
@@ -15,12 +16,12 @@ import {
   listPerkRows,
 } from '../perks/perkService';
 import { getAllowanceRefusal } from '../perks/redemptionService';
+import { isWithinTerm } from '../records/ledgerService';
 import {
   getPercentSaving,
   isParkingCounted,
   isParkingPerk,
 } from './savingService';
-import { clampToTerm, isWithinTerm } from '../passes/termService';
 
 export const createRedemptionValues = (context, requestedPerkId) => {
   const { today, ledger, savedRedemption } = context;

@@ -8,12 +8,12 @@ import {
   parseOptionalMoney,
 } from '../../utils/money';
 import { getParkName, listTierParks } from '../catalog/catalogService';
+import { clampToTerm } from '../passes/termService';
 import {
   getDefaultEntrySaving,
   getTierParkingSaving,
   isParkingCounted,
 } from './savingService';
-import { clampToTerm } from '../passes/termService';
 
 const getLastParkIds = (catalog, { pass, visits }) => {
   const coveredIds = listTierParks(catalog, pass.tierId).map(park => park.id);

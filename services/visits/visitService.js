@@ -4,11 +4,11 @@ import {
   getParkName,
   listTierParks,
 } from '../catalog/catalogService';
-import { requireLedger, updateLedger } from '../records/ledgerService';
 import { assertWritable } from '../passes/subscriptionService';
-import { VisitSchema } from '../records/recordSchemas';
-import { validateRecord, RuleError } from '../records/ruleError';
 import { assertWithinTerm } from '../passes/termService';
+import { requireLedger, updateLedger } from '../records/ledgerService';
+import { VisitSchema } from '../records/recordSchemas';
+import { RuleError, validateRecord } from '../records/ruleError';
 
 export const FINISHED_NIGHT_MESSAGE =
   'This night is finished. Reopen it to make changes.';

@@ -3,9 +3,9 @@ import {
   parseBackup,
   serializeBackup,
 } from '../../../services/backup/backupService';
-import { findIntegrityFault } from '../../../services/records/integrityService';
-import { applyNight } from '../../../services/nights/nightService';
 import { mergeBackup } from '../../../services/backup/restoreService';
+import { applyNight } from '../../../services/nights/nightService';
+import { findIntegrityFault } from '../../../services/records/integrityService';
 import { RuleError } from '../../../services/records/ruleError';
 import { ledgersArbitrary } from '../../support/arbitraryLedgers';
 import {

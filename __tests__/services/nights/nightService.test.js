@@ -7,13 +7,13 @@ import {
   applyStamp,
   removeStamp,
 } from '../../../services/nights/nightService';
-import { computePayback } from '../../../services/payback/paybackService';
 import {
   getTonightDate,
   isCoveringPass,
   listNightOptions,
   summarizeSeason,
 } from '../../../services/nights/seasonService';
+import { computePayback } from '../../../services/payback/paybackService';
 import { applyVisit, removeVisit } from '../../../services/visits/visitService';
 import {
   buildContext,

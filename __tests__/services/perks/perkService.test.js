@@ -3,8 +3,8 @@ import {
   getPerkAllowance,
   listPerkRows,
 } from '../../../services/perks/perkService';
-import { getSavingPrefill } from '../../../services/visits/redemptionForm';
 import { applyRedemption } from '../../../services/perks/redemptionService';
+import { getSavingPrefill } from '../../../services/visits/redemptionForm';
 import {
   buildContext,
   buildLedger,

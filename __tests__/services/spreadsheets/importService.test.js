@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { serializeHistory } from '../../../services/spreadsheets/exportService';
-import { listEntriesByDate } from '../../../services/visits/historyService';
-import { SpreadsheetImport } from '../../../services/spreadsheets/importService';
 import { findIntegrityFault } from '../../../services/records/integrityService';
 import { RuleError } from '../../../services/records/ruleError';
+import { serializeHistory } from '../../../services/spreadsheets/exportService';
+import { SpreadsheetImport } from '../../../services/spreadsheets/importService';
 import { readSpreadsheet } from '../../../services/spreadsheets/spreadsheetService';
+import { listEntriesByDate } from '../../../services/visits/historyService';
 import {
   emptyPassesContext,
   ledgersArbitrary,

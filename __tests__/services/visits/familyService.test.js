@@ -1,15 +1,15 @@
 import { listDates } from '../../../functions/contract/calendarDates';
-import {
-  applyGroupVisit,
-  isUsualCompanion,
-  listCompanionPasses,
-} from '../../../services/visits/familyService';
-import { listPasses } from '../../../services/records/ledgerService';
 import { removePass } from '../../../services/passes/passService';
 import {
   computePayback,
   getRecoveredCents,
 } from '../../../services/payback/paybackService';
+import { listPasses } from '../../../services/records/ledgerService';
+import {
+  applyGroupVisit,
+  isUsualCompanion,
+  listCompanionPasses,
+} from '../../../services/visits/familyService';
 import {
   createVisitValues,
   readVisitForm,
