@@ -5,9 +5,10 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import DialogHost from './components/common/DialogHost';
+import ToastHost from './components/common/ToastHost';
 import { AdaptersContext } from './context/AdaptersContext';
 import AppRoot from './navigation/AppRoot';
-import ToastHost from './navigation/ToastHost';
 import { colors } from './theme';
 
 const App = ({ runtime: { adapters, store } }) => (
@@ -17,7 +18,9 @@ const App = ({ runtime: { adapters, store } }) => (
       <Provider store={store}>
         <AdaptersContext value={adapters}>
           <ToastHost>
-            <AppRoot />
+            <DialogHost>
+              <AppRoot />
+            </DialogHost>
           </ToastHost>
         </AdaptersContext>
       </Provider>

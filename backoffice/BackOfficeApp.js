@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from '../components/common/ErrorBoundary';
 import LoadingState from '../components/common/LoadingState';
+import ToastHost from '../components/common/ToastHost';
 import { colors } from '../theme';
 import { useSignIn } from './hooks/useSignIn';
 import WorkspaceRoot from './navigation/WorkspaceRoot';
@@ -22,7 +23,9 @@ const BackOfficeApp = () => {
       >
         {isRestoring && <LoadingState message="Loading the catalog…" />}
         {connection && (
-          <WorkspaceRoot connection={connection} onSignOut={signOut} />
+          <ToastHost>
+            <WorkspaceRoot connection={connection} onSignOut={signOut} />
+          </ToastHost>
         )}
         {!isRestoring && !connection && <SignInScreen {...signInProps} />}
       </ErrorBoundary>

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { attemptThunk } from '../store/attemptThunks';
-import { useToast } from './useToast';
+import { useToast } from '../utils/useToast';
 
 /** Returns `runAction(thunk, onSuccess)`, which shows a failure as a toast. */
 export const useAction = () => {

@@ -8,8 +8,8 @@ import {
 } from '../services/visits/visitService';
 import { deleteEntry, undoDeleteEntry } from '../store/ledgerThunks';
 import { selectContext } from '../store/selectors';
+import { useToast } from '../utils/useToast';
 import { useAction } from './useAction';
-import { useToast } from './useToast';
 
 const NIGHT_PROMPT = {
   title: 'Delete this night?',

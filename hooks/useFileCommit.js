@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { waitForDelay } from '../utils/tasks';
+import { useToast } from '../utils/useToast';
 import { useAction } from './useAction';
-import { useToast } from './useToast';
 
 /** Stores a previewed file's records, then shows Home. */
 export const useFileCommit = () => {

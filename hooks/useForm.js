@@ -3,93 +3,88 @@ import {
   usePreventRemove,
   useRoute,
 } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { attemptThunk } from '../store/attemptThunks';
+import { useSubmission } from '../utils/useSubmission';
+import { useAdapters } from './useAdapters';
 
-/** A form's values, errors and saving state. It asks before typed values are discarded. */
-export const useForm = createValues => {
+// The order in which boxes were ticked is not a change.
+const serializeValues = values =>
+  JSON.stringify(values, (_key, value) =>
+    Array.isArray(value) ? [...value].sort() : value,
+  );
+
+/**
+ * A form's values, errors and saving state. It asks before changed values are discarded.
+ * `resolveValues` fills in the fields that still show their prefill.
+ */
+export const useForm = (createValues, resolveValues = values => values) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const route = useRoute();
+  const { haptics } = useAdapters();
+  const { submitForm, clearErrors, requestExit, ...submission } =
+    useSubmission();
   const [initialValues] = useState(createValues);
-  const [values, setValues] = useState(initialValues);
-  const [errors, setErrors] = useState({});
-  const [failure, setFailure] = useState(null);
-  const [isSaving, setIsSaving] = useState(false);
-  const [blockedAction, setBlockedAction] = useState(null);
-  // A ref, because a second tap can arrive before the state has rendered.
-  const saveStatus = useRef('editing');
-
-  const isDirty = Object.keys(values).some(
-    field => values[field] !== initialValues[field],
+  const [initialText] = useState(() =>
+    serializeValues(resolveValues(initialValues)),
   );
-  usePreventRemove(isDirty || isSaving, ({ data }) => {
-    if (saveStatus.current === 'saved') {
-      navigation.dispatch(data.action);
-    } else if (saveStatus.current === 'editing') {
-      // The discard dialog is visible only while this screen is on top.
-      if (!navigation.isFocused()) {
-        navigation.popTo(route.name, route.params);
-      }
-      setBlockedAction(data.action);
+  const [enteredValues, setEnteredValues] = useState(initialValues);
+  const values = resolveValues(enteredValues);
+
+  const isDirty =
+    enteredValues !== initialValues && serializeValues(values) !== initialText;
+  usePreventRemove(isDirty || submission.isSaving, ({ data }) => {
+    const isAsking = requestExit(() => navigation.dispatch(data.action));
+    // The question is about this form, so the form must be the screen behind it.
+    if (isAsking && !navigation.isFocused()) {
+      navigation.popTo(route.name, route.params);
     }
   });
 
   const changeValues = changes => {
-    setValues(current => ({ ...current, ...changes }));
-    setErrors({});
+    setEnteredValues(current => ({ ...current, ...changes }));
+    clearErrors(Object.keys(values));
   };
 
-  /** `fieldErrors` has a message for each invalid field; `thunk` runs only where it has none. */
-  const submit = async ({ fieldErrors, thunk, onSaved }) => {
-    if (saveStatus.current !== 'editing') {
-      return;
+  const saveWithThunk = async thunk => {
+    const { result, failure } = await dispatch(attemptThunk(thunk));
+    if (!failure) {
+      haptics.playImpact();
+      return { result };
     }
-    Keyboard.dismiss();
-    setErrors(fieldErrors);
-    setFailure(null);
-    if (Object.values(fieldErrors).some(Boolean)) {
-      return;
-    }
-    saveStatus.current = 'saving';
-    setIsSaving(true);
-    const outcome = await dispatch(attemptThunk(thunk));
-    if (!outcome.failure) {
-      saveStatus.current = 'saved';
-      onSaved();
-      return;
-    }
-    saveStatus.current = 'editing';
-    setIsSaving(false);
-    if (outcome.failure.requiresPro) {
+    if (failure.requiresPro) {
       navigation.navigate('Paywall');
-    } else if (outcome.failure.field in values) {
-      setErrors({ [outcome.failure.field]: outcome.failure.message });
-    } else {
-      setFailure(outcome.failure);
+      return { refusal: {} };
     }
+    return {
+      refusal:
+        failure.field in values
+          ? { errors: { [failure.field]: failure.message } }
+          : { failure },
+    };
   };
 
   return {
+    ...submission,
     values,
-    errors,
-    failure,
-    isSaving,
+    enteredValues,
     changeValues,
-    submit,
+    /** `fieldErrors` has a message for each invalid field; `thunk` runs only where it has none. */
+    submitThunk: ({ fieldErrors, thunk, onSaved }) => {
+      Keyboard.dismiss();
+      return submitForm({
+        fieldErrors,
+        save: () => saveWithThunk(thunk),
+        onSaved,
+      });
+    },
     getFieldProps: field => ({
       value: values[field],
-      error: errors[field],
+      error: submission.errors[field],
       onChange: value => changeValues({ [field]: value }),
     }),
-    discardPrompt: blockedAction && {
-      onConfirm: () => {
-        setBlockedAction(null);
-        navigation.dispatch(blockedAction);
-      },
-      onCancel: () => setBlockedAction(null),
-    },
   };
 };

@@ -40,7 +40,7 @@ export const useVisitForm = (liveContext, requestedDate) => {
 
   const saveVisit = onSaved => {
     const { errors, visits } = readVisitForm(context, passes, values);
-    form.submit({
+    form.submitThunk({
       fieldErrors: errors,
       thunk: savedVisit
         ? editVisit({ ...visits[0], id: savedVisit.id })

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { useReducedMotion } from '../components/common/useReducedMotion';
 import CelebrationDialog from '../components/payback/CelebrationDialog';
-import { useReducedMotion } from '../hooks/useReducedMotion';
 import { selectCelebratedSummaries } from '../store/passSelectors';
 import { celebrationChanged } from '../store/transientSlice';
 

@@ -16,6 +16,7 @@ import RenewalAdviceScreen from '../screens/RenewalAdviceScreen';
 import RestoreBackupScreen from '../screens/RestoreBackupScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import ShareCardScreen from '../screens/ShareCardScreen';
+import ScreenLayout from './ScreenLayout';
 import TabNavigator from './TabNavigator';
 import TargetGuard from './TargetGuard';
 
@@ -23,7 +24,11 @@ const Stack = createNativeStackNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false };
 
-const renderGuardedScreen = props => <TargetGuard {...props} />;
+const renderGuardedScreen = props => (
+  <ScreenLayout>
+    <TargetGuard {...props} />
+  </ScreenLayout>
+);
 
 const StackNavigator = () => (
   <Stack.Navigator

@@ -15,9 +15,18 @@ const TAB_ICONS = {
 const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 const TabBar = ({ state, navigation, insets }) => (
-  <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+  <View
+    style={[
+      styles.bar,
+      {
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      },
+    ]}
+  >
     <View role="tablist" style={[layout.column, styles.tabs]}>
-      {state.routes.map(({ name }, index) => {
+      {state.routes.map(({ key, name }, index) => {
         const isActive = index === state.index;
         return (
           <Touchable
@@ -25,7 +34,15 @@ const TabBar = ({ state, navigation, insets }) => (
             role={TAB_ROLE}
             label={name}
             aria-selected={isActive}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => {
+              // useScrollToTop listens for this event.
+              navigation.emit({
+                type: 'tabPress',
+                target: key,
+                canPreventDefault: true,
+              });
+              navigation.navigate(name);
+            }}
             style={styles.tab}
           >
             {isActive && <View style={styles.activeLine} />}

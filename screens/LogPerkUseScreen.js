@@ -11,7 +11,6 @@ import { useEntryDeletion } from '../hooks/useEntryDeletion';
 import { useForm } from '../hooks/useForm';
 import { useFrozenValue } from '../hooks/useFrozenValue';
 import { usePassContext } from '../hooks/usePassContext';
-import { useToast } from '../hooks/useToast';
 import { getPassName } from '../services/records/ledgerService';
 import {
   createRedemptionValues,
@@ -23,6 +22,7 @@ import {
 import { saveRedemption } from '../store/ledgerThunks';
 import { layout } from '../theme';
 import { findById } from '../utils/collections';
+import { useToast } from '../utils/useToast';
 
 /** Logs a perk use or, with `redemptionId`, edits one. */
 const LogPerkUseScreen = ({ navigation, route }) => {
@@ -48,7 +48,7 @@ const LogPerkUseScreen = ({ navigation, route }) => {
 
   const submitRedemption = () => {
     const { errors, fields } = readRedemptionForm(context, values);
-    form.submit({
+    form.submitThunk({
       fieldErrors: errors,
       thunk: saveRedemption({ ...fields, id: redemptionId }),
       onSaved: () => {

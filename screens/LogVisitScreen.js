@@ -9,13 +9,13 @@ import EntryFormFrame from '../components/visits/EntryFormFrame';
 import { useEntryDateField } from '../hooks/useEntryDateField';
 import { useEntryDeletion } from '../hooks/useEntryDeletion';
 import { usePassContext } from '../hooks/usePassContext';
-import { useToast } from '../hooks/useToast';
 import { useVisitForm } from '../hooks/useVisitForm';
 import { getPassName } from '../services/records/ledgerService';
 import { MAX_NOTE_LENGTH } from '../services/records/recordSchemas';
 import { findOwningNight } from '../services/visits/visitService';
 import { findById } from '../utils/collections';
 import { formatLongDate } from '../utils/dateFormats';
+import { useToast } from '../utils/useToast';
 
 /** Logs a visit or, with `visitId`, edits one. */
 const LogVisitScreen = ({ navigation, route }) => {

@@ -17,7 +17,6 @@ import PerksSection from '../components/perks/PerksSection';
 import { useAction } from '../hooks/useAction';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import { usePassContext } from '../hooks/usePassContext';
-import { useToast } from '../hooks/useToast';
 import { getEventName } from '../services/catalog/catalogService';
 import { summarizeSeason } from '../services/nights/seasonService';
 import { isRenewable } from '../services/passes/termService';
@@ -28,6 +27,7 @@ import { deletePass, setPerkMuted } from '../store/ledgerThunks';
 import { getPassSummary } from '../store/passSelectors';
 import { requestNotifications } from '../store/permissionThunks';
 import { selectNotificationPermission } from '../store/selectors';
+import { useToast } from '../utils/useToast';
 
 const PassDetailScreen = ({ navigation, route }) => {
   const { passId } = route.params;

@@ -9,7 +9,6 @@ import SelectField from '../components/common/SelectField';
 import TextField from '../components/common/TextField';
 import { useAdapters } from '../hooks/useAdapters';
 import { useForm } from '../hooks/useForm';
-import { useToast } from '../hooks/useToast';
 import { listTierParks } from '../services/catalog/catalogService';
 import {
   createPassValues,
@@ -23,6 +22,7 @@ import { createRecordId } from '../store/commitThunks';
 import { savePass } from '../store/ledgerThunks';
 import { selectContext, selectHasCatalog } from '../store/selectors';
 import { formatList } from '../utils/text';
+import { useToast } from '../utils/useToast';
 import CatalogWaitScreen from './CatalogWaitScreen';
 
 const getTitle = ({ passId, isRenewal }) => {
@@ -61,7 +61,8 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
     form.changeValues({ isResident, tierId: losesTier ? '' : values.tierId });
   };
 
-  const confirmTier = tierId => {
+  const changeTier = tierId => {
+    form.changeValues({ tierId });
     if (catalog.tiers[tierId]?.eventId && !isPro) {
       navigation.navigate('Paywall');
     }
@@ -69,7 +70,7 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
 
   const submitPass = () => {
     const { errors, fields } = readPassForm(context, values);
-    form.submit({
+    form.submitThunk({
       fieldErrors: errors,
       thunk: savePass({
         ...fields,
@@ -131,7 +132,7 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
           `Covers ${formatList(coveredParks.map(park => park.name))}.`
         }
         {...getFieldProps('tierId')}
-        onConfirm={confirmTier}
+        onChange={changeTier}
       />
       <MoneyField
         label="Price paid"

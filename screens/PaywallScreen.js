@@ -8,11 +8,11 @@ import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
 import SubscriptionCard from '../components/passes/SubscriptionCard';
 import { useAdapters } from '../hooks/useAdapters';
-import { useToast } from '../hooks/useToast';
 import { attemptThunk } from '../store/attemptThunks';
 import { selectIsPro } from '../store/selectors';
 import { purchasePro, restorePurchase } from '../store/subscriptionThunks';
 import { colors } from '../theme';
+import { useToast } from '../utils/useToast';
 
 const PRO_FEATURES = [
   {

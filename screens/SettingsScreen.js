@@ -15,7 +15,6 @@ import ReminderSettings from '../components/reminders/ReminderSettings';
 import { useAction } from '../hooks/useAction';
 import { useAdapters } from '../hooks/useAdapters';
 import { useFileActions } from '../hooks/useFileActions';
-import { useToast } from '../hooks/useToast';
 import {
   openSystemSettings,
   requestNotifications,
@@ -31,6 +30,7 @@ import { eraseAllData } from '../store/storageThunks';
 import { restorePurchase } from '../store/subscriptionThunks';
 import { colors } from '../theme';
 import { formatTimestamp } from '../utils/dateFormats';
+import { useToast } from '../utils/useToast';
 
 const describeSubscription = (isPro, { proExpiresAt }) => {
   if (isPro) {

@@ -18,6 +18,7 @@ export const colors = {
   inputBorder: '#7A7A7A',
   halloween: '#FF9440',
   halloweenPanel: '#2B1C10',
+  ripple: 'rgba(255, 255, 255, 0.16)',
   backdrop: 'rgba(0, 0, 0, 0.75)',
 };
 

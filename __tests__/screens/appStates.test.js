@@ -50,7 +50,7 @@ test('park days refresh every five minutes', async () => {
 
 test.each([
   [true, 0],
-  [false, 1],
+  [false, 2],
 ])(
   'with reduced motion %s the celebration starts %i animations',
   async (isReduced, count) => {

@@ -10,6 +10,8 @@ export class AppDriver {
     const context = await browser.newContext({
       baseURL: process.env.GATEWORTH_APP_URL,
       viewport: DESKTOP_VIEWPORT,
+      // axe-core would measure the contrast of a half-faded dialog.
+      reducedMotion: 'reduce',
       ...contextOptions,
     });
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);

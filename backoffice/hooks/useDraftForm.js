@@ -4,7 +4,7 @@ import {
   listChangedFields,
   rebaseValues,
 } from '../services/draftService';
-import { useSubmission } from './useSubmission';
+import { useCatalogSubmission } from './useCatalogSubmission';
 import { useWorkspace } from './useWorkspace';
 
 /**
@@ -21,7 +21,7 @@ export const useDraftForm = ({ createValues, describeField }) => {
   const [values, setValues] = useState(base.values);
   const [conflict, setConflict] = useState(null);
   const isDirty = listChangedFields(base.values, values).length > 0;
-  const submission = useSubmission(isDirty);
+  const submission = useCatalogSubmission(isDirty);
 
   const isConflict = submission.failure?.code === 'version_conflict';
   if (isConflict && conflict?.cause !== submission.failure) {

@@ -1,7 +1,12 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useCallback, useState } from 'react';
-import Snackbar from '../../components/common/Snackbar';
+import DialogHost from '../../components/common/DialogHost';
+import { useToast } from '../../utils/useToast';
+import ToastScope from '../../components/common/ToastScope';
 import { WorkspaceContext } from '../context/WorkspaceContext';
 import { useServerWorkspace } from '../hooks/useServerWorkspace';
 import AttentionScreen from '../screens/AttentionScreen';
@@ -14,29 +19,36 @@ import RecordRoute from './RecordRoute';
 
 const Stack = createNativeStackNavigator();
 
+const ScreenLayout = ({ children }) => (
+  <ToastScope isFocused={useIsFocused()}>{children}</ToastScope>
+);
+
+const renderScreenLayout = props => <ScreenLayout {...props} />;
+
 const WorkspaceRoot = ({ connection, onSignOut }) => {
   const workspace = useServerWorkspace(connection);
-  const [toast, showToast] = useState(null);
-  const dismissToast = useCallback(() => showToast(null), []);
+  const showToast = useToast();
   return (
     <WorkspaceContext value={{ ...workspace, showToast, signOut: onSignOut }}>
-      <NavigationContainer
-        theme={DarkTheme}
-        linking={linking}
-        documentTitle={{ enabled: false }}
-      >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tiles" component={TilesScreen} />
-          <Stack.Screen name="Today" component={TodayScreen} />
-          <Stack.Screen name="Attention" component={AttentionScreen} />
-          <Stack.Screen name="RecordList" component={RecordListScreen} />
-          <Stack.Screen name="Record" component={RecordRoute} />
-          <Stack.Screen name="HoursImport" component={HoursImportScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>
-      {toast && (
-        <Snackbar key={toast.message} {...toast} onDismiss={dismissToast} />
-      )}
+      <DialogHost>
+        <NavigationContainer
+          theme={DarkTheme}
+          linking={linking}
+          documentTitle={{ enabled: false }}
+        >
+          <Stack.Navigator
+            screenOptions={{ headerShown: false }}
+            screenLayout={renderScreenLayout}
+          >
+            <Stack.Screen name="Tiles" component={TilesScreen} />
+            <Stack.Screen name="Today" component={TodayScreen} />
+            <Stack.Screen name="Attention" component={AttentionScreen} />
+            <Stack.Screen name="RecordList" component={RecordListScreen} />
+            <Stack.Screen name="Record" component={RecordRoute} />
+            <Stack.Screen name="HoursImport" component={HoursImportScreen} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </DialogHost>
     </WorkspaceContext>
   );
 };

@@ -8,7 +8,7 @@ import TextField from '../../components/common/TextField';
 import { formatCount } from '../../utils/text';
 import HoursPreview from '../components/HoursPreview';
 import { useHoursImport } from '../hooks/useHoursImport';
-import { useSubmission } from '../hooks/useSubmission';
+import { useCatalogSubmission } from '../hooks/useCatalogSubmission';
 import { useWorkspace } from '../hooks/useWorkspace';
 
 const EXAMPLE = 'park, date, open, close\nEPCOT, 7/4/2027, 9am, 11pm';
@@ -17,7 +17,7 @@ const HoursImportScreen = ({ navigation }) => {
   const workspace = useWorkspace();
   const { source, preview, chooseFile, changeText, matchPark } =
     useHoursImport();
-  const form = useSubmission(source.text !== '');
+  const form = useCatalogSubmission(source.text !== '');
   const changes = preview?.changes ?? [];
   const dayCount = formatCount(changes.length, 'day');
   const error = source.error ?? preview?.fileError;

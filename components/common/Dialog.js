@@ -1,42 +1,39 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useContext, useId, useLayoutEffect } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import AppText from './AppText';
+import { DialogContext } from './DialogHost';
 
-/** A centred dialog, visible while mounted. */
-const Dialog = ({ title, artwork, footer, onClose, children }) => (
-  <Modal
-    transparent
-    statusBarTranslucent
-    aria-label={title}
-    onRequestClose={onClose}
-  >
-    <View style={styles.backdrop}>
-      <View style={styles.dialog} onAccessibilityEscape={onClose}>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {artwork}
-          <AppText variant="heading" role="heading" aria-level={2} isCentered>
-            {title}
-          </AppText>
-          {children}
-        </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
+/** A centered dialog, open while mounted. DialogHost presents it. */
+const Dialog = ({ title, artwork, footer, onClose, children }) => {
+  const id = useId();
+  const { showDialog, closeDialog } = useContext(DialogContext);
+
+  const content = (
+    <View style={styles.dialog} onAccessibilityEscape={onClose}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {artwork}
+        <AppText variant="heading" role="heading" aria-level={2} isCentered>
+          {title}
+        </AppText>
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
     </View>
-  </Modal>
-);
+  );
+
+  // A layout effect, so that a controlled input in the dialog updates in the same frame.
+  useLayoutEffect(() => showDialog({ id, title, content, onClose }));
+  useLayoutEffect(() => () => closeDialog(id), [closeDialog, id]);
+
+  return null;
+};
 
 const styles = StyleSheet.create({
-  backdrop: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: spacing.wide,
-    backgroundColor: colors.backdrop,
-  },
   dialog: {
     width: '100%',
     maxWidth: 380,

@@ -1,7 +1,6 @@
-import { ActivityIndicator } from 'react-native';
-import { colors } from '../../theme';
 import CaptionedRow from './CaptionedRow';
 import ListRow from './ListRow';
+import Spinner from './Spinner';
 
 const FileActionRow = ({
   action: { isBusy, onPress },
@@ -10,7 +9,7 @@ const FileActionRow = ({
 }) => (
   <CaptionedRow caption={detail}>
     <ListRow onPress={onPress} {...rowProps}>
-      {isBusy && <ActivityIndicator color={colors.sage} aria-label="Working" />}
+      {isBusy && <Spinner label="Working" />}
     </ListRow>
   </CaptionedRow>
 );

@@ -1,21 +1,25 @@
-import { statusColors } from '../../theme';
-import AppText from './AppText';
+import ButtonRow from './ButtonRow';
 import ConfirmDialog from './ConfirmDialog';
+import FormBody from './FormBody';
 import Notice from './Notice';
 import PillButton from './PillButton';
 import ScreenFrame from './ScreenFrame';
-import ScrollBody from './ScrollBody';
 
-/** A form's screen, with its save button, failure and discard question. `form` comes from useForm. */
+/**
+ * A form's screen, with its save button, failure and discard question. `form` comes from
+ * useSubmission. `summary` goes above the save button, and `primaryButton` before it.
+ */
 const FormFrame = ({
   form,
   saveLabel,
   isSaveDisabled,
+  summary,
+  primaryButton,
   onSave,
   children,
   ...frameProps
 }) => {
-  const { errors, failure, isSaving, discardPrompt } = form;
+  const { failure, isSaving, refusalCount, discardPrompt } = form;
   const footer = (
     <>
       {failure && (
@@ -27,22 +31,22 @@ const FormFrame = ({
           }
         />
       )}
-      {Object.values(errors).some(Boolean) && (
-        <AppText color={statusColors.error.onDark} isCentered>
-          Fix what is marked in red above.
-        </AppText>
-      )}
-      <PillButton
-        label={saveLabel}
-        isBusy={isSaving}
-        disabled={isSaveDisabled}
-        onPress={onSave}
-      />
+      {summary}
+      <ButtonRow>
+        {primaryButton}
+        <PillButton
+          label={saveLabel}
+          variant={primaryButton ? 'secondary' : 'primary'}
+          isBusy={isSaving}
+          disabled={isSaveDisabled}
+          onPress={onSave}
+        />
+      </ButtonRow>
     </>
   );
   return (
     <ScreenFrame footer={footer} {...frameProps}>
-      <ScrollBody>{children}</ScrollBody>
+      <FormBody refusalCount={refusalCount}>{children}</FormBody>
       {discardPrompt && (
         <ConfirmDialog
           title="Discard your changes?"

@@ -1,10 +1,11 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
 import AppText from './AppText';
+import Spinner from './Spinner';
 
 const LoadingState = ({ message }) => (
   <View style={styles.container}>
-    <ActivityIndicator size="large" color={colors.sage} aria-label={message} />
+    <Spinner size="large" label={message} />
     <AppText isCentered>{message}</AppText>
   </View>
 );

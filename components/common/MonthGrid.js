@@ -2,14 +2,17 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import {
   addMonths,
   getMonthEnd,
+  getMonthStart,
   getWeekday,
-  isValidDate,
   listDates,
+  MAX_DATE,
+  MIN_DATE,
 } from '../../functions/contract/calendarDates';
 import { layout } from '../../theme';
 import { formatMonth, WEEKDAY_NAMES } from '../../utils/dateFormats';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import SwipeArea from './SwipeArea';
 
 const listWeeks = monthStart => {
   const dates = listDates(monthStart, getMonthEnd(monthStart));
@@ -24,7 +27,15 @@ const listWeeks = monthStart => {
 };
 
 /** A month's frame. `renderDay(date)` renders each cell. */
-const MonthGrid = ({ monthStart, renderDay, onMonthChange }) => {
+const MonthGrid = ({
+  monthStart,
+  minDate = MIN_DATE,
+  maxDate = MAX_DATE,
+  renderDay,
+  onMonthChange,
+}) => {
+  const isInRange = month =>
+    month >= getMonthStart(minDate) && month <= maxDate;
   const previousMonth = addMonths(monthStart, -1);
   const nextMonth = addMonths(monthStart, 1);
 
@@ -33,20 +44,26 @@ const MonthGrid = ({ monthStart, renderDay, onMonthChange }) => {
     onMonthChange(newMonthStart);
   };
 
+  const swipeMonth = step => {
+    const newMonthStart = addMonths(monthStart, step);
+    if (isInRange(newMonthStart)) {
+      changeMonth(newMonthStart);
+    }
+  };
+
   return (
-    <View>
+    <SwipeArea onSwipe={swipeMonth}>
       <View style={layout.row}>
         <IconButton
           label="Previous month"
           icon="chevron-back"
-          disabled={!isValidDate(previousMonth)}
+          disabled={!isInRange(previousMonth)}
           onPress={() => changeMonth(previousMonth)}
         />
         <AppText
           variant="cardTitle"
           role="heading"
           aria-level={2}
-
           isCentered
           style={layout.fill}
         >
@@ -55,7 +72,7 @@ const MonthGrid = ({ monthStart, renderDay, onMonthChange }) => {
         <IconButton
           label="Next month"
           icon="chevron-forward"
-          disabled={!isValidDate(nextMonth)}
+          disabled={!isInRange(nextMonth)}
           onPress={() => changeMonth(nextMonth)}
         />
       </View>
@@ -80,7 +97,7 @@ const MonthGrid = ({ monthStart, renderDay, onMonthChange }) => {
           ))}
         </View>
       ))}
-    </View>
+    </SwipeArea>
   );
 };
 

@@ -7,7 +7,16 @@ import IconButton from './IconButton';
 const ScreenHeader = ({ title, onBack, children }) => {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.band, { paddingTop: insets.top }]}>
+    <View
+      style={[
+        styles.band,
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
       <View style={[layout.column, styles.row, onBack && styles.withBack]}>
         {onBack && (
           <IconButton label="Back" icon="chevron-back" onPress={onBack} />

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { memo, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import {
   colors,
   inputBox,
@@ -14,10 +14,7 @@ import Field from './Field';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/**
- * `options` are { value, label } with string values; '' is no selection. `onConfirm`
- * fires once a choice is final: the iOS wheel calls `onChange` wherever it pauses.
- */
+/** `options` are { value, label } with string values; '' is no selection. */
 const SelectField = ({
   label,
   value,
@@ -26,7 +23,6 @@ const SelectField = ({
   hint,
   error,
   onChange,
-  onConfirm,
 }) => {
   const [isExpanded, setIsExpanded] = useState(false);
   // iOS renders a tall wheel, so there it stays collapsed behind the chosen value.
@@ -40,20 +36,14 @@ const SelectField = ({
 
   const changeValue = selectedValue => {
     // Android also reports a tap on the option that is already selected.
-    if (selectedValue === value) {
-      return;
-    }
-    onChange(selectedValue);
-    if (!isCollapsible) {
-      onConfirm?.(selectedValue);
+    if (selectedValue !== value) {
+      onChange(selectedValue);
     }
   };
 
   const toggleWheel = () => {
+    Keyboard.dismiss();
     setIsExpanded(!isExpanded);
-    if (isExpanded) {
-      onConfirm?.(value);
-    }
   };
 
   return (

@@ -1,63 +1,67 @@
-import { useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing, statusColors } from '../../theme';
-import Announcement from './Announcement';
+import { useToast } from '../../utils/useToast';
+import AppText from './AppText';
+import FadeView from './FadeView';
 import LinkButton from './LinkButton';
+import { VisibleToastContext } from './ToastHost';
 
-const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 8000;
-// Clears the tab bar and a screen's footer button.
-const BOTTOM_OFFSET = 84;
-
-/** The toast. `action` is { label, onPress }; `onDismiss` must be a stable function. */
-const Snackbar = ({ message, isError, action, onDismiss }) => {
-  const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
-  const durationMs = action || isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
+/** The current toast. It takes its own room in the layout, so that it covers no control. */
+const Snackbar = () => {
+  const toast = useContext(VisibleToastContext);
+  const showToast = useToast();
+  if (!toast) {
+    return null;
+  }
+  const { message, isError, action } = toast;
   const color = isError ? colors.ink : colors.text;
 
-  useEffect(() => {
-    const timer = setTimeout(onDismiss, durationMs);
-    return () => clearTimeout(timer);
-  }, [durationMs, onDismiss]);
+  const runToastAction = () => {
+    showToast(null);
+    action.onPress();
+  };
 
   return (
-    <View
-      style={[
-        styles.toast,
-        isError && styles.error,
-        !action && styles.passive,
-        { bottom: insets.bottom + BOTTOM_OFFSET * Math.max(fontScale, 1) },
-      ]}
+    <FadeView
+      isVisible={!toast.isClosing}
+      durationMs={toast.fadeMs}
+      style={[styles.toast, isError && styles.error]}
     >
-      <Announcement
-        message={message}
+      <AppText
+        role="alert"
         variant="label"
         color={color}
         style={styles.message}
-      />
-      {action && <LinkButton color={color} isCentered {...action} />}
-    </View>
+      >
+        {message}
+      </AppText>
+      {action && (
+        <LinkButton
+          label={action.label}
+          color={color}
+          isCentered
+          onPress={runToastAction}
+        />
+      )}
+    </FadeView>
   );
 };
 
 const styles = StyleSheet.create({
   toast: {
-    position: 'absolute',
     alignSelf: 'center',
     maxWidth: '90%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.gap,
+    marginVertical: spacing.small,
     paddingHorizontal: spacing.wide,
     borderRadius: radii.large,
     backgroundColor: colors.forest,
-    boxShadow: `0 2px 12px ${colors.backdrop}`,
   },
   error: { backgroundColor: statusColors.error.onDark },
-  passive: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: spacing.gap },
 });
 

@@ -1,41 +1,38 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '../../theme';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { colors, layout, sizes } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import ListRow from './ListRow';
-import Touchable from './Touchable';
 
-/** The whole row is the switch, which gives it a full-size target and one name. */
+const TRACK_COLORS = { false: colors.inputBorder, true: colors.sage };
+
 const SwitchRow = ({ icon, label, detail, isOn, onChange }) => (
-  <Touchable
-    role="switch"
-    label={joinDetails([label, detail])}
-    aria-checked={isOn}
-    onPress={() => onChange(!isOn)}
-    style={styles.row}
-  >
-    <ListRow icon={icon} title={label} detail={detail}>
-      <View style={[styles.track, isOn && styles.trackOn]}>
-        <View style={styles.thumb} />
-      </View>
-    </ListRow>
-  </Touchable>
+  <View style={layout.row}>
+    {/* A wider target for touch; screen readers use the switch. */}
+    <Pressable
+      accessible={false}
+      aria-hidden
+      tabIndex={-1}
+      onPress={() => onChange(!isOn)}
+      style={styles.label}
+    >
+      <ListRow icon={icon} title={label} detail={detail} />
+    </Pressable>
+    <Switch
+      aria-label={joinDetails([label, detail])}
+      accessibilityLabel={joinDetails([label, detail])}
+      value={isOn}
+      trackColor={TRACK_COLORS}
+      thumbColor={colors.text}
+      activeThumbColor={colors.text}
+      onValueChange={onChange}
+      style={styles.control}
+    />
+  </View>
 );
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center' },
-  track: {
-    width: 50,
-    padding: 3,
-    borderRadius: radii.pill,
-    backgroundColor: colors.track,
-  },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.sage },
-  thumb: {
-    width: 24,
-    height: 24,
-    borderRadius: radii.pill,
-    backgroundColor: colors.text,
-  },
+  label: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  control: { alignSelf: 'center' },
 });
 
 export default SwitchRow;

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useContext, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
 import {
   colors,
   inputBox,
@@ -10,9 +10,36 @@ import {
 } from '../../theme';
 import AppText from './AppText';
 import Field from './Field';
+import { FormContext } from './FormContext';
+import { useRegisteredRef } from './useRegisteredRef';
 
 const TextField = ({ label, hint, error, prefix, onChange, ...inputProps }) => {
   const [isFocused, setIsFocused] = useState(false);
+  const form = useContext(FormContext);
+  const inputRef = useRegisteredRef(form?.inputs);
+  // An iOS number pad has no return key. React Native adds a bar with this key's name.
+  const isIosNumberPad =
+    Platform.OS === 'ios' &&
+    ['decimal', 'numeric'].includes(inputProps.inputMode);
+  const returnKeyType =
+    inputProps.returnKeyType ?? (form && !isIosNumberPad ? 'next' : 'done');
+
+  const leaveInput = () => {
+    const nextInput =
+      returnKeyType === 'next' && form.findNextInput(inputRef.current);
+    if (nextInput) {
+      nextInput.focus();
+    } else {
+      Keyboard.dismiss();
+    }
+  };
+
+  const returnKeyProps = !inputProps.multiline && {
+    returnKeyType,
+    submitBehavior: 'submit',
+    onSubmitEditing: leaveInput,
+  };
+
   return (
     <Field label={label} hint={hint} error={error}>
       <View
@@ -28,6 +55,7 @@ const TextField = ({ label, hint, error, prefix, onChange, ...inputProps }) => {
           </AppText>
         )}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           keyboardAppearance="dark"
           placeholderTextColor={colors.textFaint}
@@ -36,6 +64,7 @@ const TextField = ({ label, hint, error, prefix, onChange, ...inputProps }) => {
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multiline]}
+          {...returnKeyProps}
           {...inputProps}
         />
       </View>

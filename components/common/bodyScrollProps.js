@@ -1,10 +1,11 @@
-import { RefreshControl, StyleSheet } from 'react-native';
+import { Keyboard, RefreshControl, StyleSheet } from 'react-native';
 import { colors, layout, spacing } from '../../theme';
 
 /** The ScrollView props that ScrollBody and ListBody share. */
 export const getBodyScrollProps = ({ isRefreshing = false, onRefresh }) => ({
   tabIndex: 0,
   keyboardShouldPersistTaps: 'handled',
+  onScrollBeginDrag: Keyboard.dismiss,
   contentContainerStyle: [layout.column, styles.content],
   refreshControl: onRefresh && (
     <RefreshControl

@@ -13,5 +13,10 @@ export const createFakeAdapters = ({ device, clock, storage }) => ({
   location: createFakeLocation({ device }),
   billing: createFakeBilling({ storage, clock, device }),
   push: createFakePush(),
+  haptics: { playImpact: () => {}, playSuccess: () => {} },
+  network: {
+    onReconnect: listener =>
+      device.watchValue('isOffline', isOffline => isOffline || listener()),
+  },
   crashReports: { setInstallId: () => {}, captureError: console.error },
 });

@@ -1,0 +1,42 @@
+import { createContext, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { ShowToastContext } from '../../utils/useToast';
+import { FADE_DURATION_MS } from './FadeView';
+import { useReducedMotion } from './useReducedMotion';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 8000;
+
+export const VisibleToastContext = createContext(null);
+
+/** Holds one toast at a time, so that it outlives a navigation. Snackbar displays it. */
+const ToastHost = ({ children }) => {
+  const fadeMs = useReducedMotion() ? 0 : FADE_DURATION_MS;
+  const [toast, showToast] = useState(null);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    if (toast.isClosing) {
+      const timer = setTimeout(() => showToast(null), fadeMs);
+      return () => clearTimeout(timer);
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => showToast({ ...toast, isClosing: true }),
+      toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [fadeMs, toast]);
+
+  return (
+    <ShowToastContext value={showToast}>
+      <VisibleToastContext value={toast && { ...toast, fadeMs }}>
+        {children}
+      </VisibleToastContext>
+    </ShowToastContext>
+  );
+};
+
+export default ToastHost;
