@@ -1,4 +1,5 @@
 const ES_MODULE_PACKAGES = [
+  '@exodus',
   '@react-native[^/]*',
   '@react-navigation',
   '@notifee',
@@ -14,6 +15,14 @@ const ES_MODULE_PACKAGES = [
 const nodeProject = {
   testEnvironment: 'node',
   transform: { '\\.m?js$': 'babel-jest' },
+};
+
+const reactNativeProject = {
+  preset: '@react-native/jest-preset',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
 };
 
 const emulatorProject = {
@@ -44,14 +53,17 @@ module.exports = {
       ),
     },
     {
+      ...reactNativeProject,
       displayName: 'screens',
-      preset: '@react-native/jest-preset',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      transformIgnorePatterns: [
-        `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
-      ],
-      testMatch: matchTests('adapters', 'entries', 'screens'),
+      testMatch: matchTests('screens'),
     },
+    ...['android', 'ios'].map(platform => ({
+      ...reactNativeProject,
+      displayName: platform,
+      // Resolves `.android.js` or `.ios.js` files, as Metro does.
+      haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+      testMatch: matchTests('adapters', 'entries'),
+    })),
     {
       ...emulatorProject,
       displayName: 'emulator',

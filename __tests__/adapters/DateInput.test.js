@@ -1,65 +1,69 @@
-import DateTimePicker, {
-  DateTimePickerAndroid,
-} from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import DateInput from '../../adapters/DateInput';
-import { mockPlatform } from './mockPlatform';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createNativePhone } from '../entries/nativePhone';
+import { describeOnPlatform } from '../entries/platform';
 
-const LATE_EVENING = new Date(2026, 9, 31, 23, 30);
+let onChange;
+let phone;
 
-const renderInput = os => {
-  mockPlatform(os);
-  const onChange = jest.fn();
-  render(<DateInput label="Date" value="2026-09-01" onChange={onChange} />);
-  return { onChange, button: screen.getByRole('button', { name: 'Date' }) };
-};
+const getButton = () => screen.getByRole('button', { name: 'Date' });
+
+beforeEach(async () => {
+  onChange = jest.fn();
+  phone = createNativePhone(() => {
+    const DateInput = require('../../adapters/DateInput').default;
+    const Root = () => (
+      <DateInput label="Date" value="2026-09-01" onChange={onChange} />
+    );
+    return { Root };
+  });
+  await phone.app.open();
+});
 
 test('shows the formatted date', () => {
-  renderInput('ios');
   expect(screen.getByText('Sep 1, 2026')).toBeOnTheScreen();
 });
 
 test('exposes the date to screen readers', () => {
-  const { button } = renderInput('ios');
-  expect(button).toHaveAccessibilityValue({
+  expect(getButton()).toHaveAccessibilityValue({
     text: 'Tuesday, September 1, 2026',
   });
 });
 
-test('iOS reports the local day chosen in the inline calendar', () => {
-  const { button, onChange } = renderInput('ios');
-  fireEvent.press(button);
-  fireEvent(
-    screen.UNSAFE_getByType(DateTimePicker),
-    'valueChange',
-    {},
-    LATE_EVENING,
-  );
-  expect(onChange).toHaveBeenCalledWith('2026-10-31');
-});
+describeOnPlatform('ios', () => {
+  const queryCalendar = () => screen.UNSAFE_queryByType('RNDateTimePicker');
 
-test('iOS collapses the calendar on a second press', () => {
-  const { button } = renderInput('ios');
-  fireEvent.press(button);
-  fireEvent.press(button);
-  expect(screen.UNSAFE_queryByType(DateTimePicker)).toBeNull();
-});
-
-describe('Android', () => {
-  const openDialog = () => {
-    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
-    const { button, onChange } = renderInput('android');
-    fireEvent.press(button);
-    return { onChange, dialogProps: open.mock.lastCall[0] };
-  };
-
-  test('opens the dialog at local noon', () => {
-    expect(openDialog().dialogProps.value).toEqual(new Date(2026, 8, 1, 12));
+  test('reports the local day chosen in the inline calendar', () => {
+    const lateEvening = new Date(2026, 9, 31, 23, 30);
+    fireEvent.press(getButton());
+    fireEvent(queryCalendar(), 'valueChange', {}, lateEvening);
+    expect(onChange).toHaveBeenCalledWith('2026-10-31');
   });
 
-  test('reports the local day chosen in the dialog', () => {
-    const { dialogProps, onChange } = openDialog();
-    dialogProps.onValueChange({}, LATE_EVENING);
+  test('collapses the calendar on a second press', () => {
+    fireEvent.press(getButton());
+    fireEvent.press(getButton());
+    expect(queryCalendar()).toBeNull();
+  });
+});
+
+describeOnPlatform('android', () => {
+  beforeEach(() => {
+    fireEvent.press(getButton());
+  });
+
+  test('opens the dialog at local noon', () => {
+    expect(new Date(phone.datePicker.dialog.options.value)).toEqual(
+      new Date(2026, 8, 1, 12),
+    );
+  });
+
+  test('reports the local day chosen in the dialog', async () => {
+    await phone.datePicker.chooseDate('2026-10-31');
     expect(onChange).toHaveBeenCalledWith('2026-10-31');
+  });
+
+  test('reports nothing when the dialog is cancelled', async () => {
+    await phone.datePicker.cancelDialog();
+    expect(onChange).not.toHaveBeenCalled();
   });
 });

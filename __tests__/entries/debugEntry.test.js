@@ -1,22 +1,17 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
-import { loadEntry } from './loadEntry';
-
-jest.useFakeTimers();
-
-const { Root } = loadEntry(() => require('../../dev/phone'));
+import { screen } from '@testing-library/react-native';
+import { createEntryPhone } from './entryPhone';
 
 test('opens onboarding on a fresh install', async () => {
-  render(<Root />);
-  expect(await screen.findByText('Skip')).toBeOnTheScreen();
+  await createEntryPhone({ entry: 'debug' }).app.open();
+  expect(screen.getByText('Skip')).toBeOnTheScreen();
 });
 
 test('sends requests to the Functions emulator', async () => {
-  render(<Root />);
-  await waitFor(() =>
-    expect(jest.requireMock('axios').defaults.adapter).toHaveBeenCalledWith(
-      expect.objectContaining({
-        baseURL: 'http://127.0.0.1:5001/demo-gateworth/us-central1',
-      }),
-    ),
+  const answerRequest = jest.fn(async () => ({ status: 304 }));
+  await createEntryPhone({ entry: 'debug', answerRequest }).app.open();
+  expect(answerRequest).toHaveBeenCalledWith(
+    expect.objectContaining({
+      baseURL: 'http://127.0.0.1:5001/demo-gateworth/us-central1',
+    }),
   );
 });
