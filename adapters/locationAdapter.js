@@ -1,18 +1,7 @@
-import { Linking, Platform } from 'react-native';
-import {
-  registerHeadlessTask,
-  startPeriodicTask,
-  stopPeriodicTask,
-} from './backgroundFetchAdapter';
-import {
-  readPosition,
-  setSignificantChangeListener,
-} from './geolocationAdapter';
+import { Linking } from 'react-native';
+import { onWake, setMonitoring } from './backgroundLocationAdapter';
+import { readPosition } from './geolocationAdapter';
 import { getPermission, requestPermission } from './locationPermissionAdapter';
-
-let wakeHandler = null;
-// null until the first call, since a previous launch may have left tasks on.
-let isMonitoring = null;
 
 export const location = {
   getPermission,
@@ -26,26 +15,14 @@ export const location = {
       : null;
   },
 
-  /** Turns the calls to the `onWake` handler on or off. Idempotent. */
-  setMonitoring: async isEnabled => {
-    if (isEnabled === isMonitoring) {
-      return;
-    }
-    isMonitoring = isEnabled;
-    if (Platform.OS === 'ios') {
-      setSignificantChangeListener(isEnabled ? wakeHandler : null);
-    }
-    await (isEnabled ? startPeriodicTask(wakeHandler) : stopPeriodicTask());
-  },
+  /** Turns the calls to the `onWake` handler on or off. Call it in each process. */
+  setMonitoring,
 
   /**
-   * `handler` receives { lat, lon } from an iOS significant change, and no
-   * argument from a periodic task. Call it while the entry file loads.
+   * The handler receives { lat, lon } from an iOS significant change, and no
+   * argument from Android's periodic task. Call it while the entry file loads.
    */
-  onWake: handler => {
-    wakeHandler = handler;
-    registerHeadlessTask(handler);
-  },
+  onWake,
 
   openSettings: () => Linking.openSettings(),
 };

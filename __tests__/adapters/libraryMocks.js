@@ -1,36 +1,5 @@
 // jest.mock factories for the native libraries that publish no Jest mock.
 
-export const createGeolocationMock = () => {
-  const watches = new Map();
-  let nextWatchId = 0;
-  return {
-    setRNConfiguration: jest.fn(),
-    getCurrentPosition: jest.fn(),
-    watchPosition: (listener, _errorListener, options) => {
-      nextWatchId += 1;
-      watches.set(nextWatchId, { listener, options });
-      return nextWatchId;
-    },
-    clearWatch: watchId => watches.delete(watchId),
-    listWatchModes: () =>
-      [...watches.values()].map(({ options }) =>
-        options.useSignificantChanges ? 'significant' : 'standard',
-      ),
-    emitPosition: response =>
-      [...watches.values()].forEach(({ listener }) => listener(response)),
-  };
-};
-
-export const createBackgroundFetchMock = () => ({
-  STATUS_DENIED: 1,
-  STATUS_AVAILABLE: 2,
-  configure: jest.fn(async () => 2),
-  status: jest.fn(async () => 2),
-  stop: jest.fn(async () => true),
-  finish: jest.fn(),
-  registerHeadlessTask: jest.fn(),
-});
-
 export const createShareMock = () => ({
   open: jest.fn(async () => ({ success: true, message: '' })),
 });

@@ -26,16 +26,30 @@ test.each([
   expect(checkSize(byteCount)).toHaveLength(expectedCount);
 });
 
-test('names each native package that is not autolinked', () => {
-  const dependencies = {
-    linked: { platforms: { ios: {} } },
-    disabled: { platforms: { ios: null } },
-  };
-  expect(
-    checkAutolinking(
-      { dependencies },
-      ['linked', 'disabled', 'missing'],
-      'ios',
-    ),
-  ).toEqual(['disabled is not autolinked', 'missing is not autolinked']);
+describe('checkAutolinking', () => {
+  const checkIosBundle = bundledPackageName =>
+    checkAutolinking({
+      cliConfig: {
+        dependencies: {
+          linked: { platforms: { ios: {} } },
+          disabled: { platforms: { ios: null } },
+        },
+      },
+      nativePackageNames: ['linked', 'disabled', 'missing'],
+      platform: 'ios',
+      sources: [`/app/node_modules/${bundledPackageName}/index.js`],
+    });
+
+  test.each(['disabled', 'missing'])(
+    'rejects a bundle that uses the %s package',
+    name => {
+      expect(checkIosBundle(name)).toEqual([
+        `${name} is in the bundle but not autolinked`,
+      ]);
+    },
+  );
+
+  test('accepts a bundle that uses only linked packages', () => {
+    expect(checkIosBundle('linked')).toEqual([]);
+  });
 });

@@ -54,6 +54,10 @@ test('Android declares exactly the location permissions that the adapter request
   );
 });
 
+test('iOS declares no background mode', () => {
+  expect(infoPlist).not.toMatch(/UIBackgroundModes|BGTaskScheduler/);
+});
+
 test.each(['mdpi', 'hdpi', 'xhdpi', 'xxhdpi', 'xxxhdpi'])(
   'the notification icon exists at %s',
   density => {

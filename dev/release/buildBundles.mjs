@@ -92,9 +92,10 @@ for (const platform of PLATFORMS) {
   const bundlePath = buildBundle(platform);
   compileBundle(platform, bundlePath);
 
+  const { sources } = readJson(`${bundlePath}.map`);
   const problems = [
-    ...checkAutolinking(cliConfig, nativePackageNames, platform),
-    ...checkSources(readJson(`${bundlePath}.map`).sources, PROJECT_ROOT),
+    ...checkAutolinking({ cliConfig, nativePackageNames, platform, sources }),
+    ...checkSources(sources, PROJECT_ROOT),
     ...checkSize(fs.statSync(bundlePath).size),
   ];
   for (const problem of problems) {

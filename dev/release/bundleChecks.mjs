@@ -19,8 +19,21 @@ export const checkSize = byteCount =>
     ? [`the bundle is ${byteCount} bytes; the limit is ${MAX_BUNDLE_BYTES}`]
     : [];
 
-/** `cliConfig` is the output of `react-native config`. */
-export const checkAutolinking = (cliConfig, nativePackageNames, platform) =>
+/**
+ * A native package that the bundle uses must be linked on `platform`.
+ * `cliConfig` is the output of `react-native config`.
+ */
+export const checkAutolinking = ({
+  cliConfig,
+  nativePackageNames,
+  platform,
+  sources,
+}) =>
   nativePackageNames
+    .filter(name =>
+      sources.some(source =>
+        source.includes(path.join('node_modules', name, path.sep)),
+      ),
+    )
     .filter(name => !cliConfig.dependencies[name]?.platforms[platform])
-    .map(name => `${name} is not autolinked`);
+    .map(name => `${name} is in the bundle but not autolinked`);

@@ -1,10 +1,11 @@
 import { advanceTime } from '../appLifecycle';
+import { isAndroid } from '../platform';
 import { EVENT_EMITTER_METHODS } from './eventEmitterMethods';
 
 const TASK_ID = 'react-native-background-fetch';
 const STATUS_AVAILABLE = 2;
 
-/** react-native-background-fetch */
+/** react-native-background-fetch, which is linked on Android only. */
 export class BackgroundFetchMock {
   /** The scheduled job's configuration, or null. It outlives the process. */
   config = null;
@@ -34,6 +35,9 @@ export class BackgroundFetchMock {
   }
 
   createModules() {
+    if (!isAndroid) {
+      return {};
+    }
     return {
       RNBackgroundFetch: {
         ...EVENT_EMITTER_METHODS,
