@@ -1,9 +1,9 @@
-import { Linking } from 'react-native';
 import appConfig from '../app.json';
 import { clock } from './clockAdapter';
 import { createCrashReports } from './crashReportsAdapter';
 import DateInput from './DateInput';
 import { files } from './filesAdapter';
+import { linking } from './linkingAdapter';
 import { location } from './locationAdapter';
 import { notifications } from './notificationsAdapter';
 import { sharing } from './sharingAdapter';
@@ -17,7 +17,7 @@ export const deviceAdapters = {
   storage,
   createUuid,
   DateInput,
-  linking: Linking,
+  linking,
   notifications,
   location,
   sharing,

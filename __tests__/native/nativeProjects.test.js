@@ -2,6 +2,7 @@
 // where they must agree with the JavaScript and with the privacy promise.
 import fs from 'node:fs';
 import path from 'node:path';
+import appConfig from '../../app.json';
 import { colors, fonts } from '../../theme';
 
 const resolvePath = relativePath => path.join(__dirname, '../..', relativePath);
@@ -13,6 +14,14 @@ const manifest = readText(`${ANDROID_MAIN}/AndroidManifest.xml`);
 const appDelegate = readText('ios/Gateworth/AppDelegate.swift');
 const infoPlist = readText('ios/Gateworth/Info.plist');
 const xcodeProject = readText('ios/Gateworth.xcodeproj/project.pbxproj');
+
+/** [moduleName, method] of each call to one of the app's own native modules. */
+const listNativeModuleCalls = () =>
+  fs
+    .readdirSync(resolvePath('adapters'))
+    .map(fileName => readText(`adapters/${fileName}`))
+    .flatMap(source => [...source.matchAll(/NativeModules\.(\w+)\.(\w+)/g)])
+    .map(([, moduleName, method]) => [moduleName, method]);
 
 test.each(Object.values(fonts))('iOS bundles and registers %s', fontFamily => {
   expect(fs.existsSync(resolvePath(`assets/fonts/${fontFamily}.ttf`))).toBe(
@@ -53,6 +62,36 @@ test('Android declares exactly the location permissions that the adapter request
     listPermissions(readText('adapters/locationPermissionAdapter.js')),
   );
 });
+
+test.each(
+  fs
+    .readdirSync(resolvePath('ios/Gateworth'))
+    .filter(fileName => /\.(m|swift)$/.test(fileName)),
+)('Xcode compiles %s', fileName => {
+  expect(xcodeProject).toContain(`${fileName} in Sources */,`);
+});
+
+test('the scene manifest names the scene delegate', () => {
+  const [, className] = infoPlist.match(
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)</,
+  );
+  expect(readText(`ios/Gateworth/${className}.swift`)).toContain(
+    `class ${className}: UIResponder, UIWindowSceneDelegate`,
+  );
+});
+
+test('iOS starts React Native without waiting for a scene', () => {
+  expect(appDelegate).toContain(`withModuleName: "${appConfig.name}"`);
+});
+
+test.each(listNativeModuleCalls())(
+  'iOS exports %s.%s',
+  (moduleName, method) => {
+    expect(readText(`ios/Gateworth/${moduleName}.m`)).toMatch(
+      new RegExp(`RCT_EXPORT_\\w*METHOD\\(${method}\\b`),
+    );
+  },
+);
 
 test('iOS declares no background mode', () => {
   expect(infoPlist).not.toMatch(/UIBackgroundModes|BGTaskScheduler/);
