@@ -1,20 +1,16 @@
 import notifee, {
   AlarmType,
-  AndroidImportance,
-  AndroidStyle,
   AuthorizationStatus,
-  EventType,
   TriggerType,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
-import { colors } from '../theme';
-
-const CHANNEL = {
-  id: 'reminders',
-  name: 'Reminders',
-  importance: AndroidImportance.HIGH,
-  sound: 'default',
-};
+import { onAction, onPress } from './notificationEventsAdapter';
+import {
+  ANDROID_CHANNEL,
+  buildIosCategory,
+  buildPayload,
+  parsePayload,
+} from './notificationPayload';
 
 const PERMISSION_BY_STATUS = {
   [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
@@ -26,28 +22,21 @@ const PERMISSION_BY_STATUS = {
 // notifee throws unless a trigger's timestamp is in the future.
 const MIN_TRIGGER_DELAY_MS = 2000;
 
-const DUPLICATE_PRESS_WINDOW_MS = 10000;
-
 const toPermission = settings =>
   PERMISSION_BY_STATUS[settings.authorizationStatus];
 
-const toNotifeeNotification = ({ id, title, body, link }) => ({
-  id,
-  title,
-  body,
-  data: { link },
-  android: {
-    channelId: CHANNEL.id,
-    smallIcon: 'ic_notification',
-    color: colors.sage,
-    style: { type: AndroidStyle.BIGTEXT, text: body },
-    // Without a pressAction, a tap does not open the app.
-    pressAction: { id: 'default' },
-  },
-  ios: { sound: 'default' },
-});
+const registerChannelOrCategory = async ({ actionLabel }) => {
+  if (Platform.OS === 'android') {
+    await notifee.createChannel(ANDROID_CHANNEL);
+  } else if (actionLabel) {
+    await notifee.setNotificationCategories([buildIosCategory(actionLabel)]);
+  }
+};
 
 export const notifications = {
+  onAction,
+  onPress,
+
   /** Android has no 'undetermined': from 13 it is 'denied' until granted. */
   getPermission: async () =>
     toPermission(await notifee.getNotificationSettings()),
@@ -57,44 +46,46 @@ export const notifications = {
       await notifee.requestPermission({ badge: false, carPlay: false }),
     ),
 
+  /**
+   * Resolves { id, title, body, link, fireAt } of each. A listed notification
+   * may not fire at `fireAt`: an Android force stop clears its alarm, and an iOS
+   * trigger shifts with the time zone. `schedule` corrects both.
+   */
   listPending: async () => {
     const entries = await notifee.getTriggerNotifications();
     return entries.map(({ notification, trigger }) => ({
-      id: notification.id,
-      title: notification.title,
-      body: notification.body,
-      link: notification.data?.link,
+      ...parsePayload(notification),
       fireAt: Number(trigger.timestamp),
     }));
   },
 
-  /** Replaces a pending notification that has the same id. */
+  /** Takes a LocalNotification with `fireAt`. Replaces a pending one that has the same id. */
   schedule: async notification => {
-    await notifee.createChannel(CHANNEL);
-    await notifee.createTriggerNotification(
-      toNotifeeNotification(notification),
-      {
-        type: TriggerType.TIMESTAMP,
-        timestamp: Math.max(
-          notification.fireAt,
-          Date.now() + MIN_TRIGGER_DELAY_MS,
-        ),
-        // Inexact, so that SCHEDULE_EXACT_ALARM is not needed.
-        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-      },
-    );
+    await registerChannelOrCategory(notification);
+    await notifee.createTriggerNotification(buildPayload(notification), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: Math.max(
+        notification.fireAt,
+        Date.now() + MIN_TRIGGER_DELAY_MS,
+      ),
+      // Inexact, so that SCHEDULE_EXACT_ALARM is not needed.
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    });
   },
 
+  /** Takes a LocalNotification. Replaces a pending or displayed one that has the same id. */
   display: async notification => {
-    await notifee.createChannel(CHANNEL);
-    await notifee.displayNotification(toNotifeeNotification(notification));
+    await registerChannelOrCategory(notification);
+    // Android would keep the trigger, and alert a second time.
+    await notifee.cancelTriggerNotification(notification.id);
+    await notifee.displayNotification(buildPayload(notification));
   },
 
-  /** Omits entries without a link, such as Android's own group summary. */
+  /** Resolves { id, title, body, link } of each one that the app posted. */
   listDisplayed: async () => {
     const entries = await notifee.getDisplayedNotifications();
     return entries
-      .map(({ id, notification }) => ({ id, link: notification.data?.link }))
+      .map(({ notification }) => parsePayload(notification))
       .filter(({ link }) => link);
   },
 
@@ -102,42 +93,6 @@ export const notifications = {
   cancel: async ids => {
     if (ids.length > 0) {
       await notifee.cancelAllNotifications(ids);
-    }
-  },
-
-  /** Calls `handler(link)` once per tap. Call it while the entry file loads. */
-  onPress: handler => {
-    let lastPress = null;
-
-    const handlePress = notification => {
-      const link = notification?.data?.link;
-      if (!link) {
-        return;
-      }
-      // Android can report a cold-start tap both as an event and as the
-      // initial notification, in either order.
-      const isDuplicate =
-        lastPress?.id === notification.id &&
-        Date.now() - lastPress.timestamp < DUPLICATE_PRESS_WINDOW_MS;
-      if (!isDuplicate) {
-        lastPress = { id: notification.id, timestamp: Date.now() };
-        handler(link);
-      }
-    };
-
-    const handleEvent = async ({ type, detail }) => {
-      if (type === EventType.PRESS) {
-        handlePress(detail.notification);
-      }
-    };
-
-    notifee.onForegroundEvent(handleEvent);
-    notifee.onBackgroundEvent(handleEvent);
-    // iOS delivers a cold-start tap as a foreground event.
-    if (Platform.OS === 'android') {
-      notifee
-        .getInitialNotification()
-        .then(initial => handlePress(initial?.notification));
     }
   },
 

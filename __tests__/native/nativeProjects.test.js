@@ -100,7 +100,7 @@ test('iOS declares no background mode', () => {
 test.each(['mdpi', 'hdpi', 'xhdpi', 'xxhdpi', 'xxxhdpi'])(
   'the notification icon exists at %s',
   density => {
-    const [, iconName] = readText('adapters/notificationsAdapter.js').match(
+    const [, iconName] = readText('adapters/notificationPayload.js').match(
       /smallIcon: '(\w+)'/,
     );
     expect(

@@ -10,7 +10,7 @@ import {
 const EVENT_NAME = 'app.notifee.notification-event';
 const IOS_BACKGROUND_EVENT_NAME = 'app.notifee.notification-event-background';
 const IOS_EVENT_DELAY_MS = 1000;
-const EVENT_TYPES = { press: 1, actionPress: 2 };
+const EVENT_TYPES = { dismissed: 0, press: 1, actionPress: 2 };
 const TRIGGER_NOTIFICATION_TYPE = 2;
 const AUTHORIZATION_STATUSES = {
   undetermined: isAndroid ? 0 : -1,
@@ -68,7 +68,7 @@ export class NotifeeMock {
   }
 
   async pressNotification(id) {
-    await this.deliverPress(id, EVENT_TYPES.press, {
+    await this.sendUserEvent(id, EVENT_TYPES.press, {
       id: 'default',
       opensApp:
         !isAndroid ||
@@ -79,19 +79,25 @@ export class NotifeeMock {
   async pressAction(id, label) {
     const { actions } = this.displayed.get(id).rendering;
     const action = actions.find(candidate => candidate.label === label);
-    await this.deliverPress(id, EVENT_TYPES.actionPress, action);
+    await this.sendUserEvent(id, EVENT_TYPES.actionPress, action);
   }
 
-  async deliverPress(id, type, action) {
+  async dismissNotification(id) {
+    await this.sendUserEvent(id, EVENT_TYPES.dismissed, null);
+  }
+
+  async sendUserEvent(id, type, action) {
     const { notification } = this.displayed.get(id);
     this.displayed.delete(id);
-    const detail = { notification, pressAction: { id: action.id } };
+    const detail = action
+      ? { notification, pressAction: { id: action.id } }
+      : { notification };
     if (isAndroid) {
       this.sendAndroidEvent({ type, detail });
     } else {
       this.sendIosEvent({ type, detail });
     }
-    if (action.opensApp) {
+    if (action?.opensApp) {
       await this.app.open();
     }
     await advanceTime(IOS_EVENT_DELAY_MS);
@@ -100,7 +106,7 @@ export class NotifeeMock {
 
   // From Android 12, an action press is also kept as the initial notification.
   sendAndroidEvent(event) {
-    if (this.app.state === 'terminated') {
+    if (this.app.state === 'terminated' && event.detail.pressAction) {
       this.initialNotification = event.detail;
     }
     if (this.app.state === 'active') {
