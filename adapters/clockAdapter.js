@@ -1,8 +1,17 @@
-import { AppState } from 'react-native';
+import { AppState, NativeModules, Platform } from 'react-native';
 import { MINUTE_MS } from '../functions/contract/calendarDates';
 
 export const clock = {
   now: () => Date.now(),
+
+  /**
+   * Minutes ahead of UTC: -300 in Florida in winter. Hermes keeps the time zone
+   * in which it started, so iOS, whose triggers shift with the zone, asks the system.
+   */
+  getUtcOffset: () =>
+    Platform.OS === 'ios'
+      ? NativeModules.SystemTimeZone.getUtcOffset()
+      : -new Date().getTimezoneOffset(),
 
   /**
    * Calls `listener` at each minute boundary, and when the app becomes active,

@@ -1,36 +1,57 @@
-import { AppState } from 'react-native';
-import { clock } from '../../adapters/clockAdapter';
+import { advanceTime } from '../entries/appLifecycle';
+import { createNativePhone } from '../entries/nativePhone';
+import { describeOnPlatform } from '../entries/platform';
 
+let clock;
 let listener;
+let phone;
 let unsubscribe;
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: Date.parse('2026-09-01T12:00:45Z') });
+beforeEach(async () => {
+  phone = createNativePhone(() => {
+    ({ clock } = require('../../adapters/clockAdapter'));
+  });
+  await phone.app.open();
+  jest.setSystemTime(Date.parse('2026-09-01T12:00:45Z'));
   listener = jest.fn(() => new Date(clock.now()).toISOString());
   unsubscribe = clock.subscribe(listener);
 });
 
-afterEach(() => unsubscribe());
-
-test('calls the listener at each minute boundary', () => {
-  jest.advanceTimersByTime(80000);
+test('calls the listener at each minute boundary', async () => {
+  await advanceTime(80000);
   expect(listener.mock.results.map(result => result.value)).toEqual([
     '2026-09-01T12:01:00.000Z',
     '2026-09-01T12:02:00.000Z',
   ]);
 });
 
-test.each([
-  ['active', 1],
-  ['background', 0],
-])('AppState %s calls the listener %i times', (appState, expectedCount) => {
-  const [, handleChange] = AppState.addEventListener.mock.lastCall;
-  handleChange(appState);
-  expect(listener).toHaveBeenCalledTimes(expectedCount);
+test('does not call the listener when the app leaves the foreground', async () => {
+  await phone.app.moveToBackground();
+  expect(listener).not.toHaveBeenCalled();
 });
 
-test('unsubscribe stops the timer', () => {
+test('calls the listener when the app returns to the foreground', async () => {
+  await phone.app.moveToBackground();
+  await phone.app.open();
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('unsubscribe stops the timer', async () => {
   unsubscribe();
-  jest.advanceTimersByTime(120000);
+  await advanceTime(120000);
   expect(listener).not.toHaveBeenCalled();
+});
+
+describeOnPlatform('android', () => {
+  test('getUtcOffset is negative west of Greenwich', () => {
+    jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValueOnce(300);
+    expect(clock.getUtcOffset()).toBe(-300);
+  });
+});
+
+describeOnPlatform('ios', () => {
+  test('getUtcOffset follows a time zone change within a process', () => {
+    phone.system.utcOffset = -420;
+    expect(clock.getUtcOffset()).toBe(-420);
+  });
 });
