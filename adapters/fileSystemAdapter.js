@@ -1,12 +1,25 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { Dirs, FileSystem } from 'react-native-file-access';
 
 // Every shared or picked copy is kept here, so that erasing can remove them all.
 const TEMPORARY_DIRECTORY = `${Dirs.CacheDir}/transfers`;
 
-const createTemporaryPath = async fileName => {
-  if (!(await FileSystem.exists(TEMPORARY_DIRECTORY))) {
-    await FileSystem.mkdir(TEMPORARY_DIRECTORY);
+// On Android, mkdir rejects when the directory exists.
+export const ensureDirectory = async path => {
+  if (!(await FileSystem.exists(path))) {
+    await FileSystem.mkdir(path);
   }
+};
+
+/** Removes a file or a whole directory, if it exists. */
+export const removePath = async path => {
+  if (await FileSystem.exists(path)) {
+    await FileSystem.unlink(path);
+  }
+};
+
+const createTemporaryPath = async fileName => {
+  await ensureDirectory(TEMPORARY_DIRECTORY);
   return `${TEMPORARY_DIRECTORY}/${fileName}`;
 };
 
@@ -14,7 +27,7 @@ const createTemporaryPath = async fileName => {
 export const writeTemporaryFile = async (fileName, content, encoding) => {
   const path = await createTemporaryPath(fileName);
   await FileSystem.writeFile(path, content, encoding);
-  return `file://${path}`;
+  return encodeURI(`file://${path}`);
 };
 
 /** Resolves the file's new path. */
@@ -24,12 +37,11 @@ export const moveToTemporaryFile = async sourceUri => {
   return path;
 };
 
-export const removeTemporaryFiles = async () => {
-  if (await FileSystem.exists(TEMPORARY_DIRECTORY)) {
-    await FileSystem.unlink(TEMPORARY_DIRECTORY);
-  }
-};
+export const removeTemporaryFiles = () => removePath(TEMPORARY_DIRECTORY);
 
 export const readFileSize = async uri => (await FileSystem.stat(uri)).size;
 
 export const readFileText = uri => FileSystem.readFile(uri);
+
+export const readFileBytes = async uri =>
+  fromBase64(await FileSystem.readFile(uri, 'base64'));

@@ -5,10 +5,14 @@ import { writeTemporaryFile } from './fileSystemAdapter';
 
 const openShareSheet = async (url, type) => {
   const { success } = await Share.open({ url, type, failOnCancel: false });
-  return Boolean(success);
+  if (success) {
+    return 'shared';
+  }
+  // Android reports success only if the receiving app sets a result, and few do.
+  return Platform.OS === 'android' ? 'unknown' : 'cancelled';
 };
 
-/** Each method resolves true when shared, and false when cancelled. */
+/** Each method resolves 'shared', 'cancelled' or 'unknown'. */
 export const sharing = {
   /** `width` and `height` are the PNG's size in pixels. */
   shareView: async (viewRef, { fileName, width, height }) => {
