@@ -2,6 +2,7 @@ import appConfig from '../app.json';
 import { clock } from './clockAdapter';
 import { createCrashReports } from './crashReportsAdapter';
 import DateInput from './DateInput';
+import { deviceBackup } from './deviceBackupAdapter';
 import { files } from './filesAdapter';
 import { linking } from './linkingAdapter';
 import { location } from './locationAdapter';
@@ -22,5 +23,6 @@ export const deviceAdapters = {
   location,
   sharing,
   files,
+  deviceBackup,
   crashReports: createCrashReports(appConfig.sentryDsn),
 };

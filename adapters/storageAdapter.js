@@ -1,4 +1,4 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
-// Excluded from backups by AppDelegate.swift and data_extraction_rules.xml.
+// Excluded from backups by AppDelegate.swift and Android's backup rules.
 export const storage = createAsyncStorage('gateworth');

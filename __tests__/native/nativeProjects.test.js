@@ -109,10 +109,25 @@ test.each(['mdpi', 'hdpi', 'xhdpi', 'xxhdpi', 'xxxhdpi'])(
   },
 );
 
-test('both platforms exclude storage from backups', () => {
-  expect(manifest).toContain('android:allowBackup="false"');
-  expect(manifest).toContain('@xml/data_extraction_rules');
+test('iOS excludes storage from backups', () => {
   expect(appDelegate).toContain('isExcludedFromBackup = true');
+});
+
+test.each([
+  ['fullBackupContent', 'full-backup-content'],
+  ['dataExtractionRules', 'cloud-backup'],
+  ['dataExtractionRules', 'device-transfer'],
+])('%s includes only the device backup in %s', (attribute, section) => {
+  const [, directoryName] = readText('adapters/deviceBackupAdapter.js').match(
+    /DocumentDir\}\/([\w-]+)/,
+  );
+  const [, resourceName] = manifest.match(`android:${attribute}="@xml/(\\w+)"`);
+  const [, rules] = readText(
+    `${ANDROID_MAIN}/res/xml/${resourceName}.xml`,
+  ).match(new RegExp(`<${section}>(.*)</${section}>`, 's'));
+  expect(rules.trim()).toBe(
+    `<include domain="file" path="${directoryName}" />`,
+  );
 });
 
 test('Android release builds do not use the debug key', () => {

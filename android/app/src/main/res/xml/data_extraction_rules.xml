@@ -1,15 +1,9 @@
-<!-- From Android 12, allowBackup="false" does not stop device-to-device transfer. -->
+<!-- Android 12 and later. A section that has an include excludes everything else. -->
 <data-extraction-rules>
     <cloud-backup>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
+        <include domain="file" path="device-backup" />
     </cloud-backup>
     <device-transfer>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
+        <include domain="file" path="device-backup" />
     </device-transfer>
 </data-extraction-rules>
