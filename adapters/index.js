@@ -4,8 +4,10 @@ import { createCrashReports } from './crashReportsAdapter';
 import DateInput from './DateInput';
 import { deviceBackup } from './deviceBackupAdapter';
 import { files } from './filesAdapter';
+import { haptics } from './hapticsAdapter';
 import { linking } from './linkingAdapter';
 import { location } from './locationAdapter';
+import { network } from './networkAdapter';
 import { notifications } from './notificationsAdapter';
 import { sharing } from './sharingAdapter';
 import { storage } from './storageAdapter';
@@ -24,5 +26,7 @@ export const deviceAdapters = {
   sharing,
   files,
   deviceBackup,
+  haptics,
+  network,
   crashReports: createCrashReports(appConfig.sentryDsn),
 };
