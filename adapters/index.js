@@ -16,6 +16,7 @@ import { createUuid } from './uuidAdapter';
 /** Every argument of createRuntime except `billing` and `push`. */
 export const deviceAdapters = {
   server: { baseURL: appConfig.serverUrl },
+  privacyPolicyUrl: appConfig.privacyPolicyUrl,
   clock,
   storage,
   createUuid,

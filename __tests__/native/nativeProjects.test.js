@@ -130,6 +130,13 @@ test.each([
   );
 });
 
+test('both platforms check the URLs of a release build', () => {
+  expect(xcodeProject).toContain('check-release-urls.sh');
+  expect(readText('android/app/build.gradle')).toContain(
+    'for (key in ["serverUrl", "privacyPolicyUrl"])',
+  );
+});
+
 test('Android release builds do not use the debug key', () => {
   expect(readText('android/app/build.gradle')).not.toContain(
     'signingConfigs.debug',
