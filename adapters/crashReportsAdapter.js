@@ -17,6 +17,11 @@ const BUNDLE_FILENAMES = [
   'app:///main.jsbundle',
 ];
 
+// Sentry's server derives a city from the connection unless the event has a geo.
+// It is not `{}`, which a relay omits when it forwards the event. Native crash
+// reports can lose it, and need the scrubbing rule in docs/releasing.md.
+const PLACEHOLDER_GEO = { region: 'Not collected' };
+
 const pickFields = (source, fields) =>
   Object.fromEntries(
     Object.entries(source ?? {}).filter(([field]) => fields.includes(field)),
@@ -41,7 +46,7 @@ const redactEvent = event => {
   }
   return {
     ...pickFields(event, EVENT_FIELDS),
-    user: pickFields(event.user, ['id']),
+    user: { ...pickFields(event.user, ['id']), geo: PLACEHOLDER_GEO },
     contexts: {
       os: pickFields(event.contexts?.os, ['name', 'version']),
       device: pickFields(event.contexts?.device, ['manufacturer', 'model']),
@@ -73,7 +78,7 @@ export const createCrashReports = dsn => {
   });
 
   return {
-    setInstallId: id => Sentry.setUser({ id }),
+    setInstallId: id => Sentry.setUser({ id, geo: PLACEHOLDER_GEO }),
     captureError: error => Sentry.captureException(error),
   };
 };

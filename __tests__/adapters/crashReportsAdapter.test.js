@@ -92,6 +92,21 @@ describe('with a DSN', () => {
     expect(JSON.stringify(event)).not.toContain('Grandma');
   });
 
+  test('sends a placeholder geo before the install id is known', async () => {
+    Sentry.setUser(null);
+    crashReports.captureError(createError('failed'));
+    const [event] = await listSentItems();
+    expect(event.user).toEqual({ geo: { region: 'Not collected' } });
+  });
+
+  test('puts the placeholder geo on the scope that the native SDKs copy', () => {
+    crashReports.setInstallId('install-1');
+    expect(Sentry.getIsolationScope().getUser()).toEqual({
+      id: 'install-1',
+      geo: { region: 'Not collected' },
+    });
+  });
+
   test('drops everything attached to the scope', async () => {
     Sentry.withScope(scope => {
       scope.addBreadcrumb({ message: 'Grandma' });
