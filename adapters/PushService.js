@@ -7,7 +7,8 @@
 
 /**
  * Remote early-close alerts. No vendor implements it, so the release entry
- * passes `push: null`.
+ * passes `push: null`. An implementation must pass
+ * __tests__/adapters/contracts/pushContract.js.
  *
  * @typedef {object} PushService
  * @property {(installId: string) => Promise<void>} register

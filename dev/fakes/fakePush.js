@@ -5,6 +5,15 @@ export const createFakePush = () => {
   const handlers = new Set();
   const subscription = { installId: null, earlyClose: false };
 
+  const isSubscribed = () =>
+    Boolean(subscription.installId) && subscription.earlyClose;
+
+  const sendEarlyClose = ({ parkId, date, close }) => {
+    if (isSubscribed()) {
+      handlers.forEach(handler => handler({ parkId, date, close }));
+    }
+  };
+
   return {
     register: async installId => {
       subscription.installId = installId;
@@ -16,23 +25,18 @@ export const createFakePush = () => {
       handlers.add(handler);
       return () => handlers.delete(handler);
     },
+    sendEarlyClose,
     watchStore: store => {
       let previousParkDays;
       store.subscribe(() => {
         const parkDays = selectCachedParkDays(store.getState());
-        if (
-          parkDays === previousParkDays ||
-          !subscription.installId ||
-          !subscription.earlyClose
-        ) {
+        if (parkDays === previousParkDays || !isSubscribed()) {
           return;
         }
         previousParkDays = parkDays;
         Object.values(parkDays[selectToday(store.getState())] ?? {})
           .filter(parkDay => parkDay.earlyClose)
-          .forEach(({ parkId, date, close }) =>
-            handlers.forEach(handler => handler({ parkId, date, close })),
-          );
+          .forEach(sendEarlyClose);
       });
     },
   };
