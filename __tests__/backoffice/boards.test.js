@@ -40,11 +40,11 @@ describe('Needs attention', () => {
       false,
     ],
     ['Blockouts running out', 'tiers', 'legoland-platinum', {}, false],
-    ['Dates to confirm', 'events', 'rock-the-universe-2027', {}, true],
+    ['Dates to confirm', 'events', 'universal-mardi-gras-2027', {}, true],
     [
       'Dates to confirm',
       'events',
-      'rock-the-universe-2027',
+      'universal-mardi-gras-2027',
       { provisional: false },
       false,
     ],
@@ -58,6 +58,7 @@ describe('Needs attention', () => {
       { dates: ['2027-10-01'] },
       false,
     ],
+    ['No houses yet', 'events', 'not-so-scary-2027', {}, false],
     ['No houses yet', 'events', 'brick-or-treat-2027', {}, false],
   ])('%s: %s/%s with %j is listed: %s', (title, type, id, fields, expected) => {
     expect(

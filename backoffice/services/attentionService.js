@@ -39,6 +39,16 @@ const listEventItems = ({ index, today }, needsAttention, getParams) =>
       route: ['Record', getParams(id)],
     }));
 
+// Houses are stamped only on an event pass.
+const needsHouses = (index, { id, kind }) => {
+  const belongsToEvent = ({ eventId }) => eventId === id;
+  return (
+    kind === 'halloween' &&
+    listActive(index.tiers).some(belongsToEvent) &&
+    !listActive(index.houses).some(belongsToEvent)
+  );
+};
+
 const listStaleCrowds = workspace =>
   listParkStatuses(workspace)
     .filter(({ isOpenNow, crowd }) => isOpenNow && !crowd)
@@ -77,11 +87,7 @@ export const listAttentionSections = workspace =>
       icon: 'skull-outline',
       items: listEventItems(
         workspace,
-        ({ id, kind }) =>
-          kind === 'halloween' &&
-          !listActive(workspace.index.houses).some(
-            ({ eventId }) => eventId === id,
-          ),
+        event => needsHouses(workspace.index, event),
         eventId => ({ type: 'houses', eventId }),
       ),
     },

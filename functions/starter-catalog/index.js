@@ -1,4 +1,4 @@
-// Illustrative data as known on 2027-01-07: US cents, adult, before tax.
+// Illustrative data as known on 2027-01-08: US cents, adult, before tax.
 import { mergeRecordSets } from '../contract/recordTypes.js';
 import { DISNEY_EVENTS } from './disney/events.js';
 import { DISNEY_PARKS, DISNEY_RESORT } from './disney/parks.js';

@@ -48,8 +48,14 @@ export const definePerk = perk => ({
   perks: [{ usesPerPeriod: null, period: 'none', ...perk }],
 });
 
-export const defineParkingPerk = (id, title, defaultSavingCents) =>
-  definePerk({ id, title, category: 'parking', defaultSavingCents });
+/** The default saving is the perk's share of `feeCents`, the standard parking fee. */
+export const defineParkingPerk = (feeCents, { percentOff = 100, ...perk }) =>
+  definePerk({
+    ...perk,
+    category: 'parking',
+    percentOff,
+    defaultSavingCents: (feeCents * percentOff) / 100,
+  });
 
 export const defineDiscountPerk = (id, category, percentOff) =>
   definePerk({
@@ -75,7 +81,8 @@ const defineEventTier = ({ id, name, nights, ...tier }, event, year) => {
 
 /**
  * Makes one event, with its tiers and houses, for each year in `seasons`
- * ({ [year]: date rules }). A year missing from `confirmedYears` is provisional.
+ * ({ [year]: date rules }). A year missing from `confirmedYears` is provisional,
+ * and one in `partialYears` lists only some of its dates.
  * `houseNames` and a tier's `nights` are also keyed by year; a tier without
  * `nights` covers them all.
  */
@@ -84,6 +91,7 @@ export const defineEvent = ({
   name,
   seasons,
   confirmedYears = [],
+  partialYears = [],
   houseNames = {},
   tiers = [],
   ...fields
@@ -103,6 +111,7 @@ export const defineEvent = ({
         dates: expandDateRules(dateRules),
         houseIds: houses.map(house => house.id),
         provisional: !confirmedYears.includes(Number(year)),
+        ...(partialYears.includes(Number(year)) && { partialDates: true }),
       };
       return [
         { events: [event], houses },

@@ -1,10 +1,11 @@
 import { definePark } from '../recordBuilders.js';
+import { NOT_SO_SCARY_2026, VERY_MERRY_2026 } from './events.js';
 
 export const DISNEY_RESORT = {
   id: 'disney',
   name: 'Walt Disney World',
   geofence: { lat: 28.385, lon: -81.563, radiusM: 5000 },
-  hopCents: 8000, // Estimate.
+  hopCents: 7200,
   parkingCents: 3500,
 };
 
@@ -14,13 +15,11 @@ export const DISNEY_PARKS = [
     name: 'Magic Kingdom',
     aliases: ['MK', 'Magic Kingdom Park'],
     gatePriceCents: 19400,
+    position: { lat: 28.416, lon: -81.5812 },
     hours: ['09:00', '22:00'],
-    // Day guests leave for the parties, of which only the first and last nights are known.
+    // Provisional seasons are omitted, because an early close triggers an alert.
     exceptions: [
-      {
-        dates: ['2026-08-07', '2026-10-31', '2026-11-08', '2026-12-22'],
-        close: '18:00',
-      },
+      { dates: [...NOT_SO_SCARY_2026, ...VERY_MERRY_2026], close: '18:00' },
     ],
   }),
   definePark({
@@ -28,6 +27,7 @@ export const DISNEY_PARKS = [
     name: 'EPCOT',
     aliases: ['EP', 'Epcot Center'],
     gatePriceCents: 18900,
+    position: { lat: 28.3762, lon: -81.5494 },
     hours: ['09:00', '21:00'],
   }),
   definePark({
@@ -35,6 +35,7 @@ export const DISNEY_PARKS = [
     name: 'Hollywood Studios',
     aliases: ['DHS', 'HS', 'Disney’s Hollywood Studios', 'MGM'],
     gatePriceCents: 18900,
+    position: { lat: 28.3584, lon: -81.5587 },
     hours: ['09:00', '21:00'],
   }),
   definePark({
@@ -42,6 +43,7 @@ export const DISNEY_PARKS = [
     name: 'Animal Kingdom',
     aliases: ['AK', 'DAK', 'Disney’s Animal Kingdom'],
     gatePriceCents: 16900,
+    position: { lat: 28.3554, lon: -81.5901 },
     hours: ['09:00', '19:00'],
   }),
   definePark({
@@ -50,6 +52,8 @@ export const DISNEY_PARKS = [
     aliases: ['TL', 'Typhoon', 'Disney’s Typhoon Lagoon'],
     isWaterPark: true,
     gatePriceCents: 7400,
+    parkingCents: 0,
+    position: { lat: 28.3651, lon: -81.5279 },
     hours: ['10:00', '17:00'],
   }),
   definePark({
@@ -58,6 +62,8 @@ export const DISNEY_PARKS = [
     aliases: ['BB', 'Blizzard', 'Disney’s Blizzard Beach'],
     isWaterPark: true,
     gatePriceCents: 7400,
+    parkingCents: 0,
+    position: { lat: 28.3525, lon: -81.5732 },
     hours: ['10:00', '17:00'],
   }),
 ];

@@ -1,8 +1,10 @@
 import {
   defineDiscountPerk,
   defineParkingPerk,
+  definePerk,
   defineTier,
 } from '../recordBuilders.js';
+import { DISNEY_RESORT } from './parks.js';
 
 const THEME_PARK_IDS = [
   'magic-kingdom',
@@ -83,7 +85,12 @@ const LEVELS = [
 const defineLevelTiers = ({ blockoutDates, ...level }) => {
   const tier = {
     ...level,
-    perkIds: ['disney-parking', 'disney-dining-10', 'disney-merch-20'],
+    perkIds: [
+      'disney-parking',
+      'disney-dining-10',
+      'disney-merch-20',
+      'disney-after-hours-2027',
+    ],
     entryNote: 'Reservation needed',
   };
   return [
@@ -106,8 +113,19 @@ const defineLevelTiers = ({ blockoutDates, ...level }) => {
 };
 
 export const DISNEY_PASSES = [
-  defineParkingPerk('disney-parking', 'Free standard parking', 3500),
+  defineParkingPerk(DISNEY_RESORT.parkingCents, {
+    id: 'disney-parking',
+    title: 'Free standard parking',
+  }),
   defineDiscountPerk('disney-dining-10', 'dining', 10),
   defineDiscountPerk('disney-merch-20', 'merch', 20),
+  definePerk({
+    id: 'disney-after-hours-2027',
+    title: '$30 off After Hours at EPCOT or Hollywood Studios',
+    category: 'offer',
+    defaultSavingCents: 3000,
+    validFrom: '2027-01-16',
+    validTo: '2027-08-25',
+  }),
   ...LEVELS.flatMap(defineLevelTiers),
 ];

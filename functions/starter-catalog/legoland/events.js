@@ -10,6 +10,7 @@ export const LEGOLAND_EVENTS = [
       2026: ['2026-09-05..2026-10-31 Sat Sun'],
       2027: ['2027-09-04..2027-10-31 Sat Sun'],
     },
+    partialYears: [2026, 2027],
   }),
   defineEvent({
     id: 'christmas-bricktacular',
@@ -17,8 +18,14 @@ export const LEGOLAND_EVENTS = [
     kind: 'seasonal',
     parkIds: ['legoland-florida'],
     seasons: {
-      2026: ['2026-11-21..2027-01-03 Sat Sun'],
+      2026: [
+        '2026-11: 21 22 27 28 29',
+        '2026-12: 5 6 12 13',
+        '2026-12-18..2027-01-03',
+      ],
       2027: ['2027-11-20..2028-01-02 Sat Sun'],
     },
+    confirmedYears: [2026],
+    partialYears: [2027],
   }),
 ];

@@ -1,9 +1,12 @@
 import { definePark } from '../recordBuilders.js';
 
+// The water park is inside the theme park, and Peppa Pig is beside its gate.
+const POSITION = { lat: 27.9894, lon: -81.689 };
+
 export const LEGOLAND_RESORT = {
   id: 'legoland',
   name: 'LEGOLAND Florida',
-  geofence: { lat: 27.9894, lon: -81.689, radiusM: 900 },
+  geofence: { ...POSITION, radiusM: 900 },
   parkingCents: 3500,
 };
 
@@ -13,6 +16,7 @@ export const LEGOLAND_PARKS = [
     name: 'LEGOLAND Florida',
     aliases: ['LEGOLAND', 'LLF'],
     gatePriceCents: 12900,
+    position: POSITION,
     hours: ['10:00', '17:00'],
   }),
   definePark({
@@ -21,6 +25,7 @@ export const LEGOLAND_PARKS = [
     aliases: ['LEGOLAND Florida Water Park'],
     isWaterPark: true,
     gatePriceCents: 3000,
+    position: POSITION,
     hours: ['11:00', '17:00'],
     closedMonths: [1, 2, 11, 12], // Estimate: the park is seasonal.
   }),
@@ -29,6 +34,7 @@ export const LEGOLAND_PARKS = [
     name: 'Peppa Pig Theme Park',
     aliases: ['Peppa', 'Peppa Pig'],
     gatePriceCents: 4200,
+    position: POSITION,
     hours: ['09:00', '17:00'],
   }),
 ];

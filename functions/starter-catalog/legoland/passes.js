@@ -5,9 +5,13 @@ import {
   defineParkingPerk,
   defineTier,
 } from '../recordBuilders.js';
+import { LEGOLAND_RESORT } from './parks.js';
 
 export const LEGOLAND_PASSES = [
-  defineParkingPerk('legoland-parking', 'Free standard parking', 3500),
+  defineParkingPerk(LEGOLAND_RESORT.parkingCents, {
+    id: 'legoland-parking',
+    title: 'Free standard parking',
+  }),
   defineDiscountPerk('legoland-dining-10', 'dining', 10),
   defineDiscountPerk('legoland-dining-20', 'dining', 20),
   defineDiscountPerk('legoland-merch-10', 'merch', 10),

@@ -6,6 +6,7 @@ import {
   definePerk,
   defineTier,
 } from '../recordBuilders.js';
+import { SEAWORLD_RESORT, TAMPA_PARKING_CENTS } from './parks.js';
 
 const ORLANDO_PARK_IDS = ['seaworld-orlando', 'aquatica'];
 const TAMPA_PARK_IDS = ['busch-gardens-tampa-bay', 'adventure-island'];
@@ -78,19 +79,12 @@ const LEVELS = [
   },
 ];
 
-const defineCityParkingPerks = (city, parkingCents) => [
-  defineParkingPerk(
-    `${city}-half-parking`,
-    'Half-price parking',
-    parkingCents / 2,
-  ),
-  defineParkingPerk(`${city}-parking`, 'Free parking', parkingCents),
-  defineParkingPerk(
-    `${city}-preferred-parking`,
-    'Free preferred parking',
-    parkingCents,
-  ),
-];
+const defineCityParkingPerks = (city, parkingCents) =>
+  [
+    { id: `${city}-half-parking`, title: 'Half-price parking', percentOff: 50 },
+    { id: `${city}-parking`, title: 'Free parking' },
+    { id: `${city}-preferred-parking`, title: 'Free preferred parking' },
+  ].map(perk => defineParkingPerk(parkingCents, perk));
 
 const defineGuestTicketPerk = ticketCount =>
   definePerk({
@@ -130,9 +124,12 @@ const defineLevelTier = (
   });
 
 export const SEAWORLD_PASSES = [
-  ...defineCityParkingPerks('orlando', 3500),
-  ...defineCityParkingPerks('tampa', 3200),
-  defineParkingPerk('seaworld-closest-parking', 'Free up-close parking', 3500),
+  ...defineCityParkingPerks('orlando', SEAWORLD_RESORT.parkingCents),
+  ...defineCityParkingPerks('tampa', TAMPA_PARKING_CENTS),
+  defineParkingPerk(SEAWORLD_RESORT.parkingCents, {
+    id: 'seaworld-closest-parking',
+    title: 'Free up-close parking',
+  }),
   ...[10, 15, 20].flatMap(percentOff => [
     defineDiscountPerk(`seaworld-dining-${percentOff}`, 'dining', percentOff),
     defineDiscountPerk(`seaworld-merch-${percentOff}`, 'merch', percentOff),

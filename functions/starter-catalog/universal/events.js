@@ -89,8 +89,9 @@ export const UNIVERSAL_EVENTS = [
     separateTicket: true,
     seasons: {
       2026: ['2026-01-23..2026-01-25'],
-      2027: ['2027-01-22..2027-01-24'],
+      2027: ['2027-01-22..2027-01-23'],
     },
+    confirmedYears: [2027],
   }),
   defineEvent({
     id: 'universal-mardi-gras',
@@ -99,7 +100,7 @@ export const UNIVERSAL_EVENTS = [
     parkIds: ['universal-studios-florida'],
     seasons: {
       2026: ['2026-02-07..2026-04-04'],
-      2027: ['2027-02-06..2027-04-03'],
+      2027: ['2027-02-06..2027-03-27'],
     },
     confirmedYears: [2026],
   }),
@@ -119,8 +120,9 @@ export const UNIVERSAL_EVENTS = [
     kind: 'seasonal',
     parkIds: ['universal-studios-florida', 'islands-of-adventure'],
     seasons: {
-      2026: ['2026-11-14..2027-01-01'],
+      2026: ['2026-11-14..2027-01-03'],
       2027: ['2027-11-13..2028-01-01'],
     },
+    confirmedYears: [2026],
   }),
 ];

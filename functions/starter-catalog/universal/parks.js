@@ -5,7 +5,7 @@ export const UNIVERSAL_RESORT = {
   id: 'universal',
   name: 'Universal Orlando',
   geofence: { lat: 28.471, lon: -81.469, radiusM: 1500 },
-  hopCents: 6000, // Estimate.
+  hopCents: 5500,
   parkingCents: 3500,
 };
 
@@ -15,6 +15,7 @@ export const UNIVERSAL_PARKS = [
     name: 'Universal Studios Florida',
     aliases: ['USF', 'USO', 'Universal Studios'],
     gatePriceCents: 15900,
+    position: { lat: 28.478, lon: -81.4684 },
     hours: ['09:00', '21:00'],
     // Provisional seasons are omitted, because an early close triggers an alert.
     exceptions: [{ dates: HORROR_NIGHTS_SEASONS[2026], close: '17:00' }],
@@ -24,6 +25,7 @@ export const UNIVERSAL_PARKS = [
     name: 'Islands of Adventure',
     aliases: ['IOA', 'Islands', 'Universal’s Islands of Adventure'],
     gatePriceCents: 15900,
+    position: { lat: 28.4723, lon: -81.4676 },
     hours: ['09:00', '20:00'],
   }),
   definePark({
@@ -31,6 +33,7 @@ export const UNIVERSAL_PARKS = [
     name: 'Epic Universe',
     aliases: ['Epic', 'EU', 'Universal Epic Universe'],
     gatePriceCents: 17400,
+    position: { lat: 28.4414, lon: -81.4487 },
     hours: ['10:00', '21:00'],
     geofence: { lat: 28.4414, lon: -81.4487, radiusM: 900 },
   }),
@@ -40,6 +43,7 @@ export const UNIVERSAL_PARKS = [
     aliases: ['VB', 'Universal’s Volcano Bay'],
     isWaterPark: true,
     gatePriceCents: 8000,
+    position: { lat: 28.4614, lon: -81.4723 },
     hours: ['10:00', '17:00'],
     exceptions: [{ dates: ['2026-10-26..2027-03-31'], closed: true }],
   }),

@@ -4,6 +4,7 @@ import {
   definePerk,
   defineTier,
 } from '../recordBuilders.js';
+import { UNIVERSAL_RESORT } from './parks.js';
 
 // No pass covers Epic Universe.
 const TWO_PARK_IDS = ['universal-studios-florida', 'islands-of-adventure'];
@@ -54,23 +55,26 @@ const PREMIER_PERK_IDS = [
   'universal-horror-nights-ticket',
 ];
 
+const PARKING_PERKS = [
+  {
+    id: 'universal-half-parking',
+    title: 'Half-price parking after the first visit',
+    percentOff: 50,
+    startsAfterFirstVisit: true,
+  },
+  {
+    id: 'universal-parking',
+    title: 'Free parking after the first visit',
+    startsAfterFirstVisit: true,
+  },
+  { id: 'universal-prime-parking', title: 'Free prime or valet parking' },
+  { id: 'universal-evening-parking', title: 'Free evening parking' },
+];
+
 export const UNIVERSAL_PASSES = [
-  defineParkingPerk(
-    'universal-half-parking',
-    'Half-price parking after the first visit',
-    1750,
+  ...PARKING_PERKS.map(perk =>
+    defineParkingPerk(UNIVERSAL_RESORT.parkingCents, perk),
   ),
-  defineParkingPerk(
-    'universal-parking',
-    'Free parking after the first visit',
-    3500,
-  ),
-  defineParkingPerk(
-    'universal-prime-parking',
-    'Free prime or valet parking',
-    3500,
-  ),
-  defineParkingPerk('universal-evening-parking', 'Free evening parking', 3500),
   defineDiscountPerk('universal-dining-10', 'dining', 10),
   defineDiscountPerk('universal-dining-15', 'dining', 15),
   defineDiscountPerk('universal-merch-10', 'merch', 10),
