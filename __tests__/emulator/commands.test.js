@@ -25,9 +25,9 @@ describe('operator commands', () => {
     expect(firstSeed.stdout).toContain(`Added ${recordCount} records`);
   });
 
-  it('seedCatalog adds nothing a second time', async () => {
+  it('seedCatalog changes nothing a second time', async () => {
     const { stdout } = await runCommand('seedCatalog', '--project', projectId);
-    expect(stdout).toContain('Added 0 records');
+    expect(stdout).toContain('Added 0 records.\nUpdated 0 records.');
   });
 
   it('republishCatalog publishes every stored record', async () => {

@@ -17,7 +17,7 @@ const readPublishedHouses = async () =>
 beforeEach(async () => {
   firestore = connectToEmptyDatabase();
   ({ publishingService, recordRepository } = createBackend(firestore));
-  await publishingService.addMissingRecords('Seed', {
+  await publishingService.seedRecords('Seed', {
     houses: [createHouse('first')],
   });
 });
@@ -88,15 +88,35 @@ describe('saveRecords', () => {
   });
 });
 
-describe('addMissingRecords', () => {
-  it('adds new records and keeps edited ones', async () => {
-    await saveHouses(createHouse('first', 'Edited'));
-    await publishingService.addMissingRecords('Seed', {
-      houses: [createHouse('first'), createHouse('second')],
-    });
-    expect(await readPublishedHouses()).toMatchObject([
-      { name: 'Edited' },
-      { name: 'second' },
+describe('seedRecords', () => {
+  const seedHouses = (...houses) =>
+    publishingService.seedRecords('Seed', { houses });
+
+  it('adds a missing record', async () => {
+    expect(await seedHouses(createHouse('second'))).toMatchObject([
+      { outcome: 'added' },
     ]);
+    expect(await readPublishedHouses()).toHaveLength(2);
+  });
+
+  it('updates a record that no editor has saved', async () => {
+    expect(await seedHouses(createHouse('first', 'Corrected'))).toMatchObject([
+      { outcome: 'updated', fields: ['name'] },
+    ]);
+    expect(await readPublishedHouses()).toMatchObject([
+      { name: 'Corrected', version: 2 },
+    ]);
+  });
+
+  it('keeps a record that an editor has saved', async () => {
+    await saveHouses(createHouse('first', 'Edited'));
+    expect(await seedHouses(createHouse('first', 'Corrected'))).toMatchObject([
+      { outcome: 'kept', fields: ['name'], changedBy: 'Ana' },
+    ]);
+    expect(await readPublishedHouses()).toMatchObject([{ name: 'Edited' }]);
+  });
+
+  it('reports nothing for a record that is already stored', async () => {
+    expect(await seedHouses(createHouse('first'))).toEqual([]);
   });
 });

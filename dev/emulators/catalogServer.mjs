@@ -87,7 +87,7 @@ const warmFunctions = ({ serverUrl, logPath }) =>
  */
 export const serveSampleData = async (server, { signal, onReady }) => {
   signal.throwIfAborted();
-  await server.backend.publishingService.addMissingRecords(
+  await server.backend.publishingService.seedRecords(
     STARTER_AUTHOR,
     buildStarterRecords(),
   );

@@ -1,8 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import * as v from 'valibot';
-import { createRecordSet, RECORD_SCHEMAS } from '../contract/recordTypes.js';
+import {
+  createRecordSet,
+  mergeRecordSets,
+  RECORD_SCHEMAS,
+} from '../contract/recordTypes.js';
 import { parseInput } from './inputService.js';
 import { buildRepublication } from './republishingService.js';
+import { listSeedDifferences } from './seedingService.js';
 
 const RecordSetSchema = v.object(
   createRecordSet(type => v.optional(v.array(RECORD_SCHEMAS[type]), [])),
@@ -69,15 +74,22 @@ export const createPublishingService = ({ recordRepository, clock }) => {
     return changedRecords;
   };
 
-  /** Saves only those records of `recordSet` whose ids are not stored yet. */
-  const addMissingRecords = (changedBy, recordSet) => {
-    const candidates = parseRecordSet(recordSet);
-    return saveRecords(changedBy, currentRecords =>
-      createRecordSet(type => {
-        const storedById = indexById(currentRecords[type]);
-        return candidates[type].filter(({ id }) => !storedById.has(id));
-      }),
-    );
+  /**
+   * Saves the records of `recordSet` that are missing, or that `seedAuthor` saved last.
+   * @returns {Promise<import('./seedingService.js').SeedDifference[]>}
+   */
+  const seedRecords = async (seedAuthor, recordSet) => {
+    const seed = parseRecordSet(recordSet);
+    let differences;
+    await saveRecords(seedAuthor, currentRecords => {
+      differences = listSeedDifferences(currentRecords, seed, seedAuthor);
+      return mergeRecordSets(
+        differences
+          .filter(({ outcome }) => outcome !== 'kept')
+          .map(({ type, record }) => ({ [type]: [record] })),
+      );
+    });
+    return differences;
   };
 
   /** Publishes the documents as they are, after a restore or an edit in the console. */
@@ -90,5 +102,5 @@ export const createPublishingService = ({ recordRepository, clock }) => {
       ),
     );
 
-  return { saveRecords, addMissingRecords, republishRecords };
+  return { saveRecords, seedRecords, republishRecords };
 };

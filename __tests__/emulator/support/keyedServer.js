@@ -24,10 +24,7 @@ const parseBody = express.json({
 export const startKeyedServer = async (clock = Date) => {
   const firestore = connectToEmptyDatabase();
   const backend = createBackend(firestore, clock);
-  await backend.publishingService.addMissingRecords(
-    'Seed',
-    buildStarterRecords(),
-  );
+  await backend.publishingService.seedRecords('Seed', buildStarterRecords());
   const httpServer = express()
     .use(parseBody)
     .use('/backoffice', createBackOfficeHandler(backend, PAGE_DIRECTORY))
