@@ -15,6 +15,7 @@ import {
   createFormValues,
 } from '../../backoffice/services/recordFormService';
 import { safeParseCatalogRecord } from '../../functions/contract/editingRules';
+import { RECORD_SCHEMAS } from '../../functions/contract/recordTypes';
 import { RECORD_FIELDS } from '../../backoffice/services/recordFields';
 import {
   createChange,
@@ -48,6 +49,46 @@ describe('record forms', () => {
     expect(savedRecords.map(record => normalizeRecord(type, record))).toEqual(
       STORED_RECORDS[type].map(record => normalizeRecord(type, record)),
     );
+  });
+
+  it.each([
+    ['resorts', []],
+    ['parks', []],
+    ['tiers', ['blockoutsKnownThrough']],
+    ['perks', []],
+    ['events', ['houseIds']],
+  ])(
+    'edit every field of %s that no other screen sets',
+    (type, otherFields) => {
+      const coveredFields = [
+        'id',
+        'retired',
+        ...otherFields,
+        ...RECORD_FIELDS[type].map(({ name }) => name),
+      ];
+      expect(coveredFields).toEqual(
+        expect.arrayContaining(Object.keys(RECORD_SCHEMAS[type].entries)),
+      );
+    },
+  );
+
+  it('reads a park’s levels in order', () => {
+    const { monthLevels } = createFormValues(STORED_INDEX, 'parks', 'epcot');
+    const { changes } = submitForm('parks', 'epcot', {
+      monthLevels: { ...monthLevels, 10: '0' },
+    });
+    expect(changes[0].record.monthLevels).toEqual(
+      STORED_INDEX.parks.get('epcot').monthLevels.with(10, 0),
+    );
+  });
+
+  it('refuses levels with a blank month, at that month', () => {
+    const { monthLevels } = createFormValues(STORED_INDEX, 'parks', 'epcot');
+    expect(
+      submitForm('parks', 'epcot', { monthLevels: { ...monthLevels, 2: '' } }),
+    ).toEqual({
+      fieldErrors: { 'monthLevels.2': 'Enter a whole number from 0 to 100.' },
+    });
   });
 
   it('reads dollars as cents', () => {

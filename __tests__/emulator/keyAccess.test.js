@@ -76,6 +76,32 @@ describe.each(WRITE_ROUTES)('POST %s', (route, body) => {
   });
 });
 
+it.each([
+  ['missing', 401],
+  ['otherResort', 403],
+  ['feed', 403],
+  ['owner', 200],
+])(
+  'answers the %s key’s change of crowd levels with %i',
+  async (keyName, expectedStatus) => {
+    const levels = {
+      monthLevels: Array(12).fill(1),
+      weekdayLevels: Array(7).fill(1),
+      levelsCredit: keyName,
+    };
+    const { status } = await server.sendRequest(
+      'backoffice/api/changes',
+      keys[keyName],
+      {
+        changes: [createChange('parks', 'magic-kingdom', levels)],
+      },
+    );
+    const park = await server.firestore.doc('parks/magic-kingdom').get();
+    expect(status).toBe(expectedStatus);
+    expect(park.get('levelsCredit') === keyName).toBe(expectedStatus === 200);
+  },
+);
+
 it('returns only the records of the key’s resorts', async () => {
   const { body } = await server.sendRequest(
     'backoffice/api/workspace',

@@ -10,7 +10,7 @@ import { chooseInitialDate } from '../services/paintService';
 import BrowserDateInput from './BrowserDateInput';
 import ChipGroup from './ChipGroup';
 import DatePainter from './DatePainter';
-import GeofenceField from './GeofenceField';
+import NumberGroupField from './NumberGroupField';
 import TimeField from './TimeField';
 import WeeklyHoursField from './WeeklyHoursField';
 
@@ -24,7 +24,7 @@ const RecordField = ({
   onChange,
   onSubmit,
 }) => {
-  const { name, kind, label, hint, emptyLabel } = field;
+  const { name, kind, label, hint, emptyLabel, partLabels } = field;
   const error = Object.entries(errors).find(
     ([path]) => path.split('.')[0] === name,
   )?.[1];
@@ -43,8 +43,15 @@ const RecordField = ({
       return <DateField DateInput={BrowserDateInput} {...props} />;
     case 'flag':
       return <SwitchRow label={label} isOn={value} onChange={onChange} />;
-    case 'geofence':
-      return <GeofenceField getError={getError} {...props} />;
+    case 'numberGroup':
+    case 'numberList':
+      return (
+        <NumberGroupField
+          partLabels={partLabels}
+          getError={getError}
+          {...textProps}
+        />
+      );
     case 'weeklyHours':
       return <WeeklyHoursField getError={getError} {...props} />;
     case 'select':

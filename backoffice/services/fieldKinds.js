@@ -1,4 +1,4 @@
-// For each kind of field: `toInput` turns a stored value into what the form holds, and
+// For each kind of field: `toInput(value, field)` turns a stored value into form input, and
 // `fromInput(input, reportError)` turns it back. `reportError` takes a message and, for
 // a part of the field, its sub-path. Blank input is undefined; the schema decides if it may be.
 import { isValidDate } from '../../functions/contract/calendarDates';
@@ -42,12 +42,14 @@ const date = createTextKind(String, (input, reportError) =>
 
 const list = { toInput: (items = []) => items, fromInput: items => items };
 
-const geofence = {
-  toInput: value => ({
-    lat: number.toInput(value?.lat),
-    lon: number.toInput(value?.lon),
-    radiusM: number.toInput(value?.radiusM),
-  }),
+const numberGroup = {
+  toInput: (value, { partLabels }) =>
+    Object.fromEntries(
+      Object.keys(partLabels).map(part => [
+        part,
+        number.toInput(value?.[part]),
+      ]),
+    ),
   fromInput: input => {
     const entries = Object.entries(input).map(([part, partText]) => [
       part,
@@ -56,6 +58,15 @@ const geofence = {
     return entries.some(([, value]) => value !== undefined)
       ? Object.fromEntries(entries)
       : undefined;
+  },
+};
+
+// The form holds it as a numberGroup, keyed by index.
+const numberList = {
+  ...numberGroup,
+  fromInput: input => {
+    const numbersByIndex = numberGroup.fromInput(input);
+    return numbersByIndex && Object.values(numbersByIndex);
   },
 };
 
@@ -84,7 +95,8 @@ export const FIELD_KINDS = {
   money,
   time,
   date,
-  geofence,
+  numberGroup,
+  numberList,
   weeklyHours,
   select: text,
   checkboxes: list,

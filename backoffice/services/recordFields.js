@@ -1,7 +1,7 @@
 // Each record's fields, in form order. `kind` is a key of FIELD_KINDS. `options` is a fixed
 // list; `source` is the record type to choose from. `isFixed` fields are set only when adding.
 import { eventKindStyles } from '../../theme';
-import { MONTH_NAMES } from '../../utils/dateFormats';
+import { MONTH_NAMES, WEEKDAY_NAMES } from '../../utils/dateFormats';
 
 export const PERK_CATEGORY_LABELS = {
   parking: 'Parking',
@@ -34,6 +34,12 @@ const RESORT = defineField('resortId', 'select', 'Resort', {
 const PARKS = defineField('parkIds', 'checkboxes', 'Parks', {
   source: 'parks',
 });
+const POSITION_LABELS = { lat: 'Latitude', lon: 'Longitude' };
+const GEOFENCE_LABELS = {
+  lat: 'Center latitude',
+  lon: 'Center longitude',
+  radiusM: 'Radius in meters',
+};
 const SPECIAL_HOURS = {
   hint: 'Leave blank for the usual time.',
   isHidden: ({ closed }) => closed,
@@ -48,7 +54,8 @@ export const RECORD_FIELDS = {
     defineField('hopCents', 'money', 'Park hopper add-on', {
       hint: 'Leave blank if the resort sells none.',
     }),
-    defineField('geofence', 'geofence', 'Location', {
+    defineField('geofence', 'numberGroup', 'Location', {
+      partLabels: GEOFENCE_LABELS,
       hint: 'Inside this circle, passholders are reminded to log a visit.',
     }),
   ],
@@ -59,13 +66,32 @@ export const RECORD_FIELDS = {
       hint: 'Separated by commas. Imports match on these.',
     }),
     defineField('gatePriceCents', 'money', 'One-day ticket price'),
+    defineField('parkingCents', 'money', 'Own parking price', {
+      hint: 'Leave blank for the resort’s price. Enter 0 if parking is free.',
+    }),
     defineField('isWaterPark', 'flag', 'Water park'),
     defineField('usualHours', 'weeklyHours', 'Usual hours'),
     defineField('closedMonths', 'chips', 'Closed every year in', {
       options: MONTH_NAMES.map((label, index) => ({ value: index + 1, label })),
     }),
-    defineField('geofence', 'geofence', 'Own location', {
-      hint: 'Only for a park far from the rest of its resort.',
+    defineField('monthLevels', 'numberList', 'Crowds by month', {
+      partLabels: MONTH_NAMES,
+      hint: 'From 0 (this park at its quietest) to 100 (its busiest). Fill in all or none.',
+    }),
+    defineField('weekdayLevels', 'numberList', 'Crowds by weekday', {
+      partLabels: WEEKDAY_NAMES,
+      hint: 'On the same scale. Leave blank if the days are alike.',
+    }),
+    defineField('levelsCredit', 'text', 'Source of the crowd levels', {
+      hint: 'Optional. The app credits it with the outlook.',
+    }),
+    defineField('position', 'numberGroup', 'Position', {
+      partLabels: POSITION_LABELS,
+      hint: 'Optional. Where the park is within its resort.',
+    }),
+    defineField('geofence', 'numberGroup', 'Own location', {
+      partLabels: GEOFENCE_LABELS,
+      hint: 'A circle for visit reminders, only for a park far from the rest of its resort.',
     }),
   ],
   tiers: [
@@ -96,8 +122,16 @@ export const RECORD_FIELDS = {
     }),
     defineField('defaultSavingCents', 'money', 'Usual saving'),
     defineField('percentOff', 'number', 'Percent off', {
-      hint: 'Only for a discount on a bill.',
+      hint: 'The share of a bill, or of the parking price: 100 for free parking.',
     }),
+    defineField(
+      'startsAfterFirstVisit',
+      'flag',
+      'Starts after the first visit',
+      {
+        isHidden: ({ category }) => category !== 'parking',
+      },
+    ),
     defineField('usesPerPeriod', 'number', 'Number of uses', {
       hint: 'Leave blank for unlimited.',
     }),
@@ -124,6 +158,7 @@ export const RECORD_FIELDS = {
     PARKS,
     defineField('dates', 'dates', 'Dates'),
     defineField('provisional', 'flag', 'Dates to be confirmed'),
+    defineField('partialDates', 'flag', 'Only some dates are known'),
     defineField('open', 'time', 'Starts', {
       hint: 'Only if it has its own hours.',
     }),

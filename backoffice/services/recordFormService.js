@@ -18,9 +18,12 @@ export const createFormValues = (index, type, id, defaults) => {
     tierIds: listTiersWithPerk(index, id).map(tier => tier.id),
   };
   return Object.fromEntries(
-    RECORD_FIELDS[type].map(({ name, kind, defaultValue }) => [
-      name,
-      FIELD_KINDS[kind].toInput(record[name] ?? defaultValue),
+    RECORD_FIELDS[type].map(field => [
+      field.name,
+      FIELD_KINDS[field.kind].toInput(
+        record[field.name] ?? field.defaultValue,
+        field,
+      ),
     ]),
   );
 };

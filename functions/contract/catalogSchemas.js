@@ -56,6 +56,12 @@ const PositionSchema = v.object(
 
 const HoursSchema = v.object({ open: TimeSchema, close: TimeSchema });
 
+const createLevelsSchema = levelCount =>
+  v.pipe(
+    v.array(createIntegerSchema(0, 100, 'Enter a whole number from 0 to 100.')),
+    v.length(levelCount, `Enter ${levelCount} levels.`),
+  );
+
 export const ResortSchema = v.object({
   id: IdSchema,
   name: NameSchema,
@@ -85,6 +91,11 @@ export const ParkSchema = v.object({
   ),
   position: v.optional(PositionSchema),
   geofence: v.optional(GeofenceSchema),
+  // Usual crowds on the park's own scale, by month from January and by weekday from Sunday.
+  monthLevels: v.optional(createLevelsSchema(12)),
+  weekdayLevels: v.optional(createLevelsSchema(7)),
+  // The source of the levels, credited where the park's outlook is shown.
+  levelsCredit: v.optional(createTextSchema(80)),
   retired: FlagSchema,
 });
 

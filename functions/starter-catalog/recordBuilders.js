@@ -8,6 +8,9 @@ export const BLOCKOUTS_UNKNOWN = '2025-12-31';
 // A percentage discount defaults to its saving on a bill of this size.
 const TYPICAL_BILL_CENTS = 5000;
 
+// The source of every starter park's month and weekday levels.
+const LEVELS_CREDIT = 'Queue-Times.com';
+
 const toSlug = name =>
   name
     .toLowerCase()
@@ -26,7 +29,12 @@ export const definePark = ({
   ...park
 }) => ({
   parks: [
-    { isWaterPark: false, usualHours: Array(7).fill({ open, close }), ...park },
+    {
+      isWaterPark: false,
+      usualHours: Array(7).fill({ open, close }),
+      ...(park.monthLevels && { levelsCredit: LEVELS_CREDIT }),
+      ...park,
+    },
   ],
   hoursExceptions: expandPeriods(exceptions).map(exception => ({
     parkId: park.id,

@@ -128,6 +128,14 @@ describe('the starter catalog', () => {
     ).toMatchObject(partyDates.map(date => ({ date, close: '18:00' })));
   });
 
+  it('credits the levels of the ten parks that have them', () => {
+    expect(
+      records.parks
+        .filter(({ monthLevels }) => monthLevels)
+        .map(({ levelsCredit }) => levelsCredit),
+    ).toEqual(Array(10).fill('Queue-Times.com'));
+  });
+
   it('gives every park a position', () => {
     expect(records.parks.filter(({ position }) => !position)).toEqual([]);
   });

@@ -16,6 +16,7 @@ export const DISNEY_PARKS = [
     aliases: ['MK', 'Magic Kingdom Park'],
     gatePriceCents: 19400,
     position: { lat: 28.416, lon: -81.5812 },
+    monthLevels: [55, 55, 55, 50, 35, 40, 40, 35, 25, 35, 40, 50],
     hours: ['09:00', '22:00'],
     // Provisional seasons are omitted, because an early close triggers an alert.
     exceptions: [
@@ -28,6 +29,7 @@ export const DISNEY_PARKS = [
     aliases: ['EP', 'Epcot Center'],
     gatePriceCents: 18900,
     position: { lat: 28.3762, lon: -81.5494 },
+    monthLevels: [55, 60, 65, 55, 45, 45, 30, 30, 45, 45, 55, 60],
     hours: ['09:00', '21:00'],
   }),
   definePark({
@@ -36,6 +38,7 @@ export const DISNEY_PARKS = [
     aliases: ['DHS', 'HS', 'Disney’s Hollywood Studios', 'MGM'],
     gatePriceCents: 18900,
     position: { lat: 28.3584, lon: -81.5587 },
+    monthLevels: [55, 55, 55, 45, 35, 40, 40, 35, 25, 35, 40, 45],
     hours: ['09:00', '21:00'],
   }),
   definePark({
@@ -44,6 +47,7 @@ export const DISNEY_PARKS = [
     aliases: ['AK', 'DAK', 'Disney’s Animal Kingdom'],
     gatePriceCents: 16900,
     position: { lat: 28.3554, lon: -81.5901 },
+    monthLevels: [60, 60, 55, 55, 45, 45, 45, 40, 35, 35, 45, 50],
     hours: ['09:00', '19:00'],
   }),
   definePark({

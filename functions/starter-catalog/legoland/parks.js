@@ -17,6 +17,7 @@ export const LEGOLAND_PARKS = [
     aliases: ['LEGOLAND', 'LLF'],
     gatePriceCents: 12900,
     position: POSITION,
+    monthLevels: [45, 55, 70, 60, 45, 50, 60, 30, 25, 35, 50, 50],
     hours: ['10:00', '17:00'],
   }),
   definePark({

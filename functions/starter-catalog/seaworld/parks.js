@@ -16,6 +16,7 @@ export const SEAWORLD_PARKS = [
     aliases: ['SeaWorld', 'SWO', 'SW'],
     gatePriceCents: 14500,
     position: { lat: 28.411, lon: -81.461 },
+    monthLevels: [50, 45, 55, 60, 55, 65, 80, 35, 25, 40, 35, 45],
     hours: ['09:00', '18:00'],
   }),
   definePark({
@@ -34,6 +35,7 @@ export const SEAWORLD_PARKS = [
     gatePriceCents: 14500,
     parkingCents: TAMPA_PARKING_CENTS,
     position: { lat: 28.0374, lon: -82.4214 },
+    monthLevels: [50, 40, 60, 50, 45, 60, 70, 35, 25, 30, 45, 50],
     hours: ['10:00', '18:00'],
     geofence: { lat: 28.0374, lon: -82.4214, radiusM: 900 },
   }),

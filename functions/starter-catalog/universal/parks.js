@@ -16,6 +16,8 @@ export const UNIVERSAL_PARKS = [
     aliases: ['USF', 'USO', 'Universal Studios'],
     gatePriceCents: 15900,
     position: { lat: 28.478, lon: -81.4684 },
+    monthLevels: [55, 55, 55, 55, 40, 55, 60, 50, 35, 55, 50, 55],
+    weekdayLevels: [50, 55, 50, 40, 45, 50, 65],
     hours: ['09:00', '21:00'],
     // Provisional seasons are omitted, because an early close triggers an alert.
     exceptions: [{ dates: HORROR_NIGHTS_SEASONS[2026], close: '17:00' }],
@@ -26,6 +28,8 @@ export const UNIVERSAL_PARKS = [
     aliases: ['IOA', 'Islands', 'Universal’s Islands of Adventure'],
     gatePriceCents: 15900,
     position: { lat: 28.4723, lon: -81.4676 },
+    monthLevels: [55, 60, 60, 55, 40, 45, 55, 40, 20, 40, 45, 50],
+    weekdayLevels: [45, 45, 40, 35, 45, 50, 70],
     hours: ['09:00', '20:00'],
   }),
   definePark({
@@ -34,6 +38,7 @@ export const UNIVERSAL_PARKS = [
     aliases: ['Epic', 'EU', 'Universal Epic Universe'],
     gatePriceCents: 17400,
     position: { lat: 28.4414, lon: -81.4487 },
+    monthLevels: [65, 75, 45, 50, 35, 60, 65, 40, 40, 50, 55, 50],
     hours: ['10:00', '21:00'],
     geofence: { lat: 28.4414, lon: -81.4487, radiusM: 900 },
   }),

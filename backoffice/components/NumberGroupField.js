@@ -3,22 +3,26 @@ import Card from '../../components/common/Card';
 import Field from '../../components/common/Field';
 import TextField from '../../components/common/TextField';
 
-const PART_LABELS = {
-  lat: 'Latitude',
-  lon: 'Longitude',
-  radiusM: 'Radius in meters',
-};
-
-const GeofenceField = ({ label, hint, value, getError, onChange }) => (
+/** Several numbers that make one value. `value` and `partLabels` have the same keys. */
+const NumberGroupField = ({
+  label,
+  hint,
+  partLabels,
+  value,
+  getError,
+  onChange,
+  onSubmitEditing,
+}) => (
   <Field label={label} hint={hint} error={getError()}>
     <Card style={styles.parts}>
-      {Object.entries(PART_LABELS).map(([part, partLabel]) => (
+      {Object.entries(partLabels).map(([part, partLabel]) => (
         <View key={part} style={styles.part}>
           <TextField
             label={partLabel}
             value={value[part]}
             error={getError(part)}
             onChange={text => onChange({ ...value, [part]: text })}
+            onSubmitEditing={onSubmitEditing}
           />
         </View>
       ))}
@@ -31,4 +35,4 @@ const styles = StyleSheet.create({
   part: { flexGrow: 1, flexBasis: 120 },
 });
 
-export default GeofenceField;
+export default NumberGroupField;
