@@ -1,3 +1,4 @@
+import * as functionsLogger from 'firebase-functions/logger';
 import { createCrowdRepository } from './repositories/crowdRepository.js';
 import { createInstallRepository } from './repositories/installRepository.js';
 import { createKeyRepository } from './repositories/keyRepository.js';
@@ -12,7 +13,11 @@ import { createPublishingService } from './services/publishingService.js';
 import { createWaitService } from './services/waitService.js';
 
 /** Builds the repositories and services. `clock.now()` returns epoch milliseconds. */
-export const createBackend = (firestore, clock = Date) => {
+export const createBackend = (
+  firestore,
+  clock = Date,
+  logger = functionsLogger,
+) => {
   const crowdRepository = createCrowdRepository(firestore);
   const repositories = {
     crowdRepository,
@@ -21,13 +26,18 @@ export const createBackend = (firestore, clock = Date) => {
     recordRepository: createRecordRepository(firestore),
     waitRepository: createWaitRepository(firestore, crowdRepository),
   };
-  const catalogService = createCatalogService({ ...repositories, clock });
+  const catalogService = createCatalogService({
+    ...repositories,
+    clock,
+    logger,
+  });
   const publishingService = createPublishingService({ ...repositories, clock });
   const dependencies = {
     ...repositories,
     catalogService,
     publishingService,
     clock,
+    logger,
   };
   return {
     ...repositories,

@@ -3,8 +3,8 @@ import { ApiError } from './ApiError.js';
 import { createCachedLoader } from './cacheService.js';
 import { createPayload } from './payloadService.js';
 
-export const createCatalogService = ({ recordRepository, clock }) => {
-  const loadPublishedCatalog = createCachedLoader(async () => {
+export const createCatalogService = ({ recordRepository, clock, logger }) => {
+  const readPublishedCatalog = async () => {
     const snapshot = await recordRepository.readSnapshot('catalog');
     if (!snapshot) {
       return null;
@@ -14,10 +14,15 @@ export const createCatalogService = ({ recordRepository, clock }) => {
       snapshot.publishedAt,
     );
     return { catalog, payload: createPayload(catalog) };
-  }, clock);
+  };
+  const loadPublishedCatalog = createCachedLoader(
+    'the catalog',
+    readPublishedCatalog,
+    { clock, logger },
+  );
 
   return {
-    /** Returns { catalog, payload }, at most CACHE_TTL_MS old. */
+    /** Returns { catalog, payload }, at most CACHE_TTL_MS old while Firestore answers. */
     async getPublishedCatalog() {
       const publishedCatalog = await loadPublishedCatalog();
       if (!publishedCatalog) {

@@ -84,8 +84,9 @@ export const createParkDayService = ({
   recordRepository,
   crowdRepository,
   clock,
+  logger,
 }) => {
-  const loadConditions = createCachedLoader(async () => {
+  const readConditions = async () => {
     const [hoursSnapshot, crowdWords] = await Promise.all([
       recordRepository.readSnapshot('hours'),
       crowdRepository.readCrowdWords(),
@@ -108,7 +109,12 @@ export const createParkDayService = ({
           json.length + gzippedJson.length,
       }),
     };
-  }, clock);
+  };
+  const loadConditions = createCachedLoader(
+    'the hours and crowds',
+    readConditions,
+    { clock, logger },
+  );
 
   return {
     /** Returns the payload for an unparsed `query` of { date?, days?, parkIds? }. */

@@ -26,6 +26,7 @@ beforeEach(() => {
     recordRepository: { readSnapshot },
     crowdRepository: { readCrowdWords },
     clock: { now: () => now },
+    logger: { error: jest.fn() },
   };
   catalogService = createCatalogService(dependencies);
   parkDayService = createParkDayService({ ...dependencies, catalogService });
@@ -64,9 +65,9 @@ describe('catalogService', () => {
 
   it('recovers from a failed read on the next request', async () => {
     readSnapshot.mockRejectedValueOnce(new Error('unavailable'));
-    await expect(catalogService.getPublishedCatalog()).rejects.toThrow(
-      'unavailable',
-    );
+    await expect(catalogService.getPublishedCatalog()).rejects.toMatchObject({
+      status: 503,
+    });
     await expect(catalogService.getPublishedCatalog()).resolves.toHaveProperty(
       'catalog',
     );
