@@ -4,6 +4,7 @@ import { buildSampleRecords } from '../../dev/sampleData/sampleRecords.mjs';
 import { createSampleRefresher } from '../../dev/sampleData/sampleRefresher.mjs';
 import { MINUTE_MS } from '../../functions/contract/calendarDates';
 import { buildStarterRecords } from '../../functions/starter-catalog';
+import { STORED_INDEX } from '../support/storedRecords';
 
 const starterRecords = buildStarterRecords();
 
@@ -67,19 +68,19 @@ describe('buildSampleCrowdWords', () => {
   const word = { date: '2027-01-08', crowd: 'packed', updatedAt };
   const buildWords = storedWords =>
     buildSampleCrowdWords(
-      [{ id: 'epcot' }],
+      STORED_INDEX,
       { epcot: storedWords },
       Date.parse(updatedAt),
     );
 
   it('withdraws its word once waits give one', () => {
-    expect(buildWords({ computed: word })).toEqual({ epcot: null });
+    expect(buildWords({ computed: word }).epcot).toBeNull();
   });
 
   it('keeps a word that an editor set', () => {
     expect(
       buildWords({ editor: { ...word, changedBy: 'Test editor' } }),
-    ).toEqual({});
+    ).not.toHaveProperty('epcot');
   });
 });
 

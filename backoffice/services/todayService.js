@@ -1,13 +1,13 @@
 import {
+  getOperatingTime,
+  getParkDay,
+} from '../../functions/contract/operatingDays';
+import {
   buildParkDay,
   getFreshCrowd,
   isOpenAt,
 } from '../../functions/contract/parkDays';
-import {
-  getParkTime,
-  toClosingMinutes,
-  toMinutes,
-} from '../../functions/contract/parkTime';
+import { toClosingMinutes, toMinutes } from '../../functions/contract/parkTime';
 import { getHoursExceptionId } from '../../functions/contract/recordTypes';
 import { formatAge, formatTime } from '../../utils/dateFormats';
 import { buildChange, validateChanges } from './changeService';
@@ -41,14 +41,15 @@ export const listParkStatuses = ({ index, crowdWords, now, today }) =>
     .map(park => {
       const exception = getException(index, park.id, today);
       const parkDay = buildParkDay(park, today, exception);
+      const { date, time } = getOperatingTime(index, park.id, now);
       const word =
-        crowdWords[park.id]?.date === today ? crowdWords[park.id] : null;
+        crowdWords[park.id]?.date === date ? crowdWords[park.id] : null;
       const crowd = word && getFreshCrowd(word, now);
       return {
         park,
         parkDay,
         crowd,
-        isOpenNow: isOpenAt(parkDay, getParkTime(now)),
+        isOpenNow: isOpenAt(getParkDay(index, park.id, date), time),
         isEditorWord: Boolean(crowd && word.changedBy),
         canReopen:
           parkDay.closed &&

@@ -1,3 +1,4 @@
+import { indexRecords } from '../../functions/contract/editingRules.js';
 import { getParkDate } from '../../functions/contract/parkTime.js';
 import {
   buildSampleCrowdWords,
@@ -26,7 +27,8 @@ export const createSampleRefresher = (
     if (!isNewDate && now - refreshedAt < CROWD_REFRESH_MS) {
       return;
     }
-    const { parks } = await recordRepository.readRecords();
+    const records = await recordRepository.readRecords();
+    const { parks } = records;
     if (isNewDate) {
       await publishingService.saveRecords(SAMPLE_AUTHOR, currentRecords =>
         buildSampleRecords(currentRecords, today),
@@ -35,7 +37,11 @@ export const createSampleRefresher = (
     }
     await postWaits(buildSampleWaits(parks, now));
     await crowdRepository.saveEditorWords(
-      buildSampleCrowdWords(parks, await crowdRepository.readCrowdWords(), now),
+      buildSampleCrowdWords(
+        indexRecords(records),
+        await crowdRepository.readCrowdWords(),
+        now,
+      ),
     );
     refreshedAt = now;
   };

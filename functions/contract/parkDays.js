@@ -38,6 +38,6 @@ export const buildParkDay = (park, date, exception = {}) => {
 export const getFreshCrowd = ({ crowd, updatedAt }, now) =>
   crowd && now - Date.parse(updatedAt) <= CROWD_MAX_AGE_MS ? crowd : null;
 
-/** `time` is on the ParkDay's own date, so the hours after midnight are not open. */
+/** `time` counts from the ParkDay's own midnight, so 00:20 the next morning is 24:20. */
 export const isOpenAt = ({ closed, open, close }, time) =>
   !closed && time >= open && toMinutes(time) < toClosingMinutes(open, close);

@@ -64,7 +64,7 @@ export const createWaitRepository = (firestore, crowdRepository) => {
     },
 
     /**
-     * Returns { [parkId]: summarize(parkDays) } for the dates from `startDate` until,
+     * Returns { [parkId]: summarize(parkId, days) } for the dates from `startDate` until,
      * but not including, `endDate`. Only one park is decompressed at a time.
      */
     async summarizeHistory(startDate, endDate, summarize) {
@@ -85,7 +85,10 @@ export const createWaitRepository = (firestore, crowdRepository) => {
             readings: decompressJson(readings[parkId]),
           }));
       return Object.fromEntries(
-        [...parkIds].map(parkId => [parkId, summarize(listParkDays(parkId))]),
+        [...parkIds].map(parkId => [
+          parkId,
+          summarize(parkId, listParkDays(parkId)),
+        ]),
       );
     },
 

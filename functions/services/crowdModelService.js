@@ -2,12 +2,13 @@
 // A reading is { ride, hour, minutes }, at most one for each ride and hour.
 // docs/crowds.md explains the method and how its constants were chosen.
 import { addDays } from '../contract/calendarDates.js';
+import { OPERATING_HOUR_COUNT } from '../contract/operatingDays.js';
 
 export const HISTORY_DAY_COUNT = 365;
 export const MIN_HISTORY_DAY_COUNT = 56;
 const MIN_SAMPLE_COUNT = 7;
 
-const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const HOURS = Array.from({ length: OPERATING_HOUR_COUNT }, (_, hour) => hour);
 const DAY_END_HOUR = 20;
 const MAX_REMAINING_HOURS = 9;
 const WEIGHT_PER_REMAINING_HOUR = 0.15;

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { CROWD_WORDS } from '../contract/catalogSchemas.js';
 import { getResortId, indexRecords } from '../contract/editingRules.js';
 import { IdSchema } from '../contract/fieldSchemas.js';
-import { getParkDate } from '../contract/parkTime.js';
+import { getOperatingTime } from '../contract/operatingDays.js';
 import { createRecordSet } from '../contract/recordTypes.js';
 import { approveChanges, parseChanges } from './changeService.js';
 import { selectCrowdWord } from './crowdWordService.js';
@@ -59,19 +59,19 @@ export const createEditorService = ({
       return { records };
     },
 
-    /** Sets today's word from an unparsed `body`; a null `crowd` withdraws it. */
+    /** Sets the current operating day's word from an unparsed `body`; a null `crowd` withdraws it. */
     async setCrowdWord(key, body) {
       const { parkId, crowd } = parseInput(
         CrowdWordSchema,
         body,
         'invalid_body',
       );
-      const { parks } = await recordRepository.readRecords();
-      const park = getPark(parks, parkId, 'parkId');
+      const records = await recordRepository.readRecords();
+      const park = getPark(records.parks, parkId, 'parkId');
       assertOwnsResort(key, park.resortId);
       const now = clock.now();
       const word = crowd && {
-        date: getParkDate(now),
+        date: getOperatingTime(indexRecords(records), parkId, now).date,
         crowd,
         updatedAt: new Date(now).toISOString(),
         changedBy: key.name,

@@ -74,7 +74,7 @@ const buildParkDayWithCrowd = (
   );
   const parkDay = buildParkDay(park, date, exception);
   const word = selectCrowdWord(crowdWords[park.id], loadedAt);
-  return word?.date === date
+  return word?.date === date && !parkDay.closed
     ? { ...parkDay, crowd: word.crowd, updatedAt: word.updatedAt }
     : parkDay;
 };

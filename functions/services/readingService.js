@@ -1,6 +1,8 @@
 // An observation is { parkId, ride, date, time, minutes }, in Florida time. Observations
 // are stored as readings, { ride, hour, time, minutes }: the last of each ride and hour.
+// A park that is open past midnight has times from 24:00, on the date that it opened.
 import { normalizeName } from '../contract/csvTable.js';
+import { isOpenAt } from '../contract/parkDays.js';
 import { toMinutes } from '../contract/parkTime.js';
 import { ApiError } from './ApiError.js';
 
@@ -12,6 +14,10 @@ export const MAX_RIDE_NAME_LENGTH = 100;
 /** Sources report a closed ride as null, 0, a negative number or a sentinel such as 999. */
 export const isRideOperating = ({ minutes }) =>
   minutes > 0 && minutes <= MAX_WAIT_MINUTES;
+
+/** Loaded readings are stored whatever the hours, and an editor may change hours afterwards. */
+export const selectOpenReadings = (parkDay, readings) =>
+  readings.filter(({ time }) => isOpenAt(parkDay, time));
 
 const compareReadings = (first, second) =>
   toMinutes(first.time) - toMinutes(second.time) ||
