@@ -15,6 +15,7 @@ const ES_MODULE_PACKAGES = [
 const nodeProject = {
   testEnvironment: 'node',
   transform: { '\\.m?js$': 'babel-jest' },
+  transformIgnorePatterns: ['node_modules/(?!@exodus/)'],
 };
 
 const reactNativeProject = {

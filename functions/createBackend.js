@@ -2,6 +2,7 @@ import * as functionsLogger from 'firebase-functions/logger';
 import { createCrowdRepository } from './repositories/crowdRepository.js';
 import { createInstallRepository } from './repositories/installRepository.js';
 import { createKeyRepository } from './repositories/keyRepository.js';
+import * as partitionRepository from './repositories/partitionRepository.js';
 import { createRecordRepository } from './repositories/recordRepository.js';
 import { createWaitRepository } from './repositories/waitRepository.js';
 import { createCatalogService } from './services/catalogService.js';
@@ -10,6 +11,7 @@ import { createInstallService } from './services/installService.js';
 import { createKeyService } from './services/keyService.js';
 import { createParkDayService } from './services/parkDayService.js';
 import { createPublishingService } from './services/publishingService.js';
+import { createWaitHistoryService } from './services/waitHistoryService.js';
 import { createWaitService } from './services/waitService.js';
 
 /** Builds the repositories and services. `clock.now()` returns epoch milliseconds. */
@@ -23,6 +25,7 @@ export const createBackend = (
     crowdRepository,
     installRepository: createInstallRepository(firestore),
     keyRepository: createKeyRepository(firestore),
+    partitionRepository,
     recordRepository: createRecordRepository(firestore),
     waitRepository: createWaitRepository(firestore, crowdRepository),
   };
@@ -47,6 +50,7 @@ export const createBackend = (
     installService: createInstallService(dependencies),
     keyService: createKeyService(dependencies),
     parkDayService: createParkDayService(dependencies),
+    waitHistoryService: createWaitHistoryService(dependencies),
     waitService: createWaitService(dependencies),
   };
 };

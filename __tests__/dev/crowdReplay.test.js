@@ -1,14 +1,14 @@
+import { collectParkHistories } from '../../dev/bench/crowds/parkHistories.mjs';
 import {
   createModelPredictor,
   findLastYear,
-  groupRowsByPark,
   listCases,
 } from '../../dev/bench/crowds/replay.mjs';
 import { listDates } from '../../functions/contract/calendarDates';
 
 const MINUTES_CYCLE = [10, 40, 40, 40, 40, 40, 40, 120];
 
-const parks = groupRowsByPark([
+const ROWS = [
   ...listDates('2021-10-01', '2022-02-09').map((date, index) => ({
     park: 'MK',
     ride: '1',
@@ -17,7 +17,13 @@ const parks = groupRowsByPark([
     minutes: MINUTES_CYCLE[index % MINUTES_CYCLE.length],
   })),
   { park: 'MK', ride: '1', date: '2023-01-01', time: '00:00', minutes: 5 },
-]);
+];
+
+let parks;
+
+beforeAll(async () => {
+  parks = await collectParkHistories(onRows => onRows(ROWS));
+});
 
 it('scores the last year that has a scored hour', () => {
   expect(findLastYear(parks)).toBe('2022');

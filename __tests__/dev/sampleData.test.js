@@ -99,7 +99,7 @@ describe('createSampleRefresher', () => {
     refreshSampleData = createSampleRefresher(
       {
         publishingService: { saveRecords },
-        waitService: { loadHistory: jest.fn() },
+        waitHistoryService: { loadHistory: jest.fn() },
         recordRepository: { readRecords: () => starterRecords },
         crowdRepository: { saveEditorWords, readCrowdWords: () => ({}) },
       },

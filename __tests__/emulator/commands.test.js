@@ -113,6 +113,11 @@ describe('operator commands', () => {
       expect(stdout).toMatch(/^Loaded 1 .*\nSkipped 1 /);
     });
 
+    it('reports its progress', async () => {
+      const { stderr } = await loadWaits(['MK,1,2019-01-01T09:00,30']);
+      expect(stderr).toContain('1 rows…');
+    });
+
     it('names a park that it cannot match', async () => {
       await expect(loadWaits(['XX,1,2019-01-01T09:00,30'])).rejects.toThrow(
         '"XX"',

@@ -52,7 +52,9 @@ const readServedWord = async () => {
 };
 
 const loadHistory = parks =>
-  server.backend.waitService.loadHistory(buildSampleHistory(parks, TODAY));
+  server.backend.waitHistoryService.loadHistory(onRows =>
+    onRows(buildSampleHistory(parks, TODAY)),
+  );
 
 const saveHours = (hours, dates = [TODAY]) =>
   server.backend.publishingService.saveRecords('Ana', () => ({
@@ -124,6 +126,15 @@ describe('without history', () => {
     );
     const { size } = await server.firestore.collection('waitDays').get();
     expect(size).toBe(0);
+  });
+
+  it('loads no history from a source that fails after its first rows', async () => {
+    const loading = server.backend.waitHistoryService.loadHistory(onRows => {
+      onRows(buildSampleHistory(PARKS_WITH_HISTORY, TODAY));
+      throw new Error('Unreadable rows');
+    });
+    await expect(loading).rejects.toThrow('Unreadable rows');
+    expect((await server.firestore.collection('waitDays').get()).size).toBe(0);
   });
 
   it('refuses a time on a date that does not exist', async () => {

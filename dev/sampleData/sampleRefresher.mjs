@@ -13,7 +13,7 @@ import { buildSampleHistory, buildSampleWaits } from './sampleWaits.mjs';
  * records are reset only by the first call, and the first of each later Florida date.
  */
 export const createSampleRefresher = (
-  { publishingService, waitService, recordRepository, crowdRepository },
+  { publishingService, waitHistoryService, recordRepository, crowdRepository },
   postWaits,
   clock = Date,
 ) => {
@@ -33,7 +33,9 @@ export const createSampleRefresher = (
       await publishingService.saveRecords(SAMPLE_AUTHOR, currentRecords =>
         buildSampleRecords(currentRecords, today),
       );
-      await waitService.loadHistory(buildSampleHistory(parks, today));
+      await waitHistoryService.loadHistory(onRows =>
+        onRows(buildSampleHistory(parks, today)),
+      );
     }
     await postWaits(buildSampleWaits(parks, now));
     await crowdRepository.saveEditorWords(

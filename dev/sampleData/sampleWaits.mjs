@@ -34,7 +34,7 @@ const simulateRides = (time, crowdFactor) => {
   }));
 };
 
-/** Returns rows for waitService.loadHistory. A date's rows are the same on every run. */
+/** Returns rows for loadHistory. A date's rows are the same on every run. */
 export const buildSampleHistory = (parks, today) =>
   listDates(addDays(today, -MIN_HISTORY_DAY_COUNT), addDays(today, -1)).flatMap(
     date =>

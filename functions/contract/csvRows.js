@@ -1,15 +1,14 @@
 import { CsvError, readCsvTable } from './csvTable.js';
 
 /**
- * Returns a table's data rows as { line, [column]: text }, for the `columnNames` of
- * readCsvTable. Throws CsvError where there are none, or a required column is missing.
+ * Returns the data rows of a table, or of a chunk of one, as { line, [column]: text }.
+ * Throws CsvError where a required column is missing.
  */
-export const readCsvRows = (
-  text,
+export const listDataRows = (
+  { headers, columnIndexes, rows },
   columnNames,
   requiredColumns = Object.keys(columnNames),
 ) => {
-  const { headers, columnIndexes, rows } = readCsvTable(text, columnNames);
   const missingColumns = requiredColumns.filter(
     column => !(column in columnIndexes),
   );
@@ -22,16 +21,25 @@ export const readCsvRows = (
   const dataRows = rows.filter(({ cells }) =>
     cells.some((cell, index) => cell !== headers[index]),
   );
-  if (dataRows.length === 0) {
+  const columns = Object.keys(columnNames);
+  return dataRows.map(({ line, cells }) => {
+    const row = { line };
+    for (const column of columns) {
+      row[column] = cells[columnIndexes[column]] ?? '';
+    }
+    return row;
+  });
+};
+
+export const assertHasRows = rowCount => {
+  if (rowCount === 0) {
     throw new CsvError('There are no rows under the column names.');
   }
-  return dataRows.map(({ line, cells }) => ({
-    line,
-    ...Object.fromEntries(
-      Object.keys(columnNames).map(column => [
-        column,
-        cells[columnIndexes[column]] ?? '',
-      ]),
-    ),
-  }));
+};
+
+/** As listDataRows, for a whole `text` that must have all of `columnNames` and a row. */
+export const readCsvRows = (text, columnNames) => {
+  const rows = listDataRows(readCsvTable(text, columnNames), columnNames);
+  assertHasRows(rows.length);
+  return rows;
 };

@@ -64,13 +64,61 @@ const countLineBreaks = cells =>
     0,
   );
 
-const numberRows = parsedRows => {
+export const normalizeLineBreaks = text => text.replace(/\r\n?/g, '\n');
+
+/**
+ * Prepares to read, whole or in chunks, the table whose text starts with `opening`.
+ * Give Papa Parse the `parseOptions` and text with normalized line breaks, and pass its
+ * results in order to `readChunk`, which returns them as readCsvTable does.
+ */
+export const createTableReader = (opening, columnNames) => {
+  if (opening.startsWith(ZIP_SIGNATURE) || opening.includes('\0')) {
+    throw new CsvError(
+      'This looks like a workbook or another kind of file. In your spreadsheet app, save it as CSV (UTF-8) and try again.',
+    );
+  }
+  const header = findHeader(opening, columnNames);
+  let headers = [];
+  let rowCount = 0;
   let nextLine = 1;
-  return parsedRows.map(cells => {
+
+  const numberRow = cells => {
     const line = nextLine;
     nextLine += 1 + countLineBreaks(cells);
     return { line, cells: cells.map(cell => cell.trim()) };
-  });
+  };
+
+  const readChunk = ({ data, errors, meta }) => {
+    const allRows = data.map(numberRow);
+    // A chunk's unfinished last row is not in `data`; it is parsed again with the next.
+    const quoteError = errors.find(
+      ({ type, row }) => type === 'Quotes' && row < allRows.length,
+    );
+    if (quoteError) {
+      throw new CsvError(
+        `Line ${allRows[quoteError.row].line} has a quotation mark that is misplaced or never closed.`,
+      );
+    }
+    const headerIndex = header.rowIndex - rowCount;
+    headers = allRows[headerIndex]?.cells ?? headers;
+    rowCount += allRows.length;
+    return {
+      headers,
+      columnIndexes: header.columnIndexes,
+      isTruncated: meta.truncated,
+      rows: allRows.filter(
+        ({ cells }, index) => index > headerIndex && cells.some(Boolean),
+      ),
+    };
+  };
+
+  const parseOptions = {
+    delimiter: header.delimiter ?? guessDelimiter(opening),
+    newline: '\n',
+    // Fast mode splits the whole text into lines before it applies `preview`.
+    fastMode: false,
+  };
+  return { parseOptions, readChunk };
 };
 
 /**
@@ -81,32 +129,11 @@ const numberRows = parsedRows => {
  * `maxRowCount`. Throws CsvError.
  */
 export const readCsvTable = (text, columnNames, maxRowCount) => {
-  if (text.startsWith(ZIP_SIGNATURE) || text.includes('\0')) {
-    throw new CsvError(
-      'This looks like a workbook or another kind of file. In your spreadsheet app, save it as CSV (UTF-8) and try again.',
-    );
-  }
-  const header = findHeader(text, columnNames);
-  const { data, errors, meta } = Papa.parse(text.replace(/\r\n?/g, '\n'), {
-    delimiter: header.delimiter ?? guessDelimiter(text),
-    newline: '\n',
-    preview: maxRowCount,
-    // Fast mode splits the whole text into lines before it applies `preview`.
-    fastMode: false,
-  });
-  const allRows = numberRows(data);
-  const quoteError = errors.find(({ type }) => type === 'Quotes');
-  if (quoteError) {
-    throw new CsvError(
-      `Line ${allRows[quoteError.row].line} has a quotation mark that is misplaced or never closed.`,
-    );
-  }
-  return {
-    headers: allRows[header.rowIndex]?.cells ?? [],
-    columnIndexes: header.columnIndexes,
-    isTruncated: meta.truncated,
-    rows: allRows
-      .slice(header.rowIndex + 1)
-      .filter(({ cells }) => cells.some(Boolean)),
-  };
+  const { parseOptions, readChunk } = createTableReader(text, columnNames);
+  return readChunk(
+    Papa.parse(normalizeLineBreaks(text), {
+      ...parseOptions,
+      preview: maxRowCount,
+    }),
+  );
 };

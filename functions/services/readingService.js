@@ -56,13 +56,16 @@ export const groupObservations = observations => {
   return readingsByDate;
 };
 
-/** Returns `storedDay` ({ [parkId]: readings }) with `newDay` merged in. */
-export const mergeDay = (storedDay, newDay) => {
-  const mergedDay = { ...storedDay };
-  for (const [parkId, readings] of Object.entries(newDay)) {
-    mergedDay[parkId] = mergeReadings(storedDay[parkId] ?? [], readings);
+/** Returns a stored `day` with `newReadings`, { [parkId]: readings }, merged in. */
+export const addReadings = (day, newReadings) => {
+  const readings = { ...day.readings };
+  for (const parkId of Object.keys(newReadings)) {
+    readings[parkId] = mergeReadings(
+      readings[parkId] ?? [],
+      newReadings[parkId],
+    );
     if (
-      new Set(mergedDay[parkId].map(({ ride }) => ride)).size > MAX_RIDE_COUNT
+      new Set(readings[parkId].map(({ ride }) => ride)).size > MAX_RIDE_COUNT
     ) {
       throw new ApiError(
         400,
@@ -71,5 +74,5 @@ export const mergeDay = (storedDay, newDay) => {
       );
     }
   }
-  return mergedDay;
+  return { ...day, readings };
 };

@@ -1,6 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
 import { DAY_MS, MINUTE_MS } from '../contract/calendarDates.js';
-import { readCsvRows } from '../contract/csvRows.js';
 import { CsvError } from '../contract/csvTable.js';
 import { readDateColumn } from '../contract/dateParser.js';
 import { PARK_COLUMN_NAMES } from '../contract/parkNames.js';
@@ -15,7 +14,10 @@ const COLUMN_NAMES = {
   time: ['time', 'local time', 'datetime', 'timestamp'],
   minutes: ['minutes', 'wait min', 'wait minutes', 'wait time', 'wait'],
 };
-const REQUIRED_COLUMNS = ['park', 'ride', 'time', 'minutes'];
+const TABLE_FORMAT = {
+  columnNames: COLUMN_NAMES,
+  requiredColumns: ['park', 'ride', 'time', 'minutes'],
+};
 const MAX_LISTED_ERRORS = 10;
 
 // Captures the date, the time and the UTC offset, of which only the time is required.
@@ -65,10 +67,9 @@ const parseMinutes = text => {
   return CLOSED_PATTERN.test(text) ? null : undefined;
 };
 
-const parseRow = (
-  { park, ride, dateText, timeText, offset, minutes: minutesText },
-  dates,
-) => {
+const parseRow = (row, dates) => {
+  const { park, ride, minutes: minutesText } = row;
+  const { dateText, timeText, offset } = splitDateTime(row.date, row.time);
   const { date, error } = dates.get(dateText);
   const time = parseTime(timeText);
   const minutes = parseMinutes(minutesText);
@@ -90,23 +91,48 @@ const parseRow = (
     : { park, ride, minutes, ...convertToFloridaTime(date, time, offset) };
 };
 
-/** Returns a file's rows as { park, ride, date, time, minutes }, or throws a CsvError that lists bad lines. */
-export const readWaitsCsv = text => {
-  const rawRows = readCsvRows(text, COLUMN_NAMES, REQUIRED_COLUMNS).map(
-    row => ({ ...row, ...splitDateTime(row.date, row.time) }),
-  );
-  const dates = readDateColumn(rawRows.map(({ dateText }) => dateText));
-  const parsedRows = rawRows.map(row => parseRow(row, dates));
-  const errors = parsedRows.flatMap(({ error }, index) =>
-    error ? [`Line ${rawRows[index].line}: ${error}`] : [],
-  );
-  if (errors.length > 0) {
+// Any date of a file may be the one that shows whether its days or months come first.
+const readDates = async (csvFile, onProgress) => {
+  const dateTexts = new Set();
+  let rowCount = 0;
+  await csvFile.readRows(TABLE_FORMAT, rows => {
+    rows.forEach(row =>
+      dateTexts.add(splitDateTime(row.date, row.time).dateText),
+    );
+    rowCount += rows.length;
+    onProgress?.(`Checking dates: ${rowCount} rows…`);
+  });
+  return { dates: readDateColumn(dateTexts), rowCount };
+};
+
+/**
+ * Streams a `csvFile` of openCsvFile to `onRows`, in chunks of { park, ride, date, time,
+ * minutes }. After the last chunk, throws a CsvError that lists any unreadable lines.
+ */
+export const readWaitsCsv = async (csvFile, onRows, onProgress) => {
+  const { dates, rowCount } = await readDates(csvFile, onProgress);
+  const listedErrors = [];
+  let readableRowCount = 0;
+  await csvFile.readRows(TABLE_FORMAT, rows => {
+    const waits = [];
+    for (const row of rows) {
+      const wait = parseRow(row, dates);
+      if (!wait.error) {
+        waits.push(wait);
+      } else if (listedErrors.length < MAX_LISTED_ERRORS) {
+        listedErrors.push(`Line ${row.line}: ${wait.error}`);
+      }
+    }
+    onRows(waits);
+    readableRowCount += waits.length;
+    onProgress?.(`Reading: ${readableRowCount} of ${rowCount} rows…`);
+  });
+  if (listedErrors.length > 0) {
     throw new CsvError(
       [
-        `Unreadable rows: ${errors.length}.`,
-        ...errors.slice(0, MAX_LISTED_ERRORS),
+        `Unreadable rows: ${rowCount - readableRowCount}.`,
+        ...listedErrors,
       ].join('\n'),
     );
   }
-  return parsedRows;
 };

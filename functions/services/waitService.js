@@ -1,28 +1,16 @@
 import { addDays } from '../contract/calendarDates.js';
 import { indexRecords } from '../contract/editingRules.js';
-import {
-  getOperatingTime,
-  getParkDay,
-  toOperatingTime,
-} from '../contract/operatingDays.js';
-import { matchParkId } from '../contract/parkNames.js';
-import { getParkDate } from '../contract/parkTime.js';
+import { getOperatingTime, getParkDay } from '../contract/operatingDays.js';
 import { buildBaseline, HISTORY_DAY_COUNT } from './crowdModelService.js';
 import { computeCrowdWord } from './crowdWordService.js';
 import { getPark } from './inputService.js';
 import { assertOwnsResort } from './keyService.js';
 import {
+  addReadings,
   groupObservations,
-  isRideOperating,
-  mergeDay,
   selectOpenReadings,
 } from './readingService.js';
 import { parseWaitBatch, selectObservations } from './waitBatchService.js';
-
-const addReadings = (day, newReadings) => ({
-  ...day,
-  readings: mergeDay(day.readings, newReadings),
-});
 
 /** Returns `day` with the `crowdWords` of those `parkDays` that have one. */
 const addCrowdWords = (day, parkDays) => {
@@ -98,19 +86,6 @@ export const createWaitService = ({
     return crowdWords;
   };
 
-  const matchParkIds = (parks, parkNames) => {
-    const parkIds = new Map(
-      [...new Set(parkNames)].map(name => [name, matchParkId(parks, name)]),
-    );
-    const unknownNames = [...parkIds.keys()].filter(name => !parkIds.get(name));
-    if (unknownNames.length > 0) {
-      throw new Error(
-        `No single park has the id, name or alias "${unknownNames.join('", "')}". Add each to a park's "Other names" in the back office.`,
-      );
-    }
-    return parkIds;
-  };
-
   return {
     /** Stores the waits in an unparsed `body`, and updates their parks' words. */
     async recordBatch(key, body) {
@@ -131,32 +106,6 @@ export const createWaitService = ({
         now,
       );
       return { accepted: observations.length, ignored, crowdWords };
-    },
-
-    /** Stores the `rows` of readWaitsCsv that are from before today. Returns { rowCount, dates }. */
-    async loadHistory(rows) {
-      const today = getParkDate(clock.now());
-      const records = await recordRepository.readRecords();
-      const index = indexRecords(records);
-      const parkIds = matchParkIds(
-        records.parks,
-        rows.map(({ park }) => park),
-      );
-      const observations = rows
-        .filter(row => row.date < today && isRideOperating(row))
-        .map(row => ({ ...row, parkId: parkIds.get(row.park) }))
-        .map(row => ({ ...row, ...toOperatingTime(index, row) }));
-      const readingsByDate = groupObservations(observations);
-      for (const [date, readings] of Object.entries(readingsByDate)) {
-        await waitRepository.updateDays([date], day =>
-          addReadings(day, readings),
-        );
-      }
-      await waitRepository.clearBaselines(today);
-      return {
-        rowCount: observations.length,
-        dates: Object.keys(readingsByDate).sort(),
-      };
     },
   };
 };
