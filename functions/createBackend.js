@@ -5,6 +5,7 @@ import { createKeyRepository } from './repositories/keyRepository.js';
 import * as partitionRepository from './repositories/partitionRepository.js';
 import { createRecordRepository } from './repositories/recordRepository.js';
 import { createWaitRepository } from './repositories/waitRepository.js';
+import { createBaselineService } from './services/baselineService.js';
 import { createCatalogService } from './services/catalogService.js';
 import { createEditorService } from './services/editorService.js';
 import { createInstallService } from './services/installService.js';
@@ -39,6 +40,7 @@ export const createBackend = (
     ...repositories,
     catalogService,
     publishingService,
+    baselineService: createBaselineService(repositories),
     clock,
     logger,
   };

@@ -9,6 +9,7 @@ const COLLECTIONS = [
   ...RECORD_TYPES,
   'snapshots',
   'crowdWords',
+  'crowdHistory',
   'editorKeys',
   'waitDays',
   'installs',

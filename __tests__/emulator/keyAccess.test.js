@@ -115,7 +115,7 @@ it('returns only the records of the key’s resorts', async () => {
   });
 });
 
-it.each(['editorKeys', 'installs', 'snapshots'])(
+it.each(['editorKeys', 'installs', 'snapshots', 'crowdHistory'])(
   'cannot write to %s',
   async type => {
     const { status } = await server.sendRequest(

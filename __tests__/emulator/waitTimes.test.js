@@ -6,7 +6,11 @@ import {
 import { HOUR_MS, MINUTE_MS } from '../../functions/contract/calendarDates';
 import { createBackend } from '../../functions/createBackend';
 import { MAX_RIDE_COUNT } from '../../functions/services/readingService';
-import { ALL_RESORT_IDS, STORED_RECORDS } from '../support/storedRecords';
+import {
+  ALL_RESORT_IDS,
+  STORED_INDEX,
+  STORED_RECORDS,
+} from '../support/storedRecords';
 import { startKeyedServer, stopKeyedServers } from './support/keyedServer';
 
 const TODAY = '2027-01-08';
@@ -76,6 +80,16 @@ describe('without history', () => {
     expect(await postWaits(createWait())).toEqual(
       expect.objectContaining({ accepted: 1, crowdWords: {} }),
     );
+  });
+
+  it('gives an outlook to a park without levels once its history is loaded', async () => {
+    await loadHistory([STORED_INDEX.parks.get('aquatica')]);
+    const { json } = await server.backend.parkDayService.getParkDaysPayload({
+      parkIds: 'aquatica,typhoon-lagoon',
+    });
+    expect(
+      JSON.parse(json).parkDays.map(parkDay => 'outlook' in parkDay),
+    ).toEqual([true, false]);
   });
 
   it('uses history that is loaded after the day’s first batch', async () => {

@@ -1,7 +1,7 @@
 import { getWeekday, HOUR_MS } from './calendarDates.js';
 import { toClosingMinutes, toMinutes } from './parkTime.js';
 
-export const MAX_PARK_DAY_COUNT = 62;
+export const MAX_PARK_DAY_COUNT = 366;
 export const CROWD_MAX_AGE_MS = 2 * HOUR_MS;
 
 const getUsualHours = (park, date) =>

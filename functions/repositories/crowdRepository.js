@@ -1,10 +1,14 @@
+import { compressJson, decompressJson } from './sharedDocuments.js';
+
 /**
  * Keeps every park's latest crowd words in one document, so serving them is one read.
  * A word is { date, crowd, updatedAt, changedBy? }. An editor's and the computed one
- * have separate fields, so neither writer needs a read.
+ * have separate fields, so neither writer needs a read. A second document holds the
+ * daily wait ratios from which outlooks are made.
  */
 export const createCrowdRepository = firestore => {
   const documentRef = firestore.doc('crowdWords/latest');
+  const historyRef = firestore.doc('crowdHistory/latest');
 
   const mergeWords = (writer, source, wordsByParkId) => {
     const parkIds = Object.keys(wordsByParkId);
@@ -32,6 +36,21 @@ export const createCrowdRepository = firestore => {
 
     saveComputedWords(transaction, wordsByParkId) {
       mergeWords(transaction, 'computed', wordsByParkId);
+    },
+
+    /** Returns `dailyRatios`, { [parkId]: { [date]: ratio } }, and a `revision` that changes with them. */
+    async readCrowdHistory() {
+      const document = await historyRef.get();
+      return document.exists
+        ? {
+            dailyRatios: decompressJson(document.get('gzippedRatios')),
+            revision: document.updateTime.toMillis(),
+          }
+        : { dailyRatios: {}, revision: 0 };
+    },
+
+    saveDailyRatios(transaction, dailyRatios) {
+      transaction.set(historyRef, { gzippedRatios: compressJson(dailyRatios) });
     },
   };
 };

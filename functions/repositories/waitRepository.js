@@ -1,4 +1,3 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import {
   assertFitsDocument,
   compressJson,
@@ -37,7 +36,7 @@ const encodeDay = (date, day) => {
 /**
  * Stores one document a date, so that a batch costs one read whatever its parks
  * and rides. A day is { readings, baselines?, historyVersion }: the first two are
- * keyed by park id, and the last counts the calls of clearBaselines.
+ * keyed by park id, and the last counts the loads of history on that date.
  */
 export const createWaitRepository = (firestore, crowdRepository) => {
   const days = firestore.collection('waitDays');
@@ -45,7 +44,7 @@ export const createWaitRepository = (firestore, crowdRepository) => {
   return {
     /**
      * Atomically stores the day that `update(day, date)` returns for each of `dates`,
-     * and its optional `crowdWords`. Returns { [date]: day }.
+     * and its optional `crowdWords` and `dailyRatios`. Returns { [date]: day }.
      */
     updateDays(dates, update) {
       return firestore.runTransaction(async transaction => {
@@ -58,6 +57,9 @@ export const createWaitRepository = (firestore, crowdRepository) => {
         for (const [date, day] of Object.entries(updatedDays)) {
           transaction.set(days.doc(date), encodeDay(date, day));
           crowdRepository.saveComputedWords(transaction, day.crowdWords ?? {});
+          if (day.dailyRatios) {
+            crowdRepository.saveDailyRatios(transaction, day.dailyRatios);
+          }
         }
         return updatedDays;
       }, TRANSACTION_OPTIONS);
@@ -89,16 +91,6 @@ export const createWaitRepository = (firestore, crowdRepository) => {
           parkId,
           summarize(parkId, listParkDays(parkId)),
         ]),
-      );
-    },
-
-    async clearBaselines(date) {
-      await days.doc(date).set(
-        {
-          baselines: FieldValue.delete(),
-          historyVersion: FieldValue.increment(1),
-        },
-        { merge: true },
       );
     },
   };

@@ -12,7 +12,7 @@ const HOURS = Array.from({ length: OPERATING_HOUR_COUNT }, (_, hour) => hour);
 const DAY_END_HOUR = 20;
 const MAX_REMAINING_HOURS = 9;
 const WEIGHT_PER_REMAINING_HOUR = 0.15;
-const MAX_PREVIOUS_DAY_WEIGHT = 0.2;
+const MAX_PRIOR_WEIGHT = 0.4;
 const MAX_QUANTILE_MARGIN = 0.06;
 
 /** Returns the quantile of `values` at each of `fractions`, by linear interpolation. */
@@ -81,9 +81,16 @@ const computeRatiosByHour = (medianWaits, readings) => {
   });
 };
 
-const computeScore = (ratio, previousDayRatio, hour) => {
-  const weight = MAX_PREVIOUS_DAY_WEIGHT * getUncertainty(hour) ** 2;
-  return (1 - weight) * ratio + weight * previousDayRatio;
+// `expectedRatio` is the outlook's, which a baseline may lack.
+const computeScore = (
+  ratio,
+  { previousDayRatio, expectedRatio = ratio },
+  hour,
+) => {
+  const weight = MAX_PRIOR_WEIGHT * getUncertainty(hour) ** 2;
+  return (
+    (1 - weight) * ratio + (weight * (previousDayRatio + expectedRatio)) / 2
+  );
 };
 
 const getPreviousDayRatio = (ratiosByDate, date) =>
@@ -91,9 +98,7 @@ const getPreviousDayRatio = (ratiosByDate, date) =>
 
 const computeThresholds = (pastDays, hour) => {
   const scores = pastDays
-    .map(({ ratios, previousDayRatio }) =>
-      computeScore(ratios[hour], previousDayRatio, hour),
-    )
+    .map(day => computeScore(day.ratios[hour], day, hour))
     .filter(Number.isFinite);
   const margin = MAX_QUANTILE_MARGIN * getUncertainty(hour);
   return scores.length < MIN_HISTORY_DAY_COUNT
@@ -118,12 +123,28 @@ export const buildBaseline = (days, date) => {
   const pastDays = [...ratiosByDate].map(([pastDate, ratios]) => ({
     ratios,
     previousDayRatio: getPreviousDayRatio(ratiosByDate, pastDate),
+    // A past day's own ratio takes the place of its outlook.
+    expectedRatio: ratios.at(-1),
   }));
   return {
     medianWaits: [...medianWaits],
     previousDayRatio: getPreviousDayRatio(ratiosByDate, date),
     thresholdsByHour: HOURS.map(hour => computeThresholds(pastDays, hour)),
   };
+};
+
+/** Returns { [date]: ratio } of the whole day's waits to the baseline's, for the `days` that have one. */
+export const computeDailyRatios = (baseline, days) => {
+  const medianWaits = new Map(baseline.medianWaits);
+  return Object.fromEntries(
+    days
+      .map(({ date, readings }) => [
+        date,
+        computeRatiosByHour(medianWaits, readings).at(-1),
+      ])
+      .filter(([, ratio]) => ratio > 0)
+      .map(([date, ratio]) => [date, Number(ratio.toPrecision(3))]),
+  );
 };
 
 export const classifyScore = (score, [quietBelow, packedAbove]) => {
@@ -140,9 +161,6 @@ export const determineCrowdWord = (baseline, readings, hour) => {
     hour
   ];
   return thresholds && Number.isFinite(ratio)
-    ? classifyScore(
-        computeScore(ratio, baseline.previousDayRatio, hour),
-        thresholds,
-      )
+    ? classifyScore(computeScore(ratio, baseline, hour), thresholds)
     : null;
 };

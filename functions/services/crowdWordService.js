@@ -17,7 +17,7 @@ export const selectCrowdWord = (storedWords, now) => {
 };
 
 /** Returns the word of a park day's `allReadings`, or null with too little to compare. */
-export const computeCrowdWord = (parkDay, baseline, allReadings) => {
+const computeCrowdWord = (parkDay, baseline, allReadings) => {
   const readings = selectOpenReadings(parkDay, allReadings);
   if (!baseline || readings.length === 0) {
     return null;
@@ -30,4 +30,19 @@ export const computeCrowdWord = (parkDay, baseline, allReadings) => {
   // A word is as old as its newest reading, so a repeated or late batch does not renew it.
   const updatedAt = new Date(toTimestamp(date, latest.time)).toISOString();
   return crowd && { date, crowd, updatedAt };
+};
+
+/** Returns a stored `day` with the `crowdWords` of those `parkDays` that have one. */
+export const addCrowdWords = (day, parkDays) => {
+  const words = parkDays.map(parkDay => {
+    const { parkId } = parkDay;
+    return [
+      parkId,
+      computeCrowdWord(parkDay, day.baselines?.[parkId], day.readings[parkId]),
+    ];
+  });
+  return {
+    ...day,
+    crowdWords: Object.fromEntries(words.filter(([, word]) => word)),
+  };
 };

@@ -14,10 +14,14 @@ import { ApiError } from './ApiError.js';
 import { createCachedLoader } from './cacheService.js';
 import { selectCrowdWord } from './crowdWordService.js';
 import { getPark, parseInput } from './inputService.js';
+import { forecastCrowds } from './outlookService.js';
 import { createPayload } from './payloadService.js';
 
 export const MAX_CACHED_PAYLOADS = 200;
 const MAX_CACHED_BYTES = 16 * 1024 * 1024;
+
+// From today through the same date next year, in a leap year too.
+const OUTLOOK_DAY_COUNT = 367;
 
 const DAYS_MESSAGE = `Expected an integer from 1 to ${MAX_PARK_DAY_COUNT}.`;
 
@@ -46,13 +50,13 @@ const QuerySchema = v.object({
   ),
 });
 
-const parseQuery = (query, now) => {
+const parseQuery = (query, today) => {
   const { date, days, parkIds } = parseInput(
     QuerySchema,
     query,
     'invalid_query',
   );
-  const startDate = date ?? getParkDate(now);
+  const startDate = date ?? today;
   const endDate = addDays(startDate, days - 1);
   if (endDate > MAX_DATE) {
     throw new ApiError(
@@ -68,15 +72,19 @@ const buildParkDayWithCrowd = (
   park,
   date,
   { exceptionsById, crowdWords, loadedAt },
+  forecasts,
 ) => {
   const exception = exceptionsById.get(
     getHoursExceptionId({ parkId: park.id, date }),
   );
   const parkDay = buildParkDay(park, date, exception);
+  if (parkDay.closed) {
+    return parkDay;
+  }
   const word = selectCrowdWord(crowdWords[park.id], loadedAt);
-  return word?.date === date && !parkDay.closed
-    ? { ...parkDay, crowd: word.crowd, updatedAt: word.updatedAt }
-    : parkDay;
+  const { crowd, updatedAt } = word?.date === date ? word : {};
+  const outlook = forecasts[park.id]?.[date]?.outlook;
+  return { ...parkDay, crowd, updatedAt, outlook };
 };
 
 export const createParkDayService = ({
@@ -87,13 +95,15 @@ export const createParkDayService = ({
   logger,
 }) => {
   const readConditions = async () => {
-    const [hoursSnapshot, crowdWords] = await Promise.all([
+    const [hoursSnapshot, crowdWords, crowdHistory] = await Promise.all([
       recordRepository.readSnapshot('hours'),
       crowdRepository.readCrowdWords(),
+      crowdRepository.readCrowdHistory(),
     ]);
     const exceptions = hoursSnapshot?.records.hoursExceptions ?? [];
     return {
       crowdWords,
+      crowdHistory,
       loadedAt: clock.now(),
       exceptionsById: new Map(
         exceptions.map(exception => [
@@ -116,17 +126,26 @@ export const createParkDayService = ({
     { clock, logger },
   );
 
+  // Outlives `conditions`, since a forecast's inputs change about once a day.
+  const forecastCache = new LRUCache({
+    max: 1,
+    memoMethod: (_key, _staleValue, { context }) => forecastCrowds(context),
+  });
+
   return {
     /** Returns the payload for an unparsed `query` of { date?, days?, parkIds? }. */
     async getParkDaysPayload(query) {
-      const { startDate, endDate, parkIds } = parseQuery(query, clock.now());
+      const today = getParkDate(clock.now());
+      const { startDate, endDate, parkIds } = parseQuery(query, today);
       const [{ catalog, payload: catalogPayload }, conditions] =
         await Promise.all([
           catalogService.getPublishedCatalog(),
           loadConditions(),
         ]);
+      const { dailyRatios, revision } = conditions.crowdHistory;
+      const forecastKey = `${catalogPayload.etag} ${revision} ${today}`;
       const cacheKey = JSON.stringify([
-        catalogPayload.etag,
+        forecastKey,
         startDate,
         endDate,
         parkIds,
@@ -139,10 +158,20 @@ export const createParkDayService = ({
       const parks =
         parkIds?.map(parkId => getPark(catalog.parks, parkId, 'parkIds')) ??
         catalog.parks;
+      const forecasts = forecastCache.memo(forecastKey, {
+        context: {
+          parks: catalog.parks,
+          dailyRatios,
+          today,
+          dayCount: OUTLOOK_DAY_COUNT,
+        },
+      });
       const dates = listDates(startDate, endDate);
       const payload = createPayload({
         parkDays: parks.flatMap(park =>
-          dates.map(date => buildParkDayWithCrowd(park, date, conditions)),
+          dates.map(date =>
+            buildParkDayWithCrowd(park, date, conditions, forecasts),
+          ),
         ),
       });
       conditions.payloadCache.set(cacheKey, payload);

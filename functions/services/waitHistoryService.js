@@ -33,13 +33,10 @@ const createParkMatcher = parks => {
 };
 
 /** Streams the usable rows to `onObservations`, and returns { rowCount, skippedRowCount }. */
-const readObservations = async (
-  readRows,
-  { records, today },
-  onObservations,
-) => {
-  const index = indexRecords(records);
-  const { findParkId, assertAllMatched } = createParkMatcher(records.parks);
+const readObservations = async (readRows, { index, today }, onObservations) => {
+  const { findParkId, assertAllMatched } = createParkMatcher([
+    ...index.parks.values(),
+  ]);
   const counts = { rowCount: 0, skippedRowCount: 0 };
   await readRows(rows => {
     const observations = rows
@@ -64,6 +61,7 @@ const readObservations = async (
 };
 
 export const createWaitHistoryService = ({
+  baselineService,
   waitRepository,
   recordRepository,
   partitionRepository,
@@ -88,15 +86,15 @@ export const createWaitHistoryService = ({
      */
     async loadHistory(readRows, onProgress) {
       const today = getParkDate(clock.now());
-      const records = await recordRepository.readRecords();
+      const index = indexRecords(await recordRepository.readRecords());
       return partitionRepository.runWithDatePartitions(async partitions => {
         const counts = await readObservations(
           readRows,
-          { records, today },
+          { index, today },
           partitions.addRows,
         );
         const dates = await savePartitions(partitions, onProgress);
-        await waitRepository.clearBaselines(today);
+        await baselineService.rebuildBaselines(index, today);
         return { ...counts, dates };
       });
     },

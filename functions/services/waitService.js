@@ -1,63 +1,17 @@
-import { addDays } from '../contract/calendarDates.js';
 import { indexRecords } from '../contract/editingRules.js';
 import { getOperatingTime, getParkDay } from '../contract/operatingDays.js';
-import { buildBaseline, HISTORY_DAY_COUNT } from './crowdModelService.js';
-import { computeCrowdWord } from './crowdWordService.js';
+import { addCrowdWords } from './crowdWordService.js';
 import { getPark } from './inputService.js';
 import { assertOwnsResort } from './keyService.js';
-import {
-  addReadings,
-  groupObservations,
-  selectOpenReadings,
-} from './readingService.js';
+import { addReadings, groupObservations } from './readingService.js';
 import { parseWaitBatch, selectObservations } from './waitBatchService.js';
 
-/** Returns `day` with the `crowdWords` of those `parkDays` that have one. */
-const addCrowdWords = (day, parkDays) => {
-  const words = parkDays.map(parkDay => {
-    const { parkId } = parkDay;
-    return [
-      parkId,
-      computeCrowdWord(parkDay, day.baselines?.[parkId], day.readings[parkId]),
-    ];
-  });
-  return {
-    ...day,
-    crowdWords: Object.fromEntries(words.filter(([, word]) => word)),
-  };
-};
-
 export const createWaitService = ({
+  baselineService,
   waitRepository,
   recordRepository,
   clock,
 }) => {
-  // Summarizes outside the transaction, whose locks Firestore releases after 20 s.
-  const saveBaselines = async (index, { date, historyVersion, parkDays }) => {
-    const baselines = await waitRepository.summarizeHistory(
-      addDays(date, -HISTORY_DAY_COUNT),
-      date,
-      (parkId, days) =>
-        buildBaseline(
-          days.map(day => ({
-            date: day.date,
-            readings: selectOpenReadings(
-              getParkDay(index, parkId, day.date),
-              day.readings,
-            ),
-          })),
-          date,
-        ),
-    );
-    // Where history was loaded meanwhile, the next batch summarizes it again.
-    const days = await waitRepository.updateDays([date], day =>
-      day.historyVersion === historyVersion
-        ? addCrowdWords({ ...day, baselines }, parkDays)
-        : day,
-    );
-    return days[date];
-  };
-
   /** Stores all of `readingsByDate` or none. Returns the new words by park id. */
   const saveBatch = async (readingsByDate, index, now) => {
     // Late readings of a day that has ended give no word.
@@ -79,7 +33,11 @@ export const createWaitService = ({
       const parkDays = listCurrentParkDays(date);
       const completeDay =
         !baselines && parkDays.length > 0
-          ? await saveBaselines(index, { date, historyVersion, parkDays })
+          ? await baselineService.saveBaselines(index, {
+              date,
+              historyVersion,
+              parkDays,
+            })
           : day;
       Object.assign(crowdWords, completeDay.crowdWords);
     }

@@ -1,4 +1,4 @@
-import { addDays } from '../../../functions/contract/calendarDates';
+import { addDays, listDates } from '../../../functions/contract/calendarDates';
 import { CACHE_TTL_MS } from '../../../functions/services/cacheService';
 import { createCatalogService } from '../../../functions/services/catalogService';
 import {
@@ -14,6 +14,7 @@ let now;
 let records;
 let readSnapshot;
 let readCrowdWords;
+let readCrowdHistory;
 let catalogService;
 let parkDayService;
 
@@ -22,9 +23,10 @@ beforeEach(() => {
   records = buildStarterRecords();
   readSnapshot = jest.fn(async () => ({ publishedAt: START_TIME, records }));
   readCrowdWords = jest.fn(async () => ({}));
+  readCrowdHistory = jest.fn(async () => ({ dailyRatios: {}, revision: 0 }));
   const dependencies = {
     recordRepository: { readSnapshot },
-    crowdRepository: { readCrowdWords },
+    crowdRepository: { readCrowdWords, readCrowdHistory },
     clock: { now: () => now },
     logger: { error: jest.fn() },
   };
@@ -83,7 +85,7 @@ describe('catalogService', () => {
 });
 
 describe('parkDayService', () => {
-  const getEpcotDays = async query => {
+  const getParkDays = async query => {
     const { json } = await parkDayService.getParkDaysPayload({
       parkIds: 'epcot',
       ...query,
@@ -93,16 +95,16 @@ describe('parkDayService', () => {
 
   const requestDistinctDates = async dateCount => {
     for (let index = 0; index < dateCount; index += 1) {
-      await getEpcotDays({ date: addDays('2030-01-01', index * 31) });
+      await getParkDays({ date: addDays('2030-01-01', index * 31) });
     }
   };
 
   it('defaults to the current date in Florida', async () => {
-    expect(await getEpcotDays()).toMatchObject([{ date: '2026-09-30' }]);
+    expect(await getParkDays()).toMatchObject([{ date: '2026-09-30' }]);
   });
 
   it('returns a park once when it is listed twice', async () => {
-    expect(await getEpcotDays({ parkIds: 'epcot,epcot' })).toHaveLength(1);
+    expect(await getParkDays({ parkIds: 'epcot,epcot' })).toHaveLength(1);
   });
 
   it('attaches a crowd word only to its own date', async () => {
@@ -115,23 +117,69 @@ describe('parkDayService', () => {
         },
       },
     });
-    const parkDays = await getEpcotDays({ days: '2' });
+    const parkDays = await getParkDays({ days: '2' });
     expect(parkDays.map(({ crowd }) => crowd)).toEqual(['packed', undefined]);
   });
 
+  it.each([
+    ['2026-09-29', false],
+    ['2026-09-30', true],
+    ['2027-09-30', true],
+    ['2027-10-02', false],
+  ])(
+    'on September 30, 2026, gives %s an outlook: %s',
+    async (date, expected) => {
+      const [parkDay] = await getParkDays({ date });
+      expect('outlook' in parkDay).toBe(expected);
+    },
+  );
+
+  it('gives a closed day no outlook', async () => {
+    records.hoursExceptions = [
+      { parkId: 'epcot', date: '2026-09-30', closed: true },
+    ];
+    expect((await getParkDays())[0]).not.toHaveProperty('outlook');
+  });
+
+  it('follows changed levels after 30 seconds', async () => {
+    expect(await getParkDays({ date: '2027-05-12' })).toMatchObject([
+      { outlook: 'normal' },
+    ]);
+    records.parks.find(({ id }) => id === 'epcot').monthLevels = Array(12)
+      .fill(50)
+      .with(4, 90);
+    now += CACHE_TTL_MS + 1;
+    expect(await getParkDays({ date: '2027-05-12' })).toMatchObject([
+      { outlook: 'packed' },
+    ]);
+  });
+
+  it('follows new wait history after 30 seconds', async () => {
+    const query = { parkIds: 'aquatica' };
+    expect((await getParkDays(query))[0]).not.toHaveProperty('outlook');
+    const ratios = listDates('2026-07-01', '2026-09-29').map(date => [date, 1]);
+    readCrowdHistory.mockResolvedValue({
+      dailyRatios: { aquatica: Object.fromEntries(ratios) },
+      revision: 1,
+    });
+    now += CACHE_TTL_MS + 1;
+    expect(await getParkDays(query)).toMatchObject([{ outlook: 'normal' }]);
+  });
+
   it('serves changed hours after 30 seconds', async () => {
-    await getEpcotDays();
+    await getParkDays();
     records.hoursExceptions = [
       { parkId: 'epcot', date: '2026-09-30', closed: true },
     ];
     now += CACHE_TTL_MS + 1;
-    expect(await getEpcotDays()).toMatchObject([{ closed: true }]);
+    expect(await getParkDays()).toMatchObject([{ closed: true }]);
   });
 
-  it('makes three reads whatever dates are requested', async () => {
+  it('makes four reads whatever dates are requested', async () => {
     await requestDistinctDates(300);
     expect(readSnapshot).toHaveBeenCalledTimes(2);
     expect(readCrowdWords).toHaveBeenCalledTimes(1);
+    expect(readCrowdHistory).toHaveBeenCalledTimes(1);
   });
 
   it('reuses the payload of a repeated query', async () => {

@@ -91,6 +91,22 @@ describe('determineCrowdWord', () => {
     ).toBe(expectedWord);
   });
 
+  it.each([
+    [9, 'packed'],
+    [20, 'normal'],
+  ])(
+    'at hour %i, a busy normal day with a packed outlook is %s',
+    (hour, expectedWord) => {
+      expect(
+        determineCrowdWord(
+          { ...baseline, expectedRatio: 2 },
+          createReadings(1.2),
+          hour,
+        ),
+      ).toBe(expectedWord);
+    },
+  );
+
   it('is null without a reading', () => {
     expect(determineCrowdWord(baseline, [], 12)).toBeNull();
   });
