@@ -17,11 +17,11 @@ const App = ({ runtime: { adapters, store } }) => (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <Provider store={store}>
         <AdaptersContext value={adapters}>
-          <ToastHost>
-            <DialogHost>
+          <DialogHost>
+            <ToastHost>
               <AppRoot />
-            </DialogHost>
-          </ToastHost>
+            </ToastHost>
+          </DialogHost>
         </AdaptersContext>
       </Provider>
     </SafeAreaProvider>

@@ -56,7 +56,7 @@ module.exports = {
     {
       ...reactNativeProject,
       displayName: 'screens',
-      testMatch: matchTests('screens'),
+      testMatch: matchTests('components', 'screens'),
     },
     ...['android', 'ios'].map(platform => ({
       ...reactNativeProject,

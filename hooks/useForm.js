@@ -70,8 +70,10 @@ export const useForm = (createValues, resolveValues = values => values) => {
   return {
     ...submission,
     values,
-    enteredValues,
     changeValues,
+    /** Leaves through `navigateAway` without saving or asking. */
+    exitForm: navigateAway =>
+      submitForm({ save: async () => ({}), onSaved: navigateAway }),
     /** `fieldErrors` has a message for each invalid field; `thunk` runs only where it has none. */
     submitThunk: ({ fieldErrors, thunk, onSaved }) => {
       Keyboard.dismiss();

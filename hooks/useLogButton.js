@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
+import { findNightOnDate } from '../services/nights/nightService';
 import { selectLedgers, selectTonightDate } from '../store/selectors';
 
 /** Returns a function from a pass to the props of its logging button on Home. */
@@ -16,15 +17,14 @@ export const useLogButton = () => {
         onPress: () => navigation.navigate('LogVisit', { passId }),
       };
     }
-    const tonight = ledgers[passId].nights.find(
-      night => night.date === tonightDate && night.state === 'open',
-    );
+    const tonight = findNightOnDate(ledgers[passId], tonightDate);
+    const isOpen = tonight?.state === 'open';
     return {
-      label: tonight ? 'Continue tonight' : 'Add night',
+      label: isOpen ? 'Continue tonight' : 'Add night',
       icon: 'moon',
       variant: 'halloween',
       onPress: () =>
-        tonight
+        isOpen
           ? navigation.navigate('NightDetail', { passId, nightId: tonight.id })
           : navigation.navigate('AddNight', { passId }),
     };

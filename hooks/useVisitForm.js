@@ -1,74 +1,179 @@
+import { useState } from 'react';
+import { getHolderName } from '../services/passes/holderService';
+import { listOnDate, sumSavings } from '../services/records/activityService';
+import { previewActivities } from '../services/visits/previewService';
 import {
-  describeRestriction,
-  listAdmissionWarnings,
-} from '../services/parks/admissionService';
-import { getPassName } from '../services/records/ledgerService';
-import {
-  isUsualCompanion,
-  listCompanionPasses,
-} from '../services/visits/familyService';
-import {
+  changeDayParks,
+  createSavedVisitValues,
   createVisitValues,
-  getEntrySavingText,
-  getParkingOffer,
-  listParkOptions,
-  listSameDayVisits,
-  readVisitForm,
+  getMemberEntryText,
+  listMembers,
+  prefillVisitValues,
 } from '../services/visits/visitForm';
-import { editVisit, logVisits } from '../store/ledgerThunks';
+import { readVisitForm } from '../services/visits/visitFormReader';
+import {
+  createParkOption,
+  describeParking,
+} from '../services/visits/visitPresenter';
+import { createRecordId } from '../store/contexts';
+import { saveDay } from '../store/ledgerThunks';
+import { listUnique, subtractItems } from '../utils/collections';
+import { formatAmount } from '../utils/money';
 import { useForm } from './useForm';
 import { useFrozenValue } from './useFrozenValue';
 
-/** Log Visit's form with everything derived from it. `liveContext.savedVisit` makes it an edit. */
-export const useVisitForm = (liveContext, requestedDate) => {
-  const form = useForm(() => createVisitValues(liveContext, requestedDate));
-  const context = useFrozenValue(liveContext, form.isSaving);
-  const { catalog, ledgers, pass, savedVisit } = context;
-  const { values } = form;
+const describeDraft = (context, savedVisits, values) => {
+  const previewVisits = changes => {
+    const { day } = readVisitForm(
+      context,
+      savedVisits,
+      { ...values, ...changes },
+      createRecordId,
+    );
+    return {
+      ...day,
+      visits: previewActivities(context, day.visits, savedVisits),
+    };
+  };
+  const { visits, redemptions } = previewVisits({});
+  const parkedVisits = values.parkingUsed
+    ? visits
+    : previewVisits({ parkingUsed: true }).visits;
+  return {
+    visits,
+    totalCents: sumSavings([...visits, ...redemptions]),
+    parkingDetail: describeParking(context, parkedVisits),
+  };
+};
 
-  const companionPasses =
-    savedVisit || values.parkIds.length === 0
-      ? []
-      : listCompanionPasses(context, pass, values);
-  const chosenCompanions = companionPasses.filter(
-    companion =>
-      values.companionPassIds?.includes(companion.id) ??
-      isUsualCompanion(ledgers, pass, companion),
+/** Log Visit's form with everything derived from it. `savedVisits` makes it an edit. */
+export const useVisitForm = (liveContext, liveSavedVisits, request) => {
+  const form = useForm(
+    () =>
+      liveSavedVisits.length > 0
+        ? createSavedVisitValues(liveContext, liveSavedVisits)
+        : createVisitValues(liveContext, request),
+    values => prefillVisitValues(liveContext, values),
   );
-  const passes = [pass, ...chosenCompanions];
-  const parking = getParkingOffer(context, passes, values.date);
+  const { context, savedVisits, values } = useFrozenValue(
+    { context: liveContext, savedVisits: liveSavedVisits, values: form.values },
+    form.isSaving,
+  );
+  const [isParkGuessed, setIsParkGuessed] = useState(savedVisits.length === 0);
+  const members = listMembers(context, savedVisits, values);
+  const includedMembers = members.filter(member => member.isIncluded);
+  const { visits, totalCents, parkingDetail } = describeDraft(
+    context,
+    savedVisits,
+    values,
+  );
 
-  const saveVisit = onSaved => {
-    const { errors, visits } = readVisitForm(context, passes, values);
-    form.submitThunk({
-      fieldErrors: errors,
-      thunk: savedVisit
-        ? editVisit({ ...visits[0], id: savedVisit.id })
-        : logVisits(visits),
-      onSaved: () => onSaved(visits.length),
+  // The first tap on another park replaces the form's guess.
+  const changeParks = parkIds => {
+    const addedIds = subtractItems(parkIds, values.parkIds);
+    setIsParkGuessed(false);
+    form.changeValues(
+      changeDayParks(
+        values,
+        isParkGuessed && addedIds.length > 0 ? addedIds : parkIds,
+      ),
+    );
+  };
+
+  const changeLeadPass = passId => {
+    setIsParkGuessed(true);
+    form.changeValues({
+      ...createVisitValues(context, { passId, date: values.date }),
+      date: values.date,
+      note: values.note,
     });
   };
 
+  // The day's amount is everyone's, so it replaces their own.
+  const changeEntrySaving = entrySaving => {
+    const overrides = Object.entries(values.overrides).map(
+      ([holderId, { parkIds }]) => [holderId, { parkIds }],
+    );
+    form.changeValues({
+      entrySaving,
+      overrides: Object.fromEntries(
+        overrides.filter(([, { parkIds }]) => parkIds),
+      ),
+    });
+  };
+
+  const getMemberFields = (member, index) => {
+    const { holderId } = member.pass;
+    const entryText = getMemberEntryText(values, member);
+    const changeOverride = changes =>
+      form.changeValues({
+        overrides: {
+          ...values.overrides,
+          [holderId]: { ...values.overrides[holderId], ...changes },
+        },
+      });
+    return {
+      name: getHolderName(context, holderId),
+      entrySaving: {
+        value: entryText ?? formatAmount(visits[index].entrySavingCents),
+        isTyped: entryText !== null,
+        error: form.errors[`overrides.${holderId}`],
+        onChange: entrySaving => changeOverride({ entrySaving }),
+      },
+      parks: {
+        options: member.availableParkIds.map(parkId =>
+          createParkOption(context.catalog, parkId),
+        ),
+        value: member.parkIds,
+        onChange: parkIds => changeOverride({ parkIds }),
+      },
+    };
+  };
+
+  const memberFields = includedMembers.map(getMemberFields);
+  const entryTexts = listUnique(
+    memberFields.map(({ entrySaving }) => entrySaving.value),
+  );
   return {
     form,
-    saveVisit,
-    parkOptions: listParkOptions(context),
-    companionOptions: companionPasses.map(companion => ({
-      value: companion.id,
-      label: getPassName(companion),
-      detail: describeRestriction(catalog, companion, values),
-    })),
-    companionPassIds: chosenCompanions.map(companion => companion.id),
-    entrySaving: getEntrySavingText(context, values),
-    defaultEntrySaving: getEntrySavingText(context, {
-      ...values,
-      entrySaving: null,
-    }),
-    parkingDetail:
-      passes.length > 1 && parking.cents > 0
-        ? `${parking.detail} to ${getPassName(parking.pass)}`
-        : parking.detail,
-    sameDayVisit: listSameDayVisits(context, values.date)[0],
-    warnings: listAdmissionWarnings(catalog, passes, values),
+    context,
+    values,
+    members,
+    includedMembers,
+    memberFields,
+    totalCents,
+    parkingDetail,
+    changeParks,
+    changeLeadPass,
+    entrySavingField: {
+      value:
+        entryTexts.length === 1 ? entryTexts[0] : (values.entrySaving ?? ''),
+      placeholder: entryTexts.length > 1 ? 'Differs by person' : undefined,
+      isTyped: memberFields.some(({ entrySaving }) => entrySaving.isTyped),
+      error:
+        form.errors.entrySaving ??
+        (memberFields.length === 1
+          ? memberFields[0].entrySaving.error
+          : undefined),
+      onChange: changeEntrySaving,
+    },
+    sameDayVisit: includedMembers
+      .flatMap(({ pass }) =>
+        listOnDate(context.ledgers[pass.id].visits, values.date),
+      )
+      .find(visit => !savedVisits.includes(visit)),
+    saveVisits: onSaved => {
+      const { errors, day } = readVisitForm(
+        context,
+        savedVisits,
+        values,
+        createRecordId,
+      );
+      form.submitThunk({
+        fieldErrors: errors,
+        thunk: saveDay(day),
+        onSaved: () => onSaved(day.visits),
+      });
+    },
   };
 };

@@ -6,9 +6,11 @@ import {
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { useForegroundRefresh } from '../hooks/useForegroundRefresh';
-import { selectContext, selectPendingLink } from '../store/selectors';
+import { selectViewContext } from '../store/contexts';
+import { selectPendingLink } from '../store/selectors';
 import { pendingLinkChanged } from '../store/transientSlice';
 import { colors } from '../theme';
+import CelebrationHost from './CelebrationHost';
 import { getLinkState } from './linking';
 import StackNavigator from './StackNavigator';
 
@@ -34,7 +36,7 @@ const AppNavigator = () => {
     if (isReady && pendingLink) {
       dispatch(pendingLinkChanged(null));
       navigationRef.resetRoot(
-        getLinkState(selectContext(store.getState()), pendingLink),
+        getLinkState(selectViewContext(store.getState()), pendingLink),
       );
     }
   }, [isReady, pendingLink, dispatch, navigationRef, store]);
@@ -47,6 +49,7 @@ const AppNavigator = () => {
       onReady={() => setIsReady(true)}
     >
       <StackNavigator />
+      <CelebrationHost />
     </NavigationContainer>
   );
 };

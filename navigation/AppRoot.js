@@ -7,7 +7,6 @@ import CrashScreen from '../screens/CrashScreen';
 import LoadFailureScreen from '../screens/LoadFailureScreen';
 import { selectLoadStatus } from '../store/selectors';
 import AppNavigator from './AppNavigator';
-import CelebrationHost from './CelebrationHost';
 
 /** Mounts the screens only once the user's records have loaded. */
 const AppRoot = () => {
@@ -27,7 +26,6 @@ const AppRoot = () => {
       renderFallback={reset => <CrashScreen onReset={reset} />}
     >
       <AppNavigator />
-      <CelebrationHost />
     </ErrorBoundary>
   );
 };

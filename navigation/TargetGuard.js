@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
+import PillButton from '../components/common/PillButton';
 import CatalogWaitScreen from '../screens/CatalogWaitScreen';
 import { selectTargetStatus } from '../store/routeSelectors';
 
@@ -16,7 +17,19 @@ const TargetGuard = ({ navigation, route, children }) => {
   }, [status, isFocused, navigation]);
 
   if (status === 'waiting') {
-    return <CatalogWaitScreen title="Gateworth" onBack={navigation.goBack} />;
+    return (
+      <CatalogWaitScreen
+        title="Gateworth"
+        onBack={navigation.goBack}
+        footer={
+          <PillButton
+            label="Go to Home"
+            variant="secondary"
+            onPress={() => navigation.popToTop()}
+          />
+        }
+      />
+    );
   }
   return status === 'found' ? children : null;
 };

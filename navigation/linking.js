@@ -1,8 +1,8 @@
 import { getStateFromPath } from '@react-navigation/native';
 import * as v from 'valibot';
 import { IdSchema } from '../functions/contract/fieldSchemas';
-import { isCoveringPass } from '../services/nights/seasonService';
-import { listPasses } from '../services/records/ledgerService';
+import { findNightOnDate, toNightRef } from '../services/nights/nightService';
+import { hasCoveringPass } from '../services/nights/seasonService';
 import { LINK_PREFIX } from '../utils/links';
 
 const MAX_LINK_LENGTH = 2000;
@@ -10,7 +10,7 @@ const MAX_LINK_LENGTH = 2000;
 const LINKING_CONFIG = {
   screens: {
     PassDetail: 'pass/:passId',
-    LogVisit: 'pass/:passId/visit/:date',
+    LogVisit: 'pass/:passId/visit/:date/:visitedParkId?',
     ParkDetail: 'park/:parkId',
     EventDetail: 'event/:eventId',
     HouseTrackerDemo: 'halloween/:halloweenEventId?',
@@ -34,19 +34,30 @@ const parseLink = link => {
     : undefined;
 };
 
+const resolveRoute = (context, { name, params }) => {
+  if (
+    name === 'HouseTrackerDemo' &&
+    hasCoveringPass(context, params?.halloweenEventId)
+  ) {
+    return undefined;
+  }
+  const ledger = context.ledgers[params?.passId];
+  if (name === 'LogVisit' && ledger?.pass.kind === 'event') {
+    const night = findNightOnDate(ledger, params.date);
+    return night
+      ? { name: 'NightDetail', params: toNightRef(night) }
+      : { name: 'AddNight', params: { passId: params.passId } };
+  }
+  return { name, params };
+};
+
 /** The navigation state for a link: its screen with Home behind it, or Home alone. */
-export const getLinkState = ({ catalog, ledgers }, link) => {
-  const homeRoute = { name: 'Tabs' };
-  const route = parseLink(link);
-  const isDemoRedundant =
-    route?.name === 'HouseTrackerDemo' &&
-    listPasses(ledgers).some(pass =>
-      isCoveringPass(catalog, pass, route.params?.halloweenEventId),
-    );
+export const getLinkState = (context, link) => {
+  const linkedRoute = parseLink(link);
   return {
-    routes:
-      route && !isDemoRedundant
-        ? [homeRoute, { name: route.name, params: route.params }]
-        : [homeRoute],
+    routes: [
+      { name: 'Tabs' },
+      linkedRoute && resolveRoute(context, linkedRoute),
+    ].filter(Boolean),
   };
 };

@@ -5,43 +5,39 @@ class UnreadableCatalogRecordError extends Error {
   name = 'UnreadableCatalogRecordError';
 }
 
-/** Each method rejects where the reply is missing or is not of the expected kind. */
+/**
+ * Each method resolves { records, etag }, or null where the reply with the given `etag` is
+ * still current. It rejects where the reply is missing or is not of the expected kind.
+ */
 export const createCatalogRepository = (sendRequest, reportError) => {
-  const readRecords = (response, parseBody) => {
+  const fetchRecords = async (request, etag, parseBody) => {
+    const response = await sendRequest({
+      ...request,
+      headers: etag ? { 'If-None-Match': etag } : {},
+    });
+    if (etag && response.status === 304) {
+      return null;
+    }
     const { records, skippedCount } = parseBody(response.data);
     if (skippedCount > 0) {
       reportError(
         new UnreadableCatalogRecordError(
-          `${response.config.url} returned ${skippedCount} unreadable records`,
+          `${request.url} returned ${skippedCount} unreadable records`,
         ),
       );
     }
-    return records;
+    return { records, etag: response.headers.etag ?? null };
   };
 
   return {
-    /** Resolves null where the catalog with this `etag` is still current. */
-    fetchCatalog: async etag => {
-      const response = await sendRequest({
-        url: '/catalog',
-        headers: etag ? { 'If-None-Match': etag } : {},
-      });
-      if (etag && response.status === 304) {
-        return null;
-      }
-      return {
-        records: readRecords(response, parseCatalog),
-        etag: response.headers.etag ?? null,
-      };
-    },
+    fetchCatalog: etag => fetchRecords({ url: '/catalog' }, etag, parseCatalog),
 
     // Always for all parks, so that the request tells nothing of the passes held.
-    fetchParkDays: async (date, dayCount) => {
-      const response = await sendRequest({
-        url: '/parkDays',
-        params: { date, days: dayCount },
-      });
-      return readRecords(response, parseParkDays);
-    },
+    fetchParkDays: (date, dayCount, etag) =>
+      fetchRecords(
+        { url: '/parkDays', params: { date, days: dayCount } },
+        etag,
+        parseParkDays,
+      ),
   };
 };

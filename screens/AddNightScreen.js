@@ -1,28 +1,39 @@
 import { useRef, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useStore } from 'react-redux';
 import CatalogPlaceholder from '../components/catalog/CatalogPlaceholder';
+import AppText from '../components/common/AppText';
+import ChipField from '../components/common/ChipField';
 import ConfirmDialog from '../components/common/ConfirmDialog';
 import ListCard from '../components/common/ListCard';
 import ListRow from '../components/common/ListRow';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
 import SectionTitle from '../components/common/SectionTitle';
+import LockNotice from '../components/passes/LockNotice';
 import { useAction } from '../hooks/useAction';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
-import { usePassContext } from '../hooks/usePassContext';
-import { listNightOptions } from '../services/nights/seasonService';
-import { createRecordId } from '../store/commitThunks';
-import { addNight } from '../store/ledgerThunks';
-import { selectTonightDate } from '../store/selectors';
+import { usePassLedger } from '../hooks/usePassLedger';
+import { findNightOnDate } from '../services/nights/nightService';
+import {
+  listNightCompanions,
+  listNightOptions,
+  listNightPassIds,
+} from '../services/nights/seasonService';
+import {
+  formatPassTitle,
+  listHolderOptions,
+} from '../services/passes/passPresenter';
+import { addNights } from '../store/ledgerThunks';
+import { selectLedgers } from '../store/selectors';
 import { colors, statusColors } from '../theme';
 import { formatWeekdayDate } from '../utils/dateFormats';
 import { joinDetails } from '../utils/text';
 
-const describeOption = ({ loggedNightId, isWithinTerm, isSkipped }) => {
+const describeOption = ({ loggedNightId, isInTerm, isSkipped }) => {
   if (loggedNightId) {
     return { icon: 'checkmark-circle', detail: 'Already logged' };
   }
-  if (!isWithinTerm || isSkipped) {
+  if (!isInTerm || isSkipped) {
     return {
       icon: 'ban',
       iconColor: statusColors.error.onDark,
@@ -38,12 +49,11 @@ const AddNightScreen = ({ navigation, route }) => {
   const { passId } = route.params;
   const runAction = useAction();
   const catalogStatus = useCatalogStatus();
-  const { catalog, ledger } = usePassContext(passId);
-  const options = listNightOptions(
-    catalog,
-    ledger,
-    useSelector(selectTonightDate),
-  );
+  const store = useStore();
+  const { context, ledger, pass, lockReason } = usePassLedger(passId);
+  const options = listNightOptions(context, ledger);
+  const { companions, usualIds } = listNightCompanions(context, pass);
+  const [companionIds, setCompanionIds] = useState(usualIds);
   const [unconfirmedOption, setUnconfirmedOption] = useState(null);
   const isAdding = useRef(false);
 
@@ -54,17 +64,21 @@ const AddNightScreen = ({ navigation, route }) => {
     if (isAdding.current) {
       return;
     }
-    const id = createRecordId();
     isAdding.current = true;
     setUnconfirmedOption(null);
-    await runAction(addNight({ id, passId, date }), () => openNight(id));
+    const passIds = listNightPassIds(context, pass, { companionIds, date });
+    await runAction(addNights({ passIds, date }), () =>
+      openNight(
+        findNightOnDate(selectLedgers(store.getState())[passId], date).id,
+      ),
+    );
     isAdding.current = false;
   };
 
   const chooseOption = option => {
     if (option.loggedNightId) {
       openNight(option.loggedNightId);
-    } else if (option.isWithinTerm && (option.isSkipped || option.isUpcoming)) {
+    } else if (option.isInTerm && (option.isSkipped || option.isUpcoming)) {
       setUnconfirmedOption(option);
     } else {
       logNight(option.date);
@@ -94,6 +108,22 @@ const AddNightScreen = ({ navigation, route }) => {
   return (
     <ScreenFrame title="Add night" onBack={navigation.goBack}>
       <ScrollBody>
+        <AppText variant="cardTitle" color={colors.halloween}>
+          {formatPassTitle(context, pass)}
+        </AppText>
+        <LockNotice
+          reason={lockReason}
+          onUpgrade={() => navigation.navigate('Paywall')}
+        />
+        {companions.length > 0 && (
+          <ChipField
+            label="Going together"
+            hint="They get the night too, unless their pass skips it."
+            options={listHolderOptions(companions)}
+            value={companionIds}
+            onChange={setCompanionIds}
+          />
+        )}
         {options.length === 0 && <CatalogPlaceholder status={catalogStatus} />}
         {renderGroup(
           null,
@@ -117,6 +147,7 @@ const AddNightScreen = ({ navigation, route }) => {
           }
           message="If you add it, it counts toward your payback right away."
           confirmLabel="Add anyway"
+          confirmVariant="halloween"
           onConfirm={() => logNight(unconfirmedOption.date)}
           onCancel={() => setUnconfirmedOption(null)}
         />

@@ -1,65 +1,131 @@
 import { useMemo, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import CatalogNote from '../components/catalog/CatalogNote';
 import AppText from '../components/common/AppText';
 import Card from '../components/common/Card';
+import FieldRow from '../components/common/FieldRow';
 import IconButton from '../components/common/IconButton';
 import ListBody from '../components/common/ListBody';
 import Notice from '../components/common/Notice';
+import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import SectionTitle from '../components/common/SectionTitle';
 import SelectField from '../components/common/SelectField';
 import DayDialog from '../components/parks/DayDialog';
 import EventRow from '../components/parks/EventRow';
 import MonthCard from '../components/parks/MonthCard';
+import PlannedVisitCard from '../components/visits/PlannedVisitCard';
 import { getMonthStart } from '../functions/contract/calendarDates';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
+import { usePlannedVisitCards } from '../hooks/usePlannedVisitCards';
+import { useTabScrollRef } from '../hooks/useTabScrollRef';
 import {
-  buildCalendarMonth,
+  listHeldParks,
+  listPartyAdmissions,
+} from '../services/parks/admissionService';
+import {
+  describeCalendarDay,
+  listBlockoutTags,
   listParkFilters,
-} from '../services/parks/calendarService';
+} from '../services/parks/calendarPresenter';
+import { buildCalendarMonth } from '../services/parks/calendarService';
+import { describeEvent } from '../services/parks/eventPresenter';
+import { listEventsOnDate } from '../services/parks/eventService';
 import {
-  describeEvent,
-  listEventsOnDate,
-} from '../services/parks/eventService';
-import { describeParkDay } from '../services/parks/parkDayService';
-import { loadParkDaysForDate } from '../store/catalogThunks';
-import { selectParkContext, selectUserParks } from '../store/parkSelectors';
+  describeParkDay,
+  groupRowsByResort,
+} from '../services/parks/parkDayPresenter';
+import { isHousehold } from '../services/passes/holderService';
+import {
+  formatHolderNames,
+  listHolderOptions,
+} from '../services/passes/passPresenter';
+import { selectContextWithoutVisits } from '../store/passSelectors';
+import { findById } from '../utils/collections';
 import { formatMonth } from '../utils/dateFormats';
-import { formatList } from '../utils/text';
 import CatalogWaitScreen from './CatalogWaitScreen';
 
+const describeMonth = (context, { parkIds, holderId }, monthStart) => {
+  const holderIds = holderId ? [holderId] : context.holders.map(({ id }) => id);
+  const { days, ...month } = buildCalendarMonth(
+    context,
+    { parkIds, holderIds },
+    monthStart,
+  );
+  return {
+    ...month,
+    cells: Object.fromEntries(
+      Object.entries(days).map(([date, day]) => [
+        date,
+        describeCalendarDay(context, date, day),
+      ]),
+    ),
+    blockoutTags: listBlockoutTags(context, days),
+  };
+};
+
 const CalendarScreen = ({ navigation }) => {
-  const dispatch = useDispatch();
-  const context = useSelector(selectParkContext);
-  const userParks = useSelector(selectUserParks);
+  const context = useSelector(selectContextWithoutVisits);
   const catalogStatus = useCatalogStatus();
+  const plannedVisitCards = usePlannedVisitCards();
+  const scrollRef = useTabScrollRef();
   const [chosenMonth, setChosenMonth] = useState(null);
   const [chosenFilter, setChosenFilter] = useState(null);
+  const [chosenHolderId, setChosenHolderId] = useState('');
   const [selectedDate, setSelectedDate] = useState(null);
 
-  const { catalog, today } = context;
+  const { catalog, holders, today } = context;
   const monthStart = chosenMonth ?? getMonthStart(today);
+  const holderId = findById(holders, chosenHolderId)?.id ?? '';
   const filters = useMemo(
-    () => listParkFilters(catalog, userParks),
-    [catalog, userParks],
+    () =>
+      listParkFilters(
+        context.catalog,
+        listHeldParks(context, holderId ? [holderId] : undefined),
+      ),
+    [context, holderId],
   );
   const filter =
     filters.find(({ value }) => value === chosenFilter) ?? filters[0];
+  const { parkIds } = filter;
   const month = useMemo(
-    () => buildCalendarMonth(context, filter.parkIds, monthStart),
-    [context, filter, monthStart],
+    () => describeMonth(context, { parkIds, holderId }, monthStart),
+    [context, parkIds, holderId, monthStart],
+  );
+  const selectedPlan = context.plannedVisits.find(
+    ({ date }) => date === selectedDate,
+  );
+  const unpublishedNames = formatHolderNames(
+    context,
+    month.unpublishedHolders.map(({ id }) => id),
   );
 
-  const selectDate = date => {
-    setSelectedDate(date);
-    dispatch(loadParkDaysForDate(date));
+  const openScreen = (screenName, params) => {
+    setSelectedDate(null);
+    navigation.navigate(screenName, params);
   };
 
-  const openEvent = eventId => {
-    setSelectedDate(null);
-    navigation.navigate('EventDetail', { eventId });
-  };
+  const planSelectedDate = () =>
+    openScreen(
+      'PlanVisit',
+      selectedPlan
+        ? { plannedVisitId: selectedPlan.id }
+        : {
+            date: selectedDate,
+            parkIds: parkIds.length === 1 ? parkIds : [],
+            holderIds: holderId ? [holderId] : undefined,
+          },
+    );
+
+  const describeSelectedDay = parkId =>
+    describeParkDay(
+      context,
+      catalog.parks[parkId],
+      selectedDate,
+      holderId
+        ? listPartyAdmissions(context, [holderId], parkId, selectedDate)
+        : undefined,
+    );
 
   if (!catalogStatus.hasCatalog) {
     return <CatalogWaitScreen title="Calendar" isTab />;
@@ -80,6 +146,7 @@ const CalendarScreen = ({ navigation }) => {
       isTab
     >
       <ListBody
+        ref={scrollRef}
         data={month.timeline}
         initialNumToRender={3}
         windowSize={2}
@@ -91,7 +158,7 @@ const CalendarScreen = ({ navigation }) => {
             <EventRow
               description={describeEvent(catalog, event)}
               date={startDate}
-              onPress={() => openEvent(event.id)}
+              onPress={() => openScreen('EventDetail', { eventId: event.id })}
             />
           </Card>
         )}
@@ -100,36 +167,68 @@ const CalendarScreen = ({ navigation }) => {
         }
         ListFooterComponent={<CatalogNote status={catalogStatus} />}
       >
-        <SelectField
-          label="Park"
-          value={filter.value}
-          options={filters}
-          onChange={setChosenFilter}
-        />
+        <FieldRow>
+          <SelectField
+            label="Park"
+            value={filter.value}
+            options={filters}
+            onChange={setChosenFilter}
+          />
+          {isHousehold(context) && (
+            <SelectField
+              label="Person"
+              value={holderId}
+              options={[
+                { value: '', label: 'Everyone' },
+                ...listHolderOptions(holders),
+              ]}
+              onChange={setChosenHolderId}
+            />
+          )}
+        </FieldRow>
         <MonthCard
           monthStart={monthStart}
-          days={month.days}
-          today={today}
-          onSelectDate={selectDate}
+          days={month.cells}
+          blockoutTags={month.blockoutTags}
+          onSelectDate={setSelectedDate}
           onMonthChange={setChosenMonth}
         />
-        {month.unpublishedPassNames.length > 0 && (
+        {month.unpublishedHolders.length > 0 && (
           <Notice
-            message={`Blockouts not published yet for ${formatList(month.unpublishedPassNames)}, so a day with no mark may still be blocked.`}
+            message={`Blockouts not published yet for ${unpublishedNames || 'your pass'}, so a day with no mark may still be blocked.`}
           />
         )}
+        <PillButton
+          label="Find a day"
+          icon="search"
+          onPress={() => openScreen('FindDay')}
+        />
+        {plannedVisitCards
+          .filter(
+            ({ description }) =>
+              getMonthStart(description.plannedVisit.date) === monthStart,
+          )
+          .map(card => (
+            <PlannedVisitCard
+              key={card.description.plannedVisit.id}
+              {...card}
+            />
+          ))}
         <SectionTitle title="Events" detail={formatMonth(monthStart)} />
       </ListBody>
       {selectedDate && (
         <DayDialog
           date={selectedDate}
-          days={filter.parkIds.map(parkId =>
-            describeParkDay(context, catalog.parks[parkId], selectedDate),
+          groups={groupRowsByResort(catalog, parkIds.map(describeSelectedDay))}
+          events={listEventsOnDate(catalog, parkIds, selectedDate).map(event =>
+            describeEvent(catalog, event),
           )}
-          events={listEventsOnDate(catalog, filter.parkIds, selectedDate).map(
-            event => describeEvent(catalog, event),
-          )}
-          onOpenEvent={openEvent}
+          planLabel={selectedPlan ? 'Edit plan' : 'Plan this day'}
+          onPlan={
+            (selectedPlan || (holders.length > 0 && selectedDate >= today)) &&
+            planSelectedDate
+          }
+          onOpenEvent={eventId => openScreen('EventDetail', { eventId })}
           onClose={() => setSelectedDate(null)}
         />
       )}

@@ -4,6 +4,7 @@ import CatalogNote from '../components/catalog/CatalogNote';
 import AppText from '../components/common/AppText';
 import BadgeList from '../components/common/BadgeList';
 import Card from '../components/common/Card';
+import EmptyState from '../components/common/EmptyState';
 import ListCard from '../components/common/ListCard';
 import ListRow from '../components/common/ListRow';
 import PillButton from '../components/common/PillButton';
@@ -15,15 +16,18 @@ import {
   listActiveRecords,
   resolveActiveRecords,
 } from '../services/catalog/catalogService';
-import { describeEvent, listEventMonths } from '../services/parks/eventService';
+import {
+  describeEvent,
+  listEventMonths,
+} from '../services/parks/eventPresenter';
 import { listPasses } from '../services/records/ledgerService';
-import { selectContext } from '../store/selectors';
+import { selectViewContext } from '../store/contexts';
 import { colors, eventKindStyles } from '../theme';
 import { formatHours } from '../utils/dateFormats';
 import { formatMoney } from '../utils/money';
 
 const EventDetailScreen = ({ navigation, route }) => {
-  const { catalog, ledgers } = useSelector(selectContext);
+  const { catalog, ledgers } = useSelector(selectViewContext);
   const catalogStatus = useCatalogStatus();
   const event = catalog.events[route.params.eventId];
   const { season, badges } = describeEvent(catalog, event);
@@ -33,6 +37,20 @@ const EventDetailScreen = ({ navigation, route }) => {
   const sellsPasses = listActiveRecords(catalog.tiers).some(
     tier => tier.eventId === event.id,
   );
+
+  if (event.retired) {
+    return (
+      <ScreenFrame title="Event" onBack={navigation.goBack}>
+        <ScrollBody>
+          <EmptyState
+            icon="close-circle-outline"
+            title={event.name}
+            message="This event has been withdrawn."
+          />
+        </ScrollBody>
+      </ScreenFrame>
+    );
+  }
 
   return (
     <ScreenFrame title="Event" onBack={navigation.goBack}>
@@ -94,9 +112,11 @@ const EventDetailScreen = ({ navigation, route }) => {
         </ListCard>
         <SectionTitle title="Dates" />
         {event.provisional && (
+          <AppText>These dates aren’t confirmed, and may move.</AppText>
+        )}
+        {event.partialDates && (
           <AppText>
-            The full schedule isn’t confirmed. These dates may move, and the
-            event may run on others between them.
+            It also runs on other dates between these, which aren’t known yet.
           </AppText>
         )}
         <ListCard>

@@ -2,29 +2,46 @@ import { useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../components/common/AppText';
+import { getBodyScrollProps } from '../components/common/bodyScrollProps';
 import ConfirmDialog from '../components/common/ConfirmDialog';
 import EmptyState from '../components/common/EmptyState';
+import FieldRow from '../components/common/FieldRow';
 import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import SectionTitle from '../components/common/SectionTitle';
 import SelectField from '../components/common/SelectField';
+import TextField from '../components/common/TextField';
 import HistoryRow from '../components/visits/HistoryRow';
-import { useEntryDeletion } from '../hooks/useEntryDeletion';
-import { compareCreationTimes } from '../services/passes/subscriptionService';
-import { createPassOption } from '../services/payback/paybackPresenter';
+import { useActivityDeletion } from '../hooks/useActivityDeletion';
+import { useStableCallback } from '../hooks/useStableCallback';
+import { useTabScrollRef } from '../hooks/useTabScrollRef';
+import { isHousehold } from '../services/passes/holderService';
+import { listHolderOptions } from '../services/passes/passPresenter';
+import { listVisitedParkIds } from '../services/records/activityService';
 import { listPasses } from '../services/records/ledgerService';
+import { countLoggedRecords } from '../services/records/limitService';
 import {
-  describeEntry,
-  isRedemption,
-  listHistorySections,
+  describeActivities,
+  getActivityRoute,
+} from '../services/visits/historyPresenter';
+import {
+  filterHistoryItems,
+  groupItemsByMonth,
+  listHistoryItems,
 } from '../services/visits/historyService';
-import { findOwningNight } from '../services/visits/visitService';
-import { selectContext } from '../store/selectors';
+import { createParkOption } from '../services/visits/visitPresenter';
+import { selectViewContext } from '../store/contexts';
 import { layout, spacing } from '../theme';
+import {
+  findById,
+  listUnique,
+  memoizeByObject,
+  sortBy,
+  sumBy,
+} from '../utils/collections';
 import { formatMonth } from '../utils/dateFormats';
 import { formatMoney } from '../utils/money';
-
-const ALL_PASSES_OPTION = { value: '', label: 'All passes' };
+import { formatCount } from '../utils/text';
 
 const renderSectionHeader = ({ section }) => (
   <View style={styles.sectionHeader}>
@@ -35,80 +52,138 @@ const renderSectionHeader = ({ section }) => (
   </View>
 );
 
-const HistoryScreen = ({ navigation }) => {
-  const context = useSelector(selectContext);
-  const deletion = useEntryDeletion();
-  const [filterPassId, setFilterPassId] = useState('');
-  const { ledgers } = context;
-  const filterLedger = ledgers[filterPassId];
+const HistoryScreen = ({ navigation, route }) => {
+  const context = useSelector(selectViewContext);
+  const deletion = useActivityDeletion();
+  const scrollRef = useTabScrollRef();
+  const [query, setQuery] = useState('');
+  const [chosenParkId, setChosenParkId] = useState('');
+  const { catalog, ledgers, holders } = context;
+  const holderId = findById(holders, route.params?.holderId)?.id ?? '';
+
+  const { allItems, visitedParkIds } = useMemo(() => {
+    const ledgerList = listPasses(ledgers)
+      .filter(pass => !holderId || pass.holderId === holderId)
+      .map(pass => ledgers[pass.id]);
+    return {
+      allItems: listHistoryItems(ledgerList),
+      visitedParkIds: listUnique(
+        ledgerList.flatMap(({ visits }) => listVisitedParkIds(visits)),
+      ),
+    };
+  }, [ledgers, holderId]);
+  const parkId = visitedParkIds.includes(chosenParkId) ? chosenParkId : '';
   const sections = useMemo(
     () =>
-      listHistorySections(
-        filterLedger ? [filterLedger] : Object.values(ledgers),
+      groupItemsByMonth(
+        filterHistoryItems(context, allItems, { query, parkId }),
       ),
-    [ledgers, filterLedger],
+    [context, allItems, query, parkId],
   );
-  const passOptions = listPasses(ledgers)
-    .sort(compareCreationTimes)
-    .map(createPassOption);
+  const hasHistory = Object.values(ledgers).some(
+    ledger => countLoggedRecords(ledger) > 0,
+  );
 
-  const openEntry = entry => {
-    const { passId, id } = entry;
-    const night = findOwningNight(ledgers[passId], id);
-    if (night) {
-      navigation.navigate('NightDetail', { passId, nightId: night.id });
-    } else if (isRedemption(entry)) {
-      navigation.navigate('LogPerkUse', { passId, redemptionId: id });
-    } else {
-      navigation.navigate('LogVisit', { passId, visitId: id });
-    }
-  };
+  const openItem = useStableCallback(item =>
+    navigation.navigate(...getActivityRoute(ledgers, item.activities[0])),
+  );
+  const deleteItem = useStableCallback(item =>
+    deletion.requestDelete(item.activities[0]),
+  );
+  const describeItem = useMemo(
+    () => memoizeByObject(item => describeActivities(context, item.activities)),
+    [context],
+  );
+
+  const filters = (
+    <View style={layout.stack}>
+      <TextField
+        label="Search"
+        placeholder="A note, park or perk"
+        inputMode="search"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        maxLength={100}
+        value={query}
+        onChange={setQuery}
+      />
+      <FieldRow>
+        {isHousehold(context) && (
+          <SelectField
+            label="Person"
+            value={holderId}
+            options={[
+              { value: '', label: 'Everyone' },
+              ...listHolderOptions(holders),
+            ]}
+            onChange={id => navigation.setParams({ holderId: id })}
+          />
+        )}
+        {visitedParkIds.length > 1 && (
+          <SelectField
+            label="Park"
+            value={parkId}
+            options={[
+              { value: '', label: 'All parks' },
+              ...sortBy(
+                visitedParkIds.map(id => createParkOption(catalog, id)),
+                option => option.label,
+              ),
+            ]}
+            onChange={setChosenParkId}
+          />
+        )}
+      </FieldRow>
+      <AppText variant="label" aria-live="polite">
+        {`${formatCount(
+          sumBy(sections, ({ data }) => data.length),
+          'entry',
+          'entries',
+        )} · ${formatMoney(sumBy(sections, ({ totalCents }) => totalCents))} in all`}
+      </AppText>
+    </View>
+  );
+
+  const emptyState = hasHistory ? (
+    <EmptyState
+      icon="search-outline"
+      title="Nothing matches"
+      message="Try fewer words, or another person or park."
+    />
+  ) : (
+    <EmptyState
+      icon="time-outline"
+      title="Nothing logged yet"
+      message="Your visits and perk uses appear here, each with what it saved you."
+    >
+      <PillButton
+        label="Go to your passes"
+        onPress={() => navigation.navigate('Home')}
+      />
+    </EmptyState>
+  );
 
   return (
     <ScreenFrame title="History" isTab>
       <SectionList
+        ref={scrollRef}
+        {...getBodyScrollProps({})}
         sections={sections}
-        initialNumToRender={12}
+        initialNumToRender={10}
         windowSize={5}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={[layout.column, styles.content]}
         renderSectionHeader={renderSectionHeader}
         renderItem={({ item }) => (
           <HistoryRow
-            entry={describeEntry(context, item)}
-            onOpen={() => openEntry(item)}
-            onDelete={() => deletion.requestDelete(item)}
+            item={item}
+            row={describeItem(item)}
+            onOpen={openItem}
+            onDelete={deleteItem}
           />
         )}
-        ListHeaderComponent={
-          <View style={layout.stack}>
-            {passOptions.length > 1 && (
-              <SelectField
-                label="Pass"
-                value={filterLedger ? filterPassId : ''}
-                options={[ALL_PASSES_OPTION, ...passOptions]}
-                onChange={setFilterPassId}
-              />
-            )}
-            {sections.length > 0 && (
-              <AppText variant="caption">
-                Tap an entry to edit or delete it, or swipe it left to delete.
-              </AppText>
-            )}
-          </View>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="time-outline"
-            title="Nothing logged yet"
-            message="Your visits and perk uses appear here, each with what it saved you."
-          >
-            <PillButton
-              label="Go to your passes"
-              onPress={() => navigation.navigate('Home')}
-            />
-          </EmptyState>
-        }
+        ListHeaderComponent={hasHistory ? filters : null}
+        ListEmptyComponent={emptyState}
       />
       {deletion.prompt && <ConfirmDialog {...deletion.prompt} />}
     </ScreenFrame>

@@ -1,92 +1,160 @@
+import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
+import PromptCard from '../components/backup/PromptCard';
 import CatalogNote from '../components/catalog/CatalogNote';
 import AppText from '../components/common/AppText';
 import BadgeList from '../components/common/BadgeList';
 import ButtonRow from '../components/common/ButtonRow';
-import Card from '../components/common/Card';
 import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
 import Illustration from '../components/common/Illustration';
 import ListBody from '../components/common/ListBody';
+import ListCard from '../components/common/ListCard';
 import ListRow from '../components/common/ListRow';
 import Notice from '../components/common/Notice';
 import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import DayStrip from '../components/parks/DayStrip';
+import CompactPassCard from '../components/payback/CompactPassCard';
+import HouseholdCard from '../components/payback/HouseholdCard';
 import PassCard from '../components/payback/PassCard';
 import TotalPill from '../components/payback/TotalPill';
+import PlannedVisitCard from '../components/visits/PlannedVisitCard';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import { useFileActions } from '../hooks/useFileActions';
+import { useHomePrompt } from '../hooks/useHomePrompt';
 import { useLogButton } from '../hooks/useLogButton';
-import { listBlockoutBadges } from '../services/parks/admissionService';
-import { getCrowdBadge } from '../services/parks/parkDayService';
+import { usePlannedVisitCards } from '../hooks/usePlannedVisitCards';
+import { useTabScrollRef } from '../hooks/useTabScrollRef';
+import { listBlockoutBadges } from '../services/parks/admissionPresenter';
+import { describePassAttention } from '../services/passes/passPresenter';
 import {
   canAddPass,
   getLockReason,
 } from '../services/passes/subscriptionService';
 import { isRenewalDue } from '../services/passes/termService';
-import { isWithinTerm } from '../services/records/ledgerService';
+import { listOnDate, sumSavings } from '../services/records/activityService';
+import { isWithinTerm } from '../services/records/termRuleService';
 import {
+  describeActivities,
+  getActivityRoute,
+} from '../services/visits/historyPresenter';
+import { listHouseholdLogPasses } from '../services/visits/partyService';
+import { selectViewContext } from '../store/contexts';
+import {
+  selectHeldParksToday,
   selectTomorrowOnceClosed,
-  selectUserParksToday,
 } from '../store/parkSelectors';
 import {
   selectCurrentSummaries,
-  selectPastPasses,
-  selectPerkExpiries,
+  selectNextPerkExpiry,
+  selectPastTerms,
 } from '../store/passSelectors';
-import { selectContext, selectNow } from '../store/selectors';
 import { statusColors } from '../theme';
 import { sumBy } from '../utils/collections';
 import { formatMoney } from '../utils/money';
-import { formatCount } from '../utils/text';
+import { formatCount, joinDetails } from '../utils/text';
+
+const MIN_COMPACT_PASS_COUNT = 3;
 
 const HomeScreen = ({ navigation }) => {
-  const context = useSelector(selectContext);
-  const now = useSelector(selectNow);
+  const context = useSelector(selectViewContext);
   const summaries = useSelector(selectCurrentSummaries);
-  const pastPassCount = useSelector(selectPastPasses).length;
-  const [nextPerkExpiry] = useSelector(selectPerkExpiries);
-  const parksToday = useSelector(selectUserParksToday);
+  const pastPassCount = useSelector(selectPastTerms).length;
+  const nextPerkExpiry = useSelector(selectNextPerkExpiry);
+  const parksToday = useSelector(selectHeldParksToday);
   const parksTomorrow = useSelector(selectTomorrowOnceClosed);
   const catalogStatus = useCatalogStatus();
   const getLogButton = useLogButton();
+  const homePrompt = useHomePrompt();
+  const [nextPlannedVisit] = usePlannedVisitCards(1);
   const { restoreBackup } = useFileActions();
+  const scrollRef = useTabScrollRef();
 
+  const { ledgers, today } = context;
+  const isCompact = summaries.length >= MIN_COMPACT_PASS_COUNT;
   const totalCents = sumBy(summaries, ({ payback }) => payback.recoveredCents);
-  const totalPriceCents = sumBy(summaries, ({ pass }) => pass.pricePaid);
 
-  const openPass = passId => navigation.navigate('PassDetail', { passId });
-  const openPark = parkId => navigation.navigate('ParkDetail', { parkId });
+  const openPass = useCallback(
+    passId => navigation.navigate('PassDetail', { passId }),
+    [navigation],
+  );
+  const openPark = useCallback(
+    parkId => navigation.navigate('ParkDetail', { parkId }),
+    [navigation],
+  );
+  const openDayFinder = useCallback(
+    () => navigation.navigate('FindDay'),
+    [navigation],
+  );
   const addPass = () =>
     navigation.navigate(canAddPass(context) ? 'PassForm' : 'Paywall');
+
+  const renderLoggedToday = passes => {
+    const visits = passes
+      .filter(pass => pass.kind === 'annual')
+      .flatMap(pass => listOnDate(ledgers[pass.id].visits, today));
+    return (
+      visits.length > 0 && (
+        <ListRow
+          icon="checkmark-circle"
+          title="Today is logged"
+          detail={joinDetails([
+            describeActivities(context, visits).title,
+            formatMoney(sumSavings(visits)),
+          ])}
+          onPress={() =>
+            navigation.navigate(...getActivityRoute(ledgers, visits[0]))
+          }
+        />
+      )
+    );
+  };
 
   const renderActions = pass => {
     const lockReason = getLockReason(context, pass);
     if (lockReason) {
       return <AppText variant="caption">{lockReason}</AppText>;
     }
+    const openRenewal = renewal =>
+      navigation.navigate('PassForm', { passId: pass.id, renewal });
     return (
-      <ButtonRow>
-        {(pass.kind === 'event' || isWithinTerm(pass, context.today)) && (
+      <>
+        {renderLoggedToday([pass])}
+        {(pass.kind === 'event' || isWithinTerm(pass, today)) && (
           <PillButton {...getLogButton(pass)} />
         )}
-        {isRenewalDue(context.ledgers, pass, context.today) && (
-          <PillButton
-            label="Renew"
-            icon="refresh"
-            variant="secondary"
-            onPress={() =>
-              navigation.navigate('PassForm', {
-                passId: pass.id,
-                isRenewal: true,
-              })
-            }
-          />
+        {isRenewalDue(ledgers, pass, today) && (
+          <ButtonRow>
+            <PillButton
+              label="Renew"
+              variant="secondary"
+              onPress={() => openRenewal('annual')}
+            />
+            <PillButton
+              label="Continue monthly"
+              variant="secondary"
+              onPress={() => openRenewal('monthly')}
+            />
+          </ButtonRow>
         )}
-      </ButtonRow>
+      </>
     );
   };
+
+  const renderPass = ({ item: summary }) =>
+    isCompact ? (
+      <CompactPassCard
+        summary={summary}
+        statusLabel={describePassAttention(context, summary.pass)}
+        onOpen={openPass}
+      />
+    ) : (
+      <PassCard summary={summary} onOpen={() => openPass(summary.pass.id)}>
+        <BadgeList badges={listBlockoutBadges(context, summary.pass)} />
+        {renderActions(summary.pass)}
+      </PassCard>
+    );
 
   const headerActions = (
     <>
@@ -120,52 +188,54 @@ const HomeScreen = ({ navigation }) => {
 
   const footer = (
     <>
-      {nextPerkExpiry && (
-        <Card>
-          <ListRow
-            icon="hourglass-outline"
-            iconColor={statusColors.warning.onDark}
-            title={nextPerkExpiry.title}
-            detail={nextPerkExpiry.detail}
-            onPress={() => openPass(nextPerkExpiry.passId)}
-          />
-        </Card>
-      )}
-      {summaries.length > 0 && (
-        <PillButton
-          label="Add pass"
-          icon="add"
-          variant="secondary"
-          onPress={addPass}
-        />
-      )}
+      {nextPlannedVisit && <PlannedVisitCard {...nextPlannedVisit} />}
       {parksToday.length > 0 && (
         <>
           <DayStrip
             title="Today"
-            days={parksToday}
-            getCrowdBadge={parkDay => getCrowdBadge(parkDay, now)}
+            groups={parksToday}
+            onFindDay={openDayFinder}
             onOpenPark={openPark}
           />
           {parksTomorrow && (
             <DayStrip
               title="Tomorrow"
-              days={parksTomorrow}
+              groups={parksTomorrow}
               onOpenPark={openPark}
             />
           )}
+
           <CatalogNote status={catalogStatus} />
         </>
       )}
-      {pastPassCount > 0 && (
-        <Card>
-          <ListRow
-            icon="archive-outline"
-            title="Past passes"
-            detail={formatCount(pastPassCount, 'finished term')}
-            onPress={() => navigation.navigate('PastPasses')}
-          />
-        </Card>
+      {summaries.length > 0 && homePrompt && <PromptCard {...homePrompt} />}
+      {summaries.length + pastPassCount > 0 && (
+        <ListCard>
+          {nextPerkExpiry && (
+            <ListRow
+              icon="hourglass-outline"
+              iconColor={statusColors.warning.onDark}
+              title={nextPerkExpiry.title}
+              detail={nextPerkExpiry.detail}
+              onPress={() => openPass(nextPerkExpiry.passId)}
+            />
+          )}
+          {summaries.length > 0 && (
+            <ListRow
+              icon="add-circle-outline"
+              title="Add pass"
+              onPress={addPass}
+            />
+          )}
+          {pastPassCount > 0 && (
+            <ListRow
+              icon="archive-outline"
+              title="Past passes"
+              detail={formatCount(pastPassCount, 'finished term')}
+              onPress={() => navigation.navigate('PastPasses')}
+            />
+          )}
+        </ListCard>
       )}
     </>
   );
@@ -173,17 +243,13 @@ const HomeScreen = ({ navigation }) => {
   return (
     <ScreenFrame title="Gateworth" headerActions={headerActions} isTab>
       <ListBody
+        ref={scrollRef}
         data={summaries}
         keyExtractor={({ pass }) => pass.id}
-        initialNumToRender={2}
+        initialNumToRender={6}
         isRefreshing={catalogStatus.isPulling}
         onRefresh={catalogStatus.refresh}
-        renderItem={({ item: summary }) => (
-          <PassCard summary={summary} onOpen={() => openPass(summary.pass.id)}>
-            <BadgeList badges={listBlockoutBadges(context, summary.pass)} />
-            {renderActions(summary.pass)}
-          </PassCard>
-        )}
+        renderItem={renderPass}
         ListEmptyComponent={emptyState}
         ListFooterComponent={footer}
       >
@@ -194,8 +260,20 @@ const HomeScreen = ({ navigation }) => {
             action={{ label: 'Retry', onPress: catalogStatus.refresh }}
           />
         )}
-        {summaries.length > 1 && (
-          <AppText variant="label">{`${summaries.length} passes: ${formatMoney(totalCents)} recovered, ${formatMoney(totalPriceCents)} paid`}</AppText>
+        {summaries.length === 0 && homePrompt && <PromptCard {...homePrompt} />}
+        {isCompact && (
+          <HouseholdCard
+            recoveredCents={totalCents}
+            priceCents={sumBy(summaries, ({ payback }) => payback.priceCents)}
+            passCount={summaries.length}
+          >
+            {renderLoggedToday(summaries.map(({ pass }) => pass))}
+            <ButtonRow>
+              {listHouseholdLogPasses(context).map(pass => (
+                <PillButton key={pass.id} {...getLogButton(pass)} />
+              ))}
+            </ButtonRow>
+          </HouseholdCard>
         )}
       </ListBody>
     </ScreenFrame>

@@ -12,24 +12,21 @@ import ScreenFrame from '../components/common/ScreenFrame';
 import SectionTitle from '../components/common/SectionTitle';
 import SelectField from '../components/common/SelectField';
 import ColumnMapper from '../components/spreadsheets/ColumnMapper';
-import EntryRow from '../components/visits/EntryRow';
+import ActivityRow from '../components/visits/ActivityRow';
 import { useFileCommit } from '../hooks/useFileCommit';
 import { useImportPreview } from '../hooks/useImportPreview';
 import { usePickedFile } from '../hooks/usePickedFile';
+import { formatPassTitle } from '../services/passes/passPresenter';
 import { listWritablePasses } from '../services/passes/subscriptionService';
-import { createPassOption } from '../services/payback/paybackPresenter';
+import { sumSavings } from '../services/records/activityService';
 import {
   listColumnOptions,
   SPREADSHEET_COLUMNS,
 } from '../services/spreadsheets/spreadsheetService';
-import {
-  describeEntry,
-  getEntrySaving,
-} from '../services/visits/historyService';
-import { selectContext } from '../store/selectors';
+import { describeActivities } from '../services/visits/historyPresenter';
+import { selectViewContext } from '../store/contexts';
 import { commitImport } from '../store/spreadsheetThunks';
 import { colors, statusColors } from '../theme';
-import { sumBy } from '../utils/collections';
 import { formatLongDate } from '../utils/dateFormats';
 import { formatMoney, groupDigits } from '../utils/money';
 import { formatCount } from '../utils/text';
@@ -44,12 +41,12 @@ const listSectionItems = (title, items) =>
 
 const ImportVisitsScreen = ({ navigation }) => {
   const sheet = usePickedFile();
-  const context = useSelector(selectContext);
+  const context = useSelector(selectViewContext);
   const { isSaving, commitFile } = useFileCommit();
   const passOptions = listWritablePasses(context)
     .filter(pass => !pass.renewedFromId)
     .sort((first, second) => first.kind.localeCompare(second.kind))
-    .map(createPassOption);
+    .map(pass => ({ value: pass.id, label: formatPassTitle(context, pass) }));
   const [columnIndexes, setColumnIndexes] = useState(sheet.columnIndexes);
   const [preferredPassId, setPreferredPassId] = useState(passOptions[0]?.value);
   const { progress, preview, failure } = useImportPreview(
@@ -89,11 +86,11 @@ const ImportVisitsScreen = ({ navigation }) => {
         </Card>
       );
     }
-    const entry = describeEntry(context, item);
+    const entry = describeActivities(context, [item]);
     return (
       <Card>
-        <EntryRow
-          entry={{
+        <ActivityRow
+          row={{
             ...entry,
             detail: `${formatLongDate(entry.date)}\n${entry.detail}`,
           }}
@@ -133,7 +130,7 @@ const ImportVisitsScreen = ({ navigation }) => {
                 },
                 {
                   label: 'Total saving',
-                  value: formatMoney(sumBy(entries, getEntrySaving)),
+                  value: formatMoney(sumSavings(entries)),
                 },
               ]}
             />

@@ -1,12 +1,16 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import ConfirmDialog from '../components/common/ConfirmDialog';
 import EmptyState from '../components/common/EmptyState';
+import LinkButton from '../components/common/LinkButton';
 import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
 import { useAction } from '../hooks/useAction';
-import { shareRawData } from '../store/backupThunks';
-import { eraseAllData, loadStore } from '../store/storageThunks';
+import { exportRawData, recoverFromDeviceBackup } from '../store/backupThunks';
+import { saveTextFile, shareTextFile } from '../store/fileThunks';
+import { selectHasFoundDeviceBackup } from '../store/selectors';
+import { eraseStoredRecords, loadStore } from '../store/storageThunks';
 
 const EXPLANATIONS = {
   unreadable: {
@@ -23,14 +27,43 @@ const EXPLANATIONS = {
   },
 };
 
+const START_OVER_REQUEST = {
+  title: 'Erase and start over?',
+  message:
+    'Check that the raw data file arrived. Restore backup can then bring back everything in it that isn’t damaged.',
+  confirmLabel: 'Erase',
+  createThunk: eraseStoredRecords,
+};
+
+const RESTORE_REQUEST = {
+  title: 'Restore from the phone’s backup?',
+  message:
+    'The copy replaces the data that couldn’t be opened. To keep that too, save the raw data first.',
+  confirmLabel: 'Restore',
+  createThunk: recoverFromDeviceBackup,
+};
+
 const LoadFailureScreen = ({ loadStatus }) => {
   const runAction = useAction();
-  const [hasSavedRawData, setHasSavedRawData] = useState(false);
-  const [isConfirmingErase, setIsConfirmingErase] = useState(false);
+  const hasDeviceBackup = useSelector(selectHasFoundDeviceBackup);
+  const [hasRawData, setHasRawData] = useState(false);
+  const [request, setRequest] = useState(null);
+  const isUnreadable = loadStatus === 'unreadable';
 
-  const confirmErase = () => {
-    setIsConfirmingErase(false);
-    runAction(eraseAllData());
+  const saveRawData = () =>
+    runAction(
+      exportRawData(saveTextFile),
+      isSaved => isSaved && setHasRawData(true),
+    );
+  const sendRawData = () =>
+    runAction(
+      exportRawData(shareTextFile),
+      outcome => outcome !== 'cancelled' && setHasRawData(true),
+    );
+
+  const confirmRequest = () => {
+    setRequest(null);
+    runAction(request.createThunk());
   };
 
   return (
@@ -38,27 +71,37 @@ const LoadFailureScreen = ({ loadStatus }) => {
       <ScrollBody>
         <EmptyState {...EXPLANATIONS[loadStatus]}>
           <PillButton label="Retry" onPress={() => runAction(loadStore())} />
+          {hasDeviceBackup && isUnreadable && (
+            <PillButton
+              label="Restore my passes"
+              variant="secondary"
+              onPress={() => setRequest(RESTORE_REQUEST)}
+            />
+          )}
           <PillButton
             label="Save raw data"
             variant="secondary"
-            onPress={() => runAction(shareRawData(), setHasSavedRawData)}
+            onPress={saveRawData}
           />
-          {hasSavedRawData && loadStatus === 'unreadable' && (
+          <LinkButton
+            label="Send raw data to another app"
+            isCentered
+            onPress={sendRawData}
+          />
+          {hasRawData && isUnreadable && (
             <PillButton
               label="Start over"
               variant="danger"
-              onPress={() => setIsConfirmingErase(true)}
+              onPress={() => setRequest(START_OVER_REQUEST)}
             />
           )}
         </EmptyState>
       </ScrollBody>
-      {isConfirmingErase && (
+      {request && (
         <ConfirmDialog
-          title="Erase and start over?"
-          message="Check that the raw data file arrived. Restore backup can then bring back every pass in it that isn’t damaged."
-          confirmLabel="Erase"
-          onConfirm={confirmErase}
-          onCancel={() => setIsConfirmingErase(false)}
+          {...request}
+          onConfirm={confirmRequest}
+          onCancel={() => setRequest(null)}
         />
       )}
     </ScreenFrame>

@@ -1,63 +1,212 @@
-import AppText from '../components/common/AppText';
-import CheckboxGroup from '../components/common/CheckboxGroup';
+import { useState } from 'react';
+import ParkField from '../components/catalog/ParkField';
 import CheckboxRow from '../components/common/CheckboxRow';
+import ChipField from '../components/common/ChipField';
+import ChipGroup from '../components/common/ChipGroup';
+import ConfirmDialog from '../components/common/ConfirmDialog';
 import DateField from '../components/common/DateField';
+import Disclosure from '../components/common/Disclosure';
 import MoneyField from '../components/common/MoneyField';
 import Notice from '../components/common/Notice';
+import PillButton from '../components/common/PillButton';
 import TextField from '../components/common/TextField';
-import EntryFormFrame from '../components/visits/EntryFormFrame';
-import { useEntryDateField } from '../hooks/useEntryDateField';
-import { useEntryDeletion } from '../hooks/useEntryDeletion';
-import { usePassContext } from '../hooks/usePassContext';
+import ActivityFormFrame from '../components/visits/ActivityFormFrame';
+import DayTotal from '../components/visits/DayTotal';
+import EntrySavingField from '../components/visits/EntrySavingField';
+import MemberFields from '../components/visits/MemberFields';
+import { useActivityDateField } from '../hooks/useActivityDateField';
+import { useActivityDeletion } from '../hooks/useActivityDeletion';
+import { usePassLedger } from '../hooks/usePassLedger';
 import { useVisitForm } from '../hooks/useVisitForm';
-import { getPassName } from '../services/records/ledgerService';
+import { getParkNames } from '../services/catalog/catalogService';
+import { getHolderName } from '../services/passes/holderService';
+import { formatPassTitle } from '../services/passes/passPresenter';
+import {
+  getLockReason,
+  isWritable,
+} from '../services/passes/subscriptionService';
+import { listVisitedParkIds } from '../services/records/activityService';
+import { findOwningNight } from '../services/records/ledgerService';
 import { MAX_NOTE_LENGTH } from '../services/records/recordSchemas';
-import { findOwningNight } from '../services/visits/visitService';
-import { findById } from '../utils/collections';
-import { formatLongDate } from '../utils/dateFormats';
+import {
+  getActivityHolderId,
+  listGroupVisits,
+} from '../services/visits/groupService';
+import {
+  formatActivityHolders,
+  getActivityRoute,
+} from '../services/visits/historyPresenter';
+import { listDayDiscounts } from '../services/visits/visitForm';
+import {
+  describeDiscount,
+  describeParty,
+  listBlockoutWarnings,
+  listParkOptions,
+  listResortChoices,
+} from '../services/visits/visitPresenter';
+import { createRecordId } from '../store/contexts';
+import { savePlannedVisit } from '../store/ledgerThunks';
+import { findById, subtractItems } from '../utils/collections';
 import { useToast } from '../utils/useToast';
 
-/** Logs a visit or, with `visitId`, edits one. */
+/** Logs a day or, with `visitId`, edits that visit's group. */
 const LogVisitScreen = ({ navigation, route }) => {
-  const { passId, visitId, date } = route.params;
+  const { passId, visitId, date, visitedParkId } = route.params;
   const showToast = useToast();
-  const dateField = useEntryDateField();
-  const deletion = useEntryDeletion();
-  const context = usePassContext(passId);
-  const savedVisit = findById(context.ledger.visits, visitId);
-  const visitForm = useVisitForm({ ...context, savedVisit }, date);
-  const { form, sameDayVisit, warnings, parkOptions, companionOptions } =
-    visitForm;
+  const dateField = useActivityDateField();
+  const deletion = useActivityDeletion();
+  const { context: liveContext, ledger } = usePassLedger(passId);
+  const savedVisit = findById(ledger.visits, visitId);
+  const groupVisits = savedVisit
+    ? listGroupVisits(liveContext.ledgers, savedVisit)
+    : [];
+  const writableVisits = groupVisits.filter(visit =>
+    isWritable(liveContext, visit.passId),
+  );
+  const savedVisits = writableVisits.length > 0 ? writableVisits : groupVisits;
+  const visitForm = useVisitForm(liveContext, savedVisits, {
+    passId,
+    date,
+    parkIds: [visitedParkId],
+  });
+  const {
+    form,
+    context,
+    values,
+    members,
+    includedMembers,
+    memberFields,
+    sameDayVisit,
+  } = visitForm;
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
-  const leaveAfterSave = visitCount => {
+  const { catalog, ledgers } = context;
+  const leadPass = ledgers[values.passId].pass;
+  const lockReason = getLockReason(context, leadPass);
+  const resortOptions = savedVisit ? [] : listResortChoices(context, leadPass);
+  const warnings = listBlockoutWarnings(context, includedMembers, values.date);
+  const discounts = listDayDiscounts(catalog, includedMembers, values.date);
+  const lockedNames = formatActivityHolders(
+    context,
+    subtractItems(groupVisits, savedVisits),
+  );
+  const removedNightVisits = members
+    .filter(
+      member =>
+        !member.isIncluded &&
+        findOwningNight(ledgers[member.pass.id], member.savedVisit?.id),
+    )
+    .map(member => member.savedVisit);
+
+  const leaveAfterSave = visits => {
     showToast({
       message:
-        visitCount > 1 ? `Visit saved for ${visitCount} passes` : 'Visit saved',
+        visits.length > 1
+          ? `Visit saved for ${visits.length} people`
+          : 'Visit saved',
     });
-    if (savedVisit) {
+    if (!savedVisit) {
+      const leadVisit = visits.find(
+        visit => getActivityHolderId(ledgers, visit) === leadPass.holderId,
+      );
+      navigation.popTo('PassDetail', {
+        passId: (leadVisit ?? visits[0]).passId,
+      });
+    } else if (findById(visits, visitId)?.passId === passId) {
+      // Where the route's visit is gone, TargetGuard goes back instead.
       navigation.goBack();
-    } else {
-      navigation.popTo('PassDetail', { passId });
     }
   };
 
+  const saveVisits = () => {
+    setIsConfirmingRemoval(false);
+    visitForm.saveVisits(leaveAfterSave);
+  };
+
+  const planDay = () =>
+    form.submitThunk({
+      thunk: savePlannedVisit({
+        ...values,
+        id: createRecordId(),
+        hasReservation: false,
+      }),
+      onSaved: () => {
+        showToast({ message: 'Day planned' });
+        navigation.popTo('Tabs', { screen: 'Home' });
+      },
+    });
+
   return (
-    <EntryFormFrame
-      entryName="visit"
-      savedEntry={savedVisit}
-      passName={getPassName(context.pass)}
-      lockReason={context.lockReason}
-      deletion={deletion}
+    <ActivityFormFrame
+      activityName="visit"
+      heading={
+        members.length === 1 &&
+        resortOptions.length < 2 &&
+        formatPassTitle(context, members[0].pass)
+      }
+      lockReason={lockReason}
+      deletePrompt={deletion.prompt}
       form={form}
-      isSaveDisabled={Boolean(context.lockReason)}
-      onSave={() => visitForm.saveVisit(leaveAfterSave)}
+      summary={
+        <DayTotal
+          label={getParkNames(catalog, values.parkIds) || 'This day'}
+          cents={visitForm.totalCents}
+        />
+      }
+      primaryButton={
+        !savedVisit &&
+        values.date > context.today && (
+          <PillButton label="Plan this day" onPress={planDay} />
+        )
+      }
+      isSaveDisabled={Boolean(lockReason)}
+      onSave={
+        removedNightVisits.length > 0
+          ? () => setIsConfirmingRemoval(true)
+          : saveVisits
+      }
+      onDelete={savedVisit && (() => deletion.requestDelete(savedVisit))}
       onBack={navigation.goBack}
       onUpgrade={() => navigation.navigate('Paywall')}
     >
-      {findOwningNight(context.ledger, visitId) ? (
-        <AppText>{formatLongDate(savedVisit.date)}</AppText>
-      ) : (
-        <DateField {...dateField} {...form.getFieldProps('date')} />
+      {lockedNames ? (
+        <Notice
+          message={`Without Pro, this day stays as it is for ${lockedNames}.`}
+        />
+      ) : null}
+      {resortOptions.length > 1 && (
+        <ChipGroup
+          label="Resort"
+          options={resortOptions}
+          value={values.passId}
+          onChange={visitForm.changeLeadPass}
+        />
+      )}
+      <DateField {...dateField} {...form.getFieldProps('date')} />
+      <ParkField
+        label="Parks"
+        options={listParkOptions(
+          catalog,
+          members.map(member => member.pass),
+          values.date,
+          [...listVisitedParkIds(savedVisits), ...values.parkIds],
+        )}
+        {...form.getFieldProps('parkIds')}
+        onChange={visitForm.changeParks}
+      />
+      {(members.length > 1 ||
+        includedMembers.length === 0 ||
+        form.errors.holderIds) && (
+        <ChipField
+          label="Who went"
+          hint={describeParty(context, members, values)}
+          options={members.map(({ pass }) => ({
+            value: pass.holderId,
+            label: getHolderName(context, pass.holderId),
+          }))}
+          {...form.getFieldProps('holderIds')}
+          value={values.holderIds}
+        />
       )}
       {sameDayVisit && (
         <Notice
@@ -65,10 +214,7 @@ const LogVisitScreen = ({ navigation, route }) => {
           action={{
             label: 'Open that visit',
             onPress: () =>
-              navigation.replace('LogVisit', {
-                passId,
-                visitId: sameDayVisit.id,
-              }),
+              navigation.replace(...getActivityRoute(ledgers, sameDayVisit)),
           }}
         />
       )}
@@ -78,37 +224,46 @@ const LogVisitScreen = ({ navigation, route }) => {
           message={`${warnings.join(' ')} You can still save.`}
         />
       )}
-      {parkOptions.length > 0 && (
-        <CheckboxGroup
-          label="Parks"
-          options={parkOptions}
-          {...form.getFieldProps('parkIds')}
-        />
-      )}
-      {companionOptions.length > 0 && (
-        <CheckboxGroup
-          label="Also log this day for"
-          options={companionOptions}
-          {...form.getFieldProps('companionPassIds')}
-          value={visitForm.companionPassIds}
-        />
-      )}
-      <MoneyField
-        label="Entry saving"
-        hint={`What admission would have cost without the pass: about $${visitForm.defaultEntrySaving}.`}
-        {...form.getFieldProps('entrySaving')}
-        value={visitForm.entrySaving}
-      />
       <CheckboxRow
         label="Parking used"
         detail={visitForm.parkingDetail}
-        isChecked={form.values.parkingUsed}
+        isChecked={values.parkingUsed}
         onChange={parkingUsed => form.changeValues({ parkingUsed })}
       />
+      <EntrySavingField
+        label="Entry saving"
+        hint={`What admission would have cost${memberFields.length > 1 ? ' each person' : ''} without a pass.`}
+        {...visitForm.entrySavingField}
+      />
+      {memberFields.length > 1 && (
+        <Disclosure
+          label="Different for one person"
+          isForcedOpen={memberFields.some(
+            ({ entrySaving }) => entrySaving.error,
+          )}
+        >
+          {memberFields.map(fields => (
+            <MemberFields key={fields.name} {...fields} />
+          ))}
+        </Disclosure>
+      )}
+      {discounts.map(discount => (
+        <MoneyField
+          key={discount.kind}
+          placeholder="Optional"
+          {...describeDiscount(discount, values.bills[discount.kind])}
+          value={values.bills[discount.kind] ?? ''}
+          error={form.errors[`bills.${discount.kind}`]}
+          onChange={bill =>
+            form.changeValues({
+              bills: { ...values.bills, [discount.kind]: bill || undefined },
+            })
+          }
+        />
+      ))}
       <MoneyField
         label="Other saving"
         placeholder="0"
-        hint="Discounts on food, merchandise or anything else."
         {...form.getFieldProps('otherSaving')}
       />
       <TextField
@@ -118,7 +273,16 @@ const LogVisitScreen = ({ navigation, route }) => {
         maxLength={MAX_NOTE_LENGTH}
         {...form.getFieldProps('note')}
       />
-    </EntryFormFrame>
+      {isConfirmingRemoval && (
+        <ConfirmDialog
+          title={`Take ${formatActivityHolders(context, removedNightVisits)} off this night?`}
+          message="Their house stamps and ratings for it go too. This can’t be undone."
+          confirmLabel="Take off"
+          onConfirm={saveVisits}
+          onCancel={() => setIsConfirmingRemoval(false)}
+        />
+      )}
+    </ActivityFormFrame>
   );
 };
 

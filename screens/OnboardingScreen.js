@@ -1,16 +1,24 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import Announcement from '../components/common/Announcement';
 import AppText from '../components/common/AppText';
+import Card from '../components/common/Card';
 import Illustration from '../components/common/Illustration';
 import LinkButton from '../components/common/LinkButton';
 import PageDots from '../components/common/PageDots';
 import PillButton from '../components/common/PillButton';
 import ScrollBody from '../components/common/ScrollBody';
+import Snackbar from '../components/common/Snackbar';
+import SwipeArea from '../components/common/SwipeArea';
+import SwitchRow from '../components/common/SwitchRow';
 import { useAction } from '../hooks/useAction';
+import { useFileActions } from '../hooks/useFileActions';
 import { updateSettings } from '../store/commitThunks';
 import { setReminderEnabled } from '../store/permissionThunks';
+import { selectHasFoundDeviceBackup, selectSettings } from '../store/selectors';
 import { colors, layout, spacing } from '../theme';
 
 const PAGES = [
@@ -39,20 +47,38 @@ const PAGES = [
 const OnboardingScreen = () => {
   const runAction = useAction();
   const [pageIndex, setPageIndex] = useState(0);
+  const { restoreDeviceBackup } = useFileActions();
+  const hasDeviceBackup = useSelector(selectHasFoundDeviceBackup);
+  const { notifyOnProperty } = useSelector(selectSettings);
   const { scene, title, text } = PAGES[pageIndex];
+  const isLastPage = pageIndex === PAGES.length - 1;
 
   const finishOnboarding = () =>
     runAction(updateSettings({ hasOnboarded: true }));
 
-  const enableVisitReminders = async () => {
-    await runAction(setReminderEnabled('notifyOnProperty', true));
-    await finishOnboarding();
-  };
+  const turnPage = step =>
+    setPageIndex(Math.min(Math.max(pageIndex + step, 0), PAGES.length - 1));
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || pageIndex === 0) {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          setPageIndex(pageIndex - 1);
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [pageIndex]),
+  );
 
   return (
     <SafeAreaView style={styles.page}>
       <ScrollBody>
-        <View style={styles.story}>
+        <SwipeArea onSwipe={turnPage} style={styles.story}>
           <Illustration scene={scene} />
           <Announcement
             message={title}
@@ -70,21 +96,35 @@ const OnboardingScreen = () => {
           >
             {text}
           </AppText>
-        </View>
+          {isLastPage && (
+            <Card>
+              <SwitchRow
+                icon="location-outline"
+                label="Visit reminders"
+                isOn={notifyOnProperty}
+                onChange={isOn =>
+                  runAction(setReminderEnabled('notifyOnProperty', isOn))
+                }
+              />
+            </Card>
+          )}
+        </SwipeArea>
       </ScrollBody>
+      <Snackbar />
       <View style={[layout.column, styles.controls]}>
         <PageDots pageIndex={pageIndex} pageCount={PAGES.length} />
-        {pageIndex < PAGES.length - 1 ? (
+        {hasDeviceBackup && (
           <PillButton
-            label="Next"
-            onPress={() => setPageIndex(pageIndex + 1)}
-          />
-        ) : (
-          <PillButton
-            label="Turn on visit reminders"
-            onPress={enableVisitReminders}
+            label="Restore my passes"
+            icon="cloud-download-outline"
+            {...restoreDeviceBackup}
           />
         )}
+        <PillButton
+          label={isLastPage ? 'Get started' : 'Next'}
+          variant={hasDeviceBackup ? 'secondary' : 'primary'}
+          onPress={isLastPage ? finishOnboarding : () => turnPage(1)}
+        />
         <LinkButton
           label="Skip"
           color={colors.textSoft}
@@ -97,7 +137,7 @@ const OnboardingScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colors.page },
+  page: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
   story: {
     flexGrow: 1,
     maxWidth: 360,

@@ -1,53 +1,46 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import CatalogNote from '../components/catalog/CatalogNote';
+import ParkGlyph from '../components/catalog/ParkGlyph';
 import AppText from '../components/common/AppText';
-import Badge from '../components/common/Badge';
+import Card from '../components/common/Card';
 import ListCard from '../components/common/ListCard';
+import Notice from '../components/common/Notice';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
 import SectionTitle from '../components/common/SectionTitle';
 import EventRow from '../components/parks/EventRow';
 import ParkDaySummary from '../components/parks/ParkDaySummary';
-import { MAX_DATE } from '../functions/contract/calendarDates';
+import {
+  addDays,
+  listDates,
+  MAX_DATE,
+} from '../functions/contract/calendarDates';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
-import {
-  getAdmission,
-  getAdmissionBadge,
-} from '../services/parks/admissionService';
-import {
-  describeEvent,
-  listEventsInRange,
-} from '../services/parks/eventService';
+import { describeEvent } from '../services/parks/eventPresenter';
+import { listEventsInRange } from '../services/parks/eventService';
 import {
   describeParkDay,
-  getCrowdBadge,
-  listForecastDates,
-} from '../services/parks/parkDayService';
-import { getPassName } from '../services/records/ledgerService';
-import { selectParkContext } from '../store/parkSelectors';
+  describeParkNow,
+} from '../services/parks/parkDayPresenter';
+import { FORECAST_DAY_COUNT } from '../services/parks/parkDayService';
+import { selectContextWithoutVisits } from '../store/passSelectors';
 import { selectNow } from '../store/selectors';
-import { layout } from '../theme';
+import { colors } from '../theme';
 import { formatWeekdayDate } from '../utils/dateFormats';
 
 const UPCOMING_EVENT_COUNT = 3;
-const ALL_ADMITTED_BADGE = {
-  label: 'Good to go',
-  tone: 'success',
-  icon: 'checkmark',
-  isFilled: true,
-};
 
 const ParkDetailScreen = ({ navigation, route }) => {
-  const context = useSelector(selectParkContext);
+  const context = useSelector(selectContextWithoutVisits);
   const now = useSelector(selectNow);
   const catalogStatus = useCatalogStatus();
-  const { catalog, passes, today } = context;
+  const { catalog, today } = context;
   const park = catalog.parks[route.params.parkId];
-  const currentDay = describeParkDay({ ...context, passes: [] }, park, today);
-  const forecast = listForecastDates(today).map(date =>
-    describeParkDay(context, park, date),
-  );
+  const forecast = listDates(
+    addDays(today, 1),
+    addDays(today, FORECAST_DAY_COUNT),
+  ).map(date => describeParkDay(context, park, date));
   const occurrences = listEventsInRange(
     catalog,
     [park.id],
@@ -56,30 +49,36 @@ const ParkDetailScreen = ({ navigation, route }) => {
   ).slice(0, UPCOMING_EVENT_COUNT);
 
   return (
-    <ScreenFrame title={park.name} onBack={navigation.goBack}>
+    <ScreenFrame
+      title={park.name}
+      headerActions={<ParkGlyph park={park} size={40} />}
+      onBack={navigation.goBack}
+    >
       <ScrollBody
         isRefreshing={catalogStatus.isPulling}
         onRefresh={catalogStatus.refresh}
       >
-        <ListCard>
+        {park.retired && (
+          <Notice
+            tone="warning"
+            message="This park is no longer listed, so its hours aren’t kept up to date."
+          />
+        )}
+        <Card color={colors.greenPanel}>
           <ParkDaySummary
             title={`Today, ${formatWeekdayDate(today)}`}
-            titleBadge={getCrowdBadge(currentDay.parkDay, now)}
-            day={currentDay}
+            row={describeParkNow(context, park, now)}
           />
-          {!currentDay.parkDay.closed &&
-            passes.map(pass => (
-              <View key={pass.id} accessible style={layout.tightStack}>
-                <AppText variant="label">{getPassName(pass)}</AppText>
-                <Badge
-                  {...getAdmissionBadge(
-                    getAdmission(catalog, pass, park.id, today),
-                  )}
-                />
-              </View>
-            ))}
+        </Card>
+
+        <SectionTitle title={`Next ${FORECAST_DAY_COUNT} days`} />
+        <ListCard>
+          {forecast.map(row => (
+            <View key={row.date} accessible>
+              <ParkDaySummary title={formatWeekdayDate(row.date)} row={row} />
+            </View>
+          ))}
         </ListCard>
-        <CatalogNote status={catalogStatus} />
 
         <SectionTitle title="Upcoming events" />
         <ListCard>
@@ -97,28 +96,7 @@ const ParkDetailScreen = ({ navigation, route }) => {
             />
           ))}
         </ListCard>
-
-        <SectionTitle title="Next 14 days" />
-        {forecast.some(day => day.admitsAllPasses) && (
-          <AppText variant="caption">
-            “Good to go” marks the days on which all your passes for this park
-            get in.
-          </AppText>
-        )}
-        <ListCard>
-          {forecast.map(day => (
-            <ParkDaySummary
-              key={day.date}
-              title={formatWeekdayDate(day.date)}
-              titleBadge={day.admitsAllPasses && ALL_ADMITTED_BADGE}
-              day={
-                day.admitsAllPasses
-                  ? { ...day, badges: day.earlyCloseBadges }
-                  : day
-              }
-            />
-          ))}
-        </ListCard>
+        <CatalogNote status={catalogStatus} />
       </ScrollBody>
     </ScreenFrame>
   );

@@ -1,5 +1,5 @@
-import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
+import CatalogAge from '../components/catalog/CatalogAge';
 import CatalogNote from '../components/catalog/CatalogNote';
 import CatalogPlaceholder from '../components/catalog/CatalogPlaceholder';
 import Card from '../components/common/Card';
@@ -7,48 +7,51 @@ import IconButton from '../components/common/IconButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
 import SectionTitle from '../components/common/SectionTitle';
-import ParkDaySummary from '../components/parks/ParkDaySummary';
+import ParkGroup from '../components/parks/ParkGroup';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
-import { listParks, listResorts } from '../services/catalog/catalogService';
+import { useTabScrollRef } from '../hooks/useTabScrollRef';
+import { listParks } from '../services/catalog/catalogService';
 import {
-  describeParkDay,
-  getCrowdBadge,
-} from '../services/parks/parkDayService';
-import { selectParkContext, selectUserParks } from '../store/parkSelectors';
+  describeParkNow,
+  groupRowsByResort,
+} from '../services/parks/parkDayPresenter';
+import { selectHeldParks, selectHeldParksToday } from '../store/parkSelectors';
+import { selectContextWithoutVisits } from '../store/passSelectors';
 import { selectNow } from '../store/selectors';
+import { subtractItems } from '../utils/collections';
 
 const ParksScreen = ({ navigation }) => {
-  const context = useSelector(selectParkContext);
-  const userParks = useSelector(selectUserParks);
+  const context = useSelector(selectContextWithoutVisits);
+  const heldParks = useSelector(selectHeldParks);
+  const heldGroups = useSelector(selectHeldParksToday);
   const now = useSelector(selectNow);
   const catalogStatus = useCatalogStatus();
-
-  const otherParks = listParks(context.catalog).filter(
-    park => !userParks.includes(park),
+  const scrollRef = useTabScrollRef();
+  const { catalog } = context;
+  const otherGroups = groupRowsByResort(
+    catalog,
+    subtractItems(listParks(catalog), heldParks).map(park =>
+      describeParkNow(context, park, now),
+    ),
   );
-  const groups = [
-    { title: 'Your parks', parks: userParks },
-    ...listResorts(context.catalog).map(resort => ({
-      title: resort.name,
-      parks: otherParks.filter(park => park.resortId === resort.id),
-    })),
-  ].filter(({ parks }) => parks.length > 0);
 
-  const renderPark = park => {
-    const day = describeParkDay(context, park, context.today);
-    return (
-      <Card
-        key={park.id}
-        onPress={() => navigation.navigate('ParkDetail', { parkId: park.id })}
-      >
-        <ParkDaySummary
-          title={park.name}
-          titleBadge={getCrowdBadge(day.parkDay, now)}
-          day={day}
-        />
-      </Card>
+  const renderSection = (title, groups) =>
+    groups.length > 0 && (
+      <>
+        {title && <SectionTitle title={title} />}
+        {groups.map(group => (
+          <Card key={group.resortId}>
+            <ParkGroup
+              group={group}
+              hasTitle
+              onOpenPark={parkId =>
+                navigation.navigate('ParkDetail', { parkId })
+              }
+            />
+          </Card>
+        ))}
+      </>
     );
-  };
 
   return (
     <ScreenFrame
@@ -64,20 +67,18 @@ const ParksScreen = ({ navigation }) => {
       isTab
     >
       <ScrollBody
+        ref={scrollRef}
         isRefreshing={catalogStatus.isPulling}
         onRefresh={catalogStatus.refresh}
       >
         {catalogStatus.hasCatalog ? (
-          <CatalogNote status={catalogStatus} />
+          <CatalogAge status={catalogStatus} />
         ) : (
           <CatalogPlaceholder status={catalogStatus} />
         )}
-        {groups.map(({ title, parks }) => (
-          <Fragment key={title}>
-            <SectionTitle title={title} />
-            {parks.map(renderPark)}
-          </Fragment>
-        ))}
+        {renderSection('Your parks', heldGroups)}
+        {renderSection(heldGroups.length > 0 && 'Other parks', otherGroups)}
+        {catalogStatus.hasCatalog && <CatalogNote />}
       </ScrollBody>
     </ScreenFrame>
   );

@@ -1,11 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import CatalogNote from '../components/catalog/CatalogNote';
 import ButtonRow from '../components/common/ButtonRow';
+import Card from '../components/common/Card';
 import ConfirmDialog from '../components/common/ConfirmDialog';
 import IconButton from '../components/common/IconButton';
-import ListCard from '../components/common/ListCard';
 import ListRow from '../components/common/ListRow';
+import NameDialog from '../components/common/NameDialog';
 import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
@@ -14,54 +16,104 @@ import LockNotice from '../components/passes/LockNotice';
 import PassCard from '../components/payback/PassCard';
 import PaybackSection from '../components/payback/PaybackSection';
 import PerksSection from '../components/perks/PerksSection';
+import RecentActivities from '../components/visits/RecentActivities';
 import { useAction } from '../hooks/useAction';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
-import { usePassContext } from '../hooks/usePassContext';
-import { getEventName } from '../services/catalog/catalogService';
-import { summarizeSeason } from '../services/nights/seasonService';
-import { isRenewable } from '../services/passes/termService';
-import { buildPaybackChart } from '../services/payback/chartService';
-import { listSavingSources } from '../services/payback/paybackService';
-import { listPerkRows } from '../services/perks/perkService';
-import { deletePass, setPerkMuted } from '../store/ledgerThunks';
-import { getPassSummary } from '../store/passSelectors';
+import { useNameSaver } from '../hooks/useNameSaver';
+import { usePassActions } from '../hooks/usePassActions';
+import { usePassLedger } from '../hooks/usePassLedger';
+import { describeSeason } from '../services/nights/nightPresenter';
+import { getSeasonEventId } from '../services/nights/seasonService';
+import { getHolderName } from '../services/passes/holderService';
+import { getMonthlyStopDate } from '../services/passes/passService';
+import { buildPaybackChart } from '../services/payback/chartPresenter';
+import {
+  listSavingSources,
+  summarizePass,
+} from '../services/payback/paybackPresenter';
+import { findPaybackPlannedVisit } from '../services/payback/paybackService';
+import {
+  listEndedOwnPerks,
+  listPerkRows,
+} from '../services/perks/perkPresenter';
+import { MAX_NICKNAME_LENGTH } from '../services/records/recordSchemas';
+import {
+  describeOwnVisit,
+  getActivityRoute,
+} from '../services/visits/historyPresenter';
+import { listVisitsLatestFirst } from '../services/visits/partyService';
+import { shouldOfferPastVisits } from '../services/visits/pastVisitsForm';
+import {
+  deletePass,
+  renameHolder,
+  savePass,
+  setPerkMuted,
+} from '../store/ledgerThunks';
 import { requestNotifications } from '../store/permissionThunks';
 import { selectNotificationPermission } from '../store/selectors';
+import { spacing } from '../theme';
+import { formatDate, formatWeekdayDate } from '../utils/dateFormats';
 import { useToast } from '../utils/useToast';
+
+const LATEST_VISIT_COUNT = 3;
+
+const renderRows = rows =>
+  rows.length > 0 && (
+    <Card style={styles.rows}>
+      {rows.map(row => (
+        <ListRow key={row.title + row.detail} {...row} />
+      ))}
+    </Card>
+  );
 
 const PassDetailScreen = ({ navigation, route }) => {
   const { passId } = route.params;
   const runAction = useAction();
+  const saveName = useNameSaver();
   const showToast = useToast();
   const catalogStatus = useCatalogStatus();
   const notificationPermission = useSelector(selectNotificationPermission);
-  const context = usePassContext(passId);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const { context, ledger, pass, lockReason } = usePassLedger(passId);
+  // 'delete', 'stop', 'rename' or null
+  const [openDialog, setOpenDialog] = useState(null);
+  const actions = usePassActions(passId, {
+    onRename: () => setOpenDialog('rename'),
+    onStopMonthly: () => setOpenDialog('stop'),
+  });
 
-  const { catalog, ledger, pass, lockReason, today } = context;
-  const summary = getPassSummary(context, pass);
+  const { catalog, ledgers, today } = context;
+  const summary = summarizePass(context, ledger);
   const perkRows = listPerkRows(context, ledger);
-  const isEventPass = pass.kind === 'event';
-  const seasonEventId = pass.eventId ?? ledger.nights[0]?.eventId;
+  const paybackPlan = findPaybackPlannedVisit(context, pass, summary.payback);
 
   // A new visit scrolls the ring back into view.
   const scrollRef = useRef(null);
   useEffect(() => {
     scrollRef.current.scrollTo({ y: 0, animated: false });
-  }, [ledger.visits.length]);
+  }, [ledger.visits.length, passId, pass.pricePaid]);
 
   const openScreen = (screenName, params) =>
     navigation.navigate(screenName, { passId, ...params });
   const openPaywall = () => navigation.navigate('Paywall');
-
-  const confirmDelete = () => {
-    setIsConfirmingDelete(false);
-    runAction(deletePass(passId), () => showToast({ message: 'Pass deleted' }));
+  const openEditor = (screenName, params) =>
+    lockReason ? openPaywall() : openScreen(screenName, params);
+  const closeDialog = () => setOpenDialog(null);
+  const confirmDialog = (thunk, message) => {
+    closeDialog();
+    runAction(thunk, () => showToast({ message }));
   };
+
+  const latestItems = listVisitsLatestFirst(ledger.visits)
+    .slice(0, LATEST_VISIT_COUNT)
+    .map(visit => ({
+      key: visit.id,
+      row: describeOwnVisit(context, visit),
+      onOpen: () => navigation.navigate(...getActivityRoute(ledgers, visit)),
+    }));
 
   const footer = (
     <ButtonRow>
-      {isEventPass ? (
+      {pass.kind === 'event' ? (
         <PillButton
           label="Add night"
           variant="halloween"
@@ -97,75 +149,117 @@ const PassDetailScreen = ({ navigation, route }) => {
     >
       <ScrollBody ref={scrollRef}>
         <LockNotice reason={lockReason} onUpgrade={openPaywall} />
-        <PassCard summary={summary} />
-        {seasonEventId && (
+        <PassCard summary={summary}>
+          {paybackPlan && (
+            <ListRow
+              icon="flag-outline"
+              title={`Your planned day on ${formatWeekdayDate(paybackPlan.date)} would pay it back.`}
+            />
+          )}
+        </PassCard>
+        {!lockReason && shouldOfferPastVisits(ledger, today) && (
+          <Card>
+            <ListRow
+              icon="calendar-outline"
+              title="Been already?"
+              detail="Tick the days on a calendar and catch up in a minute."
+            />
+            <PillButton
+              label="Add past visits"
+              variant="secondary"
+              onPress={() => openScreen('PastVisits')}
+            />
+          </Card>
+        )}
+        {getSeasonEventId(ledger) && (
           <ScareSeasonSection
-            eventName={getEventName(catalog, seasonEventId)}
-            season={summarizeSeason(catalog, ledger)}
+            season={describeSeason(context, ledger)}
             onOpenNight={nightId => openScreen('NightDetail', { nightId })}
+            onShare={() => openScreen('ShareCard', { kind: 'season' })}
           />
         )}
         <PaybackSection
           summary={summary}
           chart={buildPaybackChart(summary, today)}
-          sources={listSavingSources(ledger, catalog)}
+          sources={listSavingSources(catalog, ledger)}
         />
-        {(!isEventPass || perkRows.length > 0) && (
-          <>
-            <PerksSection
-              rows={perkRows}
-              onUse={perkId =>
-                lockReason
-                  ? openPaywall()
-                  : openScreen('LogPerkUse', { perkId })
-              }
-              onMutedChange={(perkId, isMuted) =>
-                runAction(setPerkMuted({ passId, perkId, isMuted }))
-              }
-              onEnableReminders={
-                notificationPermission === 'undetermined' &&
-                (() => runAction(requestNotifications()))
-              }
-            />
-            <CatalogNote status={catalogStatus} />
-          </>
+        {pass.kind === 'annual' && latestItems.length > 0 && (
+          <RecentActivities
+            items={latestItems}
+            onOpenAll={() =>
+              navigation.popTo('Tabs', {
+                screen: 'History',
+                params: { holderId: pass.holderId },
+              })
+            }
+          />
         )}
-        {!isEventPass && (
-          <ListCard>
-            <ListRow
-              icon="git-compare-outline"
-              title="Is it worth renewing?"
-              detail="Your visits against every tier and day tickets"
-              onPress={() => openScreen('RenewalAdvice')}
-            />
-            {!lockReason && isRenewable(context.ledgers, pass) && (
-              <ListRow
-                icon="refresh-outline"
-                title="Renew"
-                detail="Start the next term and keep this one"
-                onPress={() => openScreen('PassForm', { isRenewal: true })}
-              />
-            )}
-          </ListCard>
-        )}
+        <PerksSection
+          rows={perkRows}
+          endedOwnPerks={listEndedOwnPerks(pass, today)}
+          onUse={perkId => openEditor('LogPerkUse', { perkId })}
+          onEditOwnPerk={ownPerkId => openEditor('OwnPerk', { ownPerkId })}
+          onMutedChange={(perkId, isMuted) =>
+            runAction(setPerkMuted({ passId, perkId, isMuted }))
+          }
+          onEnableReminders={
+            notificationPermission === 'undetermined' &&
+            (() => runAction(requestNotifications()))
+          }
+        />
+        <CatalogNote status={catalogStatus} />
+        {renderRows(actions.history)}
+        {renderRows(actions.term)}
         <PillButton
           label="Delete pass"
           icon="trash-outline"
           variant="danger"
-          onPress={() => setIsConfirmingDelete(true)}
+          onPress={() => setOpenDialog('delete')}
         />
       </ScrollBody>
-      {isConfirmingDelete && (
+      {openDialog === 'delete' && (
         <ConfirmDialog
           title={`Delete ${summary.name}?`}
           message="Everything logged on this pass goes with it. This can’t be undone."
           confirmLabel="Delete"
-          onConfirm={confirmDelete}
-          onCancel={() => setIsConfirmingDelete(false)}
+          onConfirm={() => confirmDialog(deletePass(passId), 'Pass deleted')}
+          onCancel={closeDialog}
+        />
+      )}
+      {openDialog === 'stop' && (
+        <ConfirmDialog
+          title="Stop counting payments?"
+          message={`This term then ends on ${formatDate(getMonthlyStopDate(pass, today))}. You can change that day in Edit pass. To stop paying, cancel with the resort.`}
+          confirmLabel="Stop"
+          onConfirm={() =>
+            confirmDialog(
+              savePass({
+                id: passId,
+                expiryDate: getMonthlyStopDate(pass, today),
+              }),
+              'Monthly term stopped',
+            )
+          }
+          onCancel={closeDialog}
+        />
+      )}
+      {openDialog === 'rename' && (
+        <NameDialog
+          title="Rename"
+          label="Name"
+          initialText={getHolderName(context, pass.holderId)}
+          maxLength={MAX_NICKNAME_LENGTH}
+          saveLabel="Save name"
+          onSave={name => saveName(renameHolder({ id: pass.holderId, name }))}
+          onClose={closeDialog}
         />
       )}
     </ScreenFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  rows: { gap: spacing.tiny, paddingVertical: spacing.small },
+});
 
 export default PassDetailScreen;

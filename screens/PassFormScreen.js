@@ -1,55 +1,79 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import CheckboxRow from '../components/common/CheckboxRow';
+import ChipField from '../components/common/ChipField';
 import DateField from '../components/common/DateField';
 import FormFrame from '../components/common/FormFrame';
 import MoneyField from '../components/common/MoneyField';
 import Notice from '../components/common/Notice';
 import SelectField from '../components/common/SelectField';
 import TextField from '../components/common/TextField';
+import PriceCalculator from '../components/passes/PriceCalculator';
 import { useAdapters } from '../hooks/useAdapters';
 import { useForm } from '../hooks/useForm';
-import { listTierParks } from '../services/catalog/catalogService';
+import { useFrozenValue } from '../hooks/useFrozenValue';
 import {
+  getParkNames,
+  listTierParks,
+} from '../services/catalog/catalogService';
+import {
+  createPassFormTarget,
   createPassValues,
-  listResortOptions,
-  listTierOptions,
+  NEW_HOLDER_VALUE,
   prefillPassValues,
   readPassForm,
+  suggestHolderName,
 } from '../services/passes/passForm';
+import {
+  listHolderOptions,
+  listResortOptions,
+  listTierOptions,
+} from '../services/passes/passPresenter';
+import {
+  calculatePrice,
+  createCalculatorValues,
+} from '../services/passes/priceForm';
+import { listLatestTerms } from '../services/passes/termService';
+import { mayBeUpgrade } from '../services/passes/upgradeService';
 import { MAX_NICKNAME_LENGTH } from '../services/records/recordSchemas';
-import { createRecordId } from '../store/commitThunks';
+import { createRecordId, selectViewContext } from '../store/contexts';
 import { savePass } from '../store/ledgerThunks';
-import { selectContext, selectHasCatalog } from '../store/selectors';
-import { formatList } from '../utils/text';
+import { selectHasCatalog } from '../store/selectors';
 import { useToast } from '../utils/useToast';
 import CatalogWaitScreen from './CatalogWaitScreen';
 
-const getTitle = ({ passId, isRenewal }) => {
-  if (isRenewal) {
-    return 'Renew pass';
-  }
-  return passId ? 'Edit pass' : 'Add pass';
-};
+const RENEWAL_TITLES = { annual: 'Renew pass', monthly: 'Continue monthly' };
 
-/** Adds a pass or, with `passId`, edits or renews one. */
+const getTitle = ({ passId, renewal }) =>
+  RENEWAL_TITLES[renewal] ?? (passId ? 'Edit pass' : 'Add pass');
+
+/** Adds a pass or, with `passId`, edits one. With `renewal`, 'annual' or 'monthly', it starts the next term. */
 const PassFormScreen = ({ navigation, route: { params = {} } }) => {
   const { DateInput } = useAdapters();
   const showToast = useToast();
   const hasCatalog = useSelector(selectHasCatalog);
-  const baseContext = useSelector(selectContext);
-  const sourcePass = baseContext.ledgers[params.passId]?.pass;
-  const context = {
-    ...baseContext,
-    ...(params.isRenewal
-      ? { previousTerm: sourcePass }
-      : { savedPass: sourcePass }),
-  };
-  const { catalog, isPro, savedPass, previousTerm } = context;
+  const liveContext = useSelector(selectViewContext);
+  const [target] = useState(() => createPassFormTarget(liveContext, params));
+  const { savedPass, previousTerm, isMonthlyTerm } = target;
   const [passId] = useState(() => savedPass?.id ?? createRecordId());
-  const form = useForm(() => createPassValues(context));
-  const values = prefillPassValues(context, form.values);
-  const coveredParks = listTierParks(catalog, values.tierId);
+  const form = useForm(
+    () => createPassValues(liveContext, target, params.tierId),
+    enteredValues => prefillPassValues(liveContext, target, enteredValues),
+  );
+  const { context, values } = useFrozenValue(
+    { context: liveContext, values: form.values },
+    form.isSaving,
+  );
+  const { catalog, holders, isPro } = context;
+  const [calculatorChanges, setCalculatorChanges] = useState(null);
+  const calculatorValues =
+    calculatorChanges ?? createCalculatorValues(values.pricePaid);
+  const coveredParkIds = listTierParks(catalog, values.tierId).map(
+    park => park.id,
+  );
+  const asksForHolder = savedPass
+    ? listLatestTerms(context.ledgers, context.today).length > 1
+    : !previousTerm && holders.length > 0;
 
   const getFieldProps = field => ({
     ...form.getFieldProps(field),
@@ -68,15 +92,29 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
     }
   };
 
+  const changeCalculator = changes => {
+    const nextValues = { ...calculatorValues, ...changes };
+    setCalculatorChanges(nextValues);
+    form.changeValues({
+      pricePaid: calculatePrice(nextValues).price ?? nextValues.priceBeforeTax,
+    });
+  };
+
+  const openUpgrade = () =>
+    form.exitForm(() =>
+      navigation.replace('UpgradePass', { passId, tierId: values.tierId }),
+    );
+
   const submitPass = () => {
-    const { errors, fields } = readPassForm(context, values);
+    const { errors, fields } = readPassForm(
+      context,
+      target,
+      values,
+      createRecordId(),
+    );
     form.submitThunk({
       fieldErrors: errors,
-      thunk: savePass({
-        ...fields,
-        id: passId,
-        ...(previousTerm && { renewedFromId: previousTerm.id }),
-      }),
+      thunk: savePass({ ...fields, id: passId }),
       onSaved: () => {
         showToast({ message: 'Pass saved' });
         navigation.popTo('PassDetail', { passId });
@@ -101,11 +139,16 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
       {previousTerm && (
         <Notice
           message="The new term starts at $0 recovered. The old one keeps its history."
-          action={{
-            label: 'Is it worth renewing?',
-            onPress: () =>
-              navigation.navigate('RenewalAdvice', { passId: previousTerm.id }),
-          }}
+          action={
+            !params.tierId &&
+            !isMonthlyTerm && {
+              label: 'Is it worth renewing?',
+              onPress: () =>
+                navigation.replace('RenewalAdvice', {
+                  passId: previousTerm.id,
+                }),
+            }
+          }
         />
       )}
       <SelectField
@@ -126,38 +169,89 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
         placeholder={
           values.resortId ? 'Choose a tier' : 'Choose a resort first'
         }
-        options={listTierOptions(context, values)}
+        options={listTierOptions(context, target, values)}
         hint={
-          coveredParks.length > 0 &&
-          `Covers ${formatList(coveredParks.map(park => park.name))}.`
+          coveredParkIds.length > 0 &&
+          `Covers ${getParkNames(catalog, coveredParkIds)}.`
         }
         {...getFieldProps('tierId')}
         onChange={changeTier}
       />
-      <MoneyField
-        label="Price paid"
-        hint="List prices are illustrative. Enter what you paid, with tax."
-        {...getFieldProps('pricePaid')}
-      />
+      {mayBeUpgrade(context, savedPass, values.tierId) && (
+        <Notice
+          message="Changing the tier here corrects a mistake, for the whole term. If you paid to move up, record that instead."
+          action={{ label: 'Upgrade pass', onPress: openUpgrade }}
+        />
+      )}
+      {asksForHolder && (
+        <ChipField
+          label="Whose pass?"
+          options={[
+            ...listHolderOptions(holders),
+            { value: NEW_HOLDER_VALUE, label: 'Someone new' },
+          ]}
+          {...getFieldProps('holderId')}
+        />
+      )}
+      {values.holderId === NEW_HOLDER_VALUE && (
+        <TextField
+          label="Their name"
+          placeholder={suggestHolderName(context, values)}
+          maxLength={MAX_NICKNAME_LENGTH}
+          autoCapitalize="words"
+          {...getFieldProps('name')}
+        />
+      )}
+      {isMonthlyTerm ? (
+        <MoneyField
+          label="Monthly payment"
+          hint="The first is on the start date. Enter what you pay, with tax."
+          {...getFieldProps('monthlyPayment')}
+        />
+      ) : (
+        <>
+          <MoneyField
+            label="Price paid"
+            hint="List prices are illustrative. Enter what you paid, with tax."
+            {...getFieldProps('pricePaid')}
+          />
+          <PriceCalculator
+            values={calculatorValues}
+            errors={calculatePrice(calculatorValues).errors}
+            onChange={changeCalculator}
+          />
+        </>
+      )}
       <DateField
         DateInput={DateInput}
-        label="Purchase date"
+        label={isMonthlyTerm ? 'Start date' : 'Purchase date'}
         hint={
           previousTerm &&
+          !isMonthlyTerm &&
           'The day the new term starts, even if you paid earlier.'
         }
         {...getFieldProps('purchaseDate')}
       />
-      <DateField
-        DateInput={DateInput}
-        label="Expiry date"
-        {...getFieldProps('expiryDate')}
-      />
+      {isMonthlyTerm && savedPass && (
+        <CheckboxRow
+          label="Still paying"
+          isChecked={values.isStillPaying}
+          onChange={isStillPaying => form.changeValues({ isStillPaying })}
+        />
+      )}
+      {!(isMonthlyTerm && values.isStillPaying) && (
+        <DateField
+          DateInput={DateInput}
+          label="Expiry date"
+          {...getFieldProps('expiryDate')}
+        />
+      )}
       <TextField
         label="Nickname"
-        placeholder="Optional, such as whose it is"
+        placeholder="Optional"
         maxLength={MAX_NICKNAME_LENGTH}
         autoCapitalize="words"
+        returnKeyType="done"
         {...getFieldProps('nickname')}
       />
     </FormFrame>

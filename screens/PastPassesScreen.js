@@ -3,12 +3,13 @@ import EmptyState from '../components/common/EmptyState';
 import ListBody from '../components/common/ListBody';
 import ScreenFrame from '../components/common/ScreenFrame';
 import PassCard from '../components/payback/PassCard';
-import { getPassSummary, selectPastPasses } from '../store/passSelectors';
-import { selectContext } from '../store/selectors';
+import { summarizePass } from '../services/payback/paybackPresenter';
+import { selectViewContext } from '../store/contexts';
+import { selectPastTerms } from '../store/passSelectors';
 
 const PastPassesScreen = ({ navigation }) => {
-  const context = useSelector(selectContext);
-  const passes = useSelector(selectPastPasses);
+  const context = useSelector(selectViewContext);
+  const passes = useSelector(selectPastTerms);
   return (
     <ScreenFrame title="Past passes" onBack={navigation.goBack}>
       <ListBody
@@ -16,7 +17,7 @@ const PastPassesScreen = ({ navigation }) => {
         initialNumToRender={4}
         renderItem={({ item: pass }) => (
           <PassCard
-            summary={getPassSummary(context, pass)}
+            summary={summarizePass(context, context.ledgers[pass.id])}
             onOpen={() =>
               navigation.navigate('PassDetail', { passId: pass.id })
             }
@@ -26,7 +27,7 @@ const PastPassesScreen = ({ navigation }) => {
           <EmptyState
             icon="archive-outline"
             title="No past passes"
-            message="A term moves here once it has ended and been renewed."
+            message="A term moves here after it has ended."
           />
         }
       />

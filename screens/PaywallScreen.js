@@ -8,6 +8,7 @@ import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
 import SubscriptionCard from '../components/passes/SubscriptionCard';
 import { useAdapters } from '../hooks/useAdapters';
+import { usePrivacyPolicy } from '../hooks/usePrivacyPolicy';
 import { attemptThunk } from '../store/attemptThunks';
 import { selectIsPro } from '../store/selectors';
 import { purchasePro, restorePurchase } from '../store/subscriptionThunks';
@@ -51,6 +52,8 @@ const PaywallScreen = ({ navigation }) => {
   const showToast = useToast();
   const { billing } = useAdapters();
   const isPro = useSelector(selectIsPro);
+  const offer = useSelector(state => state.transient.proOffer);
+  const openPrivacyPolicy = usePrivacyPolicy();
   const [isBusy, setIsBusy] = useState(false);
   const [failureMessage, setFailureMessage] = useState(null);
 
@@ -101,6 +104,7 @@ const PaywallScreen = ({ navigation }) => {
         </AppText>
         <SubscriptionCard
           name="Pro"
+          price={offer && `${offer.price} a ${offer.period}`}
           features={PRO_FEATURES}
           isCurrent={isPro}
           isHighlighted
@@ -111,9 +115,12 @@ const PaywallScreen = ({ navigation }) => {
           isCurrent={!isPro}
         />
         <AppText variant="caption">
-          Pro runs for a year. If it ends, every pass stays here to read and
-          export, and your oldest annual pass keeps taking new logs.
+          If Pro ends, every pass stays here to read and export, and one annual
+          pass keeps taking new logs.
         </AppText>
+        {openPrivacyPolicy && (
+          <LinkButton label="Privacy policy" onPress={openPrivacyPolicy} />
+        )}
       </ScrollBody>
     </ScreenFrame>
   );

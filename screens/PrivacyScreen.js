@@ -7,7 +7,7 @@ import ScrollBody from '../components/common/ScrollBody';
 const TOPICS = [
   {
     title: 'Stays on this phone',
-    text: 'Your passes, visits, savings, notes, nights and ratings. They are left out of iCloud and Android backups, and leave only when you share a file or a card yourself.',
+    text: 'Your passes, people, visits, plans, savings, notes and nights. They leave only in a file or card that you share, or in your own iCloud or Google backup if you turn that on in Settings.',
   },
   {
     title: 'Sent to our server',
@@ -15,7 +15,7 @@ const TOPICS = [
   },
   {
     title: 'Crash reports',
-    text: 'If the app crashes, a report goes to Sentry with the same install ID, your phone’s model and where the code failed. It holds none of your notes or amounts.',
+    text: 'If the app crashes, a report goes to Sentry with the same install ID, your phone’s model and where the code failed. It holds none of your notes or amounts, and no location.',
   },
   {
     title: 'Your location',
@@ -23,7 +23,7 @@ const TOPICS = [
   },
   {
     title: 'No ads, no tracking',
-    text: 'Nothing is sold. Erase all data removes your records, asks our server to forget the install ID and makes a new one.',
+    text: 'Nothing is sold. Erase all data removes your records and their copy for the phone’s backup, asks our server to forget the install ID and makes a new one.',
   },
 ];
 

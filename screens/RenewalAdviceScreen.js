@@ -1,32 +1,32 @@
 import { useMemo } from 'react';
 import AppText from '../components/common/AppText';
 import Card from '../components/common/Card';
+import Notice from '../components/common/Notice';
 import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
 import SectionTitle from '../components/common/SectionTitle';
 import RenewalOptionCard from '../components/payback/RenewalOptionCard';
-import { usePassContext } from '../hooks/usePassContext';
+import { usePassLedger } from '../hooks/usePassLedger';
+import { isRenewable } from '../services/passes/termService';
 import {
-  getRenewalOfferDate,
-  isRenewable,
-} from '../services/passes/termService';
+  describeRenewalOption,
+  describeVerdict,
+} from '../services/payback/renewalPresenter';
 import { compareRenewalOptions } from '../services/payback/renewalService';
 import { colors } from '../theme';
-import { formatDate } from '../utils/dateFormats';
-import { formatMoney } from '../utils/money';
 import { formatCount } from '../utils/text';
 
 const RenewalAdviceScreen = ({ navigation, route }) => {
   const { passId } = route.params;
-  const { catalog, ledgers, ledger, pass, lockReason, today } =
-    usePassContext(passId);
-  const { options, verdict, dayCount, parkingRateCents } = useMemo(
-    () => compareRenewalOptions(catalog, ledger),
-    [catalog, ledger],
+  const { context, ledger, pass, lockReason } = usePassLedger(passId);
+  const comparison = useMemo(
+    () => compareRenewalOptions(context, ledger),
+    [context, ledger],
   );
-  const isMidTerm = today < getRenewalOfferDate(pass);
-  const canRenew = !lockReason && isRenewable(ledgers, pass);
+  const { options, winner, dayCount } = comparison;
+  const verdict = describeVerdict(context, ledger, comparison);
+  const canRenew = !lockReason && isRenewable(context.ledgers, pass);
 
   return (
     <ScreenFrame
@@ -37,7 +37,11 @@ const RenewalAdviceScreen = ({ navigation, route }) => {
           <PillButton
             label="Renew"
             onPress={() =>
-              navigation.popTo('PassForm', { passId, isRenewal: true })
+              navigation.replace('PassForm', {
+                passId,
+                renewal: 'annual',
+                tierId: winner?.tierId ?? pass.tierId,
+              })
             }
           />
         )
@@ -51,17 +55,11 @@ const RenewalAdviceScreen = ({ navigation, route }) => {
             role="heading"
             aria-level={2}
           >
-            {verdict.winner
-              ? `${isMidTerm ? 'Best so far' : 'Best for you'}: ${verdict.winner.name}`
-              : 'No verdict yet'}
+            {verdict.title}
           </AppText>
-          <AppText color={colors.textOnLight}>
-            {verdict.reason}
-            {verdict.winner &&
-              isMidTerm &&
-              ` This term runs through ${formatDate(pass.expiryDate)}, so more visits may change that.`}
-          </AppText>
+          <AppText color={colors.textOnLight}>{verdict.reason}</AppText>
         </Card>
+        {verdict.caveat && <Notice message={verdict.caveat} />}
 
         <SectionTitle
           title="What it would have cost"
@@ -70,9 +68,7 @@ const RenewalAdviceScreen = ({ navigation, route }) => {
         {options.map(option => (
           <RenewalOptionCard
             key={option.tierId}
-            option={option}
-            isWinner={option === verdict.winner}
-            isCurrent={option.tierId === pass.tierId}
+            option={describeRenewalOption(context, pass, option, winner)}
           />
         ))}
 
@@ -81,8 +77,9 @@ const RenewalAdviceScreen = ({ navigation, route }) => {
           You go on the same days again. Passes cost today’s{' '}
           {pass.isResident ? 'Florida resident' : 'list'} price. On a blocked
           day, even one blocked only until the afternoon, you buy a ticket at
-          the usual gate price. Parking costs {formatMoney(parkingRateCents)} on
-          the days you logged it. Prices and blockouts are illustrative.
+          the usual gate price. You pay each park’s parking fee on the days you
+          logged it, unless a companion’s pass covered it. Prices and blockouts
+          are illustrative.
         </AppText>
         <SectionTitle title="What it leaves out" />
         <AppText>

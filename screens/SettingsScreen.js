@@ -7,23 +7,30 @@ import ConfirmDialog from '../components/common/ConfirmDialog';
 import FileActionRow from '../components/common/FileActionRow';
 import ListCard from '../components/common/ListCard';
 import ListRow from '../components/common/ListRow';
+import Notice from '../components/common/Notice';
 import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
 import SectionTitle from '../components/common/SectionTitle';
+import SwitchRow from '../components/common/SwitchRow';
 import ReminderSettings from '../components/reminders/ReminderSettings';
 import { useAction } from '../hooks/useAction';
 import { useAdapters } from '../hooks/useAdapters';
 import { useFileActions } from '../hooks/useFileActions';
+import { usePrivacyPolicy } from '../hooks/usePrivacyPolicy';
+import { describeDamage } from '../services/backup/promptPresenter';
+import { setDeviceBackupEnabled } from '../store/deviceBackupThunks';
 import {
   openSystemSettings,
   requestNotifications,
   setReminderEnabled,
 } from '../store/permissionThunks';
 import {
+  selectHasFoundDeviceBackup,
   selectIsPro,
   selectLocationPermission,
   selectNotificationPermission,
+  selectRecords,
   selectSettings,
 } from '../store/selectors';
 import { eraseAllData } from '../store/storageThunks';
@@ -39,11 +46,23 @@ const describeSubscription = (isPro, { proExpiresAt }) => {
   return `One annual pass, with every feature.${proExpiresAt ? ` Pro ended on ${formatTimestamp(proExpiresAt)}.` : ''}`;
 };
 
+const describeBackup = ({ lastBackupAt, deviceBackup }) => {
+  if (lastBackupAt) {
+    return `Last backup ${formatTimestamp(lastBackupAt)}`;
+  }
+  return deviceBackup === 'on'
+    ? 'Saves one file with everything'
+    : 'Never backed up. This phone holds the only copy.';
+};
+
 const SettingsScreen = ({ navigation }) => {
   const { billing } = useAdapters();
   const runAction = useAction();
   const showToast = useToast();
   const fileActions = useFileActions();
+  const openPrivacyPolicy = usePrivacyPolicy();
+  const hasFoundDeviceBackup = useSelector(selectHasFoundDeviceBackup);
+  const { damagedRecords } = useSelector(selectRecords);
   const settings = useSelector(selectSettings);
   const isPro = useSelector(selectIsPro);
   const notificationPermission = useSelector(selectNotificationPermission);
@@ -53,7 +72,7 @@ const SettingsScreen = ({ navigation }) => {
   const confirmErase = () => {
     setIsConfirmingErase(false);
     runAction(eraseAllData(), () => {
-      // Also replaces any toast whose Undo still holds an erased entry.
+      // Also replaces any toast whose Undo still holds an erased record.
       showToast({ message: 'All data erased' });
       navigation.popToTop();
     });
@@ -106,16 +125,36 @@ const SettingsScreen = ({ navigation }) => {
         />
 
         <SectionTitle title="Your data" />
+        {damagedRecords.length > 0 && (
+          <Notice message={describeDamage(damagedRecords)} />
+        )}
         <ListCard>
+          {hasFoundDeviceBackup && (
+            <FileActionRow
+              icon="cloud-download-outline"
+              title="Restore my passes"
+              detail="From the copy that came with this phone"
+              action={fileActions.restoreDeviceBackup}
+            />
+          )}
+          <SwitchRow
+            icon="cloud-outline"
+            label="Copy in the phone’s backup"
+            detail="Goes into your own iCloud or Google backup, and along to a new phone"
+            isOn={settings.deviceBackup === 'on'}
+            onChange={isEnabled => runAction(setDeviceBackupEnabled(isEnabled))}
+          />
           <FileActionRow
             icon="save-outline"
             title="Back up"
-            detail={
-              settings.lastBackupAt
-                ? `Last backup shared ${formatTimestamp(settings.lastBackupAt)}`
-                : 'Never backed up. This phone holds the only copy.'
-            }
+            detail={describeBackup(settings)}
             action={fileActions.backUp}
+          />
+          <FileActionRow
+            icon="paper-plane-outline"
+            title="Send backup"
+            detail="The same file, to another app"
+            action={fileActions.sendBackup}
           />
           <FileActionRow
             icon="folder-open-outline"
@@ -141,6 +180,13 @@ const SettingsScreen = ({ navigation }) => {
             detail="What stays here, and what doesn’t"
             onPress={() => navigation.navigate('Privacy')}
           />
+          {openPrivacyPolicy && (
+            <ListRow
+              icon="document-text-outline"
+              title="Privacy policy"
+              onPress={openPrivacyPolicy}
+            />
+          )}
         </ListCard>
         <PillButton
           label="Erase all data"
@@ -155,7 +201,7 @@ const SettingsScreen = ({ navigation }) => {
       {isConfirmingErase && (
         <ConfirmDialog
           title="Erase all data?"
-          message="Every pass, visit, perk use and night is removed from this phone. Only a backup can bring them back."
+          message={`Every pass, visit, perk use and night is removed from this phone, with the copy for its backup. Only a backup file can bring them back.${isPro ? ' This doesn’t cancel Pro: Restore purchase brings it back.' : ''}`}
           confirmLabel="Erase"
           onConfirm={confirmErase}
           onCancel={() => setIsConfirmingErase(false)}

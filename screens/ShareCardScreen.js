@@ -1,29 +1,65 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import ButtonRow from '../components/common/ButtonRow';
+import Card from '../components/common/Card';
 import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
-import NightCard, { NIGHT_CARD_SIZE } from '../components/nights/NightCard';
+import { SHARE_CARD_SIZE } from '../components/common/ShareCardFrame';
+import SwitchRow from '../components/common/SwitchRow';
+import {
+  DOUBLE_TAP_MS,
+  useHasElapsed,
+} from '../components/common/useHasElapsed';
+import NightShareCard from '../components/nights/NightShareCard';
+import PaybackShareCard from '../components/payback/PaybackShareCard';
 import { useAction } from '../hooks/useAction';
-import { useNight } from '../hooks/useNight';
+import {
+  buildNightCard,
+  buildSeasonCard,
+} from '../services/nights/nightCardPresenter';
+import {
+  buildPaidBackCard,
+  buildRecapCard,
+} from '../services/payback/paybackCardPresenter';
+import { selectViewContext } from '../store/contexts';
 import { shareImage } from '../store/fileThunks';
-import { colors, radii } from '../theme';
+import { colors, radii, spacing } from '../theme';
 
 const IMAGE_PIXELS = { width: 1080, height: 1350 };
 
+const CARD_BUILDERS = {
+  night: buildNightCard,
+  season: buildSeasonCard,
+  paidBack: buildPaidBackCard,
+  recap: buildRecapCard,
+};
+
+/** `route.params` has the card's `kind` and whatever its builder needs. */
 const ShareCardScreen = ({ navigation, route }) => {
+  const { kind, passId } = route.params;
   const runAction = useAction();
+  const context = useSelector(selectViewContext);
   const cardRef = useRef(null);
   const [isSharing, setIsSharing] = useState(false);
-  const { night, eventName, houses, averageLabel } = useNight(route.params);
+  const [hasAmounts, setHasAmounts] = useState(true);
+  const [hasNames, setHasNames] = useState(true);
   const [scale, setScale] = useState(0);
+  // The buttons appear under the finger that opened this screen.
+  const isTappable = useHasElapsed(DOUBLE_TAP_MS);
+  const card = CARD_BUILDERS[kind](context, route.params, {
+    hasAmounts,
+    hasNames,
+  });
+  const CardImage =
+    card.theme === 'halloween' ? NightShareCard : PaybackShareCard;
 
   const shareCard = async () => {
     setIsSharing(true);
     await runAction(
       shareImage(cardRef, {
-        fileName: `gateworth-night-${night.date}.png`,
+        fileName: `gateworth-${card.fileName}.png`,
         ...IMAGE_PIXELS,
       }),
     );
@@ -35,12 +71,18 @@ const ShareCardScreen = ({ navigation, route }) => {
       <PillButton
         label="Done"
         variant="secondary"
-        onPress={() => navigation.popTo('PassDetail', { passId: night.passId })}
+        disabled={!isTappable}
+        onPress={() =>
+          kind === 'night'
+            ? navigation.popTo('PassDetail', { passId })
+            : navigation.goBack()
+        }
       />
       <PillButton
         label="Share"
         icon="share-outline"
-        variant="halloween"
+        variant={card.theme === 'halloween' ? 'halloween' : 'primary'}
+        disabled={!isTappable}
         isBusy={isSharing}
         onPress={shareCard}
       />
@@ -53,19 +95,33 @@ const ShareCardScreen = ({ navigation, route }) => {
         <View
           style={styles.preview}
           onLayout={event =>
-            setScale(event.nativeEvent.layout.width / NIGHT_CARD_SIZE.width)
+            setScale(event.nativeEvent.layout.width / SHARE_CARD_SIZE.width)
           }
         >
           <View style={{ transform: [{ scale }] }}>
-            <NightCard
-              ref={cardRef}
-              eventName={eventName}
-              date={night.date}
-              houses={houses.filter(house => house.stamp)}
-              averageLabel={averageLabel}
-            />
+            <CardImage ref={cardRef} card={card} />
           </View>
         </View>
+        {(card.offersAmounts || card.offersNames) && (
+          <Card style={styles.options}>
+            {card.offersAmounts && (
+              <SwitchRow
+                icon="cash-outline"
+                label="Show amounts"
+                isOn={hasAmounts}
+                onChange={setHasAmounts}
+              />
+            )}
+            {card.offersNames && (
+              <SwitchRow
+                icon="person-outline"
+                label="Show names"
+                isOn={hasNames}
+                onChange={setHasNames}
+              />
+            )}
+          </Card>
+        )}
       </ScrollBody>
     </ScreenFrame>
   );
@@ -75,16 +131,16 @@ const styles = StyleSheet.create({
   preview: {
     width: '100%',
     maxWidth: 480,
-    aspectRatio: NIGHT_CARD_SIZE.width / NIGHT_CARD_SIZE.height,
+    aspectRatio: SHARE_CARD_SIZE.width / SHARE_CARD_SIZE.height,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    marginVertical: 'auto',
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.track,
     borderRadius: radii.large,
   },
+  options: { gap: 0, paddingVertical: spacing.tiny },
 });
 
 export default ShareCardScreen;

@@ -1,55 +1,122 @@
-import { parseBackup, serializeBackup } from '../services/backup/backupService';
+import { getLaterDate } from '../functions/contract/calendarDates';
+import {
+  parseBackup,
+  serializeBackup,
+  serializeRawData,
+} from '../services/backup/backupService';
 import { mergeBackup } from '../services/backup/restoreService';
-import { removeDanglingLinks } from '../services/records/integrityService';
 import { rejectWithMessage } from '../services/records/ruleError';
 import { listUnique } from '../utils/collections';
+import { runInSteps } from '../utils/tasks';
 import { commitRecords, mergeChanges, updateSettings } from './commitThunks';
-import { pickAndParseFile, shareText } from './fileThunks';
-import { readIntactLedgers, readRawRecords } from './recordStorage';
+import { readDeviceBackup } from './deviceBackupThunks';
+import {
+  holdParsedFile,
+  pickFile,
+  saveTextFile,
+  shareTextFile,
+} from './fileThunks';
+import { readRawRecords } from './recordStorage';
 import { selectRecords } from './selectors';
+import { eraseStoredRecords } from './storageThunks';
 
+// Above the largest raw data that the record limits allow.
+const MAX_BACKUP_MEGABYTES = 64;
+
+const createBackupFile = (state, clock) => {
+  const createdAt = new Date(clock.now()).toISOString();
+  return {
+    createdAt,
+    name: 'backup',
+    extension: 'json',
+    text: serializeBackup(selectRecords(state), createdAt),
+  };
+};
+
+const recordBackup = createdAt =>
+  updateSettings({ lastBackupAt: createdAt, unbackedRecordCount: 0 });
+
+/** Resolves true where the file was saved. */
+export const saveBackup =
+  () =>
+  async (dispatch, getState, { clock }) => {
+    const file = createBackupFile(getState(), clock);
+    const isSaved = await dispatch(saveTextFile(file));
+    if (isSaved) {
+      await dispatch(recordBackup(file.createdAt));
+    }
+    return isSaved;
+  };
+
+/** Resolves the share's outcome. Where it is 'unknown', the user can call confirmBackupSent. */
 export const shareBackup =
   () =>
   async (dispatch, getState, { clock }) => {
-    const { ledgers, settings } = selectRecords(getState());
-    const createdAt = new Date(clock.now()).toISOString();
-    const text = serializeBackup({
-      createdAt,
-      celebratedPassIds: settings.celebratedPassIds,
-      ledgers: Object.values(ledgers),
-    });
-    if (await dispatch(shareText('backup', 'json', text))) {
-      await dispatch(updateSettings({ lastBackupAt: createdAt }));
+    const file = createBackupFile(getState(), clock);
+    const outcome = await dispatch(shareTextFile(file));
+    if (outcome === 'shared') {
+      await dispatch(recordBackup(file.createdAt));
     }
+    return outcome;
   };
 
-/** Shares every stored value verbatim, inside a backup of the passes that are still readable. */
-export const shareRawData =
+export const confirmBackupSent =
   () =>
+  (dispatch, _getState, { clock }) =>
+    dispatch(recordBackup(new Date(clock.now()).toISOString()));
+
+/** `deliverFile` is saveTextFile or shareTextFile, whose result this resolves. */
+export const exportRawData =
+  deliverFile =>
   async (dispatch, _getState, { clock, storage }) => {
     const rawValues = await readRawRecords(storage).catch(
       rejectWithMessage(
         'The phone’s storage can’t be read right now. Restart the phone and try again.',
       ),
     );
-    const text = serializeBackup({
-      createdAt: new Date(clock.now()).toISOString(),
-      celebratedPassIds: [],
-      ledgers: removeDanglingLinks(readIntactLedgers(rawValues)),
+    const text = serializeRawData(
       rawValues,
-    });
-    return dispatch(shareText('raw-data', 'json', text));
+      new Date(clock.now()).toISOString(),
+    );
+    return dispatch(deliverFile({ name: 'raw-data', extension: 'json', text }));
   };
 
-export const pickBackup = () => pickAndParseFile(parseBackup);
+/** Resolves false where the user cancels the picker. */
+export const pickBackup = () => async dispatch => {
+  const file = await dispatch(pickFile(MAX_BACKUP_MEGABYTES));
+  if (file) {
+    dispatch(
+      holdParsedFile(await runInSteps(parseBackup(await file.readText()))),
+    );
+  }
+  return Boolean(file);
+};
 
-export const restoreBackup = backup =>
-  commitRecords(({ ledgers, settings }) => ({
-    ledgers: mergeBackup(ledgers, backup).ledgers,
-    settings: mergeChanges(settings, {
-      celebratedPassIds: listUnique([
-        ...settings.celebratedPassIds,
-        ...backup.celebratedPassIds,
-      ]),
-    }),
-  }));
+/** The subscription is not checked: every pass comes back, and those beyond the free plan are read-only. */
+export const restoreBackup = (backup, choices) =>
+  commitRecords(context => {
+    const { settings } = context;
+    const { records } = mergeBackup(context, backup, choices);
+    return {
+      ...records,
+      settings: mergeChanges(settings, {
+        hasOnboarded: true,
+        celebratedPassIds: listUnique([
+          ...settings.celebratedPassIds,
+          ...backup.celebratedPassIds,
+        ]),
+        lastBackupAt: getLaterDate(
+          settings.lastBackupAt ?? '',
+          backup.createdAt,
+        ),
+        ...(backup.isDeviceBackup && { deviceBackup: 'on' }),
+      }),
+    };
+  });
+
+/** Replaces records that cannot be loaded with the copy in the phone's backup, once that has been read. */
+export const recoverFromDeviceBackup = () => async dispatch => {
+  const backup = await dispatch(readDeviceBackup());
+  await dispatch(eraseStoredRecords());
+  await dispatch(restoreBackup(backup));
+};

@@ -1,26 +1,22 @@
-import {
-  countDaysBetween,
-  getMonthEnd,
-  getMonthStart,
-} from '../functions/contract/calendarDates';
+import { addDays } from '../functions/contract/calendarDates';
 import { getParkDate } from '../functions/contract/parkTime';
 import { indexCatalog } from '../services/catalog/catalogService';
 import {
   FORECAST_DAY_COUNT,
   indexParkDays,
+  packParkDays,
 } from '../services/parks/parkDayService';
 import { catalogReceived } from './catalogSlice';
-import { catalogChecked, parkDaysReceived } from './parkDaysSlice';
-import { selectParkContext } from './parkSelectors';
+import { parkDataReceived } from './parkDaysSlice';
 import { selectHasCatalog, selectRefreshStatus } from './selectors';
-import {
-  clockTicked,
-  monthParkDaysReceived,
-  refreshStatusChanged,
-} from './transientSlice';
+import { clockTicked, refreshStatusChanged } from './transientSlice';
 
-// Today, the forecast, and one day more so that the forecast is whole after midnight.
-const CACHED_DAY_COUNT = FORECAST_DAY_COUNT + 2;
+// Yesterday, whose hours can run past midnight; today; the forecast; and one day more for after midnight.
+const NEAR_DAY_COUNT = FORECAST_DAY_COUNT + 3;
+// The rest of the year ahead.
+const LATER_DAY_COUNT = 350;
+
+const getNearStartDate = clock => addDays(getParkDate(clock.now()), -1);
 
 const refreshCatalog =
   () =>
@@ -34,7 +30,28 @@ const refreshCatalog =
         }),
       );
     }
-    dispatch(catalogChecked(clock.now()));
+    dispatch(parkDataReceived({ catalogCheckedAt: clock.now() }));
+  };
+
+// The later days have no live word, so their reply is usually a 304.
+const refreshLaterDays =
+  () =>
+  async (dispatch, getState, { catalogRepository, clock }) => {
+    const startDate = addDays(getNearStartDate(clock), NEAR_DAY_COUNT);
+    const reply = await catalogRepository.fetchParkDays(
+      startDate,
+      LATER_DAY_COUNT,
+      getState().parkDays.yearEtag,
+    );
+    dispatch(
+      parkDataReceived({
+        ...(reply && {
+          year: packParkDays(reply.records, startDate),
+          yearEtag: reply.etag,
+        }),
+        yearCheckedAt: clock.now(),
+      }),
+    );
   };
 
 const refreshParkDays =
@@ -44,16 +61,17 @@ const refreshParkDays =
     if (!selectHasCatalog(getState())) {
       return;
     }
-    const parkDays = await catalogRepository.fetchParkDays(
-      getParkDate(clock.now()),
-      CACHED_DAY_COUNT,
+    const { records } = await catalogRepository.fetchParkDays(
+      getNearStartDate(clock),
+      NEAR_DAY_COUNT,
     );
     dispatch(
-      parkDaysReceived({
-        index: indexParkDays(parkDays),
+      parkDataReceived({
+        index: indexParkDays(records),
         fetchedAt: clock.now(),
       }),
     );
+    await dispatch(refreshLaterDays());
   };
 
 /** Never rejects: a failure leaves the caches as they are and sets the refresh status. */
@@ -77,26 +95,3 @@ export const refreshParkData =
       ),
     );
   };
-
-/** Fetches the month that holds `date`, unless that day's hours are already known. */
-export const loadParkDaysForDate =
-  date =>
-  (dispatch, getState, { catalogRepository, requestQueue }) =>
-    requestQueue.enqueue(async () => {
-      if (
-        selectParkContext(getState()).parkDays[date] ||
-        selectRefreshStatus(getState()) === 'failed'
-      ) {
-        return;
-      }
-      const monthStart = getMonthStart(date);
-      try {
-        const parkDays = await catalogRepository.fetchParkDays(
-          monthStart,
-          countDaysBetween(monthStart, getMonthEnd(date)) + 1,
-        );
-        dispatch(monthParkDaysReceived(indexParkDays(parkDays)));
-      } catch {
-        // The day shows the park's usual hours, marked as such.
-      }
-    });

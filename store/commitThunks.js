@@ -1,15 +1,15 @@
-import { nanoid } from '@reduxjs/toolkit';
 import { listPassIdsToCelebrate } from '../services/payback/paybackService';
-import { assertWithinLimits } from '../services/records/ledgerService';
+import {
+  assertWithinLimits,
+  countLoggedRecords,
+} from '../services/records/limitService';
+import { revalueChangedDays } from '../services/visits/dayValueService';
+import { sumBy, toggleItem } from '../utils/collections';
+import { getActionContext } from './contexts';
 import { recordsStored } from './recordsSlice';
-import { writeRecordChanges } from './recordStorage';
-import { getChangeContext, selectLoadStatus, selectRecords } from './selectors';
+import { replaceRecords, writeRecordChanges } from './recordStorage';
+import { selectLoadStatus, selectRecords } from './selectors';
 import { celebrationChanged } from './transientSlice';
-
-const RECORD_ID_LENGTH = 12;
-
-// The prefix is needed because nanoid can start with "__", which IdSchema reserves.
-export const createRecordId = () => `r${nanoid(RECORD_ID_LENGTH - 1)}`;
 
 // Keeps the object's identity where nothing differs, so that it is not written again.
 export const mergeChanges = (value, changes) =>
@@ -19,16 +19,36 @@ export const mergeChanges = (value, changes) =>
     ? value
     : { ...value, ...changes };
 
-const markCelebrated = (records, passIds) => {
-  const heldIds = records.settings.celebratedPassIds.filter(
-    passId => records.ledgers[passId],
+const countAddedRecords = (previousLedgers, ledgers) =>
+  sumBy(
+    Object.keys(ledgers).filter(
+      passId =>
+        previousLedgers[passId] && previousLedgers[passId] !== ledgers[passId],
+    ),
+    passId =>
+      countLoggedRecords(ledgers[passId]) -
+      countLoggedRecords(previousLedgers[passId]),
   );
-  return {
-    ...records,
-    settings: mergeChanges(records.settings, {
-      celebratedPassIds: [...heldIds, ...passIds],
-    }),
-  };
+
+/** The settings that follow from a change of ledgers. */
+const deriveSettings = (
+  previousRecords,
+  { ledgers, settings },
+  paidBackIds,
+) => {
+  // What a restore adds is already in a backup.
+  const isBackedUp =
+    settings.lastBackupAt !== previousRecords.settings.lastBackupAt;
+  const addedCount = isBackedUp
+    ? 0
+    : countAddedRecords(previousRecords.ledgers, ledgers);
+  return mergeChanges(settings, {
+    celebratedPassIds: [
+      ...settings.celebratedPassIds.filter(passId => ledgers[passId]),
+      ...paidBackIds,
+    ],
+    unbackedRecordCount: Math.max(settings.unbackedRecordCount + addedCount, 0),
+  });
 };
 
 const assertLoaded = state => {
@@ -40,9 +60,9 @@ const assertLoaded = state => {
 };
 
 /**
- * The one path by which records change. `getChanges(context)` returns the parts
- * to replace, or throws RuleError. The state changes only after the write has
- * succeeded, so a screen never shows a record that is not stored.
+ * The one path by which records change. `getChanges(actionContext)` returns the parts of
+ * Records to replace, or throws RuleError. The state changes only after the write has
+ * succeeded, so a screen never shows a record that is not stored. Resolves whether anything changed.
  */
 export const commitRecords =
   getChanges =>
@@ -50,33 +70,61 @@ export const commitRecords =
     writeQueue.enqueue(async () => {
       assertLoaded(getState());
       const previousRecords = selectRecords(getState());
-      const changedRecords = {
-        ...previousRecords,
-        ...getChanges(getChangeContext(getState(), clock.now())),
-      };
+      const changes = getChanges(getActionContext(getState(), clock.now()));
       if (
-        Object.keys(previousRecords).every(
-          part => previousRecords[part] === changedRecords[part],
+        Object.keys(changes).every(
+          part => previousRecords[part] === changes[part],
         )
       ) {
-        return;
+        return false;
       }
-      assertWithinLimits(Object.values(changedRecords.ledgers));
+      const changedRecords = { ...previousRecords, ...changes };
+      assertWithinLimits(changedRecords);
       const paidBackIds = listPassIdsToCelebrate(
         previousRecords.ledgers,
         changedRecords,
       );
-      const nextRecords = markCelebrated(changedRecords, paidBackIds);
-      await writeRecordChanges(storage, previousRecords, nextRecords);
-      dispatch(recordsStored(nextRecords));
+      const records = {
+        ...changedRecords,
+        settings: deriveSettings(previousRecords, changedRecords, paidBackIds),
+      };
+      await (getState().records.isStored
+        ? writeRecordChanges(storage, previousRecords, records)
+        : replaceRecords(storage, records));
+      dispatch(recordsStored(records));
       if (paidBackIds.length > 0) {
         dispatch(celebrationChanged(paidBackIds));
       }
+      return true;
     });
+
+/** Commits `applyRule(actionContext, payload)`, with the amounts of every day that it changes worked out again. */
+export const commitRule = (applyRule, payload) =>
+  commitRecords(context => {
+    const { ledgers = context.ledgers, ...otherChanges } = applyRule(
+      context,
+      payload,
+    );
+    return {
+      ...otherChanges,
+      ledgers: revalueChangedDays(context.catalog, context.ledgers, ledgers),
+    };
+  });
 
 export const updateSettings = changes =>
   commitRecords(({ settings }) => ({
     settings: mergeChanges(settings, changes),
+  }));
+
+export const dismissPrompt = promptId =>
+  commitRecords(({ settings }) => ({
+    settings: mergeChanges(settings, {
+      dismissedPromptIds: toggleItem(
+        settings.dismissedPromptIds,
+        promptId,
+        true,
+      ),
+    }),
   }));
 
 /** Does nothing where the data was erased after `installId` was read. */

@@ -2,19 +2,28 @@ import { getParkDate } from '../functions/contract/parkTime';
 import { rejectWithMessage, RuleError } from '../services/records/ruleError';
 import { pickedFileChanged } from './transientSlice';
 
-const MAX_FILE_MEGABYTES = 30;
 const MIME_TYPES = { json: 'application/json', csv: 'text/csv' };
 
-/** Resolves false where the user cancels the share sheet. */
-export const shareText =
-  (name, extension, text) =>
+const createTextFile = (clock, { name, extension, text }) => ({
+  fileName: `gateworth-${name}-${getParkDate(clock.now())}.${extension}`,
+  mimeType: MIME_TYPES[extension],
+  text,
+});
+
+/** `content` is { name, extension, text }. Resolves true only where the file was saved. */
+export const saveTextFile =
+  content =>
+  (_dispatch, _getState, { clock, files }) =>
+    files
+      .saveFile(createTextFile(clock, content))
+      .catch(rejectWithMessage('The file couldn’t be saved. Try again.'));
+
+/** Resolves 'shared', 'cancelled' or, where Android cannot tell, 'unknown'. */
+export const shareTextFile =
+  content =>
   (_dispatch, _getState, { clock, sharing }) =>
     sharing
-      .shareFile({
-        fileName: `gateworth-${name}-${getParkDate(clock.now())}.${extension}`,
-        mimeType: MIME_TYPES[extension],
-        text,
-      })
+      .shareFile(createTextFile(clock, content))
       .catch(rejectWithMessage('The file couldn’t be shared. Try again.'));
 
 /** `image` is { fileName, width, height }, in pixels. */
@@ -25,37 +34,28 @@ export const shareImage =
       .shareView(viewRef, image)
       .catch(rejectWithMessage('The card couldn’t be shared. Try again.'));
 
-/** Puts `parseText`'s result in the state. Resolves false where the user cancels the picker. */
-export const pickAndParseFile =
-  parseText =>
-  async (dispatch, _getState, { files }) => {
-    const file = await files
-      .pickFile()
-      .catch(
-        rejectWithMessage(
-          'That file couldn’t be opened. Save it to this phone and try again.',
-        ),
-      );
-    if (!file) {
-      return false;
-    }
-    if (file.size > MAX_FILE_MEGABYTES * 1024 * 1024) {
-      throw new RuleError(
-        `This file is too large. The limit is ${MAX_FILE_MEGABYTES} MB.`,
-      );
-    }
-    const text = await file
-      .readText()
-      .catch(
-        rejectWithMessage(
-          'That file couldn’t be read as text. If it is a spreadsheet, save it as CSV (UTF-8).',
-        ),
-      );
-    // Immer does not traverse a frozen object.
-    dispatch(
-      pickedFileChanged(
-        Object.freeze({ fileName: file.name, ...parseText(text) }),
-      ),
+/** Holds a parsed file in the state for its preview screen. Frozen, so that Immer does not traverse it. */
+export const holdParsedFile = content =>
+  pickedFileChanged(Object.freeze(content));
+
+/** Resolves { name, size, readText, readBytes }, or null where the user cancels the picker. */
+export const pickFile =
+  maxMegabytes =>
+  async (_dispatch, _getState, { files }) => {
+    const rejectAsUnreadable = rejectWithMessage(
+      'That file couldn’t be opened. Save it to this phone and try again.',
     );
-    return true;
+    const file = await files.pickFile().catch(rejectAsUnreadable);
+    if (file?.size > maxMegabytes * 1024 * 1024) {
+      throw new RuleError(
+        `This file is too large. The limit is ${maxMegabytes} MB.`,
+      );
+    }
+    return (
+      file && {
+        ...file,
+        readText: () => file.readText().catch(rejectAsUnreadable),
+        readBytes: () => file.readBytes().catch(rejectAsUnreadable),
+      }
+    );
   };

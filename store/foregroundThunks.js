@@ -1,8 +1,8 @@
 import { runInBackground } from './attemptThunks';
 import { refreshParkData } from './catalogThunks';
-import { checkOnProperty } from './notificationThunks';
 import { refreshPermissions } from './permissionThunks';
 import { syncSubscription } from './subscriptionThunks';
+import { checkOnProperty } from './visitReminderThunks';
 
 /** Reads again whatever can change outside the app. */
 export const refreshExternalState = () => dispatch =>

@@ -2,7 +2,7 @@ import { DAY_MS } from '../functions/contract/calendarDates';
 import { listPasses } from '../services/records/ledgerService';
 import { listUnique } from '../utils/collections';
 import { updateDeliveryLog } from './commitThunks';
-import { getChangeContext } from './selectors';
+import { getActionContext } from './contexts';
 
 // The server expires a record that is not sent again.
 const REGISTRATION_INTERVAL_MS = 30 * DAY_MS;
@@ -25,7 +25,7 @@ export const syncRegistration =
   () =>
   (dispatch, getState, { clock, installRepository, requestQueue }) =>
     requestQueue.enqueue(async () => {
-      const context = getChangeContext(getState(), clock.now());
+      const context = getActionContext(getState(), clock.now());
       const { installId } = context.settings;
       const resortIds = listHeldResortIds(context);
       if (isRegistrationCurrent(context, resortIds)) {

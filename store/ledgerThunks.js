@@ -1,72 +1,72 @@
+import { applyOwnHouse, removeOwnHouse } from '../services/nights/houseService';
 import {
-  applyNight,
+  applyNights,
   applyNightState,
   applyRating,
   applyStamp,
+  applyWalk,
   removeStamp,
 } from '../services/nights/nightService';
+import { applyHolder } from '../services/passes/holderService';
 import { applyPass, removePass } from '../services/passes/passService';
-import { applyPerkMuting } from '../services/perks/perkService';
+import { applyUpgrade, removeUpgrade } from '../services/passes/upgradeService';
 import {
-  applyRedemption,
-  reinstateRedemption,
-  removeRedemption,
-} from '../services/perks/redemptionService';
-import { applyGroupVisit } from '../services/visits/familyService';
-import { isRedemption } from '../services/visits/historyService';
+  applyOwnPerk,
+  applyPerkMuting,
+  removeOwnPerk,
+} from '../services/perks/perkService';
+import { putRedemption } from '../services/perks/redemptionService';
+import { applyDay } from '../services/visits/dayService';
 import {
-  applyVisit,
-  reinstateVisit,
-  removeVisit,
-} from '../services/visits/visitService';
-import { commitRecords, createRecordId, mergeChanges } from './commitThunks';
+  applyPastVisits,
+  revertPastVisits,
+} from '../services/visits/pastVisitsForm';
+import {
+  applyPlannedVisit,
+  applyPlannedVisitLog,
+  removePlannedVisit,
+  revertPlannedVisitLog,
+} from '../services/visits/plannedVisitService';
+import { reinstateActivities } from '../services/visits/undoService';
+import { removeActivities } from '../services/visits/visitService';
+import { commitRule, mergeChanges } from './commitThunks';
 
-const commitLedgers = (applyChange, payload) =>
-  commitRecords(context => ({ ledgers: applyChange(context, payload) }));
+const createRuleThunk = applyRule => payload => commitRule(applyRule, payload);
 
 // A link can reach Add Pass before onboarding.
-export const savePass = fields =>
-  commitRecords(context => ({
-    ledgers: applyPass(context, fields),
-    settings: mergeChanges(context.settings, { hasOnboarded: true }),
+export const savePass = createRuleThunk((context, fields) => ({
+  ...applyPass(context, fields),
+  settings: mergeChanges(context.settings, { hasOnboarded: true }),
+}));
+export const deletePass = createRuleThunk(removePass);
+export const renameHolder = createRuleThunk(applyHolder);
+export const saveUpgrade = createRuleThunk(applyUpgrade);
+export const deleteUpgrade = createRuleThunk(removeUpgrade);
+
+export const setPerkMuted = createRuleThunk(applyPerkMuting);
+export const saveOwnPerk = createRuleThunk(applyOwnPerk);
+export const deleteOwnPerk = createRuleThunk(removeOwnPerk);
+export const saveRedemption = (redemption, savedRedemption) =>
+  commitRule(context => ({
+    ledgers: putRedemption(context, redemption, savedRedemption),
   }));
 
-export const deletePass = passId => commitLedgers(removePass, passId);
+export const saveDay = createRuleThunk(applyDay);
+export const savePastVisits = createRuleThunk(applyPastVisits);
+export const undoPastVisits = createRuleThunk(revertPastVisits);
+export const deleteActivities = createRuleThunk(removeActivities);
+export const undoDeletes = createRuleThunk(reinstateActivities);
 
-export const setPerkMuted = payload => commitLedgers(applyPerkMuting, payload);
+export const savePlannedVisit = createRuleThunk(applyPlannedVisit);
+export const dropPlannedVisit = createRuleThunk(removePlannedVisit);
+export const logPlannedVisit = createRuleThunk(applyPlannedVisitLog);
+export const undoPlannedVisitLog = createRuleThunk(revertPlannedVisitLog);
 
-/** The first visit is the user's own; the rest are their companions'. */
-export const logVisits = visits =>
-  commitLedgers(
-    applyGroupVisit,
-    visits.map(visit => ({ id: createRecordId(), ...visit })),
-  );
-
-export const editVisit = visit => commitLedgers(applyVisit, visit);
-
-export const saveRedemption = fields =>
-  commitLedgers(applyRedemption, {
-    ...fields,
-    id: fields.id ?? createRecordId(),
-  });
-
-export const deleteEntry = entry =>
-  commitLedgers(isRedemption(entry) ? removeRedemption : removeVisit, entry);
-
-export const undoDeleteEntry = entry =>
-  commitLedgers(
-    isRedemption(entry) ? reinstateRedemption : reinstateVisit,
-    entry,
-  );
-
-export const addNight = night =>
-  commitLedgers(applyNight, { ...night, visitId: createRecordId() });
-
-export const setNightState = payload => commitLedgers(applyNightState, payload);
-
-export const stampHouse = target =>
-  commitLedgers(applyStamp, { ...target, id: createRecordId() });
-
-export const rateHouse = payload => commitLedgers(applyRating, payload);
-
-export const unstampHouse = target => commitLedgers(removeStamp, target);
+export const addNights = createRuleThunk(applyNights);
+export const setNightState = createRuleThunk(applyNightState);
+export const stampHouse = createRuleThunk(applyStamp);
+export const rateHouse = createRuleThunk(applyRating);
+export const countHouseWalk = createRuleThunk(applyWalk);
+export const unstampHouse = createRuleThunk(removeStamp);
+export const saveOwnHouse = createRuleThunk(applyOwnHouse);
+export const deleteOwnHouse = createRuleThunk(removeOwnHouse);

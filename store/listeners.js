@@ -1,25 +1,57 @@
 import { createListenerMiddleware, createSelector } from '@reduxjs/toolkit';
-import { listPasses } from '../services/records/ledgerService';
+import { listUnansweredReminderIds } from '../services/reminders/scheduleService';
+import { writeDeviceBackup } from './deviceBackupThunks';
 import { syncRegistration } from './installThunks';
 import { syncNotifications } from './notificationThunks';
+import { selectPasses, selectRedemptionLists } from './passSelectors';
 import {
   selectCachedParkDays,
-  selectContext,
+  selectCatalog,
   selectHasCatalog,
+  selectIsPro,
   selectLedgers,
   selectLoadStatus,
   selectNotificationPermission,
+  selectRecords,
   selectSettings,
+  selectToday,
 } from './selectors';
 
-// Lets the screen render a save first, and merges a burst of changes into one run.
-const DEBOUNCE_MS = 50;
+// Each lets the screen render a save first, and merges a burst of changes into one run.
+const NOTIFICATION_DEBOUNCE_MS = 50;
+const DEVICE_BACKUP_DEBOUNCE_MS = 1500;
 
-const selectPassTerms = createSelector([selectLedgers], ledgers =>
-  listPasses(ledgers)
-    .map(pass => pass.resortId + pass.expiryDate)
-    .join(),
+const selectUnansweredReminderIds = createSelector(
+  [
+    selectLedgers,
+    state => selectRecords(state).deliveryLog.lastVisitReminderDate,
+  ],
+  (ledgers, date) => listUnansweredReminderIds(ledgers, date).join(),
 );
+
+const createSettingSelector = name => state => selectSettings(state)[name];
+
+const createPartSelector = name => state => selectRecords(state)[name];
+
+// Visits and stamps are not among these, so saving one schedules nothing again.
+const SCHEDULE_INPUT_SELECTORS = [
+  selectPasses,
+  selectRedemptionLists,
+  createPartSelector('holders'),
+  selectUnansweredReminderIds,
+  selectCatalog,
+  selectCachedParkDays,
+  selectToday,
+  selectIsPro,
+  selectNotificationPermission,
+  state => state.transient.utcOffset,
+  ...[
+    'notifyPerks',
+    'notifyEarlyClose',
+    'notifyOnProperty',
+    'notifyRenewal',
+  ].map(createSettingSelector),
+];
 
 /** Returns the middleware that synchronizes the adapters and the server with the loaded state. */
 export const createListeners = ({
@@ -36,14 +68,23 @@ export const createListeners = ({
     startListening({
       predicate: (_action, state, previousState) =>
         selectLoadStatus(state) === 'ready' &&
-        [selectLoadStatus, ...selectors].some(
-          select => select(state) !== select(previousState),
-        ),
+        (selectLoadStatus(previousState) !== 'ready' ||
+          selectors.some(select => select(previousState) !== select(state))),
       effect: (_action, listenerApi) => runEffect(listenerApi),
     });
 
+  const watchDebounced = (selectors, delayMs, createThunk) =>
+    watchState(
+      selectors,
+      async ({ cancelActiveListeners, delay, dispatch }) => {
+        cancelActiveListeners();
+        await delay(delayMs);
+        await dispatch(createThunk());
+      },
+    );
+
   const watchSetting = (name, applyValue) =>
-    watchState([state => selectSettings(state)[name]], ({ getState }) =>
+    watchState([createSettingSelector(name)], ({ getState }) =>
       applyValue(selectSettings(getState())[name]),
     );
 
@@ -53,10 +94,7 @@ export const createListeners = ({
     push?.setEnabled('earlyClose', isEnabled),
   );
   watchState(
-    [
-      state => selectSettings(state).notifyOnProperty,
-      selectNotificationPermission,
-    ],
+    [createSettingSelector('notifyOnProperty'), selectNotificationPermission],
     async ({ getState }) => {
       // Read from the adapter, because a background launch never refreshes the state's copy.
       const canNotify = (await notifications.getPermission()) === 'granted';
@@ -66,22 +104,21 @@ export const createListeners = ({
     },
   );
 
-  watchState(
-    [
-      selectContext,
-      selectSettings,
-      selectCachedParkDays,
-      selectNotificationPermission,
-    ],
-    async ({ cancelActiveListeners, delay, dispatch }) => {
-      cancelActiveListeners();
-      await delay(DEBOUNCE_MS);
-      await dispatch(syncNotifications());
-    },
+  watchDebounced(
+    SCHEDULE_INPUT_SELECTORS,
+    NOTIFICATION_DEBOUNCE_MS,
+    syncNotifications,
+  );
+  watchDebounced(
+    ['ledgers', 'holders', 'ownHouses', 'plannedVisits'].map(
+      createPartSelector,
+    ),
+    DEVICE_BACKUP_DEBOUNCE_MS,
+    writeDeviceBackup,
   );
 
   watchState(
-    [selectPassTerms, state => state.parkDays.catalogCheckedAt],
+    [selectPasses, state => state.parkDays.catalogCheckedAt],
     async ({ dispatch, getState }) => {
       if (selectHasCatalog(getState())) {
         await dispatch(syncRegistration());

@@ -1,124 +1,127 @@
-import {
-  findPassAtPosition,
-  listRemindablePasses,
-} from '../services/reminders/geofenceService';
-import {
-  createEarlyCloseAlert,
-  createVisitReminder,
-  getAlertTimes,
-  isEarlyCloseRelevant,
-  buildNotificationSchedule,
-  wasAlertDelivered,
-} from '../services/reminders/reminderService';
-import { findById, listUnique } from '../utils/collections';
+import { buildNotificationSchedule } from '../services/reminders/scheduleService';
+import { findById, listUnique, subtractItems } from '../utils/collections';
 import { updateDeliveryLog } from './commitThunks';
-import { getChangeContext, selectLoadStatus } from './selectors';
+import { getActionContext } from './contexts';
+import { earlyClosePushed } from './parkDaysSlice';
+import { selectLoadStatus } from './selectors';
 import { loadStore } from './storageThunks';
+import { notificationsArmed } from './transientSlice';
 
-const NOTIFICATION_FIELDS = ['title', 'body', 'link', 'fireAt'];
-const EMPTY_SCHEDULE = { pending: [], dueIds: [] };
+const hasSameFields = (actual, expected, fields) =>
+  fields.every(field => actual?.[field] === expected[field]);
 
-const isScheduled = (scheduledNotifications, expected) => {
-  const scheduled = findById(scheduledNotifications, expected.id);
-  return NOTIFICATION_FIELDS.every(
-    field => scheduled?.[field] === expected[field],
-  );
+const CONTENT_FIELDS = ['title', 'body', 'link'];
+const EMPTY_SCHEDULE = {
+  pending: [],
+  due: [],
+  late: [],
+  keptIds: [],
+  alertTimes: {},
 };
 
 // These tasks also start in the background, where nothing has loaded the store yet.
-const enqueueNotificationTask = runTask => (dispatch, getState, dependencies) =>
-  dependencies.notificationQueue.enqueue(async () => {
-    await dispatch(loadStore());
-    if (selectLoadStatus(getState()) === 'ready') {
-      const isPermitted =
-        (await dependencies.notifications.getPermission()) === 'granted';
-      const getContext = () =>
-        getChangeContext(getState(), dependencies.clock.now());
-      await runTask({ ...dependencies, dispatch, getContext, isPermitted });
-    }
-  });
+export const enqueueNotificationTask =
+  runTask => (dispatch, getState, dependencies) =>
+    dependencies.notificationQueue.enqueue(async () => {
+      await dispatch(loadStore());
+      if (selectLoadStatus(getState()) === 'ready') {
+        const isPermitted =
+          (await dependencies.notifications.getPermission()) === 'granted';
+        const getContext = () =>
+          getActionContext(getState(), dependencies.clock.now());
+        await runTask({
+          ...dependencies,
+          dispatch,
+          getState,
+          getContext,
+          isPermitted,
+        });
+      }
+    });
+
+/**
+ * What must change for the system's `scheduled` and `displayed` notifications to match `schedule`.
+ * With `isRearming`, a scheduled one is not trusted to fire.
+ */
+const diffNotifications = (schedule, { scheduled, displayed, isRearming }) => {
+  const { pending, due, late, keptIds } = schedule;
+  const expectedIds = [...pending, ...due].map(({ id }) => id).concat(keptIds);
+  const isOutdated = expected =>
+    findById(displayed, expected.id) &&
+    !hasSameFields(findById(displayed, expected.id), expected, CONTENT_FIELDS);
+  return {
+    obsoleteIds: subtractItems(
+      listUnique([...scheduled, ...displayed].map(({ id }) => id)),
+      expectedIds,
+    ),
+    unarmed: pending.filter(
+      expected =>
+        isRearming ||
+        !hasSameFields(findById(scheduled, expected.id), expected, [
+          ...CONTENT_FIELDS,
+          'fireAt',
+        ]),
+    ),
+    unshown: listUnique([
+      ...late,
+      ...due.filter(({ id }) => isRearming && findById(scheduled, id)),
+    ]),
+    corrections: due
+      .filter(isOutdated)
+      .map(expected => ({ ...expected, isSilent: true })),
+  };
+};
 
 /** The one place that makes the system's notifications match buildNotificationSchedule. */
 export const syncNotifications = () =>
   enqueueNotificationTask(
-    async ({ dispatch, getContext, isPermitted, notifications }) => {
+    async ({
+      clock,
+      dispatch,
+      getState,
+      getContext,
+      isPermitted,
+      notifications,
+    }) => {
       const [scheduled, displayed] = await Promise.all([
         notifications.listPending(),
         notifications.listDisplayed(),
       ]);
       const context = getContext();
-      const { pending, dueIds } = isPermitted
+      const schedule = isPermitted
         ? buildNotificationSchedule(context)
         : EMPTY_SCHEDULE;
-      const expectedIds = new Set([...pending.map(({ id }) => id), ...dueIds]);
-      const obsoleteIds = listUnique(
-        [...scheduled, ...displayed].map(({ id }) => id),
-      ).filter(id => !expectedIds.has(id));
+      // A force stop clears Android's alarms but not notifee's list, and an iOS trigger has no time zone.
+      const utcOffset = clock.getUtcOffset();
+      const isRearming = utcOffset !== getState().transient.armedUtcOffset;
+      const { obsoleteIds, unarmed, unshown, corrections } = diffNotifications(
+        schedule,
+        { scheduled, displayed, isRearming },
+      );
       if (obsoleteIds.length > 0) {
         await notifications.cancel(obsoleteIds);
       }
       await Promise.all(
-        pending
-          .filter(expected => !isScheduled(scheduled, expected))
-          .map(expected => notifications.schedule(expected)),
+        unarmed.map(notification => notifications.schedule(notification)),
       );
+      dispatch(notificationsArmed(utcOffset));
+      // Logged first, so that a failed write cannot make an alert repeat.
       await dispatch(
         updateDeliveryLog(context.settings.installId, {
-          earlyCloseAlertTimes: getAlertTimes(context, pending),
+          earlyCloseAlertTimes: schedule.alertTimes,
         }),
+      );
+      await Promise.all(
+        [...corrections, ...unshown].map(notification =>
+          notifications.display(notification),
+        ),
       );
     },
   );
 
-export const showPushedEarlyClose = earlyClose =>
-  enqueueNotificationTask(
-    async ({ dispatch, getContext, isPermitted, notifications }) => {
-      const context = getContext();
-      const { catalog, settings, deliveryLog, now } = context;
-      const alert = createEarlyCloseAlert(catalog, earlyClose);
-      if (
-        !isPermitted ||
-        !settings.notifyEarlyClose ||
-        !isEarlyCloseRelevant(context, earlyClose) ||
-        wasAlertDelivered(context, alert.id)
-      ) {
-        return;
-      }
-      await dispatch(
-        updateDeliveryLog(settings.installId, {
-          earlyCloseAlertTimes: {
-            ...deliveryLog.earlyCloseAlertTimes,
-            [alert.id]: now,
-          },
-        }),
-      );
-      await notifications.cancel([alert.id]);
-      await notifications.display(alert);
-    },
-  );
-
-/** Shows "Log today's visit?" inside a geofence. The position is neither stored nor sent. */
-export const checkOnProperty = knownPosition =>
-  enqueueNotificationTask(
-    async ({ dispatch, getContext, isPermitted, location, notifications }) => {
-      if (!isPermitted || listRemindablePasses(getContext()).length === 0) {
-        return;
-      }
-      const position = knownPosition ?? (await location.getPosition());
-      // Read again: the user may have logged the visit while the position was being found.
-      const context = getContext();
-      const pass =
-        position &&
-        findPassAtPosition(context, listRemindablePasses(context), position);
-      if (pass) {
-        await dispatch(
-          updateDeliveryLog(context.settings.installId, {
-            lastVisitReminderDate: context.today,
-          }),
-        );
-        await notifications.display(
-          createVisitReminder(context.catalog, pass, context.today),
-        );
-      }
-    },
-  );
+/** Resolves once any alert is shown, so that a background push handler can wait for it. */
+export const receiveEarlyClose = earlyClose => async dispatch => {
+  await dispatch(loadStore());
+  dispatch(earlyClosePushed(earlyClose));
+  await dispatch(syncNotifications());
+};

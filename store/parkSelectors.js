@@ -1,54 +1,42 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { addDays } from '../functions/contract/calendarDates';
+import { listHeldParks } from '../services/parks/admissionService';
 import {
   describeParkDay,
-  hasClosedForToday,
-  listCoveredParks,
-} from '../services/parks/parkDayService';
-import { selectCurrentPasses } from './passSelectors';
-import {
-  selectCachedParkDays,
-  selectCatalog,
-  selectNow,
-  selectToday,
-} from './selectors';
+  describeParkNow,
+  groupRowsByResort,
+} from '../services/parks/parkDayPresenter';
+import { hasClosed, resolveParkDay } from '../services/parks/parkDayService';
+import { selectContextWithoutVisits } from './passSelectors';
+import { selectNow } from './selectors';
 
-const selectUnexpiredPasses = createSelector(
-  [selectCurrentPasses, selectToday],
-  (passes, today) => passes.filter(pass => pass.expiryDate >= today),
+export const selectHeldParks = createSelector(
+  [selectContextWithoutVisits],
+  context => listHeldParks(context),
 );
 
-const selectParkDays = createSelector(
-  [state => state.transient.monthParkDays, selectCachedParkDays],
-  (monthParkDays, cachedParkDays) => ({ ...monthParkDays, ...cachedParkDays }),
-);
-
-/** What the services need to describe a park's day. */
-export const selectParkContext = createSelector(
-  [selectCatalog, selectParkDays, selectCurrentPasses, selectToday],
-  (catalog, parkDays, passes, today) => ({ catalog, parkDays, passes, today }),
-);
-
-export const selectUserParks = createSelector(
-  [selectCatalog, selectUnexpiredPasses],
-  listCoveredParks,
-);
-
-const createUserParkDaysSelector = dayOffset =>
-  createSelector([selectParkContext, selectUserParks], (context, parks) =>
-    parks.map(park =>
-      describeParkDay(context, park, addDays(context.today, dayOffset)),
+/** The user's parks today, grouped by resort. */
+export const selectHeldParksToday = createSelector(
+  [selectContextWithoutVisits, selectHeldParks, selectNow],
+  (context, parks, now) =>
+    groupRowsByResort(
+      context.catalog,
+      parks.map(park => describeParkNow(context, park, now)),
     ),
-  );
+);
 
-export const selectUserParksToday = createUserParkDaysSelector(0);
-
-const selectUserParksTomorrow = createUserParkDaysSelector(1);
-
-/** Null until all of the user's parks have closed for the day. */
-export const selectTomorrowOnceClosed = state =>
-  selectUserParksToday(state).every(({ parkDay }) =>
-    hasClosedForToday(parkDay, selectNow(state)),
-  )
-    ? selectUserParksTomorrow(state)
-    : null;
+/** As selectHeldParksToday for tomorrow. Null until all of those parks have closed. */
+export const selectTomorrowOnceClosed = createSelector(
+  [selectContextWithoutVisits, selectHeldParks, selectNow],
+  (context, parks, now) => {
+    const { catalog, parkDays, today } = context;
+    return parks.every(park =>
+      hasClosed(resolveParkDay(parkDays, park, today), now),
+    )
+      ? groupRowsByResort(
+          catalog,
+          parks.map(park => describeParkDay(context, park, addDays(today, 1))),
+        )
+      : null;
+  },
+);

@@ -1,57 +1,98 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { addDays, compareDates } from '../functions/contract/calendarDates';
-import { compareCreationTimes } from '../services/passes/subscriptionService';
-import { isPastTerm } from '../services/passes/termService';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import {
+  listCurrentTerms,
+  listPastTerms,
+} from '../services/passes/termService';
 import { summarizePass } from '../services/payback/paybackPresenter';
-import { computePayback } from '../services/payback/paybackService';
-import { listPerkExpiries } from '../services/perks/perkExpiryService';
-import { isWithinTerm, listPasses } from '../services/records/ledgerService';
-import { selectContext, selectLedgers, selectToday } from './selectors';
+import { listExpiringAllowances } from '../services/perks/allowanceService';
+import { listPerkExpiries } from '../services/perks/perkPresenter';
+import {
+  createLedger,
+  indexLedgers,
+  listPasses,
+} from '../services/records/ledgerService';
+import { memoizeByObject } from '../utils/collections';
+import { createViewContextSelector } from './contexts';
+import { selectLedgers } from './selectors';
 
 const PERK_WARNING_DAYS = 31;
 
-// A save replaces one ledger object, so only that pass is recomputed.
-const getPayback = weakMapMemoize(computePayback);
+const areListsEqual = (first, second) =>
+  first.length === second.length &&
+  first.every((item, index) => item === second[index]);
 
-export const getPassSummary = (context, pass) =>
-  summarizePass(context, pass, getPayback(context.ledgers[pass.id]));
+/** Selects one part of each ledger. The list keeps its identity while those parts do. */
+const createLedgerPartSelector = partName =>
+  createSelector(
+    [selectLedgers],
+    ledgers => Object.values(ledgers).map(ledger => ledger[partName]),
+    {
+      memoize: lruMemoize,
+      memoizeOptions: { resultEqualityCheck: areListsEqual },
+    },
+  );
 
-/** The passes on Home: those valid today first, then oldest first. */
-export const selectCurrentPasses = createSelector(
-  [selectLedgers, selectToday],
-  (ledgers, today) =>
-    listPasses(ledgers)
-      .filter(pass => !isPastTerm(ledgers, pass, today))
-      .sort(
-        (first, second) =>
-          isWithinTerm(second, today) - isWithinTerm(first, today) ||
-          compareCreationTimes(first, second),
+export const selectPasses = createLedgerPartSelector('pass');
+
+export const selectRedemptionLists = createLedgerPartSelector('redemptions');
+
+/**
+ * A ViewContext whose ledgers have no visits, nights or stamps. What does not depend on those
+ * is derived from this one, so that saving a visit or a stamp does not recompute it.
+ */
+export const selectContextWithoutVisits = createViewContextSelector(
+  createSelector(
+    [selectPasses, selectRedemptionLists],
+    (passes, redemptionLists) =>
+      indexLedgers(
+        passes.map((pass, index) => ({
+          ...createLedger(pass),
+          redemptions: redemptionLists[index],
+        })),
       ),
+  ),
 );
 
-export const selectPastPasses = createSelector(
-  [selectLedgers, selectToday],
-  (ledgers, today) =>
-    listPasses(ledgers)
-      .filter(pass => isPastTerm(ledgers, pass, today))
-      .sort((first, second) =>
-        compareDates(second.expiryDate, first.expiryDate),
-      ),
+const selectCurrentTerms = createSelector(
+  [selectContextWithoutVisits],
+  listCurrentTerms,
+);
+
+export const selectPastTerms = createSelector(
+  [selectContextWithoutVisits],
+  listPastTerms,
+);
+
+// A save replaces one ledger object, so only that pass is summarized again.
+const selectLedgerSummarizer = createSelector(
+  [selectContextWithoutVisits],
+  context => memoizeByObject(ledger => summarizePass(context, ledger)),
 );
 
 export const selectCurrentSummaries = createSelector(
-  [selectContext, selectCurrentPasses],
-  (context, passes) => passes.map(pass => getPassSummary(context, pass)),
+  [selectLedgerSummarizer, selectLedgers, selectCurrentTerms],
+  (summarizeLedger, ledgers, terms) =>
+    terms.map(term => summarizeLedger(ledgers[term.id])),
 );
 
-export const selectPerkExpiries = createSelector([selectContext], context =>
-  listPerkExpiries(context, addDays(context.today, PERK_WARNING_DAYS)),
+export const selectNextPerkExpiry = createSelector(
+  [selectContextWithoutVisits],
+  context =>
+    listPerkExpiries(listExpiringAllowances(context, PERK_WARNING_DAYS))[0],
 );
+
+const NO_SUMMARIES = [];
 
 export const selectCelebratedSummaries = createSelector(
-  [selectContext, state => state.transient.celebratingPassIds],
-  (context, passIds) =>
-    listPasses(context.ledgers)
-      .filter(pass => passIds.includes(pass.id))
-      .map(pass => getPassSummary(context, pass)),
+  [
+    selectLedgerSummarizer,
+    selectLedgers,
+    state => state.transient.celebratingPassIds,
+  ],
+  (summarizeLedger, ledgers, passIds) =>
+    passIds.length === 0
+      ? NO_SUMMARIES
+      : listPasses(ledgers)
+          .filter(({ id }) => passIds.includes(id))
+          .map(({ id }) => summarizeLedger(ledgers[id])),
 );

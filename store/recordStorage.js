@@ -1,22 +1,31 @@
-// Reads and writes the user's records. docs/formats.md describes the layout.
 import * as v from 'valibot';
-import { indexLedgers } from '../services/records/ledgerService';
+import { countLoggedRecords } from '../services/records/limitService';
+import {
+  readSnapshot,
+  RECORDS_VERSION,
+} from '../services/records/migrationService';
 import {
   DeliveryLogSchema,
-  ShallowLedgerSchema,
-  LedgerSchema,
   SettingsSchema,
 } from '../services/records/recordSchemas';
+import {
+  getLedgerKey,
+  getPartKey,
+  KEY_PREFIX,
+  parseStoredValues,
+  PART_NAMES,
+  serializeStoredValue,
+  stringifyRecords,
+} from '../services/records/storedValueService';
+import { runToCompletion, waitForDelay } from '../utils/tasks';
 
-const STORE_VERSION = 1;
-const KEY_PREFIX = 'records:';
-export const SETTINGS_KEY = `${KEY_PREFIX}settings`;
-const DELIVERY_LOG_KEY = `${KEY_PREFIX}deliveryLog`;
-const LEDGER_KEY_PREFIX = `${KEY_PREFIX}pass:`;
 // setMany cannot remove a key, so an atomic delete writes this value.
 const TOMBSTONE = '{"deleted":true}';
+// A write that adds more records is serialized in steps, so that the screen keeps rendering.
+const MAX_RECORDS_PER_STEP = 4000;
+// Android cannot read back a value over 2 MB, and a character takes up to 3 bytes.
+const MAX_DAMAGED_TEXT_LENGTH = 600000;
 
-export class NewerStoreError extends Error {}
 export class StorageWriteError extends Error {}
 
 const listRecordKeys = async storage =>
@@ -33,64 +42,38 @@ export const readRawRecords = async storage => {
   );
 };
 
-const deserializeValue = (text, schema) => {
-  const { version, data } = JSON.parse(text);
-  if (version > STORE_VERSION) {
-    throw new NewerStoreError(
-      `Stored version ${version} exceeds ${STORE_VERSION}`,
+/**
+ * Rejects unless the settings and every pass are readable. Parts never written take `defaults`.
+ * `isStored` is false where the `records` were migrated or had damaged ones set aside.
+ */
+export const readRecords = async (storage, defaults) => {
+  const snapshot = parseStoredValues(await readRawRecords(storage));
+  const { settings, deliveryLog, newDamagedRecords, ...parts } =
+    runToCompletion(readSnapshot(snapshot));
+  if (
+    newDamagedRecords.some(({ kind }) => kind === 'pass') ||
+    stringifyRecords(parts.damagedRecords).length > MAX_DAMAGED_TEXT_LENGTH
+  ) {
+    throw new Error(
+      `The store has ${newDamagedRecords.length} damaged records that cannot be set aside`,
     );
   }
-  return v.parse(schema, data);
-};
-
-const serializeValue = data => JSON.stringify({ version: STORE_VERSION, data });
-
-const listLedgerKeys = textsByKey =>
-  Object.keys(textsByKey).filter(key => key.startsWith(LEDGER_KEY_PREFIX));
-
-const deserializeOrNull = (text, schema) => {
-  try {
-    return deserializeValue(text, schema);
-  } catch {
-    return null;
-  }
-};
-
-export const readIntactLedgers = textsByKey =>
-  listLedgerKeys(textsByKey)
-    .map(key => deserializeOrNull(textsByKey[key], LedgerSchema))
-    .filter(Boolean);
-
-/** Rejects unless the settings and every pass are readable. Parts never written take `defaults`. */
-export const readRecords = async (storage, defaults) => {
-  const textsByKey = await readRawRecords(storage);
   return {
-    settings:
-      SETTINGS_KEY in textsByKey
-        ? deserializeValue(textsByKey[SETTINGS_KEY], SettingsSchema)
-        : defaults.settings,
-    // Losing this log can only repeat a reminder, so it never blocks the load.
-    deliveryLog:
-      deserializeOrNull(textsByKey[DELIVERY_LOG_KEY], DeliveryLogSchema) ??
-      defaults.deliveryLog,
-    ledgers: indexLedgers(
-      listLedgerKeys(textsByKey).map(key =>
-        deserializeValue(textsByKey[key], ShallowLedgerSchema),
-      ),
-    ),
+    isStored:
+      snapshot.version === RECORDS_VERSION && newDamagedRecords.length === 0,
+    records: {
+      ...parts,
+      settings:
+        settings === undefined
+          ? defaults.settings
+          : v.parse(SettingsSchema, settings),
+      // Losing this log can only repeat a reminder, so it never blocks the load.
+      deliveryLog: v.is(DeliveryLogSchema, deliveryLog)
+        ? deliveryLog
+        : defaults.deliveryLog,
+    },
   };
 };
-
-const indexValuesByKey = ({ settings, deliveryLog, ledgers }) => ({
-  [SETTINGS_KEY]: settings,
-  [DELIVERY_LOG_KEY]: deliveryLog,
-  ...Object.fromEntries(
-    Object.entries(ledgers).map(([passId, ledger]) => [
-      LEDGER_KEY_PREFIX + passId,
-      ledger,
-    ]),
-  ),
-});
 
 const writeAtomically = async (storage, textsByKey) => {
   const keys = Object.keys(textsByKey);
@@ -112,23 +95,64 @@ const writeAtomically = async (storage, textsByKey) => {
   }
 };
 
-/** Writes only the values that differ by identity, in one atomic step. */
-export const writeRecordChanges = (storage, previousRecords, nextRecords) => {
-  const previousValues = indexValuesByKey(previousRecords);
-  const nextValues = indexValuesByKey(nextRecords);
-  const changes = Object.keys({ ...previousValues, ...nextValues })
-    .filter(key => previousValues[key] !== nextValues[key])
-    .map(key => [
-      key,
-      key in nextValues ? serializeValue(nextValues[key]) : TOMBSTONE,
-    ]);
-  return writeAtomically(storage, Object.fromEntries(changes));
+const serializeChanges = async (storedRecords, records) => {
+  const textsByKey = {};
+  PART_NAMES.filter(name => storedRecords[name] !== records[name]).forEach(
+    name => {
+      textsByKey[getPartKey(name)] = serializeStoredValue(records[name]);
+    },
+  );
+  let stepRecordCount = 0;
+  for (const passId of Object.keys(records.ledgers).filter(
+    id => storedRecords.ledgers[id] !== records.ledgers[id],
+  )) {
+    if (stepRecordCount > MAX_RECORDS_PER_STEP) {
+      await waitForDelay(0);
+      stepRecordCount = 0;
+    }
+    const storedCount = storedRecords.ledgers[passId]
+      ? countLoggedRecords(storedRecords.ledgers[passId])
+      : 0;
+    stepRecordCount +=
+      countLoggedRecords(records.ledgers[passId]) - storedCount;
+    textsByKey[getLedgerKey(passId)] = serializeStoredValue(
+      records.ledgers[passId],
+    );
+  }
+  return textsByKey;
 };
 
-export const eraseRecords = async storage => {
-  const keys = await listRecordKeys(storage);
-  await writeAtomically(
-    storage,
-    Object.fromEntries(keys.map(key => [key, TOMBSTONE])),
+const createTombstones = keys =>
+  Object.fromEntries(keys.map(key => [key, TOMBSTONE]));
+
+/** Writes the values that differ by identity from `storedRecords`, in one atomic step. */
+export const writeRecordChanges = async (storage, storedRecords, records) => {
+  const removedIds = Object.keys(storedRecords.ledgers).filter(
+    passId => !records.ledgers[passId],
   );
+  await writeAtomically(storage, {
+    ...createTombstones(removedIds.map(getLedgerKey)),
+    ...(await serializeChanges(storedRecords, records)),
+  });
 };
+
+/** Replaces whatever is stored with `records`, in one atomic step. */
+export const replaceRecords = async (storage, records) =>
+  writeAtomically(storage, {
+    ...createTombstones(await listRecordKeys(storage)),
+    ...Object.fromEntries(
+      PART_NAMES.map(name => [
+        getPartKey(name),
+        serializeStoredValue(records[name]),
+      ]),
+    ),
+    ...Object.fromEntries(
+      Object.values(records.ledgers).map(ledger => [
+        getLedgerKey(ledger.pass.id),
+        serializeStoredValue(ledger),
+      ]),
+    ),
+  });
+
+export const eraseRecords = async storage =>
+  writeAtomically(storage, createTombstones(await listRecordKeys(storage)));

@@ -1,44 +1,34 @@
 import { createAction } from '@reduxjs/toolkit';
+import { createDefaultRecords } from '../services/records/defaultRecords';
 
 export const loadStarted = createAction('records/loadStarted');
 export const loadFailed = createAction('records/loadFailed');
+export const recordsLoaded = createAction('records/loaded');
 export const recordsStored = createAction('records/stored');
 
-export const createDefaultRecords = installId => ({
-  ledgers: {},
-  settings: {
-    installId,
-    hasOnboarded: false,
-    plan: 'free',
-    proExpiresAt: null,
-    notifyPerks: true,
-    notifyEarlyClose: true,
-    notifyOnProperty: false,
-    notifyRenewal: true,
-    hasAskedForNotifications: false,
-    celebratedPassIds: [],
-    lastBackupAt: null,
-  },
-  deliveryLog: {
-    earlyCloseAlertTimes: {},
-    lastVisitReminderDate: null,
-    registeredResortIds: [],
-    registeredAt: null,
-  },
-});
+const initialState = {
+  // 'loading', 'ready', 'unreadable' or 'newer'
+  status: 'loading',
+  data: createDefaultRecords(null),
+  // False while storage still holds the form that `data` was migrated from.
+  isStored: true,
+};
 
-// `status` is 'loading', 'ready', 'unreadable' or 'newer'.
-const initialState = { status: 'loading', data: createDefaultRecords(null) };
-
-// A plain reducer, because Immer would traverse and freeze every entry at launch.
-export const recordsReducer = (state = initialState, action) => {
-  switch (action.type) {
+// A plain reducer, because Immer would traverse and freeze every record at launch.
+export const recordsReducer = (state = initialState, { type, payload }) => {
+  switch (type) {
     case loadStarted.type:
       return { ...state, status: 'loading' };
     case loadFailed.type:
-      return { ...state, status: action.payload };
+      return { ...state, status: payload };
+    case recordsLoaded.type:
+      return {
+        status: 'ready',
+        data: payload.records,
+        isStored: payload.isStored,
+      };
     case recordsStored.type:
-      return { status: 'ready', data: action.payload };
+      return { status: 'ready', data: payload, isStored: true };
     default:
       return state;
   }

@@ -4,17 +4,30 @@ import {
   selectHasCatalog,
   selectIsRefreshing,
   selectLedgers,
+  selectRecords,
 } from './selectors';
 
-const hasLedgerTarget = (ledger, { visitId, redemptionId, nightId }) =>
+const hasLedgerTarget = (
+  ledger,
+  { visitId, redemptionId, nightId, upgradeId, ownPerkId },
+) =>
   Boolean(ledger) &&
-  (!visitId || findById(ledger.visits, visitId)) &&
-  (!redemptionId || findById(ledger.redemptions, redemptionId)) &&
-  (!nightId || findById(ledger.nights, nightId));
+  [
+    [visitId, ledger.visits],
+    [redemptionId, ledger.redemptions],
+    [nightId, ledger.nights],
+    [upgradeId, ledger.pass.upgrades],
+    [ownPerkId, ledger.pass.ownPerks.filter(perk => !perk.retired)],
+  ].every(([id, records]) => !id || findById(records, id));
 
 /** Whether the records that a route's `params` name exist: 'found', 'waiting' or 'missing'. */
 export const selectTargetStatus = (state, params = {}) => {
-  const { passId, parkId, eventId } = params;
+  const { passId, parkId, eventId, plannedVisitId } = params;
+  if (plannedVisitId) {
+    return findById(selectRecords(state).plannedVisits, plannedVisitId)
+      ? 'found'
+      : 'missing';
+  }
   if (passId) {
     return hasLedgerTarget(selectLedgers(state)[passId], params)
       ? 'found'

@@ -1,6 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { getParkDate } from '../functions/contract/parkTime';
-import { getTonightDate } from '../services/nights/seasonService';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { getParkDate, getTonightDate } from '../functions/contract/parkTime';
 import { hasPro } from '../services/passes/subscriptionService';
 
 export const selectLoadStatus = state => state.records.status;
@@ -15,9 +14,20 @@ export const selectPendingLink = state => state.transient.pendingLink;
 export const selectLocationPermission = state =>
   state.transient.locationPermission;
 
-export const selectToday = state => getParkDate(selectNow(state));
+// Only the latest instant is kept: the default cache would grow by one entry a minute.
+const createClockSelector = getValue => {
+  const getMemoizedValue = lruMemoize(getValue);
+  return state => getMemoizedValue(selectNow(state));
+};
 
-export const selectTonightDate = state => getTonightDate(selectNow(state));
+export const selectToday = createClockSelector(getParkDate);
+
+export const selectTonightDate = createClockSelector(getTonightDate);
+
+export const selectParkDays = createSelector(
+  [selectCachedParkDays, state => state.parkDays.year],
+  (index, year) => ({ index, year }),
+);
 
 export const selectIsPro = state =>
   hasPro(selectSettings(state), selectNow(state));
@@ -30,13 +40,12 @@ export const selectHasCatalog = createSelector(
 export const selectIsRefreshing = state =>
   ['idle', 'pending'].includes(selectRefreshStatus(state));
 
-/** The time of the older of the last good catalog and park-day replies, or null. */
+/** The time of the oldest of the last good catalog and park-day replies, or null. */
 export const selectUpdatedAt = ({
-  parkDays: { fetchedAt, catalogCheckedAt },
+  parkDays: { fetchedAt, yearCheckedAt, catalogCheckedAt },
 }) =>
-  fetchedAt && catalogCheckedAt
-    ? Math.min(fetchedAt, catalogCheckedAt)
-    : catalogCheckedAt;
+  catalogCheckedAt &&
+  Math.min(...[fetchedAt, yearCheckedAt, catalogCheckedAt].filter(Boolean));
 
 // Android reports "denied" before the first request too.
 export const selectNotificationPermission = state => {
@@ -47,24 +56,7 @@ export const selectNotificationPermission = state => {
     : permission;
 };
 
-/** What the services need to answer a screen. It changes with the day, not the minute. */
-export const selectContext = createSelector(
-  [selectLedgers, selectCatalog, selectToday, selectTonightDate, selectIsPro],
-  (ledgers, catalog, today, tonightDate, isPro) => ({
-    ledgers,
-    catalog,
-    today,
-    tonightDate,
-    isPro,
-  }),
-);
-
-/** What the services need to make a change at the instant `now`. */
-export const getChangeContext = (state, now) => ({
-  ...selectRecords(state),
-  catalog: selectCatalog(state),
-  parkDays: selectCachedParkDays(state),
-  now,
-  today: getParkDate(now),
-  isPro: hasPro(selectSettings(state), now),
-});
+/** True for a copy in the phone's backup that this install did not write. */
+export const selectHasFoundDeviceBackup = state =>
+  state.transient.hasDeviceBackup &&
+  selectSettings(state).deviceBackup === 'unanswered';

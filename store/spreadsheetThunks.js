@@ -1,19 +1,28 @@
-import { assertWritable } from '../services/passes/subscriptionService';
-import { assertWithinLimits } from '../services/records/ledgerService';
+import { requireWritableLedger } from '../services/passes/subscriptionService';
+import { listActivities } from '../services/records/activityService';
+import { assertWithinLimits } from '../services/records/limitService';
 import { RuleError } from '../services/records/ruleError';
 import { serializeHistory } from '../services/spreadsheets/exportService';
 import { SpreadsheetImport } from '../services/spreadsheets/importService';
 import { readSpreadsheet } from '../services/spreadsheets/spreadsheetService';
+import { revalueChangedDays } from '../services/visits/dayValueService';
+import { indexById } from '../utils/collections';
 import { waitForDelay } from '../utils/tasks';
-import { commitRecords, createRecordId } from './commitThunks';
-import { pickAndParseFile, shareText } from './fileThunks';
-import { selectContext, selectHasCatalog, selectLedgers } from './selectors';
+import { commitRule } from './commitThunks';
+import { createRecordId, selectViewContext } from './contexts';
+import { holdParsedFile, pickFile, shareTextFile } from './fileThunks';
+import { selectHasCatalog, selectLedgers } from './selectors';
 
+const MAX_SPREADSHEET_MEGABYTES = 30;
 const IMPORT_BATCH_SIZE = 1000;
 
 export const shareHistory = () => (dispatch, getState) =>
   dispatch(
-    shareText('history', 'csv', serializeHistory(selectContext(getState()))),
+    shareTextFile({
+      name: 'history',
+      extension: 'csv',
+      text: serializeHistory(selectViewContext(getState())),
+    }),
   );
 
 export const pickSpreadsheet = () => async (dispatch, getState) => {
@@ -25,7 +34,16 @@ export const pickSpreadsheet = () => async (dispatch, getState) => {
       'Connect once so that Gateworth can load the parks, then import.',
     );
   }
-  return dispatch(pickAndParseFile(readSpreadsheet));
+  const file = await dispatch(pickFile(MAX_SPREADSHEET_MEGABYTES));
+  if (file) {
+    dispatch(
+      holdParsedFile({
+        fileName: file.name,
+        ...readSpreadsheet(await file.readText()),
+      }),
+    );
+  }
+  return Boolean(file);
 };
 
 /**
@@ -35,7 +53,7 @@ export const pickSpreadsheet = () => async (dispatch, getState) => {
 export const previewImport =
   (sheet, { onProgress, signal } = {}) =>
   async (_dispatch, getState) => {
-    const context = selectContext(getState());
+    const context = selectViewContext(getState());
     const sheetImport = new SpreadsheetImport(context, sheet);
     for (
       let rowIndex = 0;
@@ -52,25 +70,34 @@ export const previewImport =
       sheet.rows
         .slice(rowIndex, rowIndex + IMPORT_BATCH_SIZE)
         .forEach(row => sheetImport.addRow(row, createRecordId()));
-      assertWithinLimits(Object.values(sheetImport.ledgers));
+      assertWithinLimits(sheetImport);
     }
+    const changedLedgers = sheetImport.getChangedLedgers();
+    const revaluedLedgers = revalueChangedDays(
+      context.catalog,
+      context.ledgers,
+      { ...context.ledgers, ...changedLedgers },
+    );
+    const activitiesById = indexById(
+      Object.values(revaluedLedgers).flatMap(listActivities),
+    );
     return {
-      entries: sheetImport.entries,
+      entries: sheetImport.entries.map(({ id }) => activitiesById[id]),
       skippedRows: sheetImport.skippedRows,
       sourceLedgers: context.ledgers,
-      changedLedgers: sheetImport.getChangedLedgers(),
+      changedLedgers,
     };
   };
 
 export const commitImport = ({ sourceLedgers, changedLedgers }) =>
-  commitRecords(context => {
+  commitRule(context => {
     if (context.ledgers !== sourceLedgers) {
       throw new RuleError(
         'Your passes changed since this preview. Choose the file again.',
       );
     }
     Object.values(changedLedgers).forEach(({ pass }) =>
-      assertWritable(context, pass),
+      requireWritableLedger(context, pass.id),
     );
     return { ledgers: { ...context.ledgers, ...changedLedgers } };
   });

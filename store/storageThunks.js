@@ -1,11 +1,14 @@
+import { createDefaultRecords } from '../services/records/defaultRecords';
+import { NewerVersionError } from '../services/records/migrationService';
+import { removeDeviceBackup } from './deviceBackupThunks';
 import { unregisterInstall } from './installThunks';
 import {
-  createDefaultRecords,
   loadFailed,
   loadStarted,
+  recordsLoaded,
   recordsStored,
 } from './recordsSlice';
-import { eraseRecords, NewerStoreError, readRecords } from './recordStorage';
+import { eraseRecords, readRecords, replaceRecords } from './recordStorage';
 import { selectLoadStatus, selectSettings } from './selectors';
 
 /** Does nothing once a load has succeeded. Never rejects: the load status tells the outcome. */
@@ -22,23 +25,32 @@ export const loadStore =
       }
       dispatch(loadStarted());
       try {
-        const records = await readRecords(
+        const { records, isStored } = await readRecords(
           storage,
           createDefaultRecords(createUuid()),
         );
         // The caches are read only once, so they wait until storage is known to work.
         await loadCaches();
-        dispatch(recordsStored(records));
+        dispatch(recordsLoaded({ records, isStored }));
+        if (!isStored) {
+          // On failure the older version stays whole, and the next save replaces it.
+          await replaceRecords(storage, records).then(
+            () => dispatch(recordsStored(records)),
+            () => {},
+          );
+        }
       } catch (error) {
         crashReports.captureError(error);
         dispatch(
-          loadFailed(error instanceof NewerStoreError ? 'newer' : 'unreadable'),
+          loadFailed(
+            error instanceof NewerVersionError ? 'newer' : 'unreadable',
+          ),
         );
       }
     });
 
 /** Also the way to start over after a failed load, when the install id is unknown. */
-export const eraseAllData =
+export const eraseStoredRecords =
   () =>
   (
     dispatch,
@@ -55,3 +67,8 @@ export const eraseAllData =
         dispatch(unregisterInstall(installId));
       }
     });
+
+export const eraseAllData = () => async dispatch => {
+  await dispatch(eraseStoredRecords());
+  await dispatch(removeDeviceBackup());
+};

@@ -13,7 +13,11 @@ export const transientSlice = createSlice({
     now: 0,
     // 'idle' until the first refresh starts, then 'pending', 'succeeded' or 'failed'.
     refreshStatus: 'idle',
-    monthParkDays: {},
+    utcOffset: null,
+    // The offset at which this process last scheduled every notification.
+    armedUtcOffset: null,
+    proOffer: null,
+    hasDeviceBackup: false,
     notificationPermission: null,
     locationPermission: null,
     pendingLink: null,
@@ -23,7 +27,10 @@ export const transientSlice = createSlice({
   reducers: {
     clockTicked: createSetter('now'),
     refreshStatusChanged: createSetter('refreshStatus'),
-    monthParkDaysReceived: createSetter('monthParkDays'),
+    utcOffsetRead: createSetter('utcOffset'),
+    notificationsArmed: createSetter('armedUtcOffset'),
+    proOfferReceived: createSetter('proOffer'),
+    deviceBackupFound: createSetter('hasDeviceBackup'),
     notificationPermissionRead: createSetter('notificationPermission'),
     locationPermissionRead: createSetter('locationPermission'),
     pendingLinkChanged: createSetter('pendingLink'),
@@ -35,10 +42,13 @@ export const transientSlice = createSlice({
 export const {
   celebrationChanged,
   clockTicked,
+  deviceBackupFound,
   locationPermissionRead,
-  monthParkDaysReceived,
   notificationPermissionRead,
+  notificationsArmed,
   pendingLinkChanged,
   pickedFileChanged,
+  proOfferReceived,
   refreshStatusChanged,
+  utcOffsetRead,
 } = transientSlice.actions;

@@ -34,6 +34,16 @@ export const statusColors = {
   neutral: { onDark: colors.textMuted, onLight: colors.textOnLight },
 };
 
+const RESORT_ACCENTS = {
+  disney: '#C3B2F5',
+  universal: '#85BDF7',
+  seaworld: '#66D3C8',
+  legoland: '#F5CF5F',
+};
+
+export const getResortAccent = resortId =>
+  RESORT_ACCENTS[resortId] ?? statusColors.success.onDark;
+
 export const fonts = {
   regular: 'DMSans-Regular',
   medium: 'DMSans-Medium',

@@ -33,18 +33,51 @@ export const groupBy = (items, getKey) => {
   return groups;
 };
 
-/** Caches the results of a one-argument function for as long as the returned function lives. */
-export const memoizeByKey = compute => {
-  const results = new Map();
-  return key => {
-    if (!results.has(key)) {
-      results.set(key, compute(key));
-    }
-    return results.get(key);
-  };
+const memoizeInto = (results, compute) => key => {
+  if (!results.has(key)) {
+    results.set(key, compute(key));
+  }
+  return results.get(key);
 };
+
+/** Caches the results of a one-argument function for as long as the returned function lives. */
+export const memoizeByKey = compute => memoizeInto(new Map(), compute);
+
+/** As memoizeByKey, for an immutable object. A result is freed with its argument. */
+export const memoizeByObject = compute => memoizeInto(new WeakMap(), compute);
 
 export const toggleItem = (items, item, isIncluded) =>
   isIncluded
     ? listUnique([...items, item])
     : items.filter(other => other !== item);
+
+/** The first item with the highest value, or undefined where there is none. */
+export const findMaxBy = (items, getValue) => {
+  let best;
+  items.forEach(item => {
+    const value = getValue(item);
+    if (!best || value > best.value) {
+      best = { item, value };
+    }
+  });
+  return best?.item;
+};
+
+/** A stable ascending sort of a copy. Each later key breaks the ties of those before it. */
+export const sortBy = (items, ...keyGetters) =>
+  [...items].sort((first, second) => {
+    for (const getKey of keyGetters) {
+      const firstKey = getKey(first);
+      const secondKey = getKey(second);
+      if (firstKey !== secondKey) {
+        return firstKey < secondKey ? -1 : 1;
+      }
+    }
+    return 0;
+  });
+
+export const haveSameItems = (first, second) =>
+  first.length === second.length && first.every(item => second.includes(item));
+
+export const subtractItems = (items, excludedItems) =>
+  items.filter(item => !excludedItems.includes(item));

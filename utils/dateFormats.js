@@ -6,6 +6,8 @@ import {
   MINUTE_MS,
 } from '../functions/contract/calendarDates';
 import { getParkDate } from '../functions/contract/parkTime';
+import { groupBy } from './collections';
+import { formatCount, formatList } from './text';
 
 export const MONTH_NAMES = [
   'January',
@@ -97,3 +99,26 @@ export const formatAge = ageMs => {
 /** The Florida date of an ISO timestamp: "Sep 1, 2026" */
 export const formatTimestamp = timestamp =>
   formatDate(getParkDate(Date.parse(timestamp)));
+
+/** "Mar 1–3, Mar 7 and 4 more days", for sorted `dates`. */
+export const formatDateList = (dates, maxRangeCount) => {
+  const ranges = [
+    ...groupBy(
+      dates.map((date, index) => ({ date, index })),
+      ({ date, index }) => `${date.slice(0, 7)} ${getDayOfMonth(date) - index}`,
+    ).values(),
+  ];
+  const labels = ranges
+    .slice(0, maxRangeCount)
+    .map(range =>
+      range.length > 1
+        ? `${formatShortDate(range[0].date)}–${getDayOfMonth(range.at(-1).date)}`
+        : formatShortDate(range[0].date),
+    );
+  const omittedCount = ranges.slice(maxRangeCount).flat().length;
+  return formatList(
+    omittedCount > 0
+      ? [...labels, formatCount(omittedCount, 'more day')]
+      : labels,
+  );
+};

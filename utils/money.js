@@ -1,4 +1,5 @@
 import { MAX_AMOUNT_CENTS } from '../functions/contract/fieldSchemas';
+import { sumBy } from './collections';
 
 // Each captures the dollars, with any group separators, and the cents.
 const AMOUNT_PATTERNS = [
@@ -17,8 +18,7 @@ const describeInvalidAmount = text => {
     : 'Enter an amount such as 19.99.';
 };
 
-/** Reads typed dollars. Returns { cents } or { error }, in the user's words. */
-export const parseMoney = text => {
+const parseAmount = text => {
   const amountText = text
     .replace(/^\s*(-?)(?:US\$|\$|USD)|(?:\$|USD)\s*$/i, '$1')
     .trim();
@@ -32,8 +32,21 @@ export const parseMoney = text => {
     return { error: describeInvalidAmount(amountText) };
   }
   const [, dollars, fraction = ''] = match;
-  const cents =
-    Number(dollars.replace(/\D/g, '')) * 100 + Number(fraction.padEnd(2, '0'));
+  return {
+    cents:
+      Number(dollars.replace(/\D/g, '')) * 100 +
+      Number(fraction.padEnd(2, '0')),
+  };
+};
+
+/** Reads typed dollars, or a sum such as "4.20+7.15". Returns { cents } or { error }, in the user's words. */
+export const parseMoney = text => {
+  const amounts = text.split('+').map(parseAmount);
+  const invalidAmount = amounts.find(({ error }) => error);
+  if (invalidAmount) {
+    return invalidAmount;
+  }
+  const cents = sumBy(amounts, amount => amount.cents);
   return cents > MAX_AMOUNT_CENTS
     ? { error: 'The most you can enter is $100,000.' }
     : { cents };
@@ -51,3 +64,6 @@ export const groupDigits = value =>
   String(value).replace(/\B(?=(\d{3})+(?!\d))/g, ',');
 
 export const formatMoney = cents => `$${groupDigits(formatAmount(cents))}`;
+
+export const getPercentOf = (cents, percent) =>
+  Math.round((cents * percent) / 100);

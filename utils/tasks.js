@@ -11,3 +11,22 @@ export const createTaskQueue = () => {
     },
   };
 };
+
+/** Runs a generator to its return value, letting the screen render at each `yield`. */
+export const runInSteps = async generator => {
+  let step = generator.next();
+  while (!step.done) {
+    await waitForDelay(0);
+    step = generator.next();
+  }
+  return step.value;
+};
+
+/** Runs a generator to its return value without pausing. */
+export const runToCompletion = generator => {
+  let step = generator.next();
+  while (!step.done) {
+    step = generator.next();
+  }
+  return step.value;
+};

@@ -1,9 +1,10 @@
 import { createFakeBilling } from '../../dev/fakes/fakeBilling';
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
 import { createSimulatedDevice } from '../../dev/fakes/simulatedDevice';
-import { SETTINGS_KEY } from '../../store/recordStorage';
+import { getPartKey } from '../../services/records/storedValueService';
 import { describeBillingContract } from './contracts/billingContract';
 
+const SETTINGS_KEY = getPartKey('settings');
 const PRODUCT_ID = 'pro';
 const clock = { now: () => Date.parse('2026-10-01T16:00:00Z') };
 

@@ -52,8 +52,55 @@ const ROUTES = {
     'Add night',
     /^Tonight/,
     /^Stamp /,
+    /^Options for/,
+    'Close',
+    'Add a house',
+    'Cancel',
     'Finish night',
     'Done',
+  ],
+  'a household': [
+    async app => {
+      await app.page.setViewportSize({ width: 1000, height: 900 });
+      await app.loadSampleHousehold();
+      // Tall, because axe-core misreads the name of a row that is cut off.
+      await app.page.setViewportSize({ width: 320, height: 6000 });
+    },
+    'Log visit',
+    'Different for one person',
+    'Back',
+    'Find a day',
+    /^Who, where/,
+    'Plan this day',
+    app => app.submitForm('Save plan'),
+    app => app.openTab('Calendar'),
+    app => app.openTab('History'),
+    app => app.openTab('Home'),
+    /^Mom · Horror/,
+    'Share season',
+    'Back',
+    'Back',
+    /^Dad · /,
+    'Recap',
+    'Share card',
+    'Back',
+    'Back',
+    'Rename Dad',
+  ],
+  'a pass’s changes': [
+    app =>
+      app.addPass(perkTier, { 'Purchase date': addDays(getToday(), -100) }),
+    'Add past visits',
+    'Back',
+    'Add your own perk',
+    'Save perk',
+    'Back',
+    'Upgrade pass',
+    'Back',
+    'Continue monthly',
+    'Back',
+    'Edit pass',
+    'Work out the price',
   ],
   'past terms and files': [
     app =>

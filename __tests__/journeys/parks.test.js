@@ -64,6 +64,8 @@ describe('offline, three hours later', () => {
   test('Parks shows cached hours with their age, and no stale crowd word', async () => {
     await app.openTab('Parks');
     expect(await app.readText(/^Offline/)).toBe('Offline · Updated 3h ago');
-    expect(await readParkCard(app)).toMatch(/Crowd unavailable\s+9:00 AM/);
+    await app.readText('Crowd unavailable');
+    expect(await readParkCard(app)).toContain('9:00 AM');
+    expect(await app.findText(/^(Quiet|Normal|Packed)$/).count()).toBe(0);
   });
 });

@@ -1,5 +1,6 @@
 import { SAMPLE_FACTS } from '../../dev/sampleData/sampleFacts.mjs';
 import {
+  addDays,
   addMonths,
   getMonthStart,
 } from '../../functions/contract/calendarDates';
@@ -12,9 +13,11 @@ const { openApp, openHome } = setUpJourneys();
 const openWithReminders = async (tier, fields) => {
   const app = await openApp();
   await app.setClock(getToday(), '12:00');
-  for (const label of ['Next', 'Next', 'Next', 'Turn on visit reminders']) {
+  for (const label of ['Next', 'Next', 'Next']) {
     await app.press(label);
   }
+  await app.press('Visit reminders', 'switch');
+  await app.press('Get started');
   await app.addPass(tier, fields);
   await app.restart();
   await app.readText('Log visit');
@@ -58,7 +61,10 @@ test.each([
 });
 
 test('an early-close alert opens the park', async () => {
-  const app = await openWithReminders(blockedTier);
+  const app = await openWithReminders({
+    ...blockedTier,
+    tierName: '2-Park Premier',
+  });
   await findNotification(
     app,
     'Fired',
@@ -112,7 +118,8 @@ test('a whole journey sends nothing of the user’s but the install id and resor
   expect(new Set(requests.map(describeRequest))).toEqual(
     new Set([
       '/catalog',
-      `/parkDays?date=${getToday()}&days=16`,
+      `/parkDays?date=${addDays(getToday(), -1)}&days=17`,
+      `/parkDays?date=${addDays(getToday(), 16)}&days=350`,
       '/registerInstall {"installId":"UUID","resortIds":["disney"]}',
     ]),
   );

@@ -1,5 +1,6 @@
 import { SAMPLE_FACTS } from '../../dev/sampleData/sampleFacts.mjs';
 import { addDays } from '../../functions/contract/calendarDates';
+import { formatWeekdayDate } from '../../utils/dateFormats';
 import { getToday, setUpJourneys } from '../support/journey';
 
 const [season] = SAMPLE_FACTS.seasons;
@@ -88,4 +89,79 @@ test('the Halloween link opens Home once an event pass is held', async () => {
   const app = await openSeason();
   await app.followLink('gateworth://halloween');
   expect(await app.readFigure('Total recovered')).toBe('$0');
+});
+
+const addHouse = async (app, houseName) => {
+  await app.press('Add a house');
+  await app.fillFields({ 'House name': houseName });
+  await app.submitForm('Save house');
+};
+
+const rateHouse = (app, houseName) => {
+  app.tapCount += 1;
+  return app
+    .findControl(`Nightmare rating for ${houseName}`, 'radiogroup')
+    .getByRole('radio')
+    .last()
+    .click();
+};
+
+test('seven rated houses take at most 11 taps from Home to the card', async () => {
+  const app = await openSeason();
+  await app.press('Add night');
+  await app.press(formatWeekdayDate(addDays(getToday(), -3)));
+  await addHouse(app, 'Sixth');
+  await addHouse(app, 'Seventh');
+  await app.restart();
+  app.tapCount = 0;
+  await startTonight(app);
+  for (const houseName of [...houseNames, 'Sixth', 'Seventh']) {
+    await rateHouse(app, houseName);
+  }
+  await app.press('Finish night');
+  await app.readText('Season tally 7');
+  expect(app.tapCount).toBeLessThanOrEqual(11);
+});
+
+test('a stamp does not move the next row', async () => {
+  const app = await openSeason();
+  await startTonight(app);
+  const getNextRowBox = () =>
+    app.findControl(`Stamp ${houseNames[1]}`).boundingBox();
+  const previousBox = await getNextRowBox();
+  await stampHouse(app, houseNames[0]);
+  expect(await getNextRowBox()).toEqual(previousBox);
+});
+
+test('two people log three nights of an event with no listed houses, and share the season', async () => {
+  const app = await openHome();
+  await app.setClock('2026-10-20', '12:00');
+  await app.buyPro();
+  const tier = {
+    resortName: 'SeaWorld',
+    tierName: /Howl-O-Scream.*Tampa.*2026/,
+  };
+  await app.addPass(tier, { 'Price paid': '500' });
+  await app.press('Back');
+  await app.addPass(tier, { 'Their name': 'Sam', 'Price paid': '500' });
+  await app.press('Add night');
+  await app.press('Me', 'checkbox');
+  await app.press('Fri, Oct 2');
+  await addHouse(app, 'Witch of the Woods');
+  for (const nextNight of ['Fri, Oct 9', 'Fri, Oct 16', null]) {
+    await rateHouse(app, 'Witch of the Woods');
+    await app.press('Finish night');
+    await app.press('Done');
+    if (nextNight) {
+      await app.press('Add night');
+      await app.press(nextNight);
+    }
+  }
+  await app.press('Back');
+  await app.press(/^Me · /);
+  expect(await app.readFigure('Scare tally')).toBe('3');
+  await app.press('Share season');
+  expect((await app.downloadFile('Share')).name).toBe(
+    'gateworth-season-2026-10-16.png',
+  );
 });

@@ -33,7 +33,7 @@ test('a free user renews and keeps last year', async () => {
   await app.press('Back');
   expect(await app.readFigure('Visits')).toBe('0');
   await app.press(/^Past passes/);
-  expect(await app.readFigure('Visits')).toBe('1');
+  expect(await app.readFigure('Visit')).toBe('1');
 });
 
 test('back up, erase and restore gives the same figures', async () => {

@@ -1,9 +1,13 @@
 import { buildParkDay } from '../../functions/contract/parkDays';
 import { parseParkDays } from '../../repositories/catalogParser';
 import { getAdmission } from '../../services/parks/admissionService';
+import { describeParkDay } from '../../services/parks/parkDayPresenter';
+import { findSchedule } from '../../services/parks/parkDayService';
 import { refreshParkData } from '../../store/catalogThunks';
-import { selectCatalog } from '../../store/selectors';
-import { buildPass, TODAY } from '../support/builders';
+import { selectViewContext } from '../../store/contexts';
+import { savePass } from '../../store/ledgerThunks';
+import { selectCatalog, selectParkDays } from '../../store/selectors';
+import { buildPass, buildPassFields, TODAY } from '../support/builders';
 import { readFixture } from '../support/fixtures';
 import { catalog, CATALOG_RECORDS } from '../support/testCatalog';
 import { launchPhone, TestPhone } from '../support/testPhone';
@@ -119,4 +123,29 @@ describe('a catalog cached by version 1', () => {
       ],
     ).toBeUndefined();
   });
+});
+
+test('a far-off day that the editor closes reads "Closed" after a refresh', async () => {
+  const phone = await launchPhone();
+  await phone.dispatch(savePass(buildPassFields({ expiryDate: '2027-06-01' })));
+  phone.parkDayExceptions['castle 2027-03-11'] = { closed: true };
+  await phone.dispatch(refreshParkData());
+  expect(
+    describeParkDay(
+      phone.select(selectViewContext),
+      catalog.parks.castle,
+      '2027-03-11',
+    ),
+  ).toMatchObject({ hours: 'Closed', badges: [] });
+});
+
+test('the year ahead is kept for offline use', async () => {
+  const phone = new TestPhone();
+  phone.parkDayExceptions['castle 2027-10-01'] = { close: '17:00' };
+  await phone.launchApp();
+  phone.device.setState({ isOffline: true });
+  await phone.launchApp();
+  expect(
+    findSchedule(phone.select(selectParkDays), 'castle', '2027-10-01').close,
+  ).toBe('17:00');
 });

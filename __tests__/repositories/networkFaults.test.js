@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { refreshParkData } from '../../store/catalogThunks';
-import { logVisits, savePass } from '../../store/ledgerThunks';
+import { savePass } from '../../store/ledgerThunks';
 import {
   selectCachedParkDays,
   selectCatalog,
@@ -10,7 +10,7 @@ import {
 } from '../../store/selectors';
 import { buildPassFields, buildVisit, TODAY } from '../support/builders';
 import { catalog, CATALOG_RECORDS } from '../support/testCatalog';
-import { flushListeners, launchPhone } from '../support/testPhone';
+import { flushListeners, launchPhone, logVisits } from '../support/testPhone';
 
 // The timers also advance in real time, because a retry waits on one.
 beforeEach(() => {

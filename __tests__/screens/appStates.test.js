@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
 import { MINUTE_MS } from '../../functions/contract/calendarDates';
-import * as chartService from '../../services/payback/chartService';
+import * as chartPresenter from '../../services/payback/chartPresenter';
 import { savePass } from '../../store/ledgerThunks';
-import { buildPassFields } from '../support/builders';
-import { pressControl, renderApp } from '../support/renderApp';
-import { launchPhone } from '../support/testPhone';
+import { buildPassFields, buildVisit } from '../support/builders';
+import { flushUpdates, pressControl, renderApp } from '../support/renderApp';
+import { launchPhone, logVisits } from '../support/testPhone';
 
 jest.useFakeTimers();
 
@@ -39,11 +39,11 @@ test.each([
   expect(screen.queryAllByText('Tomorrow')).toHaveLength(count);
 });
 
-test('park days refresh every five minutes', async () => {
+test('park data refreshes every five minutes', async () => {
   await renderApp(phone);
   phone.requests.length = 0;
   await act(() => jest.advanceTimersByTimeAsync(10 * MINUTE_MS));
-  expect(phone.requests.filter(({ url }) => url === '/parkDays')).toHaveLength(
+  expect(phone.requests.filter(({ url }) => url === '/catalog')).toHaveLength(
     2,
   );
 });
@@ -58,7 +58,7 @@ test.each([
     await renderApp(phone);
     const timing = jest.spyOn(Animated, 'timing');
     await act(() =>
-      phone.dispatch(savePass(buildPassFields({ pricePaid: 0 }))),
+      phone.dispatch(logVisits([buildVisit({ entrySavingCents: 80000 })])),
     );
     expect(screen.getByText('Your pass paid for itself!')).toBeOnTheScreen();
     expect(timing).toHaveBeenCalledTimes(count);
@@ -70,7 +70,7 @@ test('a screen that throws is reported and offers a way back', async () => {
   const error = new Error('buildPaybackChart failed');
   const spies = [
     jest.spyOn(console, 'error').mockImplementation(() => {}),
-    jest.spyOn(chartService, 'buildPaybackChart').mockImplementation(() => {
+    jest.spyOn(chartPresenter, 'buildPaybackChart').mockImplementation(() => {
       throw error;
     }),
   ];
@@ -79,4 +79,46 @@ test('a screen that throws is reported and offers a way back', async () => {
   spies.forEach(spy => spy.mockRestore());
   expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
   expect(phone.adapters.crashReports.captureError).toHaveBeenCalledWith(error);
+});
+
+test('the app refreshes when the connection returns', async () => {
+  phone.device.setState({ isOffline: true });
+  await renderApp(phone);
+  expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
+  act(() => phone.device.setState({ isOffline: false }));
+  await flushUpdates();
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+test('the Paywall shows the offer’s price and period', async () => {
+  await renderApp(phone);
+  await pressControl('Add pass');
+  expect(screen.getByText('$14.99 a year')).toBeOnTheScreen();
+});
+
+test.each(['Add pass', 'Settings'])(
+  'the privacy policy opens from %s',
+  async label => {
+    const linking = {
+      getInitialURL: async () => null,
+      addEventListener: () => ({ remove: () => {} }),
+      openURL: jest.fn(async () => {}),
+    };
+    phone.adapterOverrides = {
+      linking,
+      privacyPolicyUrl: 'https://example.com/privacy',
+    };
+    await renderApp(phone);
+    await pressControl(label);
+    await pressControl('Privacy policy');
+    expect(linking.openURL).toHaveBeenCalledWith('https://example.com/privacy');
+  },
+);
+
+test('raw data sent on Android, where the outcome is unknown, allows starting over', async () => {
+  phone.storage.values.set('records:pass:pass', '{"broken');
+  await renderApp(phone);
+  phone.adapters.sharing.shareFile.mockResolvedValue('unknown');
+  await pressControl('Send raw data to another app');
+  expect(screen.getByRole('button', { name: 'Start over' })).toBeOnTheScreen();
 });

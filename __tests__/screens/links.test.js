@@ -4,6 +4,7 @@ import { getLinkState } from '../../navigation/linking';
 import { savePass } from '../../store/ledgerThunks';
 import { buildContext, buildPassFields } from '../support/builders';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
+import { CATALOG_RECORDS } from '../support/testCatalog';
 import { launchPhone, TestPhone } from '../support/testPhone';
 
 jest.useFakeTimers();
@@ -98,4 +99,19 @@ test('any link gives a state with Home at the bottom', () => {
     }),
     { seed: 9, numRuns: 2000 },
   );
+});
+
+test('a link to a retired event says that it is withdrawn', async () => {
+  phone.publishCatalog({
+    events: CATALOG_RECORDS.events.map(event => ({ ...event, retired: true })),
+  });
+  await renderApp(phone, 'gateworth://event/concert');
+  expect(screen.getByText('This event has been withdrawn.')).toBeOnTheScreen();
+});
+
+test('a link to a missing park offers Home at once while the server hangs', async () => {
+  phone.answerRequest = () => new Promise(() => {});
+  await renderApp(phone, 'gateworth://park/atlantis');
+  await pressControl('Go to Home');
+  expectHome();
 });

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { addNight, savePass } from '../../store/ledgerThunks';
+import { act, screen } from '@testing-library/react-native';
+import { DOUBLE_TAP_MS } from '../../components/common/useHasElapsed';
+import { addNights, savePass } from '../../store/ledgerThunks';
 import { purchasePro } from '../../store/subscriptionThunks';
 import { buildPassFields, EVENT_PASS_FIELDS, TODAY } from '../support/builders';
 import { pressControl, renderApp } from '../support/renderApp';
@@ -9,12 +10,17 @@ jest.useFakeTimers();
 
 let phone;
 
+const finishNight = async () => {
+  await pressControl('Finish night');
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_MS));
+};
+
 beforeEach(async () => {
   phone = await launchPhone();
   await phone.dispatch(purchasePro());
   await phone.dispatch(savePass(buildPassFields(EVENT_PASS_FIELDS)));
   await phone.dispatch(
-    addNight({ id: 'night', passId: EVENT_PASS_FIELDS.id, date: TODAY }),
+    addNights({ passIds: [EVENT_PASS_FIELDS.id], date: TODAY }),
   );
   await renderApp(phone);
   await pressControl('Continue tonight');
@@ -32,8 +38,8 @@ test('a stamp redraws only its own row', async () => {
 });
 
 test('a cancelled share shows no error', async () => {
-  phone.adapters.sharing.shareView.mockResolvedValue(false);
-  await pressControl('Finish night');
+  phone.adapters.sharing.shareView.mockResolvedValue('cancelled');
+  await finishNight();
   await pressControl('Share');
   expect(screen.queryByRole('alert')).toBeNull();
 });
@@ -42,7 +48,7 @@ test('a failed share can be tried again', async () => {
   phone.adapters.sharing.shareView.mockRejectedValueOnce(
     new Error('capture failed'),
   );
-  await pressControl('Finish night');
+  await finishNight();
   await pressControl('Share');
   expect(screen.getByText(/couldn’t be shared/)).toBeOnTheScreen();
   await pressControl('Share');
@@ -67,4 +73,24 @@ test('a night that the pass skips is added only after a question', async () => {
   expect(countNights()).toBe(1);
   await pressControl('Add anyway');
   expect(countNights()).toBe(2);
+});
+
+test('a double tap on a rating keeps it', async () => {
+  await pressControl('4, Terrifying', 'radio');
+  await pressControl('4, Terrifying', 'radio');
+  expect(phone.getRecords().ledgers[EVENT_PASS_FIELDS.id].stamps).toMatchObject(
+    [{ rating: 4 }],
+  );
+});
+
+test('a stamp plays one haptic, and a repeated tap none', async () => {
+  await pressControl('Stamp The Crypt');
+  await pressControl('The Crypt, stamped');
+  expect(phone.adapters.haptics.playImpact).toHaveBeenCalledTimes(1);
+});
+
+test('a double tap on Finish night does not close the card', async () => {
+  await pressControl('Finish night');
+  await pressControl('Done');
+  expect(screen.getByRole('heading', { name: 'Share card' })).toBeOnTheScreen();
 });

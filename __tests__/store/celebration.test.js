@@ -1,6 +1,5 @@
 import {
-  deleteEntry,
-  logVisits,
+  deleteActivities,
   savePass,
   saveRedemption,
 } from '../../store/ledgerThunks';
@@ -10,7 +9,7 @@ import {
   buildRedemption,
   buildVisit,
 } from '../support/builders';
-import { launchPhone } from '../support/testPhone';
+import { launchPhone, logVisits } from '../support/testPhone';
 
 jest.useFakeTimers();
 
@@ -40,8 +39,16 @@ test.each([
 test('crossing the price again after a restart is not celebrated', async () => {
   const visit = buildVisit();
   await phone.dispatch(logVisits([visit]));
-  await phone.dispatch(deleteEntry(visit));
+  await phone.dispatch(deleteActivities([visit]));
   await phone.launchApp();
   await phone.dispatch(logVisits([buildVisit()]));
+  expect(phone.select(selectCelebratedSummaries)).toEqual([]);
+});
+
+test.each([
+  ['a $0 pass', { pricePaid: 0 }],
+  ['a month-to-month term', { pricePaid: 100, monthlyCents: 100 }],
+])('%s is not celebrated', async (_name, fields) => {
+  await phone.dispatch(savePass(buildPassFields(fields)));
   expect(phone.select(selectCelebratedSummaries)).toEqual([]);
 });

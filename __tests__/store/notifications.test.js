@@ -1,14 +1,17 @@
 import { refreshParkData } from '../../store/catalogThunks';
-import { deletePass, logVisits, savePass } from '../../store/ledgerThunks';
-import { checkOnProperty } from '../../store/notificationThunks';
+import { deletePass, savePass } from '../../store/ledgerThunks';
+import { receiveEarlyClose } from '../../store/notificationThunks';
 import {
   refreshPermissions,
   setReminderEnabled,
 } from '../../store/permissionThunks';
 import { eraseAllData } from '../../store/storageThunks';
+import { purchasePro } from '../../store/subscriptionThunks';
+import { checkOnProperty } from '../../store/visitReminderThunks';
+import { findById, subtractItems } from '../../utils/collections';
 import { buildPassFields, buildVisit, TODAY } from '../support/builders';
 import { LAKESIDE_POSITION } from '../support/testCatalog';
-import { flushListeners, launchPhone } from '../support/testPhone';
+import { flushListeners, launchPhone, logVisits } from '../support/testPhone';
 
 jest.useFakeTimers();
 
@@ -29,13 +32,50 @@ beforeEach(async () => {
   await phone.dispatch(savePass(buildPassFields()));
 });
 
-test('a restart leaves the same pending notifications untouched', async () => {
-  const { pendingNotifications } = phone.device.getState();
-  await phone.launchApp();
-  expect(pendingNotifications).toHaveLength(6);
-  expect(phone.device.getState().pendingNotifications).toBe(
-    pendingNotifications,
+test.each([
+  ['a restart', () => phone.launchApp()],
+  [
+    'a change of time zone',
+    () => {
+      phone.utcOffset = -420;
+      return phone.setClock(TODAY, '12:01');
+    },
+  ],
+])(
+  '%s re-arms every reminder, and doubles none',
+  async (_name, causeChange) => {
+    const previousPending = listPending();
+    await causeChange();
+    expect(listPending()).toEqual(previousPending);
+    expect(subtractItems(listPending(), previousPending)).toHaveLength(7);
+  },
+);
+
+test('saving a visit does not read the system’s notifications', async () => {
+  const listScheduled = jest.spyOn(phone.adapters.notifications, 'listPending');
+  await phone.dispatch(logVisits([buildVisit()]));
+  expect(listScheduled).not.toHaveBeenCalled();
+});
+
+test('a fired reminder for two people is corrected when one’s pass is deleted', async () => {
+  await phone.dispatch(purchasePro());
+  await phone.dispatch(
+    savePass(
+      buildPassFields({
+        id: 'second',
+        tierId: 'silver',
+        holderId: 'sam',
+        holderName: 'Sam',
+      }),
+    ),
   );
+  await phone.setClock('2026-12-10', '10:00');
+  await phone.dispatch(deletePass('pass'));
+  expect(findById(listDisplayed(), 'renewal:2027-01-09')).toMatchObject({
+    body: 'The term ends on Jan 9, 2027 for Silver.',
+    link: 'gateworth://pass/second',
+    isSilent: true,
+  });
 });
 
 test.each([
@@ -69,13 +109,43 @@ describe('an early close tomorrow', () => {
     expect(listDisplayed()).toEqual([]);
   });
 
-  test('has no local alert after its push', async () => {
-    await phone.setClock('2026-10-02', '06:00');
-    await phone.dispatch(refreshParkData());
+  test('pushed at 00:05 waits until 08:00', async () => {
+    await phone.setClock('2026-10-02', '00:05');
+    await phone.dispatch(
+      receiveEarlyClose({
+        parkId: 'castle',
+        date: '2026-10-02',
+        close: '16:00',
+      }),
+    );
+    expect(listDisplayed()).toEqual([]);
+    await phone.setClock('2026-10-02', '08:00');
     expect(listDisplayed()).toMatchObject([
-      { link: 'gateworth://park/castle' },
+      { body: 'It closes at 4:00 PM on Fri, Oct 2.' },
     ]);
-    expect(listPending('early-close')).toEqual([]);
+  });
+
+  test('is replaced, and alerts again, when the close moves', async () => {
+    await phone.setClock('2026-10-02', '09:00');
+    phone.parkDayExceptions['castle 2026-10-02'] = { close: '14:00' };
+    await phone.dispatch(refreshParkData());
+    expect(
+      listDisplayed().map(({ body, isSilent }) => [body, isSilent]),
+    ).toEqual([['It closes at 2:00 PM on Fri, Oct 2.', undefined]]);
+  });
+
+  test('is removed from the screen once it is withdrawn', async () => {
+    await phone.setClock('2026-10-02', '09:00');
+    phone.parkDayExceptions = {};
+    await phone.dispatch(refreshParkData());
+    expect(listDisplayed()).toEqual([]);
+  });
+
+  test('has no alert when the toggle is turned on after the close', async () => {
+    await phone.dispatch(setReminderEnabled('notifyEarlyClose', false));
+    await phone.setClock('2026-10-02', '21:30');
+    await phone.dispatch(setReminderEnabled('notifyEarlyClose', true));
+    expect([...listDisplayed(), ...listPending('early-close')]).toEqual([]);
   });
 
   test('has no alert once it is withdrawn', async () => {
@@ -98,7 +168,7 @@ describe('the on-property reminder', () => {
     expect(listDisplayed()).toMatchObject([
       {
         title: "Log today's visit?",
-        link: `gateworth://pass/pass/visit/${TODAY}`,
+        link: `gateworth://pass/pass/visit/${TODAY}/castle`,
       },
     ]);
   });
@@ -135,6 +205,51 @@ describe('the on-property reminder', () => {
     expect(listDisplayed()).toEqual([]);
   });
 
+  describe('with its "Log it" action', () => {
+    let pressAction;
+
+    beforeEach(async () => {
+      await phone.dispatch(checkOnProperty(LAKESIDE_POSITION));
+      const [reminder] = listDisplayed();
+      pressAction = () =>
+        phone.dispatch(() =>
+          phone.adapters.notifications.pressAction(reminder),
+        );
+    });
+
+    test('confirms with the new total, from a background start', async () => {
+      phone.startRuntime();
+      await pressAction();
+      expect(listDisplayed()).toMatchObject([
+        {
+          title: 'Logged: Castle Park, $169',
+          body: 'Gold has recovered $169 of $800.',
+        },
+      ]);
+    });
+
+    test('makes one visit when pressed twice', async () => {
+      await Promise.all([pressAction(), pressAction()]);
+      expect(phone.getRecords().ledgers.pass.visits).toHaveLength(1);
+    });
+
+    test('logs the day on which it fired when pressed the next morning', async () => {
+      await phone.setClock('2026-10-02', '07:00');
+      await pressAction();
+      expect(phone.getRecords().ledgers.pass.visits).toMatchObject([
+        { date: TODAY },
+      ]);
+    });
+
+    test('says so when the write fails', async () => {
+      phone.device.setState({ failsWrites: true });
+      await pressAction();
+      expect(listDisplayed()).toMatchObject([
+        { title: 'Your visit wasn’t logged' },
+      ]);
+    });
+  });
+
   test('stores no position', async () => {
     await phone.dispatch(checkOnProperty({ lat: 28.401234, lon: -81.561234 }));
     expect([...phone.storage.values.values()].join()).not.toMatch(
@@ -169,4 +284,10 @@ test('location is not monitored while notifications are denied', async () => {
   phone.device.setState({ notificationPermission: 'denied' });
   await phone.dispatch(refreshPermissions());
   expect(setMonitoring).toHaveBeenLastCalledWith(false);
+});
+
+test('a park that is shut for the day has an alert', async () => {
+  phone.parkDayExceptions[`castle ${TODAY}`] = { closed: true };
+  await phone.dispatch(refreshParkData());
+  expect(listDisplayed()).toMatchObject([{ title: 'Castle Park is closed' }]);
 });

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { IdSchema } from '../../functions/contract/fieldSchemas';
-import { createRecordId } from '../../store/commitThunks';
+import { createRecordId } from '../../store/contexts';
 
 const ALPHABET_SIZE = 64;
 

@@ -1,8 +1,8 @@
 import { refreshParkData } from '../../store/catalogThunks';
-import { deletePass, logVisits, savePass } from '../../store/ledgerThunks';
+import { deletePass, savePass } from '../../store/ledgerThunks';
 import { eraseAllData } from '../../store/storageThunks';
 import { buildPassFields, buildVisit } from '../support/builders';
-import { launchPhone } from '../support/testPhone';
+import { launchPhone, logVisits } from '../support/testPhone';
 
 jest.useFakeTimers();
 

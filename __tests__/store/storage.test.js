@@ -1,13 +1,14 @@
-import { parseBackup } from '../../services/backup/backupService';
-import { restoreBackup, shareRawData } from '../../store/backupThunks';
+import { exportRawData, restoreBackup } from '../../store/backupThunks';
 import { updateSettings } from '../../store/commitThunks';
-import { deletePass, logVisits, savePass } from '../../store/ledgerThunks';
+import { saveTextFile } from '../../store/fileThunks';
+import { deletePass, savePass } from '../../store/ledgerThunks';
 import { StorageWriteError } from '../../store/recordStorage';
 import { selectHasCatalog, selectLoadStatus } from '../../store/selectors';
 import { eraseAllData, loadStore } from '../../store/storageThunks';
 import { purchasePro } from '../../store/subscriptionThunks';
 import { buildPassFields, buildVisit } from '../support/builders';
-import { launchPhone } from '../support/testPhone';
+import { readBackupText } from '../support/testHousehold';
+import { launchPhone, logVisits } from '../support/testPhone';
 
 jest.useFakeTimers();
 
@@ -44,12 +45,12 @@ describe.each([
   [
     'broken JSON',
     'unreadable',
-    () => phone.storage.values.set(PASS_KEY, '{"version":1,"da'),
+    () => phone.storage.values.set(PASS_KEY, '{"version":2,"da'),
   ],
   [
     'a value of the wrong shape',
     'unreadable',
-    () => phone.storage.values.set(PASS_KEY, '{"version":1,"data":{}}'),
+    () => phone.storage.values.set(PASS_KEY, '{"version":2,"data":{}}'),
   ],
   [
     'a value that reads as null',
@@ -59,7 +60,7 @@ describe.each([
   [
     'a newer version',
     'newer',
-    () => phone.storage.values.set(PASS_KEY, '{"version":2,"data":[]}'),
+    () => phone.storage.values.set(PASS_KEY, '{"version":3,"data":[]}'),
   ],
 ])('after %s', (_name, loadStatus, injectFault) => {
   beforeEach(async () => {
@@ -107,15 +108,17 @@ test('a retry after a read error also loads the cached catalog', async () => {
 test('unreadable data can be saved as it is', async () => {
   phone.storage.values.set(PASS_KEY, '{"broken');
   await phone.launchApp();
-  await phone.dispatch(shareRawData());
-  expect(JSON.parse(phone.getSharedText()).rawValues).toEqual(
+  await phone.dispatch(exportRawData(saveTextFile));
+  expect(JSON.parse(phone.getSavedText()).rawValues).toEqual(
     readStoredRecords(),
   );
 });
 
-test('a save writes only the pass that it changed', async () => {
+test('a save writes no pass but the one that it changed', async () => {
   await phone.dispatch(logVisits([buildVisit()]));
-  expect(phone.storage.writes.map(Object.keys)).toEqual([[PASS_KEY]]);
+  expect(phone.storage.writes.map(Object.keys)).toEqual([
+    ['records:settings', PASS_KEY],
+  ]);
 });
 
 test('a save for two passes is one write', async () => {
@@ -123,7 +126,7 @@ test('a save for two passes is one write', async () => {
     logVisits([buildVisit(), buildVisit({ passId: 'second' })]),
   );
   expect(phone.storage.writes.map(Object.keys)).toEqual([
-    [PASS_KEY, 'records:pass:second'],
+    ['records:settings', PASS_KEY, 'records:pass:second'],
   ]);
 });
 
@@ -184,9 +187,9 @@ test('erasing removes the copies of shared files', async () => {
 test('the raw data restores the undamaged passes after starting over', async () => {
   phone.storage.values.set(PASS_KEY, '{"broken');
   await phone.launchApp();
-  await phone.dispatch(shareRawData());
+  await phone.dispatch(exportRawData(saveTextFile));
   await phone.dispatch(eraseAllData());
-  await phone.dispatch(restoreBackup(parseBackup(phone.getSharedText())));
+  await phone.dispatch(restoreBackup(readBackupText(phone.getSavedText())));
   expect(phone.getRecords().ledgers).toEqual({
     second: savedRecords.ledgers.second,
   });

@@ -1,14 +1,16 @@
 import {
-  deleteEntry,
-  editVisit,
-  logVisits,
+  deleteActivities,
+  saveDay,
   savePass,
-  undoDeleteEntry,
+  savePastVisits,
+  saveUpgrade,
+  undoDeletes,
 } from '../../store/ledgerThunks';
 import { selectIsPro } from '../../store/selectors';
+import { eraseAllData } from '../../store/storageThunks';
 import { purchasePro, restorePurchase } from '../../store/subscriptionThunks';
-import { buildPassFields, buildVisit } from '../support/builders';
-import { launchPhone } from '../support/testPhone';
+import { buildPassFields, buildVisit, TODAY } from '../support/builders';
+import { launchPhone, logVisits } from '../support/testPhone';
 
 jest.useFakeTimers();
 
@@ -58,8 +60,35 @@ describe('a second pass after Pro lapses', () => {
       'a family visit',
       logVisits([buildVisit(), buildVisit({ passId: 'second' })]),
     ],
-    ['an edit', editVisit({ ...visit, date: '2026-10-02' })],
-    ['an undo', undoDeleteEntry(buildVisit({ passId: 'second' }))],
+    [
+      'an edit',
+      saveDay({
+        visits: [{ ...visit, date: '2026-10-02' }],
+        savedVisits: [visit],
+      }),
+    ],
+    [
+      'an undo',
+      undoDeletes([{ activity: buildVisit({ passId: 'second' }), index: 0 }]),
+    ],
+    [
+      'past visits',
+      savePastVisits({
+        termChanges: [],
+        visits: [buildVisit({ passId: 'second' })],
+      }),
+    ],
+    [
+      'an upgrade',
+      saveUpgrade({
+        id: 'upgrade',
+        passId: 'second',
+        date: TODAY,
+        tierId: 'silver',
+        tierName: 'Silver',
+        extraCents: 0,
+      }),
+    ],
   ])('refuses %s', async (_name, thunk) => {
     await expect(phone.dispatch(thunk)).rejects.toMatchObject({
       requiresPro: true,
@@ -67,7 +96,22 @@ describe('a second pass after Pro lapses', () => {
   });
 
   test('allows a delete', async () => {
-    await phone.dispatch(deleteEntry(visit));
+    await phone.dispatch(deleteActivities([visit]));
     expect(phone.getRecords().ledgers.second.visits).toEqual([]);
   });
+});
+
+test('Restore purchase brings Pro back after Erase all data', async () => {
+  const phone = await launchPhone();
+  for (const thunk of [purchasePro(), eraseAllData(), restorePurchase()]) {
+    await phone.dispatch(thunk);
+  }
+  expect(phone.select(selectIsPro)).toBe(true);
+});
+
+test('a failed write after an approved purchase says that it went through', async () => {
+  const phone = await launchPhone({ deviceState: { failsWrites: true } });
+  await expect(phone.dispatch(purchasePro())).rejects.toThrow(
+    /purchase went through/,
+  );
 });

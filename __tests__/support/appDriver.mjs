@@ -24,6 +24,7 @@ export class AppDriver {
     this.page = page;
     this.panel = page.locator('#controls');
     this.screen = page.locator('body > :not(#controls)');
+    this.tapCount = 0;
     this.requests = [];
     this.errors = [];
     page.on('request', request => this.requests.push(request));
@@ -62,6 +63,7 @@ export class AppDriver {
   }
 
   press(name, role) {
+    this.tapCount += 1;
     return this.findControl(name, role).first().click();
   }
 
@@ -123,6 +125,13 @@ export class AppDriver {
       this.press(buttonName),
     ]);
     await chooser.setFiles({ mimeType: 'text/plain', ...file });
+  }
+
+  /** Replaces all data, and waits for Home. It needs the panel, so a wide window. */
+  async loadSampleHousehold() {
+    await this.panel.getByText('sample household').click();
+    await this.readText(/^\$360 of \$240/);
+    await this.panel.getByText('sample household').click({ trial: true });
   }
 
   /** From Home to Home. */

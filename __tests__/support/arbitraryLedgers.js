@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { addDays } from '../../functions/contract/calendarDates';
-import { applyRedemption } from '../../services/perks/redemptionService';
-import { applyVisit } from '../../services/visits/visitService';
+import { putRedemption } from '../../services/perks/redemptionService';
+import { putVisits } from '../../services/visits/visitService';
 import {
   buildContext,
   buildLedger,
@@ -12,7 +12,7 @@ import {
 export const emptyPassesContext = buildContext(
   [
     buildLedger({ nickname: '=Mom, "M"' }),
-    buildLedger({ id: 'second', nickname: 'Zoë' }),
+    buildLedger({ id: 'second', holderId: 'Zoe', nickname: 'Zoë' }),
   ],
   { isPro: true },
 );
@@ -48,18 +48,19 @@ export const ledgersArbitrary = fc
         ...fields,
         extraSavingCents: fields.parkingCents + otherCents,
       });
-      const ledgers = applyVisit(
+      const ledgers = putVisits(
         { ...emptyPassesContext, ledgers: previousLedgers },
-        visit,
+        [visit],
       );
       const redemption = buildRedemption({
         passId: visit.passId,
         date: visit.date,
         perkId: 'dining',
         savingCents: otherCents,
+        typedSavingCents: otherCents,
       });
       return hasPerkUse
-        ? applyRedemption({ ...emptyPassesContext, ledgers }, redemption)
+        ? putRedemption({ ...emptyPassesContext, ledgers }, redemption)
         : ledgers;
     }, emptyPassesContext.ledgers),
   );

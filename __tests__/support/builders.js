@@ -1,9 +1,10 @@
 import { toTimestamp } from '../../functions/contract/parkTime';
+import { createDefaultRecords } from '../../services/records/defaultRecords';
 import {
   createLedger,
   indexLedgers,
 } from '../../services/records/ledgerService';
-import { createDefaultRecords } from '../../store/recordsSlice';
+import { listUnique } from '../../utils/collections';
 import { catalog } from './testCatalog';
 
 export const TODAY = '2026-10-01';
@@ -19,7 +20,7 @@ export const EVENT_PASS_FIELDS = {
 };
 
 let recordCount = 0;
-const createId = () => `record-${++recordCount}`;
+export const createId = () => `record-${++recordCount}`;
 
 /** The fields that the pass form submits. */
 export const buildPassFields = ({ tierId = 'gold', ...fields } = {}) => ({
@@ -38,9 +39,12 @@ export const buildPassFields = ({ tierId = 'gold', ...fields } = {}) => ({
 });
 
 export const buildPass = fields => ({
+  holderId: 'me',
   renewedFromId: null,
+  monthlyCents: null,
   mutedPerkIds: [],
-  companionPassIds: [],
+  upgrades: [],
+  ownPerks: [],
   createdAt: '2026-01-10T15:00:00.000Z',
   ...buildPassFields(fields),
 });
@@ -49,11 +53,14 @@ export const buildVisit = fields => ({
   id: createId(),
   passId: 'pass',
   date: TODAY,
+  groupId: createId(),
   parkIds: ['castle'],
   entrySavingCents: 16000,
+  entrySource: 'typed',
   extraSavingCents: fields?.parkingCents ?? 0,
   parkingUsed: Boolean(fields?.parkingCents),
   parkingCents: 0,
+  typedParkingCents: fields?.parkingCents || null,
   note: '',
   ...fields,
 });
@@ -66,7 +73,11 @@ export const buildRedemption = fields => ({
   passId: 'pass',
   perkId: 'snack',
   date: TODAY,
+  quantity: 1,
+  billCents: null,
   savingCents: 1200,
+  typedSavingCents: null,
+  note: '',
   ...fields,
 });
 
@@ -84,9 +95,13 @@ export const buildContext = (
     ...defaults,
     settings: { ...defaults.settings, ...settings },
     ledgers: indexLedgers(ledgerList),
-    ledger: ledgerList[0],
+    holders: listUnique(ledgerList.map(({ pass }) => pass.holderId)).map(
+      id => ({ id, name: id === 'me' ? 'Me' : id }),
+    ),
     catalog,
-    parkDays: {},
+    parkDays: { index: {}, year: null },
+    tonightDate: today,
+    createId,
     isPro: false,
     today,
     now: toTimestamp(today, time),

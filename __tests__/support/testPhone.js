@@ -6,6 +6,7 @@ import { buildParkDay } from '../../functions/contract/parkDays';
 import { toTimestamp } from '../../functions/contract/parkTime';
 import { createRuntime } from '../../runtime';
 import { refreshExternalState } from '../../store/foregroundThunks';
+import { saveDay } from '../../store/ledgerThunks';
 import { selectRecords } from '../../store/selectors';
 import { TODAY } from './builders';
 import { CATALOG_RECORDS } from './testCatalog';
@@ -16,6 +17,7 @@ export const flushListeners = () => jest.advanceTimersByTimeAsync(200);
 /** A phone whose storage, clock and notifications outlive each launch of the app. */
 export class TestPhone {
   now = toTimestamp(TODAY, '12:00');
+  utcOffset = -240;
   requests = [];
   // By `${parkId} ${date}`.
   parkDayExceptions = {};
@@ -76,6 +78,7 @@ export class TestPhone {
     this.clockListeners.clear();
     const clock = {
       now: () => this.now,
+      getUtcOffset: () => this.utcOffset,
       subscribe: listener => this.clockListeners.add(listener),
     };
     this.adapters = {
@@ -92,10 +95,12 @@ export class TestPhone {
       },
       crashReports: { setInstallId: jest.fn(), captureError: jest.fn() },
       sharing: {
-        shareFile: jest.fn(async () => true),
-        shareView: jest.fn(async () => true),
+        shareFile: jest.fn(async () => 'shared'),
+        shareView: jest.fn(async () => 'shared'),
       },
+      haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
       files: {
+        saveFile: jest.fn(async () => true),
         pickFile: jest.fn(async () => null),
         removeTemporaryFiles: jest.fn(async () => {}),
       },
@@ -138,12 +143,15 @@ export class TestPhone {
       name: 'file',
       size,
       readText: async () => text,
+      readBytes: async () => new TextEncoder().encode(text),
     });
   }
 
-  getSharedText() {
-    return this.adapters.sharing.shareFile.mock.lastCall[0].text;
+  getSavedText() {
+    return this.adapters.files.saveFile.mock.lastCall[0].text;
   }
 }
+
+export const logVisits = visits => saveDay({ visits });
 
 export const launchPhone = options => new TestPhone(options).launchApp();

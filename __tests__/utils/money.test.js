@@ -58,3 +58,11 @@ test('returns whole cents in range, or an error, for any text', () => {
     { seed: 2, numRuns: 3000 },
   );
 });
+
+test('reads a sum', () => {
+  expect(parseMoney('4.20+7.15')).toEqual({ cents: 1135 });
+});
+
+test.each(['4+', '+4', '4+-1', '99999+2'])('refuses the sum %p', text => {
+  expect(parseMoney(text).error).toBeDefined();
+});

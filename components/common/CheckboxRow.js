@@ -9,7 +9,6 @@ const CheckboxRow = ({ label, detail, isChecked, onChange }) => (
     <Touchable
       role="checkbox"
       label={label}
-
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
       style={styles.row}

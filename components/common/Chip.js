@@ -4,15 +4,30 @@ import AppText from './AppText';
 import Touchable from './Touchable';
 
 /** `role` is 'button', 'radio' or 'checkbox'. */
-const Chip = ({ label, role = 'button', isSelected = false, onPress }) => (
+const Chip = ({
+  label,
+  artwork,
+  role = 'button',
+  isSelected = false,
+  onPress,
+}) => (
   <Touchable
     label={label}
     role={role}
     aria-checked={role === 'button' ? undefined : isSelected}
     onPress={() => onPress()}
-    style={[styles.chip, isSelected && styles.selected]}
+    style={[
+      styles.chip,
+      artwork && styles.withArtwork,
+      isSelected && styles.selected,
+    ]}
   >
-    <AppText variant="label" color={isSelected ? colors.ink : colors.text}>
+    {artwork}
+    <AppText
+      variant="label"
+      color={isSelected ? colors.ink : colors.text}
+      style={styles.label}
+    >
       {label}
     </AppText>
   </Touchable>
@@ -21,11 +36,16 @@ const Chip = ({ label, role = 'button', isSelected = false, onPress }) => (
 const styles = StyleSheet.create({
   chip: {
     maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: 6,
     paddingHorizontal: spacing.gutter,
     borderRadius: radii.hero,
     backgroundColor: colors.raised,
   },
+  withArtwork: { paddingLeft: spacing.small, paddingRight: spacing.gap },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.sage },
 });
 

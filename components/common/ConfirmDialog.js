@@ -7,6 +7,7 @@ const ConfirmDialog = ({
   title,
   message,
   confirmLabel,
+  confirmVariant = 'danger',
   cancelLabel = 'Cancel',
   onConfirm,
   onCancel,
@@ -15,7 +16,11 @@ const ConfirmDialog = ({
     <AppText isCentered>{message}</AppText>
     <ButtonRow>
       <PillButton label={cancelLabel} variant="secondary" onPress={onCancel} />
-      <PillButton label={confirmLabel} variant="danger" onPress={onConfirm} />
+      <PillButton
+        label={confirmLabel}
+        variant={confirmVariant}
+        onPress={onConfirm}
+      />
     </ButtonRow>
   </Dialog>
 );

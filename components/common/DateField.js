@@ -1,5 +1,6 @@
-import { View } from 'react-native';
-import { layout } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, layout } from '../../theme';
+import AppText from './AppText';
 import Chip from './Chip';
 import Field from './Field';
 
@@ -10,13 +11,15 @@ const DateField = ({
   value,
   hint,
   error,
-  shortcuts = [],
+  shortcuts,
   onChange,
 }) => (
-  <Field label={label} hint={hint} error={error}>
-    <DateInput label={label} value={value} onChange={onChange} />
-    {shortcuts.length > 0 && (
-      <View style={layout.wrap}>
+  <Field label={shortcuts ? undefined : label} hint={hint} error={error}>
+    {shortcuts && (
+      <View style={[layout.wrap, styles.labelRow]}>
+        <AppText variant="label" color={colors.textSoft} style={styles.label}>
+          {label}
+        </AppText>
         {shortcuts.map(shortcut => (
           <Chip
             key={shortcut.label}
@@ -27,7 +30,13 @@ const DateField = ({
         ))}
       </View>
     )}
+    <DateInput label={label} value={value} onChange={onChange} />
   </Field>
 );
+
+const styles = StyleSheet.create({
+  labelRow: { alignItems: 'flex-end' },
+  label: { flexGrow: 1 },
+});
 
 export default DateField;

@@ -9,13 +9,11 @@ import {
 import { colors, spacing } from '../../theme';
 import { removeById, upsertById } from '../../utils/collections';
 import FadeView, { FADE_DURATION_MS } from './FadeView';
-import { useHasElapsed } from './useHasElapsed';
+import { DOUBLE_TAP_MS, useHasElapsed } from './useHasElapsed';
 import { useReducedMotion } from './useReducedMotion';
 
 export const DialogContext = createContext(null);
-
-// Longer than a double tap, whose second tap would close the dialog that its first opened.
-const BACKDROP_DELAY_MS = 400;
+export const IsDialogOpenContext = createContext(false);
 
 /**
  * Presents the mounted Dialogs one at a time, in one Modal. iOS drops a Modal that
@@ -26,7 +24,7 @@ const DialogHost = ({ children }) => {
   const [dialogs, setDialogs] = useState([]);
   const [current] = dialogs;
   const closingId = current?.isClosing ? current.id : null;
-  const canDismiss = useHasElapsed(BACKDROP_DELAY_MS, current?.id);
+  const canDismiss = useHasElapsed(DOUBLE_TAP_MS, current?.id);
 
   const registry = useMemo(
     () => ({
@@ -53,7 +51,9 @@ const DialogHost = ({ children }) => {
 
   return (
     <DialogContext value={registry}>
-      {children}
+      <IsDialogOpenContext value={Boolean(current)}>
+        {children}
+      </IsDialogOpenContext>
       {current && (
         <Modal
           transparent

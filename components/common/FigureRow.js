@@ -17,7 +17,7 @@ const FigureRow = ({ figures, color }) => (
 );
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  figure: { flexGrow: 1, minWidth: '25%', maxWidth: '100%' },
 });
 
 export default FigureRow;

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+import { layout } from '../../theme';
 import ButtonRow from './ButtonRow';
 import ConfirmDialog from './ConfirmDialog';
 import FormBody from './FormBody';
@@ -7,12 +9,14 @@ import ScreenFrame from './ScreenFrame';
 
 /**
  * A form's screen, with its save button, failure and discard question. `form` comes from
- * useSubmission. `summary` goes above the save button, and `primaryButton` before it.
+ * useSubmission. `header` is pinned above the fields, `summary` above the save button, and
+ * `primaryButton` goes before it.
  */
 const FormFrame = ({
   form,
   saveLabel,
   isSaveDisabled,
+  header,
   summary,
   primaryButton,
   onSave,
@@ -46,6 +50,7 @@ const FormFrame = ({
   );
   return (
     <ScreenFrame footer={footer} {...frameProps}>
+      {header && <View style={layout.column}>{header}</View>}
       <FormBody refusalCount={refusalCount}>{children}</FormBody>
       {discardPrompt && (
         <ConfirmDialog

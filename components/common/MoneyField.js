@@ -4,7 +4,7 @@ const MoneyField = props => (
   <TextField
     prefix="$"
     inputMode="decimal"
-    maxLength={20}
+    maxLength={80}
     selectTextOnFocus
     {...props}
   />

@@ -21,7 +21,6 @@ const styles = StyleSheet.create({
   row: {
     justifyContent: 'space-between',
     alignItems: 'baseline',
-
     paddingTop: spacing.small,
   },
   title: { flexShrink: 1 },

@@ -4,6 +4,7 @@ import { colors, radii, sizes, spacing, statusColors } from '../../theme';
 import { useToast } from '../../utils/useToast';
 import AppText from './AppText';
 import FadeView from './FadeView';
+import Icon from './Icon';
 import LinkButton from './LinkButton';
 import { VisibleToastContext } from './ToastHost';
 
@@ -28,6 +29,10 @@ const Snackbar = () => {
       durationMs={toast.fadeMs}
       style={[styles.toast, isError && styles.error]}
     >
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        color={color}
+      />
       <AppText
         role="alert"
         variant="label"
@@ -51,18 +56,19 @@ const Snackbar = () => {
 const styles = StyleSheet.create({
   toast: {
     alignSelf: 'center',
-    maxWidth: '90%',
+    width: '92%',
+    maxWidth: sizes.contentMaxWidth,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.gap,
+    gap: spacing.small,
     marginVertical: spacing.small,
-    paddingHorizontal: spacing.wide,
+    paddingHorizontal: spacing.gutter,
     borderRadius: radii.large,
     backgroundColor: colors.forest,
   },
   error: { backgroundColor: statusColors.error.onDark },
-  message: { flexShrink: 1, paddingVertical: spacing.gap },
+  message: { flex: 1, paddingVertical: spacing.gap },
 });
 
 export default Snackbar;

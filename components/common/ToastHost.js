@@ -1,6 +1,7 @@
-import { createContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { ShowToastContext } from '../../utils/useToast';
+import { IsDialogOpenContext } from './DialogHost';
 import { FADE_DURATION_MS } from './FadeView';
 import { useReducedMotion } from './useReducedMotion';
 
@@ -14,8 +15,11 @@ const ToastHost = ({ children }) => {
   const fadeMs = useReducedMotion() ? 0 : FADE_DURATION_MS;
   const [toast, showToast] = useState(null);
 
+  const isDialogOpen = useContext(IsDialogOpenContext);
+
   useEffect(() => {
-    if (!toast) {
+    // The timer waits for a dialog to close, so that Undo outlasts a celebration.
+    if (!toast || isDialogOpen) {
       return undefined;
     }
     if (toast.isClosing) {
@@ -28,7 +32,7 @@ const ToastHost = ({ children }) => {
       toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [fadeMs, toast]);
+  }, [fadeMs, isDialogOpen, toast]);
 
   return (
     <ShowToastContext value={showToast}>

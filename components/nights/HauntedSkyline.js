@@ -22,19 +22,16 @@ const HauntedSkyline = () => (
     <Circle cx={286} cy={60} r={56} fill={colors.halloween} opacity={0.15} />
     <Circle cx={286} cy={60} r={44} fill={colors.halloween} />
     <G fill={colors.halloween} opacity={0.7}>
-      <Path d={BAT_PATH} transform="translate(178 40) rotate(-12)" />
-      <Path d={BAT_PATH} transform="translate(140 66) scale(0.7) rotate(10)" />
-      <Circle cx={40} cy={44} r={1.5} />
-      <Circle cx={96} cy={28} r={1} />
-      <Circle cx={110} cy={58} r={1.2} />
+      <Path d={BAT_PATH} transform="translate(206 26) rotate(-12)" />
+      <Path d={BAT_PATH} transform="translate(190 56) scale(0.7) rotate(10)" />
     </G>
     <G fill={colors.page}>
       <Path d="M0 120v-14q70-14 150-3t130-7q44-6 80 6v18z" />
       <Path d="M246 104V72h-5l17-20 11 13V44h-5l16-30 16 30h-5v26l13-13 17 19h-5v28z" />
-      <Path d="M92 104V92a7 7 0 0 1 14 0v12zM196 108V98h-5v-4h5v-5h4v5h5v4h-5v10z" />
+      <Path d="M214 108V96a7 7 0 0 1 14 0v12zM196 108V98h-5v-4h5v-5h4v5h5v4h-5v10z" />
     </G>
     <Path
-      d="M52 104V76l-13-13m13 21 15-15 1-10m-16 17 3-20m-11 12-11 1"
+      d="M342 104V76l-13-13m13 21 15-15 1-10m-16 17 3-20"
       stroke={colors.page}
       strokeWidth={4}
       strokeLinecap="round"

@@ -1,81 +1,140 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, radii, spacing } from '../../theme';
+import { colors, layout, radii, sizes, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
-import LinkButton from '../common/LinkButton';
+import IconButton from '../common/IconButton';
 import Touchable from '../common/Touchable';
-import RatingPicker, { RATING_NAMES } from './RatingPicker';
+import RatingPicker from './RatingPicker';
 
-/** `actions` ({ stamp, rate, unstamp }) must be stable; without it the row is read-only. */
-const HouseRow = ({ houseId, name, isStamped, rating, actions }) => {
+/**
+ * `actions` ({ stampHouse, rateHouse, countWalk, openOptions }) must be stable; without it the row is
+ * read-only. Every control always has its room, so that a stamp moves nothing.
+ */
+const HouseRow = ({
+  houseId,
+  name,
+  caption,
+  isOwn,
+  isStamped,
+  isNewThisSeason,
+  rating,
+  walkCount,
+  ratingNames,
+  actions,
+}) => {
   const title = (
     <>
       <Icon
         name={isStamped ? 'checkmark-circle' : 'ellipse-outline'}
-        size={32}
+        size={30}
         color={isStamped ? colors.halloween : colors.textFaint}
       />
-      <View style={layout.fill}>
-        <AppText variant="cardTitle">{name}</AppText>
-        {!actions && (
-          <View style={layout.wrap}>
-            {rating && <RatingPicker rating={rating} />}
-            <AppText variant="caption">
-              {isStamped ? (RATING_NAMES[rating] ?? 'Walked') : 'Not walked'}
-            </AppText>
-          </View>
-        )}
-      </View>
+      <AppText variant="cardTitle" style={layout.fill}>
+        {name}
+      </AppText>
     </>
   );
+  const captionText = (
+    <AppText
+      variant="caption"
+      color={isNewThisSeason ? colors.halloween : undefined}
+      numberOfLines={1}
+    >
+      {caption}
+    </AppText>
+  );
 
+  if (!actions) {
+    return (
+      <View
+        accessible
+        style={[
+          styles.card,
+          isStamped && styles.stamped,
+          layout.row,
+          styles.readOnly,
+        ]}
+      >
+        {title}
+        <View style={styles.result}>
+          {rating && <RatingPicker rating={rating} ratingNames={ratingNames} />}
+          {captionText}
+        </View>
+      </View>
+    );
+  }
   return (
     <View style={[styles.card, isStamped && styles.stamped]}>
-      {actions ? (
+      <View style={styles.line}>
         <Touchable
           label={isStamped ? `${name}, stamped` : `Stamp ${name}`}
-          onPress={() => actions.stamp(houseId)}
+          onPress={() => actions.stampHouse(houseId)}
           style={[layout.row, styles.title]}
         >
           {title}
         </Touchable>
-      ) : (
-        <View accessible style={[layout.row, styles.title]}>
-          {title}
-        </View>
-      )}
-      {actions && isStamped && (
-        <View style={styles.controls}>
-          <RatingPicker
-            houseName={name}
-            rating={rating}
-            onChange={newRating => actions.rate(houseId, newRating)}
-          />
-          <View style={[layout.wrap, styles.footer]}>
-            <AppText>
-              {rating
-                ? `${rating} · ${RATING_NAMES[rating]}`
-                : 'How scary was it?'}
-            </AppText>
-            <LinkButton
-              label="Remove stamp"
+        <View style={styles.sideSlot}>
+          {(isOwn || walkCount > 0) && (
+            <IconButton
+              label={`Options for ${name}`}
+              icon="ellipsis-horizontal"
+              size={20}
               color={colors.textMuted}
-              onPress={() => actions.unstamp(houseId)}
+              onPress={() => actions.openOptions(houseId)}
             />
-          </View>
+          )}
         </View>
-      )}
+      </View>
+      <View style={styles.caption}>{captionText}</View>
+      <View style={styles.line}>
+        <RatingPicker
+          houseName={name}
+          rating={rating}
+          ratingNames={ratingNames}
+          onChange={newRating => actions.rateHouse(houseId, newRating, rating)}
+        />
+        <View style={styles.sideSlot}>
+          {walkCount > 0 && (
+            <Touchable
+              label="Walked again"
+              onPress={() => actions.countWalk(houseId, 1)}
+              style={styles.walkButton}
+            >
+              <AppText
+                variant="badge"
+                color={colors.halloween}
+                isCentered
+                maxFontSizeMultiplier={1.2}
+              >
+                Walked again
+              </AppText>
+            </Touchable>
+          )}
+        </View>
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radii.medium, backgroundColor: colors.card },
+  card: {
+    padding: spacing.tiny,
+    borderRadius: radii.medium,
+    backgroundColor: colors.card,
+  },
   stamped: { backgroundColor: colors.halloweenPanel },
-  title: { padding: spacing.gutter },
-  controls: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.tiny },
-  footer: { justifyContent: 'space-between' },
+  readOnly: { padding: spacing.gap },
+  result: { maxWidth: '45%', alignItems: 'flex-end' },
+  caption: { marginTop: -6, marginLeft: 50, pointerEvents: 'none' },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, paddingLeft: spacing.small, paddingVertical: 6 },
+  sideSlot: { width: 60, height: sizes.touchTarget },
+  walkButton: {
+    justifyContent: 'center',
+    borderRadius: radii.small,
+    backgroundColor: colors.page,
+  },
 });
 
 export default memo(HouseRow);

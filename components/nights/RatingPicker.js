@@ -3,17 +3,9 @@ import { colors } from '../../theme';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
-export const RATING_NAMES = {
-  1: 'Tame',
-  2: 'Creepy',
-  3: 'Scary',
-  4: 'Terrifying',
-  5: 'Pure nightmare',
-};
-
-/** Tapping the chosen step clears the rating. Without `onChange` it only displays. */
-const RatingPicker = ({ houseName, rating, onChange }) => {
-  const steps = Object.keys(RATING_NAMES).map(Number);
+/** `ratingNames` maps each step to its word. Without `onChange` it only displays. */
+const RatingPicker = ({ houseName, rating, ratingNames, onChange }) => {
+  const steps = Object.keys(ratingNames).map(Number);
   const renderSkull = (step, size) => (
     <Icon
       key={step}
@@ -40,12 +32,12 @@ const RatingPicker = ({ houseName, rating, onChange }) => {
         <Touchable
           key={step}
           role="radio"
-          label={`${step}, ${RATING_NAMES[step]}`}
+          label={`${step}, ${ratingNames[step]}`}
           aria-checked={step === rating}
-          onPress={() => onChange(step === rating ? null : step)}
+          onPress={() => onChange(step)}
           style={styles.step}
         >
-          {renderSkull(step, 28)}
+          {renderSkull(step, 26)}
         </Touchable>
       ))}
     </View>
@@ -54,13 +46,8 @@ const RatingPicker = ({ houseName, rating, onChange }) => {
 
 const styles = StyleSheet.create({
   display: { flexDirection: 'row', gap: 2 },
-  row: { flexDirection: 'row' },
-  step: {
-    flex: 1,
-    minHeight: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  row: { flex: 1, flexDirection: 'row' },
+  step: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });
 
 export default RatingPicker;

@@ -5,20 +5,15 @@ import FigureRow from '../common/FigureRow';
 import HauntedSkyline from './HauntedSkyline';
 
 /** The totals of a season or of one night. */
-const ScareHeader = ({ title, tallyLabel, tally, averageLabel }) => (
+const ScareHeader = ({ title, detail, figures }) => (
   <View style={styles.frame}>
     <View style={styles.artwork}>
       <HauntedSkyline />
     </View>
     <View style={[layout.tightStack, styles.totals]}>
       <AppText variant="cardTitle">{title}</AppText>
-      <FigureRow
-        color={colors.halloween}
-        figures={[
-          { label: tallyLabel, value: tally },
-          { label: 'Average rating', value: averageLabel },
-        ]}
-      />
+      {detail ? <AppText>{detail}</AppText> : null}
+      <FigureRow color={colors.halloween} figures={figures} />
     </View>
   </View>
 );

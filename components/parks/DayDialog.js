@@ -1,20 +1,40 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, eventKindStyles, spacing } from '../../theme';
+import { eventKindStyles } from '../../theme';
 import { formatLongDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
 import AppText from '../common/AppText';
+import ButtonRow from '../common/ButtonRow';
 import Dialog from '../common/Dialog';
 import ListRow from '../common/ListRow';
 import PillButton from '../common/PillButton';
-import ParkDaySummary from './ParkDaySummary';
+import ParkGroup from './ParkGroup';
 
-/** One calendar day: its events, then each park's hours and who is blocked. */
-const DayDialog = ({ date, days, events, onOpenEvent, onClose }) => (
+/** One calendar day: each park's hours and who gets in, then its events. */
+const DayDialog = ({
+  date,
+  groups,
+  events,
+  onOpenEvent,
+  onPlan,
+  planLabel,
+  onClose,
+}) => (
   <Dialog
     title={formatLongDate(date)}
-    footer={<PillButton label="Close" variant="secondary" onPress={onClose} />}
+    footer={
+      <ButtonRow>
+        <PillButton label="Close" variant="secondary" onPress={onClose} />
+        {onPlan && <PillButton label={planLabel} onPress={onPlan} />}
+      </ButtonRow>
+    }
     onClose={onClose}
   >
+    {groups.map(group => (
+      <ParkGroup
+        key={group.resortId}
+        group={group}
+        hasTitle={groups.length > 1}
+      />
+    ))}
     {events.map(({ event, parkNames, badges }) => (
       <ListRow
         key={event.id}
@@ -25,23 +45,10 @@ const DayDialog = ({ date, days, events, onOpenEvent, onClose }) => (
         onPress={() => onOpenEvent(event.id)}
       />
     ))}
-    {days.map(day => (
-      <View key={day.park.id} accessible style={styles.park}>
-        <ParkDaySummary title={day.park.name} day={day} />
-      </View>
-    ))}
     <AppText variant="caption">
-      Hours and blockouts are illustrative. Check with the park.
+      Crowds, hours and blockouts are illustrative. Check with the park.
     </AppText>
   </Dialog>
 );
-
-const styles = StyleSheet.create({
-  park: {
-    paddingTop: spacing.gap,
-    borderTopWidth: 1,
-    borderTopColor: colors.raised,
-  },
-});
 
 export default DayDialog;

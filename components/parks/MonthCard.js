@@ -1,70 +1,56 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { eventKindStyles, sizes, spacing, statusColors } from '../../theme';
-import Card from '../common/Card';
-import Icon from '../common/Icon';
+import { CROWD_WORDS } from '../../functions/contract/catalogSchemas';
 import Legend from '../common/Legend';
+import MonthFrame from '../common/MonthFrame';
 import MonthGrid from '../common/MonthGrid';
-import CalendarDay, { BLOCKOUT_LABELS } from './CalendarDay';
-import DayNumber from './DayNumber';
-import EventDot from './EventDot';
+import BlockoutTag from './BlockoutTag';
+import CalendarDay, {
+  BLOCKED_MARK,
+  CLOSED_MARK,
+  EVENT_MARK,
+  PLANNED_MARK,
+} from './CalendarDay';
+import OutlookBars from './OutlookBars';
 
-const MIN_GRID_WIDTH = 7 * sizes.touchTarget;
-
+/** `days` maps each date to its cell. The legend explains only the marks that the month has. */
 const MonthCard = ({
   monthStart,
   days,
-  today,
+  blockoutTags,
   onSelectDate,
   onMonthChange,
 }) => {
-  const { width } = useWindowDimensions();
-  // On a narrow phone the card extends into the gutters, so that each day stays 44 points wide.
-  const marginHorizontal = Math.min(
-    (width - MIN_GRID_WIDTH) / 2 - spacing.gutter,
-    0,
-  );
+  const isUsed = field => Object.values(days).some(day => day[field]);
+  const outlookItems = CROWD_WORDS.map(outlook => ({
+    label: `Likely ${outlook}`,
+    symbol: <OutlookBars outlook={outlook} />,
+  }));
   return (
-    <Card style={[styles.card, { marginHorizontal }]}>
+    <MonthFrame>
       <MonthGrid
         monthStart={monthStart}
         onMonthChange={onMonthChange}
         renderDay={date => (
-          <CalendarDay
-            date={date}
-            marks={days[date]}
-            isToday={date === today}
-            onSelect={onSelectDate}
-          />
+          <CalendarDay date={date} day={days[date]} onSelect={onSelectDate} />
         )}
       />
       <Legend
         items={[
-          ...Object.entries(BLOCKOUT_LABELS).map(([extent, label]) => ({
-            label,
-            symbol: <DayNumber day={12} blockoutExtent={extent} />,
-          })),
-          {
-            label: 'Short event',
-            symbol: (
-              <Icon
-                name="star"
-                size={10}
-                color={statusColors.paidBack.onDark}
-              />
-            ),
+          ...(isUsed('outlook') ? outlookItems : []),
+          isUsed('isFullyBlocked') && {
+            label: 'Blocked',
+            symbol: BLOCKED_MARK,
           },
-          ...Object.entries(eventKindStyles).map(([kind, { label }]) => ({
+          ...blockoutTags.map(({ tag, label }) => ({
             label,
-            symbol: <EventDot kind={kind} />,
+            symbol: <BlockoutTag text={tag} />,
           })),
-        ]}
+          isUsed('isClosed') && { label: 'Closed', symbol: CLOSED_MARK },
+          isUsed('hasEvent') && { label: 'Special event', symbol: EVENT_MARK },
+          isUsed('isPlanned') && { label: 'Planned', symbol: PLANNED_MARK },
+        ].filter(Boolean)}
       />
-    </Card>
+    </MonthFrame>
   );
 };
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: 0, paddingTop: spacing.tiny, gap: spacing.small },
-});
 
 export default MonthCard;

@@ -5,7 +5,13 @@ import Badge from '../common/Badge';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 
-const SubscriptionCard = ({ name, features, isCurrent, isHighlighted }) => (
+const SubscriptionCard = ({
+  name,
+  price,
+  features,
+  isCurrent,
+  isHighlighted,
+}) => (
   <Card color={isHighlighted ? colors.greenPanel : colors.card}>
     <View style={layout.row}>
       <AppText
@@ -18,6 +24,7 @@ const SubscriptionCard = ({ name, features, isCurrent, isHighlighted }) => (
       </AppText>
       {isCurrent && <Badge label="Your plan" tone="success" />}
     </View>
+    {price && <AppText variant="cardTitle">{price}</AppText>}
     {features.map(feature => (
       <ListRow key={feature.title} {...feature} />
     ))}

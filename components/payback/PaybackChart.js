@@ -1,28 +1,25 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
 import {
   addDays,
   countDaysBetween,
 } from '../../functions/contract/calendarDates';
-import { colors, fonts, statusColors } from '../../theme';
+import { colors, fonts, statusColors, typography } from '../../theme';
 import { formatDate, formatShortDate } from '../../utils/dateFormats';
 import { formatMoney } from '../../utils/money';
+import { formatList } from '../../utils/text';
 import Legend from '../common/Legend';
 
 const HEIGHT = 200;
-const PLOT_TOP = 10;
-const PLOT_BOTTOM = HEIGHT - 26;
+const MAX_FONT_SCALE = 1.6;
 const PLOT_RIGHT_MARGIN = 8;
-const LABEL_CHARACTER_WIDTH = 7;
-const MIN_WIDTH_FOR_MIDDLE_LABEL = 230;
+// These three are in multiples of the labels' font size.
+const CHARACTER_WIDTH = 0.6;
+const MIN_WIDTH_FOR_YEARS = 14;
+const MIN_WIDTH_FOR_MIDDLE_LABEL = 19;
 const GOLD = statusColors.paidBack.onDark;
 
-const LABEL = {
-  fill: colors.textMuted,
-  fontFamily: fonts.regular,
-  fontSize: 12,
-};
 const VALUE_LINE = {
   stroke: colors.sage,
   strokeWidth: 3,
@@ -34,6 +31,11 @@ const PROJECTION_LINE = {
   stroke: colors.sage,
   strokeWidth: 2,
   strokeDasharray: [5, 5],
+};
+const UPGRADE_LINE = {
+  stroke: colors.textMuted,
+  strokeWidth: 1.5,
+  strokeDasharray: [2, 3],
 };
 const PRICE_LINE = { stroke: GOLD, strokeWidth: 1.5 };
 
@@ -62,9 +64,23 @@ const PaybackChart = ({ chart, description }) => {
     breakEvenDate,
   } = chart;
 
+  // SVG text ignores the system's text size.
+  const fontSize =
+    typography.caption.fontSize *
+    Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const labelProps = {
+    fill: colors.textMuted,
+    fontFamily: fonts.regular,
+    fontSize,
+  };
+  const plotTop = fontSize;
+  const plotBottom = HEIGHT - fontSize - 14;
   const plotLeft =
-    formatMoney(valueTicks.at(-1)).length * LABEL_CHARACTER_WIDTH + 12;
+    formatMoney(valueTicks.at(-1)).length * CHARACTER_WIDTH * fontSize + 12;
   const plotRight = width - PLOT_RIGHT_MARGIN;
+  const plotWidth = (plotRight - plotLeft) / fontSize;
+  const formatEndDate =
+    plotWidth >= MIN_WIDTH_FOR_YEARS ? formatDate : formatShortDate;
   const dayCount = Math.max(countDaysBetween(startDate, endDate), 1);
   const getX = date =>
     Math.round(
@@ -73,13 +89,13 @@ const PaybackChart = ({ chart, description }) => {
     );
   const getY = cents =>
     Math.round(
-      PLOT_BOTTOM - (cents / valueTicks.at(-1)) * (PLOT_BOTTOM - PLOT_TOP),
+      plotBottom - (cents / valueTicks.at(-1)) * (plotBottom - plotTop),
     );
 
   const steps = points
     .map(({ date, cents }) => `H${getX(date)}V${getY(cents)}`)
     .join('');
-  const valuePath = `M${plotLeft} ${PLOT_BOTTOM}${steps}`;
+  const valuePath = `M${plotLeft} ${plotBottom}${steps}`;
   const lastPoint = points.at(-1);
   const middleDate = addDays(startDate, Math.floor(dayCount / 2));
   const breakEvenDot = {
@@ -110,34 +126,33 @@ const PaybackChart = ({ chart, description }) => {
                   stroke={colors.track}
                 />
                 <Text
-                  {...LABEL}
+                  {...labelProps}
                   x={plotLeft - 8}
-                  y={getY(cents) + 4}
+                  y={getY(cents) + fontSize / 3}
                   textAnchor="end"
                 >
                   {formatMoney(cents)}
                 </Text>
               </G>
             ))}
-            <Text {...LABEL} x={plotLeft} y={HEIGHT - 6}>
-              {formatDate(startDate)}
+            <Text {...labelProps} x={plotLeft} y={HEIGHT - 6}>
+              {formatEndDate(startDate)}
             </Text>
-            {dayCount > 10 &&
-              plotRight - plotLeft >= MIN_WIDTH_FOR_MIDDLE_LABEL && (
-                <Text
-                  {...LABEL}
-                  x={getX(middleDate)}
-                  y={HEIGHT - 6}
-                  textAnchor="middle"
-                >
-                  {formatShortDate(middleDate)}
-                </Text>
-              )}
-            <Text {...LABEL} x={plotRight} y={HEIGHT - 6} textAnchor="end">
-              {formatDate(endDate)}
+            {dayCount > 10 && plotWidth >= MIN_WIDTH_FOR_MIDDLE_LABEL && (
+              <Text
+                {...labelProps}
+                x={getX(middleDate)}
+                y={HEIGHT - 6}
+                textAnchor="middle"
+              >
+                {formatShortDate(middleDate)}
+              </Text>
+            )}
+            <Text {...labelProps} x={plotRight} y={HEIGHT - 6} textAnchor="end">
+              {formatEndDate(endDate)}
             </Text>
             <Path
-              d={`${valuePath}V${PLOT_BOTTOM}Z`}
+              d={`${valuePath}V${plotBottom}Z`}
               fill={colors.sage}
               fillOpacity={0.2}
             />
@@ -148,6 +163,16 @@ const PaybackChart = ({ chart, description }) => {
               y1={getY(priceCents)}
               y2={getY(priceCents)}
             />
+            {chart.upgradeDates.map((date, index) => (
+              <Line
+                key={index}
+                {...UPGRADE_LINE}
+                x1={getX(date)}
+                x2={getX(date)}
+                y1={plotTop}
+                y2={plotBottom}
+              />
+            ))}
             <Path {...VALUE_LINE} d={valuePath} />
             {projectionEnd && (
               <Line
@@ -177,6 +202,11 @@ const PaybackChart = ({ chart, description }) => {
           ),
           projectionEnd &&
             createLegendItem('Projection', renderSampleLine(PROJECTION_LINE)),
+          chart.upgradeDates.length > 0 &&
+            createLegendItem(
+              `Upgraded ${formatList(chart.upgradeDates.map(formatShortDate))}`,
+              renderSampleLine(UPGRADE_LINE),
+            ),
           breakEvenDate &&
             createLegendItem(
               'Break-even',

@@ -1,21 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
-import { colors, statusColors } from '../../theme';
 import { formatMoney } from '../../utils/money';
 import AppText from '../common/AppText';
+import RingTrack from './RingTrack';
 
 const SIZE = 132;
-const STROKE_WIDTH = 10;
-const RADIUS = (SIZE - STROKE_WIDTH) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const MAX_FONT_SCALE = 1.6;
-const CIRCLE = {
-  cx: SIZE / 2,
-  cy: SIZE / 2,
-  r: RADIUS,
-  fill: 'none',
-  strokeWidth: STROKE_WIDTH,
-};
 
 const getAmountVariant = amount => {
   if (amount.length <= 5) {
@@ -39,26 +28,7 @@ const PaybackRing = ({ recoveredCents, priceCents, percent }) => {
       aria-label={`${amount} recovered of ${price}, ${percent} percent`}
       style={[styles.ring, { width: size, height: size }]}
     >
-      <Svg
-        width={size}
-        height={size}
-        viewBox={`0 0 ${SIZE} ${SIZE}`}
-        style={StyleSheet.absoluteFill}
-      >
-        <Circle {...CIRCLE} stroke={colors.track} />
-        {percent > 0 && (
-          <Circle
-            {...CIRCLE}
-            stroke={percent >= 100 ? statusColors.paidBack.onDark : colors.sage}
-            strokeLinecap="round"
-            strokeDasharray={[
-              (CIRCUMFERENCE * Math.min(percent, 100)) / 100,
-              CIRCUMFERENCE,
-            ]}
-            transform={`rotate(-90 ${SIZE / 2} ${SIZE / 2})`}
-          />
-        )}
-      </Svg>
+      <RingTrack size={size} percent={percent} />
       <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         Recovered
       </AppText>

@@ -6,7 +6,7 @@ import SectionTitle from '../common/SectionTitle';
 import PaybackChart from './PaybackChart';
 
 const PaybackSection = ({
-  summary: { pass, payback, outlook },
+  summary: { payback, progressNote },
   chart,
   sources,
 }) => (
@@ -15,7 +15,7 @@ const PaybackSection = ({
     <Card>
       <PaybackChart
         chart={chart}
-        description={`Payback chart. The value recovered has reached ${formatMoney(payback.recoveredCents)}, against a price of ${formatMoney(pass.pricePaid)}. ${outlook}`}
+        description={`Payback chart. The value recovered has reached ${formatMoney(payback.recoveredCents)}, against a price of ${formatMoney(payback.priceCents)}. ${progressNote}`}
       />
     </Card>
     {sources.length > 0 && (

@@ -9,7 +9,7 @@ import PaybackRing from './PaybackRing';
 const MIN_FIGURES_WIDTH = 96;
 
 const PaybackSummary = ({
-  summary: { pass, payback, projection, breakEven, outlook },
+  summary: { payback, projection, breakEven, progressNote },
 }) => {
   const { fontScale } = useWindowDimensions();
   return (
@@ -17,7 +17,7 @@ const PaybackSummary = ({
       <View style={[layout.wrap, styles.row]}>
         <PaybackRing
           recoveredCents={payback.recoveredCents}
-          priceCents={pass.pricePaid}
+          priceCents={payback.priceCents}
           percent={payback.percent}
         />
         <View
@@ -27,7 +27,10 @@ const PaybackSummary = ({
             label="Cost per visit"
             value={formatMoney(payback.costPerVisitCents)}
           />
-          <Figure label="Visits" value={groupDigits(payback.visitCount)} />
+          <Figure
+            label={payback.visitCount === 1 ? 'Visit' : 'Visits'}
+            value={groupDigits(payback.visitCount)}
+          />
           <Figure {...breakEven} />
         </View>
       </View>
@@ -35,7 +38,7 @@ const PaybackSummary = ({
         {projection.status === 'paidBack' && (
           <Badge label="Paid back" tone="paidBack" icon="trophy" isFilled />
         )}
-        <AppText style={styles.outlook}>{outlook}</AppText>
+        <AppText style={styles.progressNote}>{progressNote}</AppText>
       </View>
     </View>
   );
@@ -44,7 +47,7 @@ const PaybackSummary = ({
 const styles = StyleSheet.create({
   row: { gap: spacing.gutter },
   figures: { flexGrow: 1, gap: spacing.small },
-  outlook: { flexShrink: 1 },
+  progressNote: { flexShrink: 1 },
 });
 
 export default PaybackSummary;

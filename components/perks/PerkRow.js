@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, layout } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import AppText from '../common/AppText';
@@ -7,38 +7,25 @@ import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
 import Touchable from '../common/Touchable';
 
-const CATEGORY_ICONS = {
-  parking: 'car-outline',
-  dining: 'restaurant-outline',
-  merch: 'bag-handle-outline',
-  guest: 'people-outline',
-  monthly: 'gift-outline',
-  offer: 'pricetag-outline',
-  other: 'star-outline',
-};
-
 const PerkRow = ({
-  row: { perk, usesLabel, detail, isAvailable, canExpire, isMuted },
+  row: { perk, icon, usesLabel, detail, isAvailable, isMutable, isMuted },
   onUse,
+  onEdit,
   onMutedChange,
 }) => (
-  <View style={layout.row}>
+  <View style={styles.row}>
     <Touchable
       label={joinDetails([perk.title, detail, usesLabel, isMuted && 'Muted'])}
       onPress={onUse}
       style={[layout.row, layout.fill]}
     >
-      <Icon
-        name={CATEGORY_ICONS[perk.category]}
-        size={22}
-        color={colors.sage}
-      />
+      <Icon name={icon} size={22} color={colors.sage} />
       <View style={[layout.fill, layout.tightStack]}>
         <AppText variant="label">{perk.title}</AppText>
         <AppText variant="caption">
-          {joinDetails([detail, !canExpire && usesLabel])}
+          {joinDetails([detail, !isMutable && usesLabel])}
         </AppText>
-        {canExpire && (
+        {isMutable && (
           <BadgeList
             badges={[
               { label: usesLabel, tone: isAvailable ? 'success' : 'neutral' },
@@ -48,7 +35,16 @@ const PerkRow = ({
         )}
       </View>
     </Touchable>
-    {canExpire && (
+    {perk.category === 'own' && (
+      <IconButton
+        label={`Edit ${perk.title}`}
+        icon="create-outline"
+        size={20}
+        color={colors.textMuted}
+        onPress={onEdit}
+      />
+    )}
+    {isMutable && (
       <IconButton
         label={`${isMuted ? 'Unmute' : 'Mute'} ${perk.title}`}
         icon={isMuted ? 'notifications-off-outline' : 'notifications-outline'}
@@ -59,5 +55,9 @@ const PerkRow = ({
     )}
   </View>
 );
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+});
 
 export default PerkRow;

@@ -10,13 +10,13 @@ const REMINDERS = [
     setting: 'notifyPerks',
     icon: 'gift-outline',
     label: 'Perk reminders',
-    detail: 'Three days before unused perks end',
+    detail: 'Before unused perks end',
   },
   {
     setting: 'notifyEarlyClose',
     icon: 'alarm-outline',
     label: 'Early close',
-    detail: 'The morning one of your parks closes early',
+    detail: 'The morning one of your parks closes early or is shut',
   },
   {
     setting: 'notifyOnProperty',

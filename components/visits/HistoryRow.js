@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { colors, radii, spacing, statusColors } from '../../theme';
@@ -8,7 +8,7 @@ import { joinDetails } from '../../utils/text';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
-import EntryRow from './EntryRow';
+import ActivityRow from './ActivityRow';
 
 const DELETE_DISTANCE = 96;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
@@ -22,7 +22,8 @@ const renderDeleteBackground = () => (
   </View>
 );
 
-const HistoryRow = ({ entry, onOpen, onDelete }) => {
+/** `onOpen(item)` and `onDelete(item)` must be stable. */
+const HistoryRow = ({ item, row, onOpen, onDelete }) => {
   // A swipe can end with the pointer still on the row, which would also count as a press.
   const isSwiping = useRef(false);
   return (
@@ -39,23 +40,23 @@ const HistoryRow = ({ entry, onOpen, onDelete }) => {
       }}
       onSwipeableOpen={(_direction, swipeable) => {
         swipeable.close();
-        onDelete();
+        onDelete(item);
       }}
     >
       <Touchable
         label={joinDetails([
-          `${formatShortWeekday(entry.date)} ${getDayOfMonth(entry.date)}`,
-          entry.title,
-          entry.detail,
-          entry.note,
-          `${formatMoney(entry.cents)} saved`,
+          `${formatShortWeekday(row.date)} ${getDayOfMonth(row.date)}`,
+          row.title,
+          row.detail,
+          row.note,
+          `${formatMoney(row.cents)} saved`,
         ])}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={onDelete}
-        onPress={() => !isSwiping.current && onOpen()}
+        onAccessibilityAction={() => onDelete(item)}
+        onPress={() => !isSwiping.current && onOpen(item)}
         style={styles.row}
       >
-        <EntryRow entry={entry} />
+        <ActivityRow row={row} />
       </Touchable>
     </Swipeable>
   );
@@ -76,4 +77,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default HistoryRow;
+export default memo(HistoryRow);

@@ -1,6 +1,8 @@
 import { useState, useSyncExternalStore } from 'react';
+import { selectHasCatalog } from '../../store/selectors';
 import { formatTime } from '../../utils/dateFormats';
 import { SAMPLE_FACTS } from '../sampleData/sampleFacts.mjs';
+import { loadSampleHousehold } from '../sampleData/sampleHousehold';
 import { openLink } from './browserLinking';
 import DeviceControls from './DeviceControls';
 import NotificationTray from './NotificationTray';
@@ -9,7 +11,19 @@ const { earlyClose, blockedTier, perkTier, seasons } = SAMPLE_FACTS;
 
 const ControlPanel = ({ device, runtime }) => {
   const deviceState = useSyncExternalStore(device.subscribe, device.getState);
+  const { store } = runtime;
+  const hasCatalog = useSyncExternalStore(store.subscribe, () =>
+    selectHasCatalog(store.getState()),
+  );
   const [isExpanded, setIsExpanded] = useState(false);
+  const [isLoadingSample, setIsLoadingSample] = useState(false);
+
+  const loadSample = () => {
+    setIsLoadingSample(true);
+    store
+      .dispatch(loadSampleHousehold())
+      .finally(() => setIsLoadingSample(false));
+  };
 
   return (
     <>
@@ -40,6 +54,9 @@ const ControlPanel = ({ device, runtime }) => {
             </li>
           ))}
         </ul>
+        <button disabled={!hasCatalog || isLoadingSample} onClick={loadSample}>
+          Replace all data with a sample household
+        </button>
         <DeviceControls
           device={device}
           deviceState={deviceState}
@@ -58,6 +75,7 @@ const ControlPanel = ({ device, runtime }) => {
         <NotificationTray
           deviceState={deviceState}
           onPress={runtime.adapters.notifications.pressNotification}
+          onAction={runtime.adapters.notifications.pressAction}
           onAdvanceClock={timestamp =>
             device.setState({ clockOffsetMs: timestamp - Date.now() })
           }

@@ -23,6 +23,8 @@ const PURCHASE_LABELS = {
   cancelled: 'Is cancelled',
 };
 
+const getSitePosition = site => site.position ?? site.geofence;
+
 const renderSelect = (label, value, optionLabels, onChange) => (
   <label>
     {label}
@@ -54,7 +56,7 @@ const DeviceControls = ({
   const sites = [
     ...Object.values(catalog.resorts),
     ...Object.values(catalog.parks),
-  ].filter(site => site.geofence);
+  ].filter(getSitePosition);
   const siteLabels = {
     '': 'Away from the parks',
     ...Object.fromEntries(sites.map(({ id, name }) => [id, `At ${name}`])),
@@ -62,7 +64,9 @@ const DeviceControls = ({
 
   const moveToSite = siteId =>
     device.setState({
-      position: siteId ? { siteId, ...findById(sites, siteId).geofence } : null,
+      position: siteId
+        ? { siteId, ...getSitePosition(findById(sites, siteId)) }
+        : null,
     });
   const advanceClock = durationMs =>
     device.setState({ clockOffsetMs: deviceState.clockOffsetMs + durationMs });

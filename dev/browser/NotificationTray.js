@@ -4,15 +4,23 @@ import { formatDate, formatTime } from '../../utils/dateFormats';
 const NotificationTray = ({
   deviceState: { displayedNotifications, pendingNotifications },
   onPress,
+  onAction,
   onAdvanceClock,
 }) => (
   <>
     <section aria-label="Fired notifications">
       <h2>Fired notifications ({displayedNotifications.length})</h2>
       {displayedNotifications.map(notification => (
-        <button key={notification.id} onClick={() => onPress(notification)}>
-          <b>{notification.title}</b> {notification.body}
-        </button>
+        <div key={notification.id}>
+          <button onClick={() => onPress(notification)}>
+            <b>{notification.title}</b> {notification.body}
+          </button>
+          {notification.actionLabel && (
+            <button onClick={() => onAction(notification)}>
+              {notification.actionLabel}
+            </button>
+          )}
+        </div>
       ))}
     </section>
     <section aria-label="Pending notifications">

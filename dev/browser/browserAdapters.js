@@ -8,6 +8,7 @@ import { linking } from './browserLinking';
 
 const createOffsetClock = device => ({
   now: () => systemClock.now() + device.getState().clockOffsetMs,
+  getUtcOffset: () => -new Date().getTimezoneOffset(),
   subscribe: listener => {
     const unsubscribers = [
       systemClock.subscribe(listener),
@@ -31,6 +32,7 @@ export const createBrowserAdapters = device => ({
   ...createFakeAdapters({ device, clock: createOffsetClock(device), storage }),
   files,
   linking,
+  privacyPolicyUrl: 'https://example.com/gateworth/privacy',
   sharing,
   DateInput: BrowserDateInput,
   server: createServerConfig(device),

@@ -5,13 +5,17 @@ const downloadBlob = (fileName, blob) => {
   });
   link.click();
   URL.revokeObjectURL(link.href);
-  return true;
 };
+
+const downloadText = ({ fileName, mimeType, text }) =>
+  downloadBlob(fileName, new Blob([text], { type: mimeType }));
 
 /** Downloads what a phone would send to its share sheet. */
 export const sharing = {
-  shareFile: async ({ fileName, mimeType, text }) =>
-    downloadBlob(fileName, new Blob([text], { type: mimeType })),
+  shareFile: async file => {
+    downloadText(file);
+    return 'shared';
+  },
 
   // view-shot's browser build wraps this library too, but it enlarges a screen-sized capture.
   shareView: async (viewRef, { fileName, width }) => {
@@ -23,16 +27,21 @@ export const sharing = {
         element.parentElement.style.transform = 'none';
       },
     });
-    return downloadBlob(
+    downloadBlob(
       fileName,
       await new Promise(resolve => canvas.toBlob(resolve)),
     );
+    return 'shared';
   },
 };
 
 export const files = {
   // A browser reads the user's file directly, so there are no copies.
   removeTemporaryFiles: async () => {},
+  saveFile: async file => {
+    downloadText(file);
+    return true;
+  },
   pickFile: () =>
     new Promise(resolve => {
       const input = Object.assign(document.createElement('input'), {
@@ -45,6 +54,7 @@ export const files = {
           name: file.name,
           size: file.size,
           readText: () => file.text(),
+          readBytes: async () => new Uint8Array(await file.arrayBuffer()),
         });
       });
       input.click();

@@ -10,6 +10,7 @@ const consumeAddress = () => {
 /** Presents the page's path as a `gateworth://` link. */
 export const linking = {
   getInitialURL: async () => consumeAddress(),
+  openURL: async url => window.open(url),
   addEventListener: (_eventType, listener) => {
     const emitLink = () => listener({ url: consumeAddress() });
     window.addEventListener('popstate', emitLink);

@@ -21,12 +21,7 @@ const runtime = createRuntime(adapters);
 adapters.push.watchStore(runtime.store);
 
 // On a phone these are changed outside the app, which then returns to the foreground.
-[
-  'isOffline',
-  'notificationPermission',
-  'locationPermission',
-  'clockOffsetMs',
-].forEach(key =>
+['notificationPermission', 'locationPermission', 'clockOffsetMs'].forEach(key =>
   device.watchValue(key, () =>
     document.dispatchEvent(new Event('visibilitychange')),
   ),

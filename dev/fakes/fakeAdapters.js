@@ -1,4 +1,5 @@
 import { createFakeBilling } from './fakeBilling';
+import { createFakeDeviceBackup } from './fakeDeviceBackup';
 import { createFakeLocation } from './fakeLocation';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakePush } from './fakePush';
@@ -13,6 +14,8 @@ export const createFakeAdapters = ({ device, clock, storage }) => ({
   location: createFakeLocation({ device }),
   billing: createFakeBilling({ storage, clock, device }),
   push: createFakePush(),
+  deviceBackup: createFakeDeviceBackup(storage),
+  privacyPolicyUrl: '',
   haptics: { playImpact: () => {}, playSuccess: () => {} },
   network: {
     onReconnect: listener =>

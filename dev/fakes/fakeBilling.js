@@ -1,5 +1,5 @@
 import { addYears, toUtcDate } from '../../functions/contract/calendarDates';
-import { SETTINGS_KEY } from '../../store/recordStorage';
+import { getPartKey } from '../../services/records/storedValueService';
 
 // Outside the app's records, so that it survives Erase all data as a store's does.
 const PURCHASE_KEY = 'fakeBilling:purchase';
@@ -21,7 +21,7 @@ export const createFakeBilling = ({ storage, clock, device }) => {
       installId,
       plan = 'free',
       proExpiresAt = null,
-    } = (await readJson(SETTINGS_KEY))?.data ?? {};
+    } = (await readJson(getPartKey('settings')))?.data ?? {};
     return { installId, status: { plan, proExpiresAt } };
   };
 

@@ -3,25 +3,25 @@ import { createPermissionMethods } from './simulatedDevice';
 
 export const createFakeNotifications = ({ device, clock }) => {
   let pressHandler;
+  let actionHandler;
 
   const changeList = (key, getList) =>
     device.setState({ [key]: getList(device.getState()[key]) });
 
-  const display = async notification =>
+  const display = async notification => {
+    changeList('pendingNotifications', list =>
+      removeById(list, notification.id),
+    );
     changeList('displayedNotifications', list =>
       upsertById(list, notification),
     );
+  };
 
   const deliverDueNotifications = () =>
     device
       .getState()
       .pendingNotifications.filter(({ fireAt }) => fireAt <= clock.now())
-      .forEach(notification => {
-        changeList('pendingNotifications', list =>
-          removeById(list, notification.id),
-        );
-        display(notification);
-      });
+      .forEach(display);
 
   deliverDueNotifications();
   clock.subscribe(deliverDueNotifications);
@@ -45,6 +45,13 @@ export const createFakeNotifications = ({ device, clock }) => {
       ),
     onPress: handler => {
       pressHandler = handler;
+    },
+    onAction: handler => {
+      actionHandler = handler;
+    },
+    pressAction: ({ id, link }) => {
+      changeList('displayedNotifications', list => removeById(list, id));
+      return actionHandler(link);
     },
     pressNotification: ({ id, link }) => {
       changeList('displayedNotifications', list => removeById(list, id));

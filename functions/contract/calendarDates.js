@@ -40,6 +40,15 @@ export const addYears = (date, yearCount) => addMonths(date, yearCount * 12);
 export const countDaysBetween = (startDate, endDate) =>
   (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 
+const getMonthIndex = date =>
+  Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
+
+/** The largest count for which addMonths(startDate, count) is not after `endDate`. */
+export const countWholeMonths = (startDate, endDate) => {
+  const count = getMonthIndex(endDate) - getMonthIndex(startDate);
+  return addMonths(startDate, count) > endDate ? count - 1 : count;
+};
+
 /** 0 is Sunday. */
 export const getWeekday = date => new Date(date).getUTCDay();
 

@@ -1,7 +1,8 @@
 // Converts between epoch milliseconds and Florida's wall clock.
-import { HOUR_MS, MINUTE_MS, toUtcDate } from './calendarDates.js';
+import { addDays, HOUR_MS, MINUTE_MS, toUtcDate } from './calendarDates.js';
 
 const MINUTES_PER_DAY = 24 * 60;
+const NIGHT_END_TIME = '04:00';
 const MAX_CACHED_OFFSETS = 1000;
 
 const hourFormat = new Intl.DateTimeFormat('en-US', {
@@ -33,6 +34,12 @@ export const getParkDate = timestamp =>
 /** The `HH:MM` time in Florida. */
 export const getParkTime = timestamp =>
   new Date(timestamp + getUtcOffsetMs(timestamp)).toISOString().slice(11, 16);
+
+/** The date of the night in progress, which runs until NIGHT_END_TIME. */
+export const getTonightDate = timestamp =>
+  getParkTime(timestamp) < NIGHT_END_TIME
+    ? addDays(getParkDate(timestamp), -1)
+    : getParkDate(timestamp);
 
 export const toMinutes = time =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));

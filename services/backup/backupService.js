@@ -1,39 +1,71 @@
 import * as v from 'valibot';
-import {
-  IdSchema,
-  TimestampSchema,
-} from '../../functions/contract/fieldSchemas';
-import { findIntegrityFault } from '../records/integrityService';
-import { assertWithinLimits } from '../records/ledgerService';
-import { ShallowLedgerSchema, LedgerSchema } from '../records/recordSchemas';
+import { TimestampSchema } from '../../functions/contract/fieldSchemas';
+import { hasLedgerShape } from '../records/integrityService';
+import { createLedger } from '../records/ledgerService';
+import { assertWithinLimits } from '../records/limitService';
+import { readSnapshot, RECORDS_VERSION } from '../records/migrationService';
 import { RuleError } from '../records/ruleError';
+import {
+  parseStoredValues,
+  stringifyRecords,
+  VersionSchema,
+} from '../records/storedValueService';
 
 const BACKUP_FORMAT = 'gateworth-backup';
-const BACKUP_VERSION = 1;
 
-const RECORD_NAMES = {
-  pass: 'a pass',
-  visits: 'a visit',
-  redemptions: 'a perk use',
-  nights: 'a night',
-  stamps: 'a house stamp',
-};
+const BackupSchema = v.looseObject({
+  version: VersionSchema,
+  createdAt: TimestampSchema,
+  ledgers: v.array(v.unknown()),
+});
 
-const createBackupSchema = ledgerSchema =>
-  v.object({
-    version: v.literal(BACKUP_VERSION),
-    createdAt: TimestampSchema,
-    celebratedPassIds: v.array(IdSchema),
-    ledgers: v.array(ledgerSchema),
-  });
+const RawDataSchema = v.object({
+  createdAt: TimestampSchema,
+  rawValues: v.record(v.string(), v.unknown()),
+});
 
-/** `content` is { createdAt, celebratedPassIds, ledgers }. */
-export const serializeBackup = content =>
+const serializeFile = content =>
   JSON.stringify({
     format: BACKUP_FORMAT,
-    version: BACKUP_VERSION,
+    version: RECORDS_VERSION,
     ...content,
   });
+
+/** A backup of `records`. It holds neither the subscription nor the install id. */
+export const serializeBackup = (records, createdAt) => {
+  const {
+    ledgers,
+    holders,
+    ownHouses,
+    plannedVisits,
+    damagedRecords,
+    settings,
+  } = records;
+  const { celebratedPassIds } = settings;
+  const textWithoutLedgers = serializeFile({
+    createdAt,
+    celebratedPassIds,
+    holders,
+    ownHouses,
+    plannedVisits,
+    damagedRecords,
+  });
+  return `${textWithoutLedgers.slice(0, -1)},"ledgers":[${Object.values(ledgers).map(stringifyRecords).join()}]}`;
+};
+
+/** A file of every stored value, verbatim. parseBackup reads it as the device store is read. */
+export const serializeRawData = (rawValues, createdAt) =>
+  serializeFile({ createdAt, rawValues });
+
+const createDamageError = () =>
+  new RuleError(
+    'This backup is cut off or damaged. Copy it to this phone again.',
+  );
+
+const createNewerVersionError = () =>
+  new RuleError(
+    'This backup is from a newer version of Gateworth. Update the app, then try again.',
+  );
 
 const parseJson = text => {
   try {
@@ -41,58 +73,68 @@ const parseJson = text => {
     return JSON.parse(text.trim());
   } catch {
     if (text.slice(0, 100).includes(BACKUP_FORMAT)) {
-      throw new RuleError(
-        'This backup is cut off or damaged. Copy it to this phone again.',
-      );
+      throw createDamageError();
     }
     return null;
   }
 };
 
-const describeField = key => {
-  if (/Cents$|^pricePaid$/.test(key)) {
-    return 'amount';
-  }
-  if (/date$|At$/i.test(key)) {
-    return 'date';
-  }
-  return ['note', 'nickname', 'rating'].includes(key) ? key : 'detail';
-};
-
-const parseContent = (ledgerSchema, content) => {
-  const { success, output, issues } = v.safeParse(
-    createBackupSchema(ledgerSchema),
-    content,
-    { abortEarly: true },
-  );
-  if (!success) {
-    const keys = issues[0].path.map(({ key }) => key);
-    const limit =
-      issues[0].type === 'max_length' ? ` ${issues[0].message}` : '';
-    throw new RuleError(
-      `This backup can’t be restored: ${RECORD_NAMES[keys[2]] ?? 'the file'} has a missing or invalid ${describeField(keys.at(-1))}.${limit}`,
-    );
-  }
-  return output;
-};
-
-/** Returns { createdAt, celebratedPassIds, ledgers }, or throws RuleError with the cause. */
-export const parseBackup = text => {
-  const content = parseJson(text);
+const getSnapshot = content => {
   if (content?.format !== BACKUP_FORMAT) {
     throw new RuleError('This file isn’t a Gateworth backup.');
   }
-  if (typeof content.version === 'number' && content.version > BACKUP_VERSION) {
-    throw new RuleError(
-      'This backup is from a newer version of Gateworth. Update the app, then try again.',
-    );
+  const snapshot = v.is(RawDataSchema, content)
+    ? { ...parseStoredValues(content.rawValues), createdAt: content.createdAt }
+    : content;
+  if (
+    typeof snapshot.version === 'number' &&
+    snapshot.version > RECORDS_VERSION
+  ) {
+    throw createNewerVersionError();
   }
-  // The outline is cheap to check, so an oversized file is refused before its records are read.
-  assertWithinLimits(parseContent(ShallowLedgerSchema, content).ledgers);
-  const backup = parseContent(LedgerSchema, content);
-  const fault = findIntegrityFault(backup.ledgers);
-  if (fault) {
-    throw new RuleError(`This backup can’t be restored: ${fault}.`);
+  if (!v.is(BackupSchema, snapshot)) {
+    throw createDamageError();
   }
-  return backup;
+  return snapshot;
 };
+
+/**
+ * @typedef {object} Backup The valid parts of Records in a file, without the settings.
+ * @property {string} createdAt
+ * @property {string[]} celebratedPassIds
+ */
+
+/** A generator that yields between ledgers. Returns the Backup, or throws RuleError with the cause. */
+export function* parseBackup(text) {
+  const snapshot = getSnapshot(parseJson(text));
+  // An oversized file is refused before its records are read.
+  assertWithinLimits({
+    ...snapshot,
+    ledgers: snapshot.ledgers.map(ledger =>
+      hasLedgerShape(ledger) ? ledger : createLedger(null),
+    ),
+  });
+  yield;
+  const {
+    ledgers,
+    holders,
+    ownHouses,
+    plannedVisits,
+    damagedRecords,
+    settings,
+  } = yield* readSnapshot(snapshot);
+  const celebratedIds = [].concat(
+    snapshot.celebratedPassIds ?? settings?.celebratedPassIds,
+  );
+  return {
+    createdAt: snapshot.createdAt,
+    celebratedPassIds: Object.keys(ledgers).filter(passId =>
+      celebratedIds.includes(passId),
+    ),
+    ledgers,
+    holders,
+    ownHouses,
+    plannedVisits,
+    damagedRecords,
+  };
+}

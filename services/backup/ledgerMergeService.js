@@ -1,69 +1,218 @@
-import { indexById } from '../../utils/collections';
+// Merges two copies of one pass's records.
 import {
-  countEntries,
-  getStampKey,
-  isWithinTerm,
-  listEntryKeys,
-} from '../records/ledgerService';
+  findById,
+  groupBy,
+  haveSameItems,
+  indexById,
+  listUnique,
+} from '../../utils/collections';
+import {
+  getOtherSaving,
+  isRedemption,
+  listOnDate,
+} from '../records/activityService';
+import { findOwningNight, getStampKey } from '../records/ledgerService';
+import { MAX_NOTE_LENGTH } from '../records/recordSchemas';
+import { isWithinTerm } from '../records/termRuleService';
 
-const subtractRecords = (records, excludedRecords) => {
-  const excludedIds = new Set(excludedRecords.map(record => record.id));
-  return records.filter(record => !excludedIds.has(record.id));
+/**
+ * @typedef {object} MergeLog
+ * @property {(phoneRecord: object, fileRecord: object) => boolean} prefersFile Records that the two
+ * differ, and returns the user's choice.
+ * @property {(reason: string, record: object) => void} addNote `reason` is 'repeat', 'joined',
+ * 'outsideTerm' or 'finishedNight'.
+ */
+
+const VISIT_CONTENT = [
+  'date',
+  'parkIds',
+  'entrySavingCents',
+  'extraSavingCents',
+  'note',
+];
+const REDEMPTION_CONTENT = [
+  'date',
+  'perkId',
+  'quantity',
+  'savingCents',
+  'note',
+];
+
+const resolveActivity = (ledger, phoneActivity, fileActivity, log) => {
+  const fields = isRedemption(phoneActivity)
+    ? REDEMPTION_CONTENT
+    : VISIT_CONTENT;
+  const isSame = fields.every(field =>
+    haveSameItems(
+      [].concat(phoneActivity[field]),
+      [].concat(fileActivity[field]),
+    ),
+  );
+  const canMove =
+    isWithinTerm(ledger.pass, fileActivity.date) &&
+    !findOwningNight(ledger, phoneActivity.id);
+  const isReplaceable =
+    !isSame && (phoneActivity.date === fileActivity.date || canMove);
+  if (isSame && phoneActivity.id !== fileActivity.id) {
+    log.addNote('repeat', fileActivity);
+  }
+  return isReplaceable && log.prefersFile(phoneActivity, fileActivity)
+    ? { ...fileActivity, id: phoneActivity.id }
+    : phoneActivity;
 };
 
-// An entry that was typed again after the backup has a new id, so it is matched by content.
-const mergeEntries = (pass, savedEntries, backupEntries) => {
-  const retypedKeys = new Set(
-    subtractRecords(savedEntries, backupEntries).flatMap(listEntryKeys),
+/** One visit with the parks of both. The file's amount stands where it is for all of them. */
+const joinVisits = (phoneVisit, fileVisit, addedParkIds) => {
+  const parkIds = [...phoneVisit.parkIds, ...addedParkIds];
+  const parkingCents = Math.max(
+    phoneVisit.parkingCents,
+    fileVisit.parkingCents,
   );
-  const isRetyped = entry =>
-    listEntryKeys(entry).some(key => retypedKeys.has(key));
-  return [
-    ...savedEntries,
-    ...subtractRecords(backupEntries, savedEntries).filter(
-      entry => isWithinTerm(pass, entry.date) && !isRetyped(entry),
-    ),
-  ];
-};
-
-/** Adds to `saved` the records that only `backup`, a copy of the same pass, holds. */
-export const mergeLedger = (saved, backup) => {
-  const visits = mergeEntries(saved.pass, saved.visits, backup.visits);
-  const visitsById = indexById(visits);
-  const savedNightDates = new Set(saved.nights.map(night => night.date));
-  const addedNights = subtractRecords(backup.nights, saved.nights).filter(
-    night =>
-      !savedNightDates.has(night.date) &&
-      visitsById[night.visitId]?.date === night.date,
-  );
-
-  const stampableNights = indexById([
-    ...saved.nights.filter(night => night.state === 'open'),
-    ...addedNights,
-  ]);
-  const savedStampKeys = new Set(saved.stamps.map(getStampKey));
-  const addedStamps = subtractRecords(backup.stamps, saved.stamps).filter(
-    stamp =>
-      stampableNights[stamp.nightId] && !savedStampKeys.has(getStampKey(stamp)),
-  );
-
-  const merged = {
-    pass: saved.pass,
-    visits,
-    redemptions: mergeEntries(
-      saved.pass,
-      saved.redemptions,
-      backup.redemptions,
-    ),
-    nights: [...saved.nights, ...addedNights],
-    stamps: [...saved.stamps, ...addedStamps],
-  };
-  const hasChanges =
-    countEntries(merged) > countEntries(saved) || addedNights.length > 0;
   return {
-    ledger: hasChanges ? merged : saved,
-    conflictCount: ['visits', 'redemptions', 'stamps'].flatMap(kind =>
-      subtractRecords(backup[kind], merged[kind]),
-    ).length,
+    ...fileVisit,
+    ...(!haveSameItems(parkIds, fileVisit.parkIds) && {
+      parkIds,
+      entrySource: 'default',
+    }),
+    id: phoneVisit.id,
+    parkingUsed: phoneVisit.parkingUsed || fileVisit.parkingUsed,
+    parkingCents,
+    extraSavingCents:
+      parkingCents +
+      Math.max(getOtherSaving(phoneVisit), getOtherSaving(fileVisit)),
+    note: listUnique([phoneVisit.note, fileVisit.note])
+      .join('\n')
+      .slice(0, MAX_NOTE_LENGTH)
+      .trim(),
   };
+};
+
+// An activity that was typed again has a new id, so it is recognized by its date and park or perk.
+const listContentKeys = ({ date, parkIds, perkId }) =>
+  (parkIds ?? [perkId]).map(id => `${date} ${id}`);
+
+const mergeActivities = (ledger, phoneActivities, fileActivities, log) => {
+  const fileIds = new Set(fileActivities.map(({ id }) => id));
+  const mergedById = new Map(
+    phoneActivities.map(activity => [activity.id, activity]),
+  );
+  const retypedByKey = groupBy(
+    phoneActivities
+      .filter(({ id }) => !fileIds.has(id))
+      .flatMap(activity =>
+        listContentKeys(activity).map(key => ({ key, id: activity.id })),
+      ),
+    ({ key }) => key,
+  );
+
+  const mergeNewActivity = fileActivity => {
+    // Each of the phone's parks and perk uses accounts for one of the file's.
+    const twinIds = listContentKeys(fileActivity).map(
+      key => retypedByKey.get(key)?.shift()?.id,
+    );
+    const twin = mergedById.get(twinIds.find(Boolean));
+    if (!twin) {
+      return fileActivity;
+    }
+    if (!twinIds.every(Boolean)) {
+      log.addNote('joined', fileActivity);
+      return joinVisits(
+        twin,
+        fileActivity,
+        fileActivity.parkIds.filter(
+          (id, index) => !twinIds[index] && !twin.parkIds.includes(id),
+        ),
+      );
+    }
+    if (haveSameItems(listContentKeys(twin), listContentKeys(fileActivity))) {
+      return resolveActivity(ledger, twin, fileActivity, log);
+    }
+    log.addNote('repeat', fileActivity);
+    return twin;
+  };
+
+  fileActivities.forEach(fileActivity => {
+    if (mergedById.has(fileActivity.id)) {
+      mergedById.set(
+        fileActivity.id,
+        resolveActivity(
+          ledger,
+          mergedById.get(fileActivity.id),
+          fileActivity,
+          log,
+        ),
+      );
+    } else if (isWithinTerm(ledger.pass, fileActivity.date)) {
+      const merged = mergeNewActivity(fileActivity);
+      mergedById.set(merged.id, merged);
+    } else {
+      log.addNote('outsideTerm', fileActivity);
+    }
+  });
+  return [...mergedById.values()];
+};
+
+const mergeNights = (phone, file, visits) =>
+  file.nights.reduce((nights, night) => {
+    const dayVisits = listOnDate(visits, night.date);
+    const visit = findById(dayVisits, night.visitId) ?? dayVisits[0];
+    const isKnown = nights.some(
+      ({ id, date }) => id === night.id || date === night.date,
+    );
+    return visit && !isKnown
+      ? [...nights, { ...night, visitId: visit.id }]
+      : nights;
+  }, phone.nights);
+
+const mergeStamps = (phone, file, nights, log) => {
+  const phoneKeys = new Set(
+    phone.stamps.flatMap(stamp => [stamp.id, getStampKey(stamp)]),
+  );
+  const fileNightsById = indexById(file.nights);
+  const addedStamps = file.stamps.flatMap(fileStamp => {
+    const fileNight = fileNightsById[fileStamp.nightId];
+    const night =
+      findById(nights, fileNight.id) ??
+      nights.find(({ date }) => date === fileNight.date);
+    const stamp = { ...fileStamp, nightId: night?.id };
+    if (
+      !night ||
+      phoneKeys.has(stamp.id) ||
+      phoneKeys.has(getStampKey(stamp))
+    ) {
+      return [];
+    }
+    // A stamp that the phone's own finished night lacks was removed on purpose.
+    if (
+      night.id === fileNight.id &&
+      night.state === 'finished' &&
+      phone.nights.includes(night)
+    ) {
+      log.addNote('finishedNight', night);
+      return [];
+    }
+    return [stamp];
+  });
+  return phone.stamps.concat(addedStamps);
+};
+
+/** Adds to the `phone` ledger what only the `file` ledger holds. Returns `phone` itself where nothing changes. */
+export const mergeLedger = (phone, file, log) => {
+  const visits = mergeActivities(phone, phone.visits, file.visits, log);
+  const nights = mergeNights(phone, file, visits);
+  const lists = {
+    visits,
+    redemptions: mergeActivities(
+      phone,
+      phone.redemptions,
+      file.redemptions,
+      log,
+    ),
+    nights,
+    stamps: mergeStamps(phone, file, nights, log),
+  };
+  const hasChanges = Object.entries(lists).some(([name, records]) =>
+    records.some((record, index) => record !== phone[name][index]),
+  );
+  return hasChanges ? { ...phone, ...lists } : phone;
 };

@@ -1,83 +1,210 @@
-// Merges a backup into the phone's ledgers. The phone's copy of a record always wins.
-import { compareDates } from '../../functions/contract/calendarDates';
-import { sumBy } from '../../utils/collections';
-import { getDistinctNickname } from '../passes/passService';
-import { doTermsOverlap, listTerms } from '../passes/termService';
+import { indexById, listUnique, subtractItems } from '../../utils/collections';
+import { removeUnusedHolders } from '../passes/holderService';
+import { findNextTerm } from '../passes/termService';
+import { getActivitySaving, listActivities } from '../records/activityService';
+import { indexLedgers } from '../records/ledgerService';
+import { countLoggedRecords } from '../records/limitService';
+import { PassSchema } from '../records/recordSchemas';
+import { validateRecord } from '../records/ruleError';
 import {
-  countEntries,
-  indexLedgers,
-  listPasses,
-  updatePass,
-} from '../records/ledgerService';
+  findRenewalFault,
+  listActivitiesOutsideTerm,
+} from '../records/termRuleService';
+import { revalueChangedDays } from '../visits/dayValueService';
 import { mergeLedger } from './ledgerMergeService';
+import {
+  adoptFilePassId,
+  listPassMatches,
+  mergeHolders,
+} from './matchingService';
+import { addFileTerms } from './termLinkService';
 
-const compareStartDates = (first, second) =>
-  compareDates(first.purchaseDate, second.purchaseDate);
+const PASS_CONTENT = [
+  'tierId',
+  'nickname',
+  'pricePaid',
+  'monthlyCents',
+  'purchaseDate',
+  'expiryDate',
+  'upgrades',
+];
 
-const chainTerms = (ledgers, terms) =>
-  [...terms]
-    .sort(compareStartDates)
-    .reduce((current, term, index, sortedTerms) => {
-      const renewedFromId = sortedTerms[index - 1]?.id ?? null;
-      return term.renewedFromId === renewedFromId
-        ? current
-        : updatePass(current, term.id, { renewedFromId });
-    }, ledgers);
+/**
+ * @typedef {object} RestoreChoices
+ * @property {string[]} separatedPassIds The file's passes to keep apart from their match.
+ * @property {Object<string, 'phone' | 'file'>} sides By the id of a record that differs.
+ */
 
-// A user with a new phone may add this year's term before restoring last year's.
-const findRetypedTerm = (savedLedgers, backupLedgers, pass) =>
-  listPasses(savedLedgers).find(
-    saved =>
-      !backupLedgers[saved.id] &&
-      saved.kind === pass.kind &&
-      saved.resortId === pass.resortId &&
-      saved.nickname === pass.nickname,
-  );
+/** @type {RestoreChoices} */
+export const DEFAULT_RESTORE_CHOICES = { separatedPassIds: [], sides: {} };
 
-/** Links the term to its other terms on the phone. Where it overlaps one, it becomes a separate pass. */
-const addLedger = (savedLedgers, backupLedgers, pass) => {
-  const nickname = getDistinctNickname(savedLedgers, pass);
-  const ledgers = updatePass(
-    { ...savedLedgers, [pass.id]: backupLedgers[pass.id] },
-    pass.id,
-    { nickname },
-  );
-  const relatedTerm =
-    listTerms(backupLedgers, pass).find(term => savedLedgers[term.id]) ??
-    findRetypedTerm(savedLedgers, backupLedgers, pass);
-  const savedTerms = relatedTerm
-    ? listTerms(savedLedgers, savedLedgers[relatedTerm.id].pass)
-    : [];
-  const canLink = savedTerms.every(
-    term => term.kind === 'annual' && !doTermsOverlap(term, pass),
-  );
-  return chainTerms(ledgers, canLink ? [...savedTerms, pass] : [pass]);
+const addMissingRecords = (records, otherRecords) => {
+  const recordsById = indexById(records);
+  const missingRecords = otherRecords.filter(({ id }) => !recordsById[id]);
+  return missingRecords.length > 0 ? [...records, ...missingRecords] : records;
 };
 
-/** `conflictCount` is the number of entries that repeat or contradict the phone's records and are left out. */
-export const mergeBackup = (savedLedgers, backup) => {
-  const backupLedgers = indexLedgers(backup.ledgers);
-  let ledgers = { ...savedLedgers };
-  let conflictCount = 0;
-  listPasses(backupLedgers).forEach(pass => {
-    if (ledgers[pass.id]) {
-      const result = mergeLedger(ledgers[pass.id], backupLedgers[pass.id]);
-      ledgers[pass.id] = result.ledger;
-      conflictCount += result.conflictCount;
-    } else {
-      ledgers = addLedger(ledgers, backupLedgers, pass);
-    }
-  });
-  const countAllEntries = ledgersById =>
-    sumBy(Object.values(ledgersById), countEntries);
+const canReplacePass = (ledgers, filePass) => {
+  const ledger = ledgers[filePass.id];
+  const previousTerm = ledgers[ledger.pass.renewedFromId]?.pass;
+  const nextTerm = findNextTerm(ledgers, filePass.id);
+  return (
+    listActivitiesOutsideTerm(ledger, filePass).length === 0 &&
+    !(previousTerm && findRenewalFault(previousTerm, filePass)) &&
+    !(nextTerm && findRenewalFault(filePass, nextTerm))
+  );
+};
+
+const mergeSharedLedger = (ledgers, fileLedger, log) => {
+  const ledger = ledgers[fileLedger.pass.id];
+  const { holderId, renewedFromId, createdAt } = ledger.pass;
+  const differs = PASS_CONTENT.some(
+    field =>
+      JSON.stringify(ledger.pass[field]) !==
+      JSON.stringify(fileLedger.pass[field]),
+  );
+  const takesFile =
+    differs &&
+    canReplacePass(ledgers, fileLedger.pass) &&
+    log.prefersFile(ledger.pass, fileLedger.pass);
+  const ownPerks = addMissingRecords(
+    ledger.pass.ownPerks,
+    fileLedger.pass.ownPerks,
+  );
+  const pass = {
+    ...(takesFile ? fileLedger.pass : ledger.pass),
+    holderId,
+    renewedFromId,
+    createdAt,
+    ownPerks,
+  };
+  const isPassChanged = takesFile || ownPerks !== ledger.pass.ownPerks;
   return {
-    ledgers,
-    conflictCount,
-    addedPassCount:
-      Object.keys(ledgers).length - Object.keys(savedLedgers).length,
-    addedEntryCount: countAllEntries(ledgers) - countAllEntries(savedLedgers),
-    hasChanges: Object.keys(ledgers).some(
-      passId => ledgers[passId] !== savedLedgers[passId],
+    ...ledgers,
+    [pass.id]: mergeLedger(
+      isPassChanged
+        ? { ...ledger, pass: validateRecord(PassSchema, pass) }
+        : ledger,
+      fileLedger,
+      log,
     ),
   };
+};
+
+/** The file's ledgers with the phone's holder ids, and without activities that the phone has moved to another term. */
+const translateFileLedgers = (backup, phoneLedgers, holderIds) => {
+  const phoneActivities = indexById(
+    Object.values(phoneLedgers).flatMap(listActivities),
+  );
+  const isUnmoved = ({ id, passId }) =>
+    (phoneActivities[id]?.passId ?? passId) === passId;
+  return indexLedgers(
+    Object.values(backup.ledgers).map(ledger => ({
+      ...ledger,
+      pass: { ...ledger.pass, holderId: holderIds.get(ledger.pass.holderId) },
+      visits: ledger.visits.filter(isUnmoved),
+      redemptions: ledger.redemptions.filter(isUnmoved),
+    })),
+  );
+};
+
+/** Returns whether a resort's day has activities from both sides. Any other day keeps its amounts. */
+const createMixedDayTest = (mergedLedgers, fileLedgers) => {
+  const fileActivities = indexById(
+    Object.values(fileLedgers).flatMap(listActivities),
+  );
+  const isAsInFile = activity => {
+    const fileActivity = fileActivities[activity.id];
+    return (
+      fileActivity === activity ||
+      (fileActivity &&
+        getActivitySaving(fileActivity) === getActivitySaving(activity) &&
+        fileActivity.date === activity.date)
+    );
+  };
+  const phoneDays = new Set(
+    Object.values(mergedLedgers).flatMap(ledger =>
+      listActivities(ledger)
+        .filter(activity => !isAsInFile(activity))
+        .map(({ date }) => `${ledger.pass.resortId} ${date}`),
+    ),
+  );
+  return (resortId, date) => phoneDays.has(`${resortId} ${date}`);
+};
+
+/**
+ * Merges a backup into the phone's records, removing none. Returns the merged `records`, the pass
+ * `matches`, the `differences` ({ phoneRecord, fileRecord, side }) and the `notes` ({ reason, record }).
+ */
+export const mergeBackup = (
+  context,
+  backup,
+  choices = DEFAULT_RESTORE_CHOICES,
+) => {
+  const matches = listPassMatches(context, backup);
+  const separatedMatches = matches.filter(({ filePass }) =>
+    choices.separatedPassIds.includes(filePass.id),
+  );
+  const joinedMatches = subtractItems(matches, separatedMatches);
+  const { holders, holderIds } = mergeHolders(context, backup, {
+    joinedMatches,
+    separatedMatches,
+  });
+  const phoneLedgers = joinedMatches.reduce(adoptFilePassId, context.ledgers);
+  const fileLedgers = translateFileLedgers(backup, phoneLedgers, holderIds);
+
+  const differences = [];
+  const notes = [];
+  const log = {
+    addNote: (reason, record) => notes.push({ reason, record }),
+    prefersFile: (phoneRecord, fileRecord) => {
+      // A pass that was added again has guessed details, and the file has the original ones.
+      const defaultSide = joinedMatches.some(
+        ({ filePass }) => filePass.id === fileRecord.id,
+      )
+        ? 'file'
+        : 'phone';
+      const side = choices.sides[fileRecord.id] ?? defaultSide;
+      differences.push({ phoneRecord, fileRecord, side });
+      return side === 'file';
+    },
+  };
+  const sharedLedgers = Object.values(fileLedgers)
+    .filter(({ pass }) => phoneLedgers[pass.id])
+    .reduce(
+      (ledgers, fileLedger) => mergeSharedLedger(ledgers, fileLedger, log),
+      phoneLedgers,
+    );
+  const mergedLedgers = addFileTerms(
+    context.catalog,
+    sharedLedgers,
+    fileLedgers,
+  );
+  const isPhoneEmpty = Object.values(phoneLedgers).every(
+    ledger => countLoggedRecords(ledger) === 0,
+  );
+  const filePlannedVisits = backup.plannedVisits.map(plannedVisit => ({
+    ...plannedVisit,
+    holderIds: listUnique(plannedVisit.holderIds.map(id => holderIds.get(id))),
+  }));
+
+  const records = {
+    ...removeUnusedHolders({
+      ledgers: isPhoneEmpty
+        ? mergedLedgers
+        : revalueChangedDays(
+            context.catalog,
+            phoneLedgers,
+            mergedLedgers,
+            createMixedDayTest(mergedLedgers, fileLedgers),
+          ),
+      holders,
+      plannedVisits: addMissingRecords(
+        context.plannedVisits,
+        filePlannedVisits,
+      ),
+    }),
+    ownHouses: addMissingRecords(context.ownHouses, backup.ownHouses),
+  };
+  return { records, matches, differences, notes };
 };

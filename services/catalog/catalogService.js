@@ -1,4 +1,5 @@
 import { indexById, listUnique } from '../../utils/collections';
+import { formatList } from '../../utils/text';
 
 const indexBlockouts = blockouts => {
   const index = {};
@@ -10,7 +11,14 @@ const indexBlockouts = blockouts => {
   return index;
 };
 
-/** Indexes records by id, and blockouts by tier id and date. */
+/**
+ * @typedef {object} Catalog The server's records. `resorts`, `parks`, `tiers`, `perks`,
+ * `events` and `houses` are each indexed by id.
+ * @property {object} blockouts Lists of { parkIds?, until? }, by tier id and then by date.
+ * @property {{ tierId?: string, date?: string }[]} unreadableBlockouts
+ */
+
+/** @returns {Catalog} */
 export const indexCatalog = ({
   resorts = [],
   parks = [],
@@ -38,8 +46,7 @@ export const listActiveRecords = recordsById =>
 export const resolveActiveRecords = (recordsById, ids = []) =>
   ids.map(id => recordsById[id]).filter(record => record && !record.retired);
 
-export const compareNames = (first, second) =>
-  first.name.localeCompare(second.name);
+const compareNames = (first, second) => first.name.localeCompare(second.name);
 
 /** Ordered by gate price, which puts the headline parks before water parks. */
 export const listParks = catalog =>
@@ -84,14 +91,14 @@ export const areBlockoutsKnown = (catalog, tier, date) =>
       (blockout.date ?? date) === date,
   );
 
+export const areParksListed = (catalog, parkIds) =>
+  parkIds.every(parkId => catalog.parks[parkId]);
+
 export const getParkName = (catalog, parkId) =>
   catalog.parks[parkId]?.name ?? 'Unlisted park';
 
-export const getPerkTitle = (catalog, perkId) =>
-  catalog.perks[perkId]?.title ?? 'Unlisted perk';
-
-export const getHouseName = (catalog, houseId) =>
-  catalog.houses[houseId]?.name ?? 'Unlisted house';
+export const getParkNames = (catalog, parkIds) =>
+  formatList(parkIds.map(parkId => getParkName(catalog, parkId)));
 
 export const getEventName = (catalog, eventId) =>
   catalog.events[eventId]?.name ?? 'Event night';

@@ -1,116 +1,152 @@
-import { findById, upsertById } from '../../utils/collections';
-import { assertWritable } from '../passes/subscriptionService';
-import { assertWithinTerm } from '../passes/termService';
-import { requireLedger, updateLedger } from '../records/ledgerService';
+import { findById, removeById, upsertById } from '../../utils/collections';
+import { listTierParks } from '../catalog/catalogService';
+import {
+  findOwningNight,
+  requireLedger,
+  updateLedger,
+} from '../records/ledgerService';
 import { StampSchema } from '../records/recordSchemas';
 import { RuleError, validateRecord } from '../records/ruleError';
-import { getDefaultEntrySaving } from '../visits/savingService';
-import { assertNightOpen } from '../visits/visitService';
+import { listGroupVisits } from '../visits/groupService';
+import {
+  assertNightOpen,
+  createVisit,
+  putVisits,
+} from '../visits/visitService';
+import {
+  assertNightsWritable,
+  listHouseStamps,
+  listSeasonHouses,
+} from './houseService';
 
-/** Adds a night with its visit, adopting a visit that is already logged on the date. */
-export const applyNight = (context, { id, visitId, passId, date }) => {
-  const { pass, visits, nights } = requireLedger(context.ledgers, passId);
-  const event = context.catalog.events[pass.eventId];
-  assertWritable(context, pass);
-  assertWithinTerm(pass, date);
-  if (!event?.dates.includes(date)) {
-    throw new RuleError('The event doesn’t run on that date.');
-  }
-  if (nights.some(night => night.date === date)) {
-    throw new RuleError('That night is already logged.');
-  }
-  const visit = visits.find(candidate => candidate.date === date) ?? {
-    id: visitId,
-    passId,
-    date,
-    parkIds: event.parkIds,
-    entrySavingCents: getDefaultEntrySaving(
-      context.catalog,
-      pass,
-      event.parkIds,
-      [],
-    ),
-    extraSavingCents: 0,
-    parkingUsed: false,
-    parkingCents: 0,
-    note: '',
-  };
-  const night = {
-    id,
-    passId,
-    eventId: event.id,
-    visitId: visit.id,
-    date,
-    state: 'open',
-    finishedAt: null,
-  };
-  return updateLedger(context.ledgers, passId, {
-    visits: upsertById(visits, visit),
-    nights: [...nights, night],
+/**
+ * @typedef {object} NightRef One person's night.
+ * @property {string} passId
+ * @property {string} nightId
+ */
+
+/** @returns {NightRef} */
+export const toNightRef = night => ({
+  passId: night.passId,
+  nightId: night.id,
+});
+
+/** The nights of everyone who went together with `night`, itself included. */
+export const listGroupNights = (ledgers, night) =>
+  listGroupVisits(
+    ledgers,
+    findById(ledgers[night.passId].visits, night.visitId),
+  )
+    .map(visit => findOwningNight(ledgers[visit.passId], visit.id))
+    .filter(Boolean);
+
+export const findNightOnDate = ({ nights }, date) =>
+  nights.find(night => night.date === date);
+
+/** Adds one night, with its visit, to each of `passIds`. */
+export const applyNights = (context, { passIds, date }) => {
+  const { catalog, ledgers, createId } = context;
+  const groupId = createId();
+  const visits = passIds.map(passId => {
+    const { pass } = requireLedger(ledgers, passId);
+    if (!catalog.events[pass.eventId]?.dates.includes(date)) {
+      throw new RuleError('The event doesn’t run on that date.');
+    }
+    const parkIds = listTierParks(catalog, pass.tierId).map(park => park.id);
+    return createVisit({ id: createId(), passId, groupId, date, parkIds });
   });
+  return { ledgers: putVisits(context, visits) };
 };
 
-const requireWritableNight = (context, { passId, nightId }) => {
-  const ledger = requireLedger(context.ledgers, passId);
-  const night = findById(ledger.nights, nightId);
-  // Checked by plan, not by pass: an annual pass keeps its nights after a change of tier.
-  if (!context.isPro) {
-    throw new RuleError('Changing a night needs Pro.', { requiresPro: true });
-  }
-  if (!night) {
-    throw new RuleError('That night has been deleted.');
-  }
-  return { ledger, night };
+/** Applies `getChanges(ledger, night)` to each of `nightRefs`. */
+const changeNights = (context, nightRefs, getChanges) => {
+  assertNightsWritable(context);
+  return {
+    ledgers: nightRefs.reduce((ledgers, { passId, nightId }) => {
+      const ledger = requireLedger(ledgers, passId);
+      const night = findById(ledger.nights, nightId);
+      if (!night) {
+        throw new RuleError('That night has been deleted.');
+      }
+      const changes = getChanges(ledger, night);
+      return changes ? updateLedger(ledgers, passId, changes) : ledgers;
+    }, context.ledgers),
+  };
 };
 
 /** `state` is 'open' or 'finished'. */
-export const applyNightState = (context, { passId, nightId, state }) => {
-  const { ledger, night } = requireWritableNight(context, { passId, nightId });
+export const applyNightState = (context, { nightRefs, state }) => {
   const finishedAt =
     state === 'finished' ? new Date(context.now).toISOString() : null;
-  return updateLedger(context.ledgers, passId, {
+  return changeNights(context, nightRefs, (ledger, night) => ({
     nights: upsertById(ledger.nights, { ...night, state, finishedAt }),
-  });
+  }));
 };
 
-const changeStamps = (context, { passId, nightId, houseId }, getStamps) => {
-  const { ledger, night } = requireWritableNight(context, { passId, nightId });
-  assertNightOpen(night);
-  const savedStamp = ledger.stamps.find(
-    stamp => stamp.nightId === nightId && stamp.houseId === houseId,
-  );
-  const stamps = getStamps(ledger.stamps, savedStamp);
-  return stamps === ledger.stamps
-    ? context.ledgers
-    : updateLedger(context.ledgers, passId, { stamps });
-};
+/** `getStamp(savedStamp, newStamp)` returns each night's stamp of the house, or undefined for none. */
+const changeStamps = (context, { nightRefs, houseId }, getStamp) =>
+  changeNights(context, nightRefs, ({ stamps }, night) => {
+    assertNightOpen(night);
+    const nightStamps = stamps.filter(stamp => stamp.nightId === night.id);
+    const house = listSeasonHouses(context, night.eventId, [{ houseId }]).find(
+      ({ houseIds }) => houseIds.includes(houseId),
+    );
+    const [savedStamp] = listHouseStamps(house, nightStamps);
+    const stamp = getStamp(savedStamp, {
+      id: context.createId(),
+      nightId: night.id,
+      houseId,
+      stampedAt: new Date(context.now).toISOString(),
+      walkCount: 1,
+      rating: null,
+    });
+    if (stamp === savedStamp) {
+      return null;
+    }
+    return {
+      stamps: stamp
+        ? upsertById(stamps, validateRecord(StampSchema, stamp))
+        : removeById(stamps, savedStamp.id),
+    };
+  });
 
 /** Does nothing where the house is already stamped. */
 export const applyStamp = (context, target) =>
-  changeStamps(context, target, (stamps, savedStamp) =>
-    savedStamp
-      ? stamps
-      : [
-          ...stamps,
-          validateRecord(StampSchema, {
-            ...target,
-            stampedAt: new Date(context.now).toISOString(),
-            rating: null,
-          }),
-        ],
+  changeStamps(
+    context,
+    target,
+    (savedStamp, newStamp) => savedStamp ?? newStamp,
   );
 
-export const applyRating = (context, { rating, ...target }) =>
-  changeStamps(context, target, (stamps, savedStamp) =>
-    savedStamp
-      ? upsertById(
-          stamps,
-          validateRecord(StampSchema, { ...savedStamp, rating }),
-        )
-      : stamps,
+/**
+ * Rates the house, stamping it where needed. Among several people, one whose rating differs
+ * from `sharedRating` has rated for themselves, and keeps theirs.
+ */
+export const applyRating = (
+  context,
+  { rating, sharedRating = null, ...target },
+) =>
+  changeStamps(context, target, (savedStamp, newStamp) => {
+    const stamp = savedStamp ?? newStamp;
+    const isOwnRating =
+      target.nightRefs.length > 1 &&
+      ![null, sharedRating].includes(stamp.rating);
+    return isOwnRating || stamp.rating === rating
+      ? savedStamp
+      : { ...stamp, rating };
+  });
+
+/** `step` is 1 for another walk and -1 to take one back. */
+export const applyWalk = (context, { step, ...target }) =>
+  changeStamps(
+    context,
+    target,
+    savedStamp =>
+      savedStamp && {
+        ...savedStamp,
+        walkCount: Math.max(savedStamp.walkCount + step, 1),
+      },
   );
 
 export const removeStamp = (context, target) =>
-  changeStamps(context, target, (stamps, savedStamp) =>
-    stamps.filter(stamp => stamp !== savedStamp),
-  );
+  changeStamps(context, target, () => undefined);

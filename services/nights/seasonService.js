@@ -1,82 +1,70 @@
-import { addDays, compareDates } from '../../functions/contract/calendarDates';
-import { getParkDate, getParkTime } from '../../functions/contract/parkTime';
-import { groupBy, listUnique, sumBy } from '../../utils/collections';
-import {
-  compareNames,
-  getHouseName,
-  resolveActiveRecords,
-} from '../catalog/catalogService';
+import { groupBy, sortBy, sumBy } from '../../utils/collections';
 import { getAdmission } from '../parks/admissionService';
-import { isWithinTerm } from '../records/ledgerService';
+import { listWritablePasses } from '../passes/subscriptionService';
+import { listCurrentTerms } from '../passes/termService';
+import { isWithinTerm } from '../records/termRuleService';
+import {
+  countEnterableParks,
+  isUsualCompanion,
+  listPartyPasses,
+  listRecentVisits,
+} from '../visits/partyService';
+import { listHouseStamps, listSeasonHouses } from './houseService';
+import { findNightOnDate } from './nightService';
 
-const NIGHT_END_TIME = '04:00';
-
-export const getTonightDate = now =>
-  getParkTime(now) < NIGHT_END_TIME
-    ? addDays(getParkDate(now), -1)
-    : getParkDate(now);
-
-const getAverageRating = stamps => {
+/** The scare tally counts stamps. `averageRating` counts only rated ones, and is null without any. */
+export const summarizeStamps = stamps => {
   const ratedStamps = stamps.filter(stamp => stamp.rating !== null);
-  return ratedStamps.length === 0
-    ? null
-    : sumBy(ratedStamps, stamp => stamp.rating) / ratedStamps.length;
+  return {
+    tally: stamps.length,
+    walkCount: sumBy(stamps, stamp => stamp.walkCount),
+    averageRating:
+      ratedStamps.length === 0
+        ? null
+        : sumBy(ratedStamps, stamp => stamp.rating) / ratedStamps.length,
+  };
 };
 
-export const summarizeStamps = stamps => ({
-  tally: stamps.length,
-  averageLabel: getAverageRating(stamps)?.toFixed(1) ?? '—',
-});
+export const listNightStamps = (ledgers, night) =>
+  ledgers[night.passId].stamps.filter(stamp => stamp.nightId === night.id);
 
-/** The event's houses, plus any stamped house that the catalog has since dropped. */
-const listHouses = (catalog, eventId, stamps) =>
-  listUnique([
-    ...resolveActiveRecords(
-      catalog.houses,
-      catalog.events[eventId]?.houseIds,
-    ).map(house => house.id),
-    ...stamps.map(stamp => stamp.houseId),
-  ]).map(id => ({ id, name: getHouseName(catalog, id) }));
+/** An annual pass has a season only where its tier was corrected from an event pass. */
+export const getSeasonEventId = ({ pass, nights }) =>
+  pass.eventId ?? nights[0]?.eventId;
 
-/** Each house with its `stamp` of that night, where it has one. */
-export const listNightHouses = (catalog, night, nightStamps) =>
-  listHouses(catalog, night.eventId, nightStamps).map(house => ({
-    ...house,
-    stamp: nightStamps.find(stamp => stamp.houseId === house.id),
-  }));
-
-export const summarizeSeason = (catalog, { pass, nights, stamps }) => {
+export const summarizeSeason = (context, ledger) => {
+  const { nights, stamps } = ledger;
   const stampsByNight = groupBy(stamps, stamp => stamp.nightId);
-  const stampsByHouse = groupBy(stamps, stamp => stamp.houseId);
-  const houses = listHouses(catalog, pass.eventId, stamps);
-  const getHouseRating = house =>
-    getAverageRating(stampsByHouse.get(house.id)) ?? 0;
+  const houses = listSeasonHouses(
+    context,
+    getSeasonEventId(ledger),
+    stamps,
+  ).map(house => ({
+    ...house,
+    ...summarizeStamps(listHouseStamps(house, stamps)),
+  }));
   return {
     ...summarizeStamps(stamps),
-    nights: nights
-      .map(night => ({
+    nights: sortBy(nights, night => night.date)
+      .map((night, index) => ({
         ...night,
+        number: index + 1,
         ...summarizeStamps(stampsByNight.get(night.id) ?? []),
       }))
-      .sort((first, second) => compareDates(second.date, first.date)),
-    rankedHouses: houses
-      .filter(house => stampsByHouse.has(house.id))
-      .map(house => ({
-        ...house,
-        ...summarizeStamps(stampsByHouse.get(house.id)),
-      }))
-      .sort(
-        (first, second) =>
-          getHouseRating(second) - getHouseRating(first) ||
-          second.tally - first.tally ||
-          compareNames(first, second),
-      ),
-    unwalkedHouses: houses.filter(house => !stampsByHouse.has(house.id)),
+      .reverse(),
+    rankedHouses: sortBy(
+      houses.filter(house => house.tally > 0),
+      house => -house.averageRating,
+      house => -house.walkCount,
+      house => house.name,
+    ),
+    unwalkedHouses: houses.filter(house => house.tally === 0),
   };
 };
 
 /** The event's dates: tonight, then earlier nights (latest first), then later ones. */
-export const listNightOptions = (catalog, { pass, nights }, tonightDate) => {
+export const listNightOptions = ({ catalog, tonightDate }, ledger) => {
+  const { pass } = ledger;
   const { dates = [], parkIds = [] } = catalog.events[pass.eventId] ?? {};
   return [
     ...dates.filter(date => date <= tonightDate).reverse(),
@@ -85,17 +73,49 @@ export const listNightOptions = (catalog, { pass, nights }, tonightDate) => {
     date,
     isTonight: date === tonightDate,
     isUpcoming: date > tonightDate,
-    isWithinTerm: isWithinTerm(pass, date),
+    isInTerm: isWithinTerm(pass, date),
     isSkipped: parkIds.some(
       parkId => getAdmission(catalog, pass, parkId, date).status === 'blocked',
     ),
-    loggedNightId: nights.find(night => night.date === date)?.id,
+    loggedNightId: findNightOnDate(ledger, date)?.id,
   }));
 };
 
-/** True for an event pass of `eventId` or, with no `eventId`, of any Halloween event. */
-export const isCoveringPass = (catalog, pass, eventId) =>
-  eventId
-    ? pass.eventId === eventId
-    : pass.kind === 'event' &&
-      (catalog.events[pass.eventId]?.kind ?? 'halloween') === 'halloween';
+/** The other holders of a pass for this event, and the `usualIds` of those who came last time. */
+export const listNightCompanions = (context, pass) => {
+  const recentVisits = listRecentVisits(context, pass);
+  const otherPasses = listWritablePasses(context).filter(
+    other => other.eventId === pass.eventId && other.holderId !== pass.holderId,
+  );
+  return {
+    companions: context.holders.filter(holder =>
+      otherPasses.some(other => other.holderId === holder.id),
+    ),
+    usualIds: otherPasses
+      .filter(other => isUsualCompanion(context, recentVisits, other))
+      .map(other => other.holderId),
+  };
+};
+
+/** The lead's pass, and those of `companionIds` that get in on `date` and have not logged it. */
+export const listNightPassIds = (context, leadPass, { companionIds, date }) => {
+  const { catalog, ledgers } = context;
+  const day = { date, parkIds: catalog.events[leadPass.eventId].parkIds };
+  const companionPasses = listPartyPasses(context, leadPass, day).filter(
+    pass =>
+      companionIds.includes(pass.holderId) &&
+      countEnterableParks(catalog, pass, day) > 0 &&
+      !findNightOnDate(ledgers[pass.id], date),
+  );
+  return [leadPass, ...companionPasses].map(pass => pass.id);
+};
+
+/** True where Home has an event pass of `eventId` or, with no `eventId`, of any Halloween event. */
+export const hasCoveringPass = (context, eventId) =>
+  listCurrentTerms(context).some(pass =>
+    eventId
+      ? pass.eventId === eventId
+      : pass.kind === 'event' &&
+        (context.catalog.events[pass.eventId]?.kind ?? 'halloween') ===
+          'halloween',
+  );

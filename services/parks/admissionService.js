@@ -1,143 +1,161 @@
-import { groupBy } from '../../utils/collections';
-import { formatTime } from '../../utils/dateFormats';
-import { formatList, joinDetails } from '../../utils/text';
+import {
+  findMaxBy,
+  listUnique,
+  memoizeByKey,
+  memoizeByObject,
+  subtractItems,
+} from '../../utils/collections';
 import {
   areBlockoutsKnown,
   coversPark,
-  getParkName,
-  listTierParks,
+  listParks,
 } from '../catalog/catalogService';
-import { getPassName, isWithinTerm } from '../records/ledgerService';
+import { getTierIdOnDate, hasGracePeriodEnded } from '../passes/termService';
+import { listPasses } from '../records/ledgerService';
+import { isWithinTerm } from '../records/termRuleService';
 
-const STATUS_BADGES = {
-  notCovered: {
-    label: 'Not covered',
-    tone: 'neutral',
-    icon: 'remove-circle-outline',
-  },
-  notValid: {
-    label: 'Not valid on this date',
-    tone: 'neutral',
-    icon: 'remove-circle-outline',
-  },
-  blocked: { label: 'Blocked for your pass', tone: 'error', icon: 'ban' },
-  delayed: { tone: 'warning', icon: 'time-outline' },
-  unpublished: {
-    label: 'Blockouts not published yet',
-    tone: 'neutral',
-    icon: 'help-circle-outline',
-  },
-  allowed: { label: 'Allowed', tone: 'success', icon: 'checkmark-circle' },
-};
+// Every status, from the worst to the best.
+const STATUSES = [
+  'notCovered',
+  'notValid',
+  'blocked',
+  'delayed',
+  'unpublished',
+  'allowed',
+];
 
-export const isValidOnDate = (catalog, pass, date) =>
-  isWithinTerm(pass, date) &&
-  (catalog.events[pass.eventId]?.dates.includes(date) ?? true);
+export const getAdmissionRank = ({ status }) => STATUSES.indexOf(status);
 
-/** The one answer for a pass, a park and a date: { status, until?, note? }. */
+/** True where the holder gets in at some time that day, as far as is known. */
+export const mayEnter = admission =>
+  getAdmissionRank(admission) >= STATUSES.indexOf('delayed');
+
+/** True where a blockout takes all or part of the day. */
+export const isBlockedOut = ({ status, isEvent }) =>
+  status === 'blocked' || (status === 'delayed' && !isEvent);
+
+/**
+ * @typedef {object} Admission The one answer for a pass, a park and a date.
+ * @property {string} status One of STATUSES.
+ * @property {string} [until] For 'delayed', the time from which the pass gets in.
+ * @property {boolean} [isEvent] True where `until` is an event's opening, not a blockout's end.
+ * @property {string} [note] The tier's entry note, wherever the holder may enter.
+ */
+
+/** @returns {Admission} */
 export const getAdmission = (catalog, pass, parkId, date) => {
-  if (!coversPark(catalog, pass.tierId, parkId)) {
+  const tier = catalog.tiers[getTierIdOnDate(pass, date)];
+  if (!tier?.parkIds.includes(parkId)) {
     return { status: 'notCovered' };
   }
-  if (!isValidOnDate(catalog, pass, date)) {
+  const event = catalog.events[pass.eventId];
+  if (
+    !isWithinTerm(pass, date) ||
+    (pass.eventId && !event?.dates.includes(date))
+  ) {
     return { status: 'notValid' };
   }
-  const tier = catalog.tiers[pass.tierId];
   const blockouts = (catalog.blockouts[tier.id]?.[date] ?? []).filter(
     ({ parkIds }) => !parkIds || parkIds.includes(parkId),
   );
   if (blockouts.some(({ until }) => !until)) {
     return { status: 'blocked' };
   }
-  if (blockouts.length > 0) {
-    return {
-      status: 'delayed',
-      until: blockouts
-        .map(({ until }) => until)
-        .sort()
-        .at(-1),
-    };
+  const note = tier.entryNote;
+  const until = findMaxBy(blockouts, blockout => blockout.until)?.until;
+  if (until > (event?.open ?? '')) {
+    return { status: 'delayed', until, note };
   }
   if (!areBlockoutsKnown(catalog, tier, date)) {
-    return { status: 'unpublished' };
+    return { status: 'unpublished', note };
   }
-  return { status: 'allowed', note: tier.entryNote };
+  return event?.open
+    ? { status: 'delayed', until: event.open, isEvent: true, note }
+    : { status: 'allowed', note };
 };
 
-export const isRestricted = ({ status }) =>
-  status === 'blocked' || status === 'delayed';
+/** For a context, a function from a resort id to each person's { holder, annualPasses, eventPasses } there. */
+const getResortHoldings = memoizeByObject(({ ledgers, holders, today }) =>
+  memoizeByKey(resortId =>
+    holders.map(holder => {
+      const passes = listPasses(ledgers).filter(
+        pass => pass.holderId === holder.id && pass.resortId === resortId,
+      );
+      const annualPasses = passes.filter(pass => pass.kind === 'annual');
+      return {
+        holder,
+        annualPasses: annualPasses.every(pass =>
+          hasGracePeriodEnded(pass, today),
+        )
+          ? []
+          : annualPasses,
+        eventPasses: subtractItems(passes, annualPasses),
+      };
+    }),
+  ),
+);
 
-export const getAdmissionBadge = ({ status, until, note }) => ({
-  ...STATUS_BADGES[status],
-  label: until
-    ? `From ${formatTime(until)}`
-    : joinDetails([STATUS_BADGES[status].label, note]),
-});
-
-/** The answers of the passes that cover the park. One that is not valid counts only where none is. */
-export const listAdmissions = (catalog, passes, parkId, date) => {
-  const admissions = passes
-    .filter(pass => coversPark(catalog, pass.tierId, parkId))
-    .map(pass => ({ pass, ...getAdmission(catalog, pass, parkId, date) }));
-  const validAdmissions = admissions.filter(
-    ({ status }) => status !== 'notValid',
+const listRelevantPasses = (
+  catalog,
+  { annualPasses, eventPasses },
+  parkId,
+  date,
+) => {
+  const validPasses = annualPasses.filter(pass => isWithinTerm(pass, date));
+  return (validPasses.length > 0 ? validPasses : annualPasses).concat(
+    eventPasses.filter(
+      pass =>
+        coversPark(catalog, pass.tierId, parkId) &&
+        catalog.events[pass.eventId]?.dates.includes(date),
+    ),
   );
-  return validAdmissions.length > 0 ? validAdmissions : admissions;
 };
 
-/** One badge where the passes agree; otherwise one for each answer, naming its passes. */
-export const listAdmissionBadges = admissions => {
-  const groups = [
-    ...groupBy(admissions, admission => getAdmissionBadge(admission).label),
-  ];
-  return groups.map(([label, group]) => ({
-    ...getAdmissionBadge(group[0]),
-    label:
-      groups.length === 1
-        ? label
-        : `${label}: ${formatList(group.map(({ pass }) => getPassName(pass)))}`,
-  }));
+/** For each person who counts at the park's resort, the best of their passes' Admissions, with its `holder`. */
+export const listPersonAdmissions = (context, parkId, date) => {
+  const { catalog } = context;
+  return getResortHoldings(context)(catalog.parks[parkId]?.resortId).flatMap(
+    holding => {
+      const admissions = listRelevantPasses(catalog, holding, parkId, date).map(
+        pass => getAdmission(catalog, pass, parkId, date),
+      );
+      return admissions.length > 0
+        ? [
+            {
+              holder: holding.holder,
+              ...findMaxBy(admissions, getAdmissionRank),
+            },
+          ]
+        : [];
+    },
+  );
 };
 
-export const describeRestriction = (catalog, pass, { parkIds, date }) => {
-  if (isWithinTerm(pass, date) && !isValidOnDate(catalog, pass, date)) {
-    return 'Not an event night';
-  }
-  const restrictions = parkIds
-    .map(parkId => ({
-      parkName: getParkName(catalog, parkId),
-      ...getAdmission(catalog, pass, parkId, date),
-    }))
-    .filter(isRestricted)
-    .map(({ parkName, until }) =>
-      until ? `${parkName} until ${formatTime(until)}` : parkName,
-    );
-  return restrictions.length > 0
-    ? `Blocked out at ${formatList(restrictions)} on this date`
-    : null;
-};
-
-/** Log Visit's warnings: one sentence for each restriction, naming its passes. */
-export const listAdmissionWarnings = (catalog, passes, day) =>
-  [...groupBy(passes, pass => describeRestriction(catalog, pass, day))]
-    .filter(([restriction]) => restriction)
+/** As listPersonAdmissions, for exactly these people. One with no pass at the resort is not covered. */
+export const listPartyAdmissions = (context, holderIds, parkId, date) => {
+  const admissions = listPersonAdmissions(context, parkId, date);
+  return context.holders
+    .filter(holder => holderIds.includes(holder.id))
     .map(
-      ([restriction, group]) =>
-        `${restriction} for ${formatList(group.map(getPassName))}.`,
+      holder =>
+        admissions.find(admission => admission.holder === holder) ?? {
+          holder,
+          status: 'notCovered',
+        },
     );
+};
 
-/** A badge for an annual pass's card on a day when it is blocked, or none. */
-export const listBlockoutBadges = ({ catalog, today }, pass) => {
-  const parks =
-    pass.kind === 'annual' ? listTierParks(catalog, pass.tierId) : [];
-  const blockedParks = parks.filter(
-    park => getAdmission(catalog, pass, park.id, today).status === 'blocked',
+/** The parks of the passes that have not expired. `holderIds` is optional. */
+export const listHeldParks = ({ catalog, ledgers, today }, holderIds) => {
+  const tierIds = listPasses(ledgers)
+    .filter(
+      pass =>
+        pass.expiryDate >= today &&
+        (holderIds?.includes(pass.holderId) ?? true),
+    )
+    .flatMap(pass => [pass.tierId, getTierIdOnDate(pass, today)]);
+  const parkIds = listUnique(tierIds).flatMap(
+    tierId => catalog.tiers[tierId]?.parkIds ?? [],
   );
-  const scope =
-    blockedParks.length < parks.length
-      ? ` at ${formatList(blockedParks.map(park => park.name))}`
-      : '';
-  return blockedParks.length > 0
-    ? [{ ...STATUS_BADGES.blocked, label: `Blocked today${scope}` }]
-    : [];
+  return listParks(catalog).filter(park => parkIds.includes(park.id));
 };

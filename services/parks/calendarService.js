@@ -3,105 +3,101 @@ import {
   getMonthEnd,
   listDates,
 } from '../../functions/contract/calendarDates';
-import { listUnique } from '../../utils/collections';
-import { coversPark, listParks } from '../catalog/catalogService';
-import { getPassName } from '../records/ledgerService';
-import { getAdmission, isRestricted, listAdmissions } from './admissionService';
+import { CROWD_WORDS } from '../../functions/contract/catalogSchemas';
+import { listUnique, sortBy } from '../../utils/collections';
+import {
+  isBlockedOut,
+  listHeldParks,
+  listPersonAdmissions,
+  mayEnter,
+} from './admissionService';
 import { listEventsInRange } from './eventService';
+import { findSchedule } from './parkDayService';
 
-// An event this short gets its own mark on the grid.
-const MAX_SHORT_EVENT_DAYS = 3;
+// An event with more dates than this in a month is marked only on its opening day.
+const MAX_MARKED_DATES = 4;
 
-/** 'all' where no pass gets into any of the parks, 'some' where only part is restricted, else null. */
-const getBlockoutExtent = (catalog, passes, parkIds, date) => {
-  if (!passes.some(pass => catalog.blockouts[pass.tierId]?.[date])) {
-    return null;
-  }
-  const admissions = parkIds.flatMap(parkId =>
-    listAdmissions(catalog, passes, parkId, date),
-  );
-  if (!admissions.some(isRestricted)) {
-    return null;
-  }
-  return admissions.every(({ status }) =>
-    ['blocked', 'notValid'].includes(status),
-  )
-    ? 'all'
-    : 'some';
+/** The middle outlook of the parks that have one, or undefined. */
+const getTypicalOutlook = (parkDays, parkIds, date) => {
+  const outlooks = parkIds
+    .map(parkId => findSchedule(parkDays, parkId, date)?.outlook)
+    .filter(Boolean);
+  return sortBy(outlooks, outlook => CROWD_WORDS.indexOf(outlook))[
+    Math.floor(outlooks.length / 2)
+  ];
 };
 
-const hasUnpublishedBlockouts = (catalog, pass, parkIds, dates) => {
-  const coveredParkId = parkIds.find(parkId =>
-    coversPark(catalog, pass.tierId, parkId),
-  );
-  return dates.some(
-    date =>
-      getAdmission(catalog, pass, coveredParkId, date).status === 'unpublished',
-  );
+const describeAccess = admissions => {
+  const blockedOutAdmissions = admissions.filter(isBlockedOut);
+  return {
+    blockedHolders: listUnique(
+      blockedOutAdmissions.map(({ holder }) => holder),
+    ),
+    isFullyBlocked:
+      blockedOutAdmissions.length > 0 && !admissions.some(mayEnter),
+    unpublishedHolders: admissions
+      .filter(({ status }) => status === 'unpublished')
+      .map(({ holder }) => holder),
+  };
 };
 
 /**
- * `days` maps each date to its marks. `timeline` lists the month's events: those
- * that start in it, then those that continue from an earlier month.
+ * `days` maps each date to its facts. `timeline` lists the month's events: those that start
+ * in it, then those that continue from an earlier month.
  */
 export const buildCalendarMonth = (
-  { catalog, passes },
-  parkIds,
+  context,
+  { parkIds, holderIds },
   monthStart,
 ) => {
+  const { catalog, parkDays, plannedVisits, today } = context;
   const monthEnd = getMonthEnd(monthStart);
-  const occurrences = listEventsInRange(catalog, parkIds, monthStart, monthEnd);
-  const days = Object.fromEntries(
-    listDates(monthStart, monthEnd).map(date => [
-      date,
-      {
-        eventCount: 0,
-        eventKinds: new Set(),
-        hasShortEvent: false,
-        blockoutExtent: getBlockoutExtent(catalog, passes, parkIds, date),
-      },
-    ]),
-  );
-  occurrences.forEach(({ event, dates }) => {
-    const isShort =
-      event.dates.at(-1) < addDays(event.dates[0], MAX_SHORT_EVENT_DAYS);
-    dates.forEach(date => {
-      days[date].eventCount += 1;
-      days[date].eventKinds.add(event.kind);
-      days[date].hasShortEvent ||= isShort;
-    });
+  const heldParkIds = listHeldParks(context)
+    .map(park => park.id)
+    .filter(id => parkIds.includes(id));
+  const days = {};
+  listDates(monthStart, monthEnd).forEach(date => {
+    const admissions = heldParkIds
+      .flatMap(parkId => listPersonAdmissions(context, parkId, date))
+      .filter(({ holder }) => holderIds.includes(holder.id));
+    days[date] = {
+      ...describeAccess(admissions),
+      outlook:
+        date >= today ? getTypicalOutlook(parkDays, parkIds, date) : undefined,
+      isClosed: parkIds.every(
+        parkId => findSchedule(parkDays, parkId, date)?.closed,
+      ),
+      isPlanned: plannedVisits.some(plannedVisit => plannedVisit.date === date),
+      markedEvents: [],
+    };
   });
-  const timeline = occurrences
-    .map(({ event }) => ({
-      event,
-      startDate: event.dates[0] < monthStart ? null : event.dates[0],
-    }))
-    .sort(
-      (first, second) => Number(!first.startDate) - Number(!second.startDate),
-    );
-  const unpublishedPassNames = listUnique(
-    passes
-      .filter(pass =>
-        hasUnpublishedBlockouts(catalog, pass, parkIds, Object.keys(days)),
-      )
-      .map(getPassName),
-  );
-  return { days, timeline, unpublishedPassNames };
-};
 
-/** The park filter's options, each with its `parkIds`. The first is the default. */
-export const listParkFilters = (catalog, userParks) => {
-  const allParks = listUnique([...userParks, ...listParks(catalog)]);
-  const createFilter = (value, label, parks) => ({
-    value,
-    label,
-    parkIds: parks.map(park => park.id),
+  const occurrences = listEventsInRange(catalog, parkIds, monthStart, monthEnd);
+  occurrences.forEach(({ event, dates }) => {
+    const isSparse =
+      dates.length <= MAX_MARKED_DATES &&
+      !event.dates.includes(addDays(monthStart, -1)) &&
+      !event.dates.includes(addDays(monthEnd, 1));
+    dates
+      .filter(
+        date =>
+          isSparse ||
+          event.dates.length <= MAX_MARKED_DATES ||
+          date === event.dates[0],
+      )
+      .forEach(date => days[date].markedEvents.push(event));
   });
-  return [
-    ...(userParks.length > 0
-      ? [createFilter('group:user', 'Your parks', userParks)]
-      : []),
-    createFilter('group:all', 'All parks', allParks),
-    ...allParks.map(park => createFilter(park.id, park.name, [park])),
-  ];
+  return {
+    days,
+    timeline: sortBy(
+      occurrences.map(({ event }) => ({
+        event,
+        startDate: event.dates[0] < monthStart ? null : event.dates[0],
+      })),
+      ({ startDate }) => !startDate,
+    ),
+    unpublishedHolders: listUnique(
+      Object.values(days).flatMap(day => day.unpublishedHolders),
+    ),
+  };
 };

@@ -1,20 +1,19 @@
-import { addDays } from '../../functions/contract/calendarDates';
-import { buildParkDay, getFreshCrowd } from '../../functions/contract/parkDays';
 import {
-  getParkTime,
-  toClosingMinutes,
-  toMinutes,
-} from '../../functions/contract/parkTime';
-import { formatHours, formatTime } from '../../utils/dateFormats';
-import { coversPark, listParks } from '../catalog/catalogService';
-import { listAdmissionBadges, listAdmissions } from './admissionService';
-import { listEventsOnDate } from './eventService';
+  addDays,
+  countDaysBetween,
+} from '../../functions/contract/calendarDates';
+import { buildParkDay } from '../../functions/contract/parkDays';
+import { toTimestamp } from '../../functions/contract/parkTime';
+import { memoizeByKey } from '../../utils/collections';
 
 export const FORECAST_DAY_COUNT = 14;
 
-const CROWD_LABELS = { quiet: 'Quiet', normal: 'Normal', packed: 'Packed' };
+/**
+ * @typedef {object} ParkDays The cached hours, crowd words and outlooks.
+ * @property {object} index The days around today, by date and then by park id.
+ * @property {object | null} year The later days, from packParkDays.
+ */
 
-/** Indexes park days by date, then by park id. */
 export const indexParkDays = parkDays => {
   const index = {};
   parkDays.forEach(parkDay => {
@@ -24,78 +23,52 @@ export const indexParkDays = parkDays => {
   return index;
 };
 
-export const listCoveredParks = (catalog, passes) =>
-  listParks(catalog).filter(park =>
-    passes.some(pass => coversPark(catalog, pass.tierId, park.id)),
+/**
+ * A year of park days has few distinct schedules, so each is stored once. `scheduleIndexes`
+ * has each park's index into `schedules`, by the number of days from `startDate`.
+ */
+export const packParkDays = (parkDays, startDate) => {
+  const schedules = [];
+  const getScheduleIndex = memoizeByKey(
+    json => schedules.push(JSON.parse(json)) - 1,
   );
+  const getDayIndex = memoizeByKey(date => countDaysBetween(startDate, date));
+  const scheduleIndexes = {};
+  parkDays.forEach(({ parkId, date, ...schedule }) => {
+    scheduleIndexes[parkId] ??= [];
+    scheduleIndexes[parkId][getDayIndex(date)] = getScheduleIndex(
+      JSON.stringify(schedule),
+    );
+  });
+  return { startDate, schedules, scheduleIndexes };
+};
+
+/** The server's hours and outlook for the day, or undefined where they are not cached. */
+export const findSchedule = ({ index, year }, parkId, date) =>
+  index[date]?.[parkId] ??
+  year?.schedules[
+    year.scheduleIndexes[parkId]?.[countDaysBetween(year.startDate, date)]
+  ];
 
 /** The server's record or, marked `isEstimate`, the park's usual hours. */
-const getParkDay = (parkDays, park, date) =>
-  parkDays[date]?.[park.id] ?? {
+export const resolveParkDay = (parkDays, park, date) => ({
+  parkId: park.id,
+  date,
+  ...(findSchedule(parkDays, park.id, date) ?? {
     ...buildParkDay(park, date),
     isEstimate: true,
-  };
+  }),
+});
 
-const describeHours = parkDay => {
-  if (parkDay.closed) {
-    return parkDay.isEstimate ? 'Usually closed' : 'Closed';
-  }
-  return parkDay.isEstimate
-    ? `Usually ${formatHours(parkDay)}`
-    : formatHours(parkDay);
+/** Epoch milliseconds at which an open day closes, which can be on the next morning. */
+export const getClosingTimestamp = ({ date, open, close }) =>
+  toTimestamp(close <= open ? addDays(date, 1) : date, close);
+
+export const hasClosed = (parkDay, now) =>
+  parkDay.closed || now >= getClosingTimestamp(parkDay);
+
+/** Yesterday's record while the park is still open past midnight, or else undefined. */
+export const findOvernightDay = ({ parkDays, today }, park, now) => {
+  const parkDay = resolveParkDay(parkDays, park, addDays(today, -1));
+  return hasClosed(parkDay, now) ? undefined : parkDay;
 };
-
-export const getCrowdBadge = (parkDay, now) => {
-  const crowd = getFreshCrowd(parkDay, now);
-  if (crowd) {
-    return {
-      label: CROWD_LABELS[crowd],
-      tone: crowd,
-      icon: 'people',
-      isFilled: true,
-    };
-  }
-  return parkDay.closed
-    ? null
-    : { label: 'Crowd unavailable', tone: 'neutral', icon: 'people-outline' };
-};
-
-/** One park on one date, for the holder of `passes`. */
-export const describeParkDay = ({ catalog, parkDays, passes }, park, date) => {
-  const parkDay = getParkDay(parkDays, park, date);
-  const admissions = parkDay.closed
-    ? []
-    : listAdmissions(catalog, passes, park.id, date);
-  const earlyCloseBadges = parkDay.earlyClose
-    ? [
-        {
-          label: `Closes early at ${formatTime(parkDay.close)}`,
-          tone: 'warning',
-          icon: 'alarm-outline',
-        },
-      ]
-    : [];
-  return {
-    park,
-    date,
-    parkDay,
-    hours: describeHours(parkDay),
-    eventHours: listEventsOnDate(catalog, [park.id], date)
-      .filter(event => event.open && event.close)
-      .map(event => `${event.name}: ${formatHours(event)}`),
-    badges: [...listAdmissionBadges(admissions), ...earlyCloseBadges],
-    earlyCloseBadges,
-    admitsAllPasses:
-      admissions.length > 0 &&
-      admissions.every(({ status }) => status === 'allowed'),
-  };
-};
-
-export const listForecastDates = today =>
-  Array.from({ length: FORECAST_DAY_COUNT }, (_, index) =>
-    addDays(today, index + 1),
-  );
-
-/** True once today's `parkDay` has no open hours left. */
-export const hasClosedForToday = ({ closed, open, close }, now) =>
-  closed || toMinutes(getParkTime(now)) >= toClosingMinutes(open, close);

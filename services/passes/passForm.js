@@ -1,148 +1,228 @@
 // In a form's values, null means "not typed": the field shows its prefill.
 import {
   addDays,
-  compareDates,
   getLaterDate,
   isValidDate,
+  MAX_DATE,
 } from '../../functions/contract/calendarDates';
-import { listUnique } from '../../utils/collections';
-import { formatAmount, formatMoney, parseMoney } from '../../utils/money';
-import { joinDetails } from '../../utils/text';
-import {
-  compareNames,
-  getTierPrice,
-  listPurchasableTiers,
-  listResorts,
-} from '../catalog/catalogService';
+import { findById, findMaxBy } from '../../utils/collections';
+import { formatAmount, parseMoney } from '../../utils/money';
+import { getTierPrice, listPurchasableTiers } from '../catalog/catalogService';
+import { FIRST_HOLDER } from '../records/defaultRecords';
 import { listPasses } from '../records/ledgerService';
-import { getDefaultExpiryDate } from './termService';
+import { arePassesParallel } from '../records/termRuleService';
+import { createPlaceholderName, findHolderByName } from './holderService';
+import { getMonthlyStopDate } from './passService';
+import {
+  getDefaultExpiryDate,
+  getMovedExpiryDate,
+  isMonthly,
+  isOpenEnded,
+  listLatestTerms,
+} from './termService';
 
-const BLANK_VALUES = {
-  resortId: '',
-  isResident: false,
-  tierId: '',
-  pricePaid: null,
-  purchaseDate: null,
-  expiryDate: null,
-  nickname: '',
-};
+/**
+ * @typedef {object} PassFormTarget What the pass form works on. With neither `savedPass` nor
+ * `previousTerm` it adds a pass.
+ * @property {object} [savedPass] The term to edit.
+ * @property {object} [previousTerm] The term to renew.
+ * @property {object} [templatePass] The last pass added, from which the next person's starts.
+ * @property {boolean} isMonthlyTerm
+ */
 
-export const createPassValues = ({
-  catalog,
-  ledgers,
-  savedPass,
-  previousTerm,
-}) => {
-  const { resortId, isResident, tierId, nickname } = savedPass ??
-    previousTerm ?? {
-      ...BLANK_VALUES,
-      isResident: listPasses(ledgers).some(pass => pass.isResident),
-    };
-  const values = { ...BLANK_VALUES, resortId, isResident, tierId, nickname };
-  if (!savedPass) {
-    const isPurchasable = listPurchasableTiers(catalog, values).some(
-      tier => tier.id === tierId,
-    );
-    return { ...values, tierId: isPurchasable ? tierId : '' };
+export const NEW_HOLDER_VALUE = 'holder:new';
+
+const findTemplatePass = context =>
+  findMaxBy(
+    listLatestTerms(context.ledgers, context.today).filter(
+      term => term.expiryDate >= context.today && !isMonthly(term),
+    ),
+    term => term.createdAt,
+  );
+
+/**
+ * `renewal` is 'annual' or 'monthly'.
+ *
+ * @returns {PassFormTarget}
+ */
+export const createPassFormTarget = (context, { passId, renewal, isBlank }) => {
+  const pass = context.ledgers[passId]?.pass;
+  if (renewal) {
+    return { previousTerm: pass, isMonthlyTerm: renewal === 'monthly' };
   }
-  const { pricePaid, purchaseDate, expiryDate } = savedPass;
+  if (pass) {
+    return { savedPass: pass, isMonthlyTerm: isMonthly(pass) };
+  }
   return {
-    ...values,
-    pricePaid: formatAmount(pricePaid),
-    purchaseDate,
-    expiryDate,
+    templatePass: isBlank ? undefined : findTemplatePass(context),
+    isMonthlyTerm: false,
   };
 };
 
-export const prefillPassValues = ({ catalog, today, previousTerm }, values) => {
+export const createPassValues = (
+  { catalog, ledgers },
+  { savedPass, previousTerm, templatePass },
+  requestedTierId,
+) => {
+  const sourcePass = savedPass ?? previousTerm ?? templatePass;
+  const values = {
+    resortId: sourcePass?.resortId ?? '',
+    isResident:
+      sourcePass?.isResident ??
+      listPasses(ledgers).some(pass => pass.isResident),
+    tierId: requestedTierId ?? sourcePass?.tierId ?? '',
+    pricePaid: null,
+    monthlyPayment: null,
+    purchaseDate: null,
+    expiryDate: null,
+    isStillPaying: true,
+    nickname: (savedPass ?? previousTerm)?.nickname ?? '',
+    holderId: (savedPass ?? previousTerm)?.holderId ?? null,
+    name: '',
+  };
+  if (!savedPass) {
+    const isPurchasable = findById(
+      listPurchasableTiers(catalog, values),
+      values.tierId,
+    );
+    return isPurchasable ? values : { ...values, tierId: '' };
+  }
+  return {
+    ...values,
+    pricePaid: formatAmount(savedPass.pricePaid),
+    monthlyPayment: isMonthly(savedPass)
+      ? formatAmount(savedPass.monthlyCents)
+      : null,
+    purchaseDate: savedPass.purchaseDate,
+    isStillPaying: isOpenEnded(savedPass),
+  };
+};
+
+const getStartDate = (today, { previousTerm, isMonthlyTerm }) => {
+  if (!previousTerm) {
+    return today;
+  }
+  const dayAfterExpiry = addDays(previousTerm.expiryDate, 1);
+  // Monthly payments run on from the expiry, however late the user records them.
+  return isMonthlyTerm ? dayAfterExpiry : getLaterDate(dayAfterExpiry, today);
+};
+
+const prefillDates = ({ catalog, today }, target, values) => {
   const tier = catalog.tiers[values.tierId];
   const seasonDates = catalog.events[tier?.eventId]?.dates.filter(
     date => !catalog.blockouts[tier.id]?.[date],
   );
-  const startDate = previousTerm
-    ? getLaterDate(addDays(previousTerm.expiryDate, 1), today)
-    : today;
-  const purchaseDate = values.purchaseDate ?? seasonDates?.[0] ?? startDate;
-  const annualExpiryDate = isValidDate(purchaseDate)
-    ? getDefaultExpiryDate(purchaseDate, tier)
-    : '';
-  const listPrice = tier
-    ? formatAmount(getTierPrice(tier, values.isResident))
-    : '';
+  const { savedPass, templatePass } = target;
+  const followsTemplate =
+    !seasonDates &&
+    templatePass?.kind === 'annual' &&
+    templatePass.resortId === values.resortId;
+  const sourcePass = followsTemplate ? templatePass : savedPass;
+  const purchaseDate =
+    values.purchaseDate ??
+    sourcePass?.purchaseDate ??
+    seasonDates?.[0] ??
+    getStartDate(today, target);
+
+  const getExpiryDate = () => {
+    if (!isValidDate(purchaseDate)) {
+      return '';
+    }
+    if (savedPass && isOpenEnded(savedPass)) {
+      return getMonthlyStopDate(savedPass, today);
+    }
+    const sourceTier = catalog.tiers[sourcePass?.tierId];
+    const keepsTermLength =
+      Boolean(sourceTier?.endsWithCalendarYear) ===
+      Boolean(tier?.endsWithCalendarYear);
+    if (sourcePass && keepsTermLength) {
+      return getMovedExpiryDate(catalog, sourcePass, purchaseDate);
+    }
+    return seasonDates?.at(-1) ?? getDefaultExpiryDate(purchaseDate, tier);
+  };
+  return { purchaseDate, expiryDate: values.expiryDate ?? getExpiryDate() };
+};
+
+/** The first person who holds no such pass yet, or else a new one. */
+const suggestHolderId = ({ ledgers, holders }, draftPass) => {
+  if (holders.length === 0) {
+    return FIRST_HOLDER.id;
+  }
+  const busyIds = listPasses(ledgers)
+    .filter(pass => arePassesParallel(pass, draftPass))
+    .map(pass => pass.holderId);
+  return (
+    holders.find(holder => !busyIds.includes(holder.id))?.id ?? NEW_HOLDER_VALUE
+  );
+};
+
+export const prefillPassValues = (context, target, values) => {
+  const tier = context.catalog.tiers[values.tierId];
+  const listCents = tier && getTierPrice(tier, values.isResident);
+  const dates = prefillDates(context, target, values);
+  const draftPass = {
+    ...dates,
+    resortId: values.resortId,
+    kind: tier?.eventId ? 'event' : 'annual',
+  };
   return {
     ...values,
-    pricePaid: values.pricePaid ?? listPrice,
-    purchaseDate,
-    expiryDate: values.expiryDate ?? seasonDates?.at(-1) ?? annualExpiryDate,
+    ...dates,
+    pricePaid: values.pricePaid ?? (tier ? formatAmount(listCents) : ''),
+    monthlyPayment:
+      values.monthlyPayment ??
+      (tier ? formatAmount(Math.round(listCents / 12)) : ''),
+    holderId: values.holderId ?? suggestHolderId(context, draftPass),
   };
 };
 
-const includeOption = (options, option) =>
-  options.some(({ value }) => value === option.value)
-    ? options
-    : [option, ...options];
+/** The name that a new person gets where none is typed. */
+export const suggestHolderName = ({ holders }, { nickname }) =>
+  nickname.trim() && !findHolderByName(holders, nickname)
+    ? nickname.trim()
+    : createPlaceholderName(holders);
 
-export const listResortOptions = ({ catalog }, { resortId }) => {
-  const ids = listUnique([
-    ...listResorts(catalog).map(({ id }) => id),
-    resortId,
-  ]).filter(Boolean);
-  return ids.map(id => ({
-    value: id,
-    label: catalog.resorts[id]?.name ?? 'Unlisted resort',
-  }));
+const readHolder = (context, values, newHolderId) => {
+  if (values.holderId !== NEW_HOLDER_VALUE) {
+    return { holderId: values.holderId };
+  }
+  const holderName = values.name.trim() || suggestHolderName(context, values);
+  return {
+    holderId: findHolderByName(context.holders, holderName)?.id ?? newHolderId,
+    holderName,
+  };
 };
 
-/** Annual tiers, then event tiers: featured ones, coming seasons, past seasons. */
-export const listTierOptions = (
-  { catalog, today, isPro, savedPass, previousTerm },
+/** Returns a message for each invalid field, and the fields for applyPass without an id. */
+export const readPassForm = (
+  context,
+  { savedPass, previousTerm, isMonthlyTerm },
   values,
+  newHolderId,
 ) => {
-  const getSeasonEnd = tier => catalog.events[tier.eventId]?.dates.at(-1) ?? '';
-  const getGroupIndex = tier =>
-    [!tier.eventId, tier.featured, getSeasonEnd(tier) >= today, true].indexOf(
-      true,
-    );
-  const getPrice = tier => getTierPrice(tier, values.isResident);
-  const options = listPurchasableTiers(catalog, values)
-    .filter(tier => !previousTerm || !tier.eventId)
-    .sort(
-      (first, second) =>
-        getGroupIndex(first) - getGroupIndex(second) ||
-        compareDates(getSeasonEnd(first), getSeasonEnd(second)) ||
-        getPrice(first) - getPrice(second) ||
-        compareNames(first, second),
-    )
-    .map(tier => ({
-      value: tier.id,
-      label: joinDetails([
-        tier.name,
-        formatMoney(getPrice(tier)),
-        tier.eventId && !isPro && 'Pro',
-      ]),
-    }));
-  return savedPass?.resortId === values.resortId
-    ? includeOption(options, {
-        value: savedPass.tierId,
-        label: savedPass.tierName,
-      })
-    : options;
-};
-
-/** Returns a message for each invalid field, and the pass's fields. */
-export const readPassForm = ({ catalog, savedPass }, values) => {
-  const tier = catalog.tiers[values.tierId];
-  const price = parseMoney(values.pricePaid);
-  const hasTier = Boolean(tier) || values.tierId === savedPass?.tierId;
+  const { resortId, isResident, tierId, purchaseDate, expiryDate, nickname } =
+    values;
+  const tier = context.catalog.tiers[tierId];
+  const amountField = isMonthlyTerm ? 'monthlyPayment' : 'pricePaid';
+  const amount = parseMoney(values[amountField]);
   return {
     errors: {
-      resortId: values.resortId ? undefined : 'Choose a resort.',
-      tierId: hasTier ? undefined : 'Choose a tier.',
-      pricePaid: price.error,
+      resortId: resortId ? undefined : 'Choose a resort.',
+      tierId:
+        tier || tierId === savedPass?.tierId ? undefined : 'Choose a tier.',
+      [amountField]: amount.error,
     },
     fields: {
-      ...values,
-      pricePaid: price.cents,
+      resortId,
+      isResident,
+      tierId,
+      nickname,
+      purchaseDate,
+      expiryDate: isMonthlyTerm && values.isStillPaying ? MAX_DATE : expiryDate,
+      pricePaid: isMonthlyTerm ? (savedPass?.pricePaid ?? 0) : amount.cents,
+      monthlyCents: isMonthlyTerm ? amount.cents : null,
+      ...readHolder(context, values, newHolderId),
+      ...(previousTerm && { renewedFromId: previousTerm.id }),
       ...(tier && {
         tierName: tier.name,
         kind: tier.eventId ? 'event' : 'annual',

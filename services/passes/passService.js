@@ -1,26 +1,38 @@
+import { addDays } from '../../functions/contract/calendarDates';
+import { findById, sumBy } from '../../utils/collections';
 import { formatDate } from '../../utils/dateFormats';
+import { formatMoney } from '../../utils/money';
 import { formatCount } from '../../utils/text';
+import { FIRST_HOLDER } from '../records/defaultRecords';
 import {
   createLedger,
-  getPassName,
-  isWithinTerm,
-  listPasses,
   requireLedger,
   updatePass,
 } from '../records/ledgerService';
-import { MAX_NICKNAME_LENGTH, PassSchema } from '../records/recordSchemas';
+import { PassSchema } from '../records/recordSchemas';
 import { RuleError, validateRecord } from '../records/ruleError';
-import { assertWritable, canAddPass } from './subscriptionService';
-import { doTermsOverlap, findNextTerm } from './termService';
+import {
+  findRenewalFault,
+  hasOrderedDates,
+  isWithinTerm,
+  listActivitiesOutsideTerm,
+} from '../records/termRuleService';
+import { applyHolder, removeUnusedHolders } from './holderService';
+import { canAddPass, requireWritableLedger } from './subscriptionService';
+import {
+  clampToTerm,
+  findNextTerm,
+  getNextPaymentDate,
+  listTerms,
+} from './termService';
 
-const assertPlanAllows = (context, pass) => {
+const assertSubscriptionAllows = (context, pass) => {
   if (pass.kind === 'event' && !context.isPro) {
     throw new RuleError('Event passes need Pro.', { requiresPro: true });
   }
-  const heldLedger =
-    context.ledgers[pass.id] ?? context.ledgers[pass.renewedFromId];
-  if (heldLedger) {
-    assertWritable(context, heldLedger.pass);
+  const heldPassId = context.ledgers[pass.id] ? pass.id : pass.renewedFromId;
+  if (heldPassId) {
+    requireWritableLedger(context, heldPassId);
   } else if (!canAddPass(context)) {
     throw new RuleError('The free plan tracks one pass.', {
       requiresPro: true,
@@ -28,31 +40,35 @@ const assertPlanAllows = (context, pass) => {
   }
 };
 
-const assertEntriesWithinTerm = ({ visits, redemptions }, pass) => {
-  const outsideEntries = [...visits, ...redemptions].filter(
-    entry => !isWithinTerm(pass, entry.date),
-  );
-  if (outsideEntries.length > 0) {
+const assertRecordsWithinTerm = (ledger, pass) => {
+  const getField = ({ date }) =>
+    date < pass.purchaseDate ? 'purchaseDate' : 'expiryDate';
+  const outsideActivities = listActivitiesOutsideTerm(ledger, pass);
+  if (outsideActivities.length > 0) {
     throw new RuleError(
-      `${formatCount(outsideEntries.length, 'entry', 'entries')} would fall outside these dates. Change the dates, or edit History first.`,
+      `${formatCount(outsideActivities.length, 'entry', 'entries')} would fall outside these dates. Change the dates, or edit History first.`,
+      { field: getField(outsideActivities[0]) },
+    );
+  }
+  const outsideUpgrade = pass.upgrades.find(
+    ({ date }) => !isWithinTerm(pass, date),
+  );
+  if (outsideUpgrade) {
+    throw new RuleError(
+      `The upgrade of ${formatDate(outsideUpgrade.date)} would fall outside these dates.`,
       {
-        field:
-          outsideEntries[0].date < pass.purchaseDate
-            ? 'purchaseDate'
-            : 'expiryDate',
+        field: getField(outsideUpgrade),
       },
     );
   }
 };
 
 const assertTermsInSequence = (ledgers, pass) => {
-  const previousTerm =
-    pass.renewedFromId && requireLedger(ledgers, pass.renewedFromId).pass;
+  const previousTerm = ledgers[pass.renewedFromId]?.pass;
   const nextTerm = findNextTerm(ledgers, pass.id);
-  if (
-    (previousTerm || nextTerm) &&
-    [pass.kind, previousTerm?.kind].includes('event')
-  ) {
+  const previousFault = previousTerm && findRenewalFault(previousTerm, pass);
+  const nextFault = nextTerm && findRenewalFault(pass, nextTerm);
+  if ([previousFault, nextFault].includes('eventPass')) {
     throw new RuleError('Only annual passes can be renewed.', {
       field: 'tierId',
     });
@@ -64,85 +80,114 @@ const assertTermsInSequence = (ledgers, pass) => {
   ) {
     throw new RuleError('This pass has already been renewed.');
   }
-  if (previousTerm && pass.purchaseDate <= previousTerm.expiryDate) {
+  if (previousFault) {
     throw new RuleError(
       `The previous term runs through ${formatDate(previousTerm.expiryDate)}. Start this one after it.`,
-      { field: 'purchaseDate' },
+      {
+        field: 'purchaseDate',
+      },
     );
   }
-  if (nextTerm && pass.expiryDate >= nextTerm.purchaseDate) {
+  if (nextFault) {
     throw new RuleError(
       `The next term starts ${formatDate(nextTerm.purchaseDate)}. End this one before it.`,
-      { field: 'expiryDate' },
+      {
+        field: 'expiryDate',
+      },
     );
   }
 };
 
-// A family's passes share a tier, and lists and spreadsheets tell them apart by name.
-export const getDistinctNickname = (ledgers, pass) => {
-  const usedNames = listPasses(ledgers)
-    .filter(
-      other =>
-        other.id !== pass.id &&
-        other.tierId === pass.tierId &&
-        doTermsOverlap(other, pass),
-    )
-    .map(getPassName);
-  if (!usedNames.includes(getPassName(pass))) {
-    return pass.nickname;
-  }
-  const baseName = getPassName(pass).slice(0, MAX_NICKNAME_LENGTH - 4);
-  let suffix = 2;
-  while (usedNames.includes(`${baseName} ${suffix}`)) {
-    suffix += 1;
-  }
-  return `${baseName} ${suffix}`;
-};
+export const sumUpgradeCosts = upgrades =>
+  sumBy(upgrades, upgrade => upgrade.extraCents);
 
-/** Adds, edits or renews a pass. Returns the new ledgers. */
-export const applyPass = (context, fields) => {
-  const { ledgers, now } = context;
-  const previousTerm = ledgers[fields.renewedFromId]?.pass;
-  const pass = validateRecord(PassSchema, {
-    renewedFromId: null,
-    mutedPerkIds: previousTerm?.mutedPerkIds ?? [],
-    companionPassIds: previousTerm?.companionPassIds ?? [],
-    createdAt: new Date(now).toISOString(),
-    ...ledgers[fields.id]?.pass,
-    ...fields,
-  });
-  const ledger = ledgers[pass.id] ?? createLedger(pass);
-  assertPlanAllows(context, pass);
-  if (pass.expiryDate < pass.purchaseDate) {
+const assertValidPass = (context, ledger, pass) => {
+  assertSubscriptionAllows(context, pass);
+  if (!hasOrderedDates(pass)) {
     throw new RuleError('The expiry date can’t be before the purchase date.', {
       field: 'expiryDate',
     });
   }
-  assertTermsInSequence(ledgers, pass);
-  assertEntriesWithinTerm(ledger, pass);
-  const nickname = getDistinctNickname(ledgers, pass);
-  return { ...ledgers, [pass.id]: { ...ledger, pass: { ...pass, nickname } } };
+  if (pass.pricePaid < sumUpgradeCosts(pass.upgrades)) {
+    throw new RuleError(
+      `The price includes ${formatMoney(sumUpgradeCosts(pass.upgrades))} paid to upgrade, so it can’t be less.`,
+      {
+        field: 'pricePaid',
+      },
+    );
+  }
+  if (
+    pass.upgrades.length > 0 &&
+    (pass.resortId !== ledger.pass.resortId || pass.kind === 'event')
+  ) {
+    throw new RuleError(
+      'Remove this pass’s upgrade before changing its resort or kind.',
+      { field: 'tierId' },
+    );
+  }
+  assertTermsInSequence(context.ledgers, pass);
+  assertRecordsWithinTerm(ledger, pass);
 };
 
-export const removePass = ({ ledgers }, passId) => {
-  const { pass } = requireLedger(ledgers, passId);
-  const nextTerm = findNextTerm(ledgers, passId);
-  let remainingLedgers = { ...ledgers };
-  delete remainingLedgers[passId];
-  if (nextTerm) {
+const createPassDefaults = (previousTerm, now) => ({
+  holderId: previousTerm?.holderId ?? FIRST_HOLDER.id,
+  monthlyCents: null,
+  renewedFromId: null,
+  upgrades: [],
+  ownPerks: previousTerm?.ownPerks.filter(perk => !perk.retired) ?? [],
+  mutedPerkIds: previousTerm?.mutedPerkIds ?? [],
+  createdAt: new Date(now).toISOString(),
+});
+
+/** Adds, edits or renews a pass. `holderName` names the person where `holderId` is new. */
+export const applyPass = (
+  context,
+  { holderName = FIRST_HOLDER.name, ...fields },
+) => {
+  const savedLedger = context.ledgers[fields.id];
+  const pass = validateRecord(PassSchema, {
+    ...(savedLedger?.pass ??
+      createPassDefaults(
+        context.ledgers[fields.renewedFromId]?.pass,
+        context.now,
+      )),
+    ...fields,
+  });
+  const ledger = savedLedger ?? createLedger(pass);
+  assertValidPass(context, ledger, pass);
+
+  let ledgers = { ...context.ledgers, [pass.id]: { ...ledger, pass } };
+  listTerms(ledgers, pass)
+    .filter(term => term.holderId !== pass.holderId)
+    .forEach(term => {
+      ledgers = updatePass(ledgers, term.id, { holderId: pass.holderId });
+    });
+  const { holders } = findById(context.holders, pass.holderId)
+    ? context
+    : applyHolder(context, { id: pass.holderId, name: holderName });
+  return removeUnusedHolders({
+    ledgers,
+    holders,
+    plannedVisits: context.plannedVisits,
+  });
+};
+
+/** The last day of the month that is already paid for. */
+export const getMonthlyStopDate = (pass, today) =>
+  addDays(getNextPaymentDate(pass, clampToTerm(pass, today)), -1);
+
+export const removePass = (context, passId) => {
+  const { renewedFromId, createdAt } = requireLedger(
+    context.ledgers,
+    passId,
+  ).pass;
+  const nextTerm = findNextTerm(context.ledgers, passId);
+  const { [passId]: removedLedger, ...ledgers } = context.ledgers;
+  return removeUnusedHolders({
+    ...context,
     // The next term inherits createdAt, which decides the free plan's one pass.
-    const { renewedFromId, createdAt } = pass;
-    remainingLedgers = updatePass(remainingLedgers, nextTerm.id, {
-      renewedFromId,
-      createdAt,
-    });
-  }
-  listPasses(remainingLedgers)
-    .filter(other => other.companionPassIds.includes(passId))
-    .forEach(other => {
-      remainingLedgers = updatePass(remainingLedgers, other.id, {
-        companionPassIds: other.companionPassIds.filter(id => id !== passId),
-      });
-    });
-  return remainingLedgers;
+    ledgers: nextTerm
+      ? updatePass(ledgers, nextTerm.id, { renewedFromId, createdAt })
+      : ledgers,
+  });
 };

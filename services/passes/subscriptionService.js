@@ -1,51 +1,47 @@
-import { compareDates } from '../../functions/contract/calendarDates';
-import { listPasses } from '../records/ledgerService';
+import { findById } from '../../utils/collections';
+import { listPasses, requireLedger } from '../records/ledgerService';
 import { RuleError } from '../records/ruleError';
-import { listTerms } from './termService';
+import { listLatestTerms, listTerms } from './termService';
 
 export const PRO_PRODUCT_ID = 'app.gateworth.pro.yearly';
 
 export const hasPro = ({ plan, proExpiresAt }, now) =>
   plan === 'pro' && (proExpiresAt === null || now < Date.parse(proExpiresAt));
 
-const listAnnualPasses = ledgers =>
-  listPasses(ledgers).filter(pass => pass.kind === 'annual');
-
-/** Oldest first. The id breaks ties, so that the order survives a restart. */
-export const compareCreationTimes = (first, second) =>
-  compareDates(first.createdAt + first.id, second.createdAt + second.id);
-
 export const canAddPass = ({ ledgers, isPro }) =>
-  isPro || listAnnualPasses(ledgers).length === 0;
+  isPro || !listPasses(ledgers).some(pass => pass.kind === 'annual');
 
-/** Every pass with Pro; otherwise the terms of the oldest annual pass. */
-export const listWritablePasses = ({ ledgers, isPro }) => {
+/** Every term with Pro. Otherwise those of the oldest annual pass, preferring one that has not expired. */
+export const listWritablePasses = ({ ledgers, isPro, today }) => {
   if (isPro) {
-    return listPasses(ledgers).sort(compareCreationTimes);
+    return listPasses(ledgers);
   }
-  const annualPasses = listAnnualPasses(ledgers).sort(compareCreationTimes);
-  const oldestPass = annualPasses.find(pass => !pass.renewedFromId);
-  return oldestPass
-    ? listTerms(ledgers, oldestPass).sort(compareCreationTimes)
-    : [];
+  const annualTerms = listLatestTerms(ledgers, today).filter(
+    term => term.kind === 'annual',
+  );
+  const freeTerm =
+    annualTerms.find(term => term.expiryDate >= today) ?? annualTerms[0];
+  return freeTerm ? listTerms(ledgers, freeTerm) : [];
 };
+
+export const isWritable = (context, passId) =>
+  context.isPro || Boolean(findById(listWritablePasses(context), passId));
 
 /** Why the pass takes no new logs, or null where it does. */
 export const getLockReason = (context, pass) => {
-  if (
-    context.isPro ||
-    listWritablePasses(context).some(({ id }) => id === pass.id)
-  ) {
+  if (isWritable(context, pass.id)) {
     return null;
   }
   return pass.kind === 'event'
     ? 'Event passes need Pro to take new logs. Everything you logged is still here.'
-    : 'On the free plan only your oldest annual pass takes new logs. Everything you logged is still here.';
+    : 'On the free plan only your oldest annual pass that hasn’t expired takes new logs. Everything you logged is still here.';
 };
 
-export const assertWritable = (context, pass) => {
-  const lockReason = getLockReason(context, pass);
+export const requireWritableLedger = (context, passId) => {
+  const ledger = requireLedger(context.ledgers, passId);
+  const lockReason = getLockReason(context, ledger.pass);
   if (lockReason) {
     throw new RuleError(lockReason, { requiresPro: true });
   }
+  return ledger;
 };

@@ -1,17 +1,36 @@
+import { sortBy, sumBy } from '../../utils/collections';
 import { formatDate, formatMonth } from '../../utils/dateFormats';
 import { formatMoney } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
-import { getPassName } from '../records/ledgerService';
-import { projectPayback } from './paybackService';
+import { describeTermStatus, formatPassTitle } from '../passes/passPresenter';
+import { countPayments, getNextPaymentDate } from '../passes/termService';
+import { findPerk } from '../perks/perkService';
+import { getOtherSaving } from '../records/activityService';
+import { computePayback, projectPayback } from './paybackService';
 
-const describeGap = ({ remainingCents }, { visitsNeeded }) =>
+const describeGap = (pass, { remainingCents }, { visitsNeeded }) =>
   visitsNeeded
-    ? `${formatCount(visitsNeeded, 'more visit')} would close the ${formatMoney(remainingCents)} gap.`
+    ? `${formatCount(visitsNeeded, pass.kind === 'event' ? 'more night' : 'more visit')} would close the ${formatMoney(remainingCents)} gap.`
     : `${formatMoney(remainingCents)} to go.`;
 
-const describeProjection = (pass, payback, projection) => {
+const describeBalance = ({ remainingCents }) =>
+  `${formatMoney(Math.abs(remainingCents))} ${remainingCents > 0 ? 'behind' : 'ahead'}`;
+
+const describeMonthlyTerm = (pass, today) => {
+  const nextDate = getNextPaymentDate(pass, today);
+  const nextPayment =
+    nextDate <= pass.expiryDate
+      ? ` The next is on ${formatDate(nextDate)}.`
+      : '';
+  return `${formatCount(countPayments(pass, today), 'payment')} of ${formatMoney(pass.monthlyCents)} made.${nextPayment}`;
+};
+
+const describeProgress = ({ pass, payback, projection }, today) => {
   const { remainingCents } = payback;
+  const gap = describeGap(pass, payback, projection);
   switch (projection.status) {
+    case 'monthly':
+      return describeMonthlyTerm(pass, today);
     case 'paidBack':
       return remainingCents === 0
         ? 'This pass has broken even.'
@@ -19,21 +38,27 @@ const describeProjection = (pass, payback, projection) => {
     case 'expired':
       return `It ended ${formatMoney(remainingCents)} short of its price.`;
     case 'unknown':
-      return `${formatMoney(remainingCents)} to go. A projection needs two visits with a saving.`;
+      return gap;
     case 'onTrack':
-      return `On track. ${describeGap(payback, projection)}`;
+      return `On track. ${gap}`;
     default: {
       const outcome = projection.projectedDate
         ? `pays back in ${formatMonth(projection.projectedDate)}, after`
         : 'won’t pay back before';
-      return `At this pace it ${outcome} it expires on ${formatDate(pass.expiryDate)}. ${describeGap(payback, projection)}`;
+      return `At this pace it ${outcome} it expires on ${formatDate(pass.expiryDate)}. ${gap}`;
     }
   }
 };
 
-const describeBreakEven = ({ breakEvenDate }, { status, projectedDate }) => {
-  if (breakEvenDate) {
-    return { label: 'Break-even', value: formatDate(breakEvenDate) };
+const describeBreakEven = ({
+  payback,
+  projection: { status, projectedDate },
+}) => {
+  if (status === 'monthly') {
+    return { label: 'Against payments', value: describeBalance(payback) };
+  }
+  if (payback.breakEvenDate) {
+    return { label: 'Break-even', value: formatDate(payback.breakEvenDate) };
   }
   if (status === 'expired') {
     return { label: 'Break-even', value: 'Not reached' };
@@ -44,40 +69,59 @@ const describeBreakEven = ({ breakEvenDate }, { status, projectedDate }) => {
   };
 };
 
-const describeTermStatus = ({ purchaseDate, expiryDate }, today) => {
-  if (today < purchaseDate) {
-    return `Starts ${formatDate(purchaseDate)}`;
-  }
-  return `${today > expiryDate ? 'Expired' : 'Expires'} ${formatDate(expiryDate)}`;
-};
-
 /** Everything that a pass's card shows. */
-export const summarizePass = (context, pass, payback) => {
-  const { catalog } = context;
+export const summarizePass = (context, ledger) => {
+  const { pass } = ledger;
+  const { catalog, ledgers } = context;
   // An event pass's day runs past midnight.
   const today = pass.kind === 'event' ? context.tonightDate : context.today;
-  const projection = projectPayback(pass, payback, today);
-  return {
+  const payback = computePayback(ledger, today);
+  const figures = {
     pass,
     payback,
-    projection,
-    name: getPassName(pass),
+    projection: projectPayback(pass, payback, today),
+  };
+  const name = formatPassTitle(context, pass);
+  return {
+    ...figures,
+    name,
     subtitle: joinDetails([
-      pass.nickname && pass.tierName,
+      !name.includes(pass.tierName) && pass.tierName,
       catalog.resorts[pass.resortId]?.name,
     ]),
-    termStatus: describeTermStatus(pass, today),
-    breakEven: describeBreakEven(payback, projection),
-    outlook: describeProjection(pass, payback, projection),
+    termStatus: describeTermStatus(ledgers, pass, today),
+    breakEven: describeBreakEven(figures),
+    progressNote: describeProgress(figures, today),
   };
 };
 
-/** A picker's option. The tier and year tell apart passes and terms that share a name. */
-export const createPassOption = pass => ({
-  value: pass.id,
-  label: joinDetails([
-    pass.nickname,
-    pass.tierName,
-    pass.kind === 'annual' && pass.purchaseDate.slice(0, 4),
-  ]),
-});
+const PERK_SOURCE_LABELS = {
+  parking: 'Parking',
+  dining: 'Dining',
+  merch: 'Merchandise',
+  guest: 'Guest tickets',
+  own: 'Your own perks',
+};
+
+/** Where the recovered value came from: { label, cents }, largest first. */
+export const listSavingSources = (catalog, { pass, visits, redemptions }) => {
+  const centsByLabel = {
+    Entry: sumBy(visits, visit => visit.entrySavingCents),
+    Parking: sumBy(visits, visit => visit.parkingCents),
+    'Other savings': sumBy(visits, getOtherSaving),
+  };
+  redemptions.forEach(({ perkId, savingCents }) => {
+    const label =
+      PERK_SOURCE_LABELS[findPerk(catalog, pass, perkId)?.category] ??
+      'Rewards and offers';
+    centsByLabel[label] = (centsByLabel[label] ?? 0) + savingCents;
+  });
+  const sources = Object.entries(centsByLabel).map(([label, cents]) => ({
+    label,
+    cents,
+  }));
+  return sortBy(
+    sources.filter(({ cents }) => cents > 0),
+    ({ cents }) => -cents,
+  );
+};

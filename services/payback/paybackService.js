@@ -3,69 +3,119 @@ import {
   countDaysBetween,
   getLaterDate,
 } from '../../functions/contract/calendarDates';
-import { sumBy } from '../../utils/collections';
-import { getVisitSaving } from '../records/ledgerService';
+import { listUnique, memoizeByObject } from '../../utils/collections';
+import { getTicketPrice } from '../catalog/priceService';
+import {
+  getCostPerVisit,
+  getTermPrice,
+  isMonthly,
+} from '../passes/termService';
+import {
+  indexByDate,
+  listOnDate,
+  sumSavings,
+} from '../records/activityService';
+import {
+  listOpenPlannedVisits,
+  listPlannedPasses,
+} from '../visits/plannedVisitService';
 
 const MIN_VISITS_FOR_PROJECTION = 2;
 const MAX_PROJECTION_DAYS = 3650;
 
-const getRedemptionSaving = redemption => redemption.savingCents;
+// Memoized by list, so that a save recomputes only the list that it changed.
+const sumListSavings = memoizeByObject(sumSavings);
 
 export const getRecoveredCents = ({ visits, redemptions }) =>
-  sumBy(visits, getVisitSaving) + sumBy(redemptions, getRedemptionSaving);
+  sumListSavings(visits) + sumListSavings(redemptions);
 
-const listCumulativePoints = ({ visits, redemptions }) => {
-  const centsByDate = new Map();
-  const addSaving = (date, cents) =>
-    centsByDate.set(date, (centsByDate.get(date) ?? 0) + cents);
-  visits.forEach(visit => addSaving(visit.date, getVisitSaving(visit)));
-  redemptions.forEach(({ date, savingCents }) => addSaving(date, savingCents));
-
+const listCumulativePoints = memoizeByObject(({ visits, redemptions }) => {
+  const dates = listUnique([
+    ...indexByDate(visits).keys(),
+    ...indexByDate(redemptions).keys(),
+  ]);
   let cents = 0;
-  return [...centsByDate.keys()].sort().map(date => {
-    cents += centsByDate.get(date);
+  return dates.sort().map(date => {
+    cents +=
+      sumSavings(listOnDate(visits, date)) +
+      sumSavings(listOnDate(redemptions, date));
     return { date, cents };
   });
-};
+});
 
-/** The figures that depend on the ledger alone. */
-export const computePayback = ledger => {
+/** Rounded down, so that 100% always means paid back. */
+export const getPaybackPercent = (recoveredCents, priceCents) =>
+  priceCents === 0 ? 100 : Math.floor((recoveredCents * 100) / priceCents);
+
+/**
+ * @typedef {object} Payback A term's figures, in cents.
+ * @property {{ date: string, cents: number }[]} points The cumulative value on each date that has any.
+ * @property {number} priceCents
+ * @property {number} recoveredCents
+ * @property {number} remainingCents Negative once the pass is ahead.
+ * @property {number} visitCount
+ * @property {number} parkDayCount
+ * @property {number} visitCents
+ * @property {number} costPerVisitCents
+ * @property {number} percent
+ * @property {string | null} breakEvenDate
+ */
+
+/** @returns {Payback} */
+export const computePayback = (ledger, today) => {
   const { pass, visits } = ledger;
+  const priceCents = getTermPrice(pass, today);
   const points = listCumulativePoints(ledger);
-  const recoveredCents = points.at(-1)?.cents ?? 0;
+  const recoveredCents = getRecoveredCents(ledger);
   const crossingDate =
-    points.find(point => point.cents >= pass.pricePaid)?.date ?? null;
+    priceCents === 0
+      ? pass.purchaseDate
+      : points.find(point => point.cents >= priceCents)?.date;
   return {
     points,
+    priceCents,
     recoveredCents,
-    remainingCents: pass.pricePaid - recoveredCents,
+    remainingCents: priceCents - recoveredCents,
     visitCount: visits.length,
-    visitCents: sumBy(visits, getVisitSaving),
-    costPerVisitCents: Math.round(pass.pricePaid / Math.max(visits.length, 1)),
-    // Rounded down, so that 100% always means paid back.
+    parkDayCount: indexByDate(visits).size,
+    visitCents: sumListSavings(visits),
+    costPerVisitCents: getCostPerVisit(ledger, today),
     percent:
-      pass.pricePaid === 0
-        ? 100
-        : Math.floor((recoveredCents * 100) / pass.pricePaid),
-    breakEvenDate: pass.pricePaid === 0 ? pass.purchaseDate : crossingDate,
+      isMonthly(pass) && recoveredCents === 0
+        ? 0
+        : getPaybackPercent(recoveredCents, priceCents),
+    breakEvenDate: isMonthly(pass) ? null : (crossingDate ?? null),
   };
 };
 
 /**
- * `status` is 'paidBack', 'expired', 'unknown', 'onTrack' or 'afterExpiry'. The
- * last two come with `projectedDate` (null beyond ten years) and `visitsNeeded`.
+ * `status` is 'monthly', 'paidBack', 'expired', 'unknown', 'onTrack' or 'afterExpiry'. The last
+ * three come with `visitsNeeded`, and the last two with `projectedDate` (null beyond ten years).
  */
 export const projectPayback = (pass, payback, today) => {
-  const { points, recoveredCents, remainingCents, visitCount, visitCents } =
-    payback;
+  const {
+    points,
+    recoveredCents,
+    remainingCents,
+    visitCount,
+    parkDayCount,
+    visitCents,
+  } = payback;
+  if (isMonthly(pass)) {
+    return { status: 'monthly' };
+  }
   if (payback.breakEvenDate) {
     return { status: 'paidBack' };
   }
   if (today > pass.expiryDate) {
     return { status: 'expired' };
   }
+  const visitsNeeded =
+    visitCents === 0
+      ? null
+      : Math.ceil((remainingCents * parkDayCount) / visitCents);
   if (visitCount < MIN_VISITS_FOR_PROJECTION || recoveredCents === 0) {
-    return { status: 'unknown' };
+    return { status: 'unknown', visitsNeeded };
   }
   const startDate = getLaterDate(today, points.at(-1).date);
   const elapsedDays = Math.max(
@@ -84,41 +134,28 @@ export const projectPayback = (pass, payback, today) => {
       remainingDays > MAX_PROJECTION_DAYS
         ? null
         : addDays(startDate, remainingDays),
-    visitsNeeded:
-      visitCents === 0
-        ? null
-        : Math.ceil((remainingCents * visitCount) / visitCents),
+    visitsNeeded,
     centsPerDay: recoveredCents / elapsedDays,
   };
 };
 
-const PERK_SOURCE_LABELS = {
-  parking: 'Parking',
-  dining: 'Dining',
-  merch: 'Merchandise',
-  guest: 'Guest tickets',
-};
-
-/** Where the recovered value came from: { label, cents }, largest first. */
-export const listSavingSources = ({ visits, redemptions }, catalog) => {
-  const centsByLabel = {
-    Entry: sumBy(visits, visit => visit.entrySavingCents),
-    Parking: sumBy(visits, visit => visit.parkingCents),
-    'Other savings': sumBy(
-      visits,
-      visit => visit.extraSavingCents - visit.parkingCents,
-    ),
-  };
-  redemptions.forEach(({ perkId, savingCents }) => {
-    const label =
-      PERK_SOURCE_LABELS[catalog.perks[perkId]?.category] ??
-      'Rewards and offers';
-    centsByLabel[label] = (centsByLabel[label] ?? 0) + savingCents;
+/** The planned day whose gate prices would close the pass's gap, or undefined. */
+export const findPaybackPlannedVisit = (context, pass, { remainingCents }) => {
+  if (isMonthly(pass) || remainingCents <= 0) {
+    return undefined;
+  }
+  let plannedCents = 0;
+  return listOpenPlannedVisits(context).find(plannedVisit => {
+    const share = listPlannedPasses(context, plannedVisit).find(
+      planned => planned.pass.id === pass.id,
+    );
+    if (share) {
+      plannedCents +=
+        context.catalog.events[pass.eventId]?.nightPriceCents ??
+        getTicketPrice(context.catalog, share.parkIds);
+    }
+    return plannedCents >= remainingCents;
   });
-  return Object.entries(centsByLabel)
-    .map(([label, cents]) => ({ label, cents }))
-    .filter(({ cents }) => cents > 0)
-    .sort((first, second) => second.cents - first.cents);
 };
 
 /** The ids of changed passes that are paid back and were never celebrated. */
@@ -126,9 +163,13 @@ export const listPassIdsToCelebrate = (
   previousLedgers,
   { ledgers, settings },
 ) =>
-  Object.keys(ledgers).filter(
-    passId =>
+  Object.keys(ledgers).filter(passId => {
+    const { pass } = ledgers[passId];
+    return (
       ledgers[passId] !== previousLedgers[passId] &&
+      pass.pricePaid > 0 &&
+      !isMonthly(pass) &&
       !settings.celebratedPassIds.includes(passId) &&
-      getRecoveredCents(ledgers[passId]) >= ledgers[passId].pass.pricePaid,
-  );
+      getRecoveredCents(ledgers[passId]) >= pass.pricePaid
+    );
+  });

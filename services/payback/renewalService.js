@@ -1,29 +1,56 @@
-import { groupBy, listUnique, sumBy } from '../../utils/collections';
-import { formatMoney } from '../../utils/money';
-import { formatCount } from '../../utils/text';
+import { addYears } from '../../functions/contract/calendarDates';
+import { sortBy, sumBy } from '../../utils/collections';
 import { getTierPrice, listPurchasableTiers } from '../catalog/catalogService';
-import { getAdmission, isRestricted } from '../parks/admissionService';
-import { getDefaultExpiryDate } from '../passes/termService';
+import { getParkingFee, getTicketPrice } from '../catalog/priceService';
 import {
-  getTicketPrice,
-  getTierParkingSaving,
-  isParkingPerk,
-} from '../visits/savingService';
+  getAdmission,
+  isBlockedOut,
+  mayEnter,
+} from '../parks/admissionService';
+import {
+  clampToTerm,
+  getDefaultExpiryDate,
+  isMonthly,
+} from '../passes/termService';
+import { getTierParkingSaving } from '../perks/parkingPerkService';
+import {
+  indexByDate,
+  listOnDate,
+  listVisitedParkIds,
+} from '../records/activityService';
+import { listGroupVisits } from '../visits/groupService';
+import { listParkingUses } from '../visits/parkingService';
 
-const MIN_VISITS_FOR_VERDICT = 3;
+export const MIN_VISITS_FOR_VERDICT = 3;
 
-const listVisitDays = (catalog, { visits, redemptions }) => {
-  const parkingDates = new Set(
-    [
-      ...visits.filter(visit => visit.parkingUsed),
-      ...redemptions.filter(({ perkId }) => isParkingPerk(catalog, perkId)),
-    ].map(entry => entry.date),
-  );
-  return [...groupBy(visits, visit => visit.date)].map(([date, dayVisits]) => ({
-    date,
-    parkIds: listUnique(dayVisits.flatMap(visit => visit.parkIds)),
-    hasParking: parkingDates.has(date),
-  }));
+/** The term's park days. Of a term longer than a year, only those of its last twelve months. */
+const listVisitDays = ({ catalog, ledgers, today }, ledger) => {
+  const { pass, visits } = ledger;
+  const startDate = isMonthly(pass)
+    ? addYears(clampToTerm(pass, today), -1)
+    : pass.purchaseDate;
+  return [...indexByDate(visits).keys()]
+    .filter(date => date >= startDate)
+    .sort()
+    .map(date => {
+      const dayVisits = listOnDate(visits, date);
+      const groupVisits = dayVisits.flatMap(visit =>
+        listGroupVisits(ledgers, visit),
+      );
+      // Parking that a companion's pass covered would be covered again.
+      const isParkingCovered = groupVisits.some(
+        visit => visit.passId !== pass.id && visit.parkingCents > 0,
+      );
+      return {
+        date,
+        parkIds: listVisitedParkIds(dayVisits),
+        isShared: groupVisits.length > dayVisits.length,
+        hasParking:
+          !isParkingCovered &&
+          (dayVisits.some(visit => visit.parkingUsed) ||
+            listParkingUses(catalog, ledger, date).length > 0),
+      };
+    });
 };
 
 // The catalog lists blockouts from some year on; it says nothing of earlier years.
@@ -32,121 +59,111 @@ const getFirstListedYear = (catalog, tier) =>
     .sort()[0]
     ?.slice(0, 4) ?? '';
 
-const replayTier = ({ catalog, pass, days, parkingRateCents }, tier) => {
+const replayDay = (catalog, pass, day) => {
+  const { date, parkIds, hasParking } = day;
+  const admissions = parkIds.map(parkId => ({
+    parkId,
+    ...getAdmission(catalog, pass, parkId, date),
+  }));
+  const refusals = admissions.filter(
+    admission => !mayEnter(admission) || isBlockedOut(admission),
+  );
+  const parkingSaving =
+    refusals.length === admissions.length
+      ? 0
+      : getTierParkingSaving(catalog, pass.tierId, day);
+  const isBlocked = refusals.some(isBlockedOut);
+  return {
+    ...day,
+    isBlocked,
+    isUncovered: !isBlocked && refusals.length > 0,
+    isUnpublished: admissions.some(({ status }) => status === 'unpublished'),
+    ticketCents: getTicketPrice(
+      catalog,
+      refusals.map(({ parkId }) => parkId),
+    ),
+    parkingCents: hasParking
+      ? getParkingFee(catalog, parkIds) - parkingSaving
+      : 0,
+  };
+};
+
+const summarizeOption = (fields, outcomes) => {
+  const ticketCents = sumBy(outcomes, day => day.ticketCents);
+  const parkingCents = sumBy(outcomes, day => day.parkingCents);
+  return {
+    unknownDates: [],
+    missedSharedDayCount: 0,
+    ...fields,
+    ticketCents,
+    parkingCents,
+    totalCents: fields.priceCents + ticketCents + parkingCents,
+    blockedDayCount: outcomes.filter(day => day.isBlocked).length,
+    uncoveredDayCount: outcomes.filter(day => day.isUncovered).length,
+  };
+};
+
+const replayTier = (catalog, pass, days, tier) => {
   const firstListedYear = getFirstListedYear(catalog, tier);
   const expiryDate = tier.endsWithCalendarYear
     ? getDefaultExpiryDate(pass.purchaseDate, tier)
     : pass.expiryDate;
-  const replayedPass = { ...pass, tierId: tier.id, expiryDate };
-  const outcomes = days.map(({ date, parkIds, hasParking }) => {
-    const admissions = parkIds.map(parkId => ({
-      parkId,
-      ...getAdmission(catalog, replayedPass, parkId, date),
-    }));
-    const refusals = admissions.filter(
-      admission =>
-        isRestricted(admission) ||
-        ['notCovered', 'notValid'].includes(admission.status),
-    );
-    const isPassUnusable =
-      refusals.length > 0 && refusals.length === admissions.length;
-    const parkingSaving = isPassUnusable
-      ? 0
-      : getTierParkingSaving(catalog, tier.id, date);
-    const isBlocked = refusals.some(isRestricted);
-    return {
-      isBlocked,
-      isUncovered: !isBlocked && refusals.length > 0,
-      isUnknown:
-        date < firstListedYear ||
-        admissions.some(({ status }) => status === 'unpublished'),
-      ticketCents: getTicketPrice(
-        catalog,
-        refusals.map(({ parkId }) => parkId),
-      ),
-      parkingCents: hasParking
-        ? Math.max(parkingRateCents - parkingSaving, 0)
-        : 0,
-    };
-  });
-  return {
-    tierId: tier.id,
-    name: tier.name,
-    priceCents: getTierPrice(tier, pass.isResident),
-    blockedDayCount: outcomes.filter(day => day.isBlocked).length,
-    uncoveredDayCount: outcomes.filter(day => day.isUncovered).length,
-    unknownDayCount: outcomes.filter(day => day.isUnknown).length,
-    ticketCents: sumBy(outcomes, day => day.ticketCents),
-    parkingCents: sumBy(outcomes, day => day.parkingCents),
-  };
+  const replayedPass = { ...pass, tierId: tier.id, upgrades: [], expiryDate };
+  const outcomes = days.map(day => replayDay(catalog, replayedPass, day));
+  return summarizeOption(
+    {
+      tierId: tier.id,
+      name: tier.name,
+      priceCents: getTierPrice(tier, pass.isResident),
+      unknownDates: outcomes
+        .filter(day => day.isUnpublished || day.date < firstListedYear)
+        .map(day => day.date),
+      missedSharedDayCount: outcomes.filter(
+        day => day.isShared && (day.isBlocked || day.isUncovered),
+      ).length,
+    },
+    outcomes,
+  );
 };
 
-const replayDayTickets = ({ catalog, days, parkingRateCents }) => ({
-  tierId: null,
-  name: 'Day tickets',
-  priceCents: 0,
-  blockedDayCount: 0,
-  uncoveredDayCount: days.length,
-  unknownDayCount: 0,
-  ticketCents: sumBy(days, day => getTicketPrice(catalog, day.parkIds)),
-  parkingCents: days.filter(day => day.hasParking).length * parkingRateCents,
-});
+const replayDayTickets = (catalog, pass, days) =>
+  summarizeOption(
+    { tierId: null, name: 'Day tickets', priceCents: 0 },
+    days.map(day =>
+      replayDay(catalog, { ...pass, tierId: null, upgrades: [] }, day),
+    ),
+  );
 
-// An unknown blockout can only raise a total, so it matters only for the cheapest option.
-const decideVerdict = (visitCount, [cheapest, runnerUp]) => {
-  if (!runnerUp) {
-    return { reason: 'There are no passes of this resort to compare.' };
-  }
-  if (visitCount < MIN_VISITS_FOR_VERDICT) {
-    return {
-      reason: `It takes at least three visits to tell, and this term has ${visitCount}.`,
-    };
-  }
-  if (cheapest.unknownDayCount > 0) {
-    return {
-      reason: `${cheapest.name} looks cheapest, but its blockouts aren’t known for ${formatCount(cheapest.unknownDayCount, 'day')} that you went.`,
-    };
-  }
-  const marginCents = runnerUp.totalCents - cheapest.totalCents;
-  const margin = `${runnerUp.unknownDayCount > 0 ? 'at least ' : ''}${formatMoney(marginCents)}`;
-  return {
-    winner: cheapest,
-    reason:
-      marginCents === 0
-        ? `For the days that you went, it ties with ${runnerUp.name}.`
-        : `For the days that you went, it beats ${runnerUp.name} by ${margin}.`,
-  };
-};
-
-/** Replays a term's visits against each annual tier and day tickets, cheapest first. */
-export const compareRenewalOptions = (catalog, ledger) => {
+/**
+ * Replays a term's visits against each annual tier and day tickets, cheapest first. `winner` and
+ * `runnerUp` are among the options whose blockouts are known, and are missing with too few visits.
+ * `optionToCheck` is a cheaper one whose blockouts are not.
+ */
+export const compareRenewalOptions = (context, ledger) => {
+  const { catalog } = context;
   const { pass } = ledger;
-  const days = listVisitDays(catalog, ledger);
+  const days = listVisitDays(context, ledger);
   const tiers = listPurchasableTiers(catalog, pass).filter(
     tier => !tier.eventId,
   );
-  const parkingRateCents =
-    catalog.resorts[pass.resortId]?.parkingCents ??
-    Math.max(
-      0,
-      ...tiers.map(tier =>
-        getTierParkingSaving(catalog, tier.id, pass.expiryDate),
-      ),
-    );
-  const replay = { catalog, pass, days, parkingRateCents };
-  const options = [
-    ...tiers.map(tier => replayTier(replay, tier)),
-    replayDayTickets(replay),
-  ]
-    .map(option => ({
-      ...option,
-      totalCents: option.priceCents + option.ticketCents + option.parkingCents,
-    }))
-    .sort((first, second) => first.totalCents - second.totalCents);
+  const options = sortBy(
+    [
+      ...tiers.map(tier => replayTier(catalog, pass, days, tier)),
+      replayDayTickets(catalog, pass, days),
+    ],
+    option => option.totalCents,
+  );
+  const hasVerdict =
+    tiers.length > 0 && ledger.visits.length >= MIN_VISITS_FOR_VERDICT;
+  const [winner, runnerUp] = hasVerdict
+    ? options.filter(option => option.unknownDates.length === 0)
+    : [];
   return {
     options,
     dayCount: days.length,
-    parkingRateCents,
-    verdict: decideVerdict(ledger.visits.length, options),
+    winner,
+    runnerUp,
+    optionToCheck:
+      options[0].totalCents < winner?.totalCents ? options[0] : undefined,
   };
 };

@@ -1,111 +1,87 @@
 import {
-  addDays,
-  addMonths,
-  addYears,
-  getEarlierDate,
-  getMonthStart,
-} from '../../functions/contract/calendarDates';
-import { toggleItem } from '../../utils/collections';
-import { formatDate } from '../../utils/dateFormats';
-import { formatMoney } from '../../utils/money';
-import { joinDetails } from '../../utils/text';
+  findById,
+  removeById,
+  toggleItem,
+  upsertById,
+} from '../../utils/collections';
 import { listTierPerks } from '../catalog/catalogService';
-import { clampToTerm } from '../passes/termService';
+import { requireWritableLedger } from '../passes/subscriptionService';
+import { getTierIdOnDate, listTermsFrom } from '../passes/termService';
 import { requireLedger, updatePass } from '../records/ledgerService';
+import { OwnPerkSchema, PassSchema } from '../records/recordSchemas';
+import { validateRecord } from '../records/ruleError';
 
 export const isPerkOffered = ({ validFrom, validTo }, date) =>
   (!validFrom || validFrom <= date) && (!validTo || date <= validTo);
 
-const getPeriodBounds = (perk, pass, date) => {
-  if (perk.period === 'month') {
-    const startDate = getMonthStart(date);
-    return { startDate, nextStartDate: addMonths(startDate, 1) };
-  }
-  if (perk.period === 'year') {
-    // Anniversaries count from the purchase date, so that February 29 does not drift.
-    const yearDifference =
-      Number(date.slice(0, 4)) - Number(pass.purchaseDate.slice(0, 4));
-    const yearIndex =
-      addYears(pass.purchaseDate, yearDifference) > date
-        ? yearDifference - 1
-        : yearDifference;
-    return {
-      startDate: addYears(pass.purchaseDate, yearIndex),
-      nextStartDate: addYears(pass.purchaseDate, yearIndex + 1),
-    };
-  }
-  return {
-    startDate: pass.purchaseDate,
-    nextStartDate: addDays(pass.expiryDate, 1),
-  };
-};
+export const isLimited = perk => perk.usesPerPeriod !== null;
 
-/** The perk's allowance in the period that holds `date`. `usesLeft` is null where unlimited. */
-export const getPerkAllowance = (perk, { pass, redemptions }, date) => {
-  const { startDate, nextStartDate } = getPeriodBounds(perk, pass, date);
-  const lastValidDate = getEarlierDate(
-    pass.expiryDate,
-    perk.validTo ?? pass.expiryDate,
-  );
-  const isLimited = perk.usesPerPeriod !== null;
-  const usedCount = redemptions.filter(
-    use =>
-      use.perkId === perk.id &&
-      use.date >= startDate &&
-      use.date < nextStartDate,
-  ).length;
-  return {
-    usedCount,
-    usesLeft: isLimited ? Math.max(perk.usesPerPeriod - usedCount, 0) : null,
-    endDate: getEarlierDate(addDays(nextStartDate, -1), lastValidDate),
-    refillDate:
-      isLimited && nextStartDate <= lastValidDate ? nextStartDate : null,
-  };
-};
+/** A catalog perk or one of the pass's own, retired or not. */
+export const findPerk = (catalog, pass, perkId) =>
+  catalog.perks[perkId] ?? findById(pass.ownPerks, perkId);
 
-export const describeUsesLeft = ({ usesLeft }) =>
-  usesLeft === null ? 'Unlimited' : `${usesLeft} left`;
+export const getPerkTitle = (catalog, pass, perkId) =>
+  findPerk(catalog, pass, perkId)?.title ?? 'Unlisted perk';
 
-export const describeRefill = (perk, { usesLeft, refillDate, endDate }) => {
-  if (refillDate) {
-    return `Refills ${formatDate(refillDate)}`;
-  }
-  return perk.validTo || usesLeft > 0 ? `Ends ${formatDate(endDate)}` : null;
-};
+const listActiveOwnPerks = pass => pass.ownPerks.filter(perk => !perk.retired);
 
-const describeValue = ({ percentOff, defaultSavingCents }) =>
-  !percentOff && defaultSavingCents > 0
-    ? `Worth ${formatMoney(defaultSavingCents)}`
-    : null;
+/** The perks of the tier held on `date`, and the pass's own. It includes offers that are not running. */
+export const listPassPerks = (catalog, pass, date) => [
+  ...listTierPerks(catalog, getTierIdOnDate(pass, date)),
+  ...listActiveOwnPerks(pass),
+];
 
-/** The tier's perks as Pass Detail lists them, limited ones first. */
-export const listPerkRows = ({ catalog, today }, ledger) => {
-  const { pass } = ledger;
-  const date = clampToTerm(pass, today);
-  return listTierPerks(catalog, pass.tierId)
-    .filter(perk => isPerkOffered(perk, today) && isPerkOffered(perk, date))
-    .map(perk => {
-      const allowance = getPerkAllowance(perk, ledger, date);
-      const hasExpired = today > pass.expiryDate;
-      return {
-        perk,
-        usesLabel: hasExpired ? 'Expired' : describeUsesLeft(allowance),
-        isAvailable: !hasExpired && allowance.usesLeft !== 0,
-        detail: joinDetails([
-          describeValue(perk),
-          !hasExpired && describeRefill(perk, allowance),
-        ]),
-        canExpire:
-          !hasExpired && (allowance.usesLeft !== null || Boolean(perk.validTo)),
-        isMuted: pass.mutedPerkIds.includes(perk.id),
-      };
-    })
-    .sort((first, second) => second.canExpire - first.canExpire);
-};
+export const listOfferedPerks = (catalog, pass, date) =>
+  listPassPerks(catalog, pass, date).filter(perk => isPerkOffered(perk, date));
+
+/** True for a perk whose saving is a percentage of a bill. A parking perk's percentage is of the fee. */
+export const isBillDiscount = perk =>
+  Boolean(perk?.percentOff) && perk.category !== 'parking';
 
 export const applyPerkMuting = ({ ledgers }, { passId, perkId, isMuted }) => {
-  const { mutedPerkIds } = requireLedger(ledgers, passId).pass;
-  return updatePass(ledgers, passId, {
-    mutedPerkIds: toggleItem(mutedPerkIds, perkId, isMuted),
-  });
+  const { pass } = requireLedger(ledgers, passId);
+  const mutedPerkIds = toggleItem(pass.mutedPerkIds, perkId, isMuted);
+  return {
+    ledgers: updatePass(
+      ledgers,
+      passId,
+      validateRecord(PassSchema, { ...pass, mutedPerkIds }),
+    ),
+  };
 };
+
+// A renewal that is already recorded gets the change too.
+const changeOwnPerks = (context, passId, getOwnPerks) => {
+  const { pass } = requireWritableLedger(context, passId);
+  const ledgers = listTermsFrom(context.ledgers, pass).reduce(
+    (current, term) =>
+      updatePass(
+        current,
+        term.id,
+        validateRecord(PassSchema, {
+          ...term,
+          ownPerks: getOwnPerks(current[term.id]),
+        }),
+      ),
+    context.ledgers,
+  );
+  return { ledgers };
+};
+
+/** Adds or edits one of the user's own perks. */
+export const applyOwnPerk = (context, { passId, ...fields }) => {
+  const perk = validateRecord(OwnPerkSchema, { ...fields, category: 'own' });
+  return changeOwnPerks(context, passId, ({ pass }) =>
+    upsertById(pass.ownPerks, perk),
+  );
+};
+
+/** A perk that has uses is retired, so that they keep its title. */
+export const removeOwnPerk = (context, { passId, id }) =>
+  changeOwnPerks(context, passId, ({ pass, redemptions }) =>
+    redemptions.some(({ perkId }) => perkId === id)
+      ? pass.ownPerks.map(perk =>
+          perk.id === id ? { ...perk, retired: true } : perk,
+        )
+      : removeById(pass.ownPerks, id),
+  );

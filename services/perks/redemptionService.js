@@ -1,101 +1,107 @@
 import { findById, removeById, upsertById } from '../../utils/collections';
 import { formatDate } from '../../utils/dateFormats';
-import { assertWritable } from '../passes/subscriptionService';
-import { assertWithinTerm } from '../passes/termService';
+import { formatCount } from '../../utils/text';
+import { requireWritableLedger } from '../passes/subscriptionService';
+import { assertWithinTerm, getTierIdOnDate } from '../passes/termService';
 import { requireLedger, updateLedger } from '../records/ledgerService';
 import { RedemptionSchema } from '../records/recordSchemas';
 import { RuleError, validateRecord } from '../records/ruleError';
-import { getPerkAllowance, isPerkOffered } from './perkService';
+import { getPerkAllowance } from './allowanceService';
+import {
+  findPerk,
+  isLimited,
+  isPerkOffered,
+  listPassPerks,
+} from './perkService';
 
-/** Why the use with this `id` cannot be on `date`, or null. The use itself is not counted. */
-export const getAllowanceRefusal = (perk, ledger, { id, date }) => {
-  if (!perk || perk.usesPerPeriod === null) {
-    return null;
-  }
-  const redemptions = removeById(ledger.redemptions, id);
-  const { usesLeft, refillDate } = getPerkAllowance(
-    perk,
-    { ...ledger, redemptions },
-    date,
-  );
+const describeShortage = ({ usesLeft, refillDate }, today) => {
   if (usesLeft > 0) {
-    return null;
+    return `Only ${formatCount(usesLeft, 'use')} left.`;
   }
-  return refillDate
+  if (!refillDate) {
+    return 'No uses left, and no more arrive on this pass.';
+  }
+  return refillDate > today
     ? `No uses left. More arrive on ${formatDate(refillDate)}.`
-    : 'No uses left, and no more arrive on this pass.';
+    : 'No uses were left on that date.';
 };
 
-const assertUseLeft = (perk, ledger, redemption) => {
-  const refusal = getAllowanceRefusal(perk, ledger, redemption);
+/** Why the allowance cannot take this use, or null. A saved use with the same id is not counted. */
+export const getAllowanceRefusal = (
+  { catalog, today },
+  ledger,
+  { id, perkId, date, quantity },
+) => {
+  const perk = findPerk(catalog, ledger.pass, perkId);
+  if (!perk || !isLimited(perk)) {
+    return null;
+  }
+  const savedUse = findById(ledger.redemptions, id);
+  // A saved use stays editable whatever the catalog now says of its perk.
+  if (
+    savedUse?.perkId === perkId &&
+    savedUse.date === date &&
+    savedUse.quantity >= quantity
+  ) {
+    return null;
+  }
+  const allowance = getPerkAllowance(
+    catalog,
+    { ...ledger, redemptions: removeById(ledger.redemptions, id) },
+    perk,
+    date,
+  );
+  return allowance.usesLeft < quantity
+    ? describeShortage(allowance, today)
+    : null;
+};
+
+export const assertUsesLeft = (context, ledger, redemption) => {
+  const refusal = getAllowanceRefusal(context, ledger, redemption);
   if (refusal) {
     throw new RuleError(refusal, { field: 'perkId' });
   }
 };
 
-/** The rules for one perk use, typed or imported. Returns it normalized. */
-export const validateRedemption = (
-  catalog,
-  ledger,
-  fields,
-  savedRedemption,
-) => {
-  const redemption = validateRecord(RedemptionSchema, fields);
-  const { perkId, date } = redemption;
-  const perk = catalog.perks[perkId];
-  const isSamePerk = savedRedemption?.perkId === perkId;
-  assertWithinTerm(ledger.pass, date);
-  // A saved use stays editable whatever the catalog now says of its perk.
-  if (isSamePerk && savedRedemption.date === date) {
-    return redemption;
-  }
-  if (
-    !isSamePerk &&
-    !catalog.tiers[ledger.pass.tierId]?.perkIds.includes(perkId)
-  ) {
-    throw new RuleError('This pass doesn’t have that perk.', {
+const assertPerkHeld = (catalog, pass, { perkId, date }, savedUse) => {
+  const perk = findPerk(catalog, pass, perkId);
+  const isSamePerk = savedUse?.perkId === perkId && savedUse.passId === pass.id;
+  const isSameTier =
+    isSamePerk &&
+    getTierIdOnDate(pass, savedUse.date) === getTierIdOnDate(pass, date);
+  if (!isSameTier && !listPassPerks(catalog, pass, date).includes(perk)) {
+    throw new RuleError('This pass doesn’t have that perk on that date.', {
       field: 'perkId',
     });
   }
-  if (perk && !isPerkOffered(perk, date)) {
+  if (
+    perk &&
+    !isPerkOffered(perk, date) &&
+    !(isSamePerk && savedUse.date === date)
+  ) {
     throw new RuleError('This offer isn’t running on that date.', {
       field: 'date',
     });
   }
-  assertUseLeft(perk, ledger, redemption);
-  return redemption;
 };
 
-const putRedemption = (ledgers, redemption) =>
-  updateLedger(ledgers, redemption.passId, {
-    redemptions: upsertById(ledgers[redemption.passId].redemptions, redemption),
+/** Adds a perk use or replaces `savedRedemption`, which can be on another term. Returns the ledgers. */
+export const putRedemption = (context, fields, savedRedemption) => {
+  const ledger = requireWritableLedger(context, fields.passId);
+  const redemption = validateRecord(RedemptionSchema, fields);
+  assertWithinTerm(ledger.pass, redemption.date);
+  assertPerkHeld(context.catalog, ledger.pass, redemption, savedRedemption);
+  assertUsesLeft(context, ledger, redemption);
+  const ledgers = updateLedger(context.ledgers, redemption.passId, {
+    redemptions: upsertById(ledger.redemptions, redemption),
   });
-
-/** Adds or edits a perk use. Returns the new ledgers. */
-export const applyRedemption = (context, fields) => {
-  const ledger = requireLedger(context.ledgers, fields.passId);
-  assertWritable(context, ledger.pass);
-  const savedRedemption = findById(ledger.redemptions, fields.id);
-  return putRedemption(
-    context.ledgers,
-    validateRedemption(context.catalog, ledger, fields, savedRedemption),
-  );
-};
-
-/** Undoes a delete, also where the pass's tier has since lost the perk. */
-export const reinstateRedemption = (context, deletedRedemption) => {
-  const ledger = requireLedger(context.ledgers, deletedRedemption.passId);
-  assertWritable(context, ledger.pass);
-  assertWithinTerm(ledger.pass, deletedRedemption.date);
-  assertUseLeft(
-    context.catalog.perks[deletedRedemption.perkId],
-    ledger,
-    deletedRedemption,
-  );
-  return putRedemption(context.ledgers, deletedRedemption);
-};
-
-export const removeRedemption = ({ ledgers }, { passId, id }) =>
-  updateLedger(ledgers, passId, {
-    redemptions: removeById(requireLedger(ledgers, passId).redemptions, id),
+  if (!savedRedemption || savedRedemption.passId === redemption.passId) {
+    return ledgers;
+  }
+  return updateLedger(ledgers, savedRedemption.passId, {
+    redemptions: removeById(
+      requireLedger(ledgers, savedRedemption.passId).redemptions,
+      redemption.id,
+    ),
   });
+};

@@ -1,105 +1,198 @@
-// The rules between records. Each fault is a clause in the user's words.
-import { indexById } from '../../utils/collections';
-import { getPassName, getStampKey, isWithinTerm } from './ledgerService';
+// Checks records that come from storage or a file. One that fails is set aside, and costs no other.
+import * as v from 'valibot';
+import { isValidDate } from '../../functions/contract/calendarDates';
+import { findById, indexById, memoizeByKey } from '../../utils/collections';
+import { makeNameDistinct } from '../../utils/text';
+import { getOtherSaving, listOnDate } from './activityService';
+import {
+  getPassName,
+  getStampKey,
+  indexLedgers,
+  listPasses,
+  updatePass,
+} from './ledgerService';
+import {
+  HolderSchema,
+  NightSchema,
+  OwnHouseSchema,
+  PassSchema,
+  PlannedVisitSchema,
+  RedemptionSchema,
+  StampSchema,
+  VisitSchema,
+} from './recordSchemas';
+import {
+  findRenewalFault,
+  hasOrderedDates,
+  isWithinTerm,
+} from './termRuleService';
 
-const hasDuplicates = values => new Set(values).size < values.length;
+const hasRecordLists = ledger =>
+  ['visits', 'redemptions', 'nights', 'stamps'].every(listName =>
+    Array.isArray(ledger[listName]),
+  );
 
-const findPassFault = (pass, passesById) => {
-  const previousTerm = passesById[pass.renewedFromId];
-  if (pass.expiryDate < pass.purchaseDate) {
-    return 'expires before it was bought';
-  }
-  if ((pass.kind === 'event') !== Boolean(pass.eventId)) {
-    return 'is neither an annual pass nor an event pass';
-  }
-  if (
-    (pass.renewedFromId && !previousTerm) ||
-    pass.companionPassIds.some(id => !passesById[id])
-  ) {
-    return 'points to a pass that is missing';
-  }
-  if (pass.renewedFromId && previousTerm.expiryDate >= pass.purchaseDate) {
-    return 'overlaps the term before it';
-  }
-  if (pass.renewedFromId && [pass.kind, previousTerm.kind].includes('event')) {
-    return 'renews an event pass';
-  }
-  return null;
+// The fields that a pass has in every version.
+const PassIdentitySchema = v.pick(PassSchema, [
+  'id',
+  'resortId',
+  'kind',
+  'nickname',
+  'purchaseDate',
+  'expiryDate',
+  'createdAt',
+]);
+
+/** True where `value` is a ledger of any version, whatever its lists hold. */
+export const hasLedgerShape = value =>
+  v.is(PassIdentitySchema, value?.pass) && hasRecordLists(value);
+
+export const createDamagedRecord = (kind, input, pass) => ({
+  kind,
+  passName: pass ? getPassName(pass) : null,
+  date: isValidDate(input?.date) ? input.date : null,
+  json: JSON.stringify(input ?? null),
+});
+
+/** Returns a function that is true only for the first occurrence of each key. */
+const createUniquenessCheck = () => {
+  const keys = new Set();
+  return key => {
+    const isNew = !keys.has(key);
+    keys.add(key);
+    return isNew;
+  };
 };
 
-const findEntryFault = ({ pass, visits, redemptions, nights }) => {
-  const records = [...visits, ...redemptions, ...nights];
-  if (records.some(record => record.passId !== pass.id)) {
-    return 'holds an entry of another pass';
-  }
-  if (records.some(record => !isWithinTerm(pass, record.date))) {
-    return 'has an entry outside its dates';
-  }
-  if (
-    visits.some(
-      visit =>
-        visit.parkingCents > (visit.parkingUsed ? visit.extraSavingCents : 0),
-    )
-  ) {
-    return 'has a visit whose parking doesn’t add up';
-  }
-  return null;
+const SCHEMAS_BY_KIND = {
+  pass: PassSchema,
+  visit: VisitSchema,
+  redemption: RedemptionSchema,
+  night: NightSchema,
+  stamp: StampSchema,
+  holder: HolderSchema,
+  ownHouse: OwnHouseSchema,
+  plannedVisit: PlannedVisitSchema,
 };
 
-const findNightFault = ({ visits, nights, stamps }) => {
-  const visitsById = indexById(visits);
+/** Returns `keepValid(kind, inputs, options)`, which adds each invalid input to `damagedRecords`. */
+const createRecordFilter = damagedRecords => {
+  const getIdCheck = memoizeByKey(createUniquenessCheck);
+  return (kind, inputs, { pass, isConsistent = () => true } = {}) => {
+    const isNewId = getIdCheck(kind === 'redemption' ? 'visit' : kind);
+    const records = [];
+    [].concat(inputs ?? []).forEach(input => {
+      const { success, output } = v.safeParse(SCHEMAS_BY_KIND[kind], input);
+      if (success && isConsistent(output) && isNewId(output.id)) {
+        records.push(output);
+      } else {
+        damagedRecords.push(createDamagedRecord(kind, input, pass));
+      }
+    });
+    return records;
+  };
+};
+
+const checkLedger = (ledger, keepValid) => {
+  const [pass] = keepValid('pass', [ledger.pass], {
+    isConsistent: candidate =>
+      hasOrderedDates(candidate) &&
+      (candidate.kind === 'event') === Boolean(candidate.eventId),
+  });
+  if (!pass) {
+    return null;
+  }
+  const belongsToTerm = record =>
+    record.passId === pass.id && isWithinTerm(pass, record.date);
+  const visits = keepValid('visit', ledger.visits, {
+    pass,
+    isConsistent: visit => belongsToTerm(visit) && getOtherSaving(visit) >= 0,
+  });
+  const redemptions = keepValid('redemption', ledger.redemptions, {
+    pass,
+    isConsistent: belongsToTerm,
+  });
+  const isNewKey = createUniquenessCheck();
+  const nights = keepValid('night', ledger.nights, {
+    pass,
+    isConsistent: night =>
+      belongsToTerm(night) &&
+      findById(listOnDate(visits, night.date), night.visitId) &&
+      isNewKey(night.date),
+  });
   const nightsById = indexById(nights);
-  if (nights.some(night => visitsById[night.visitId]?.date !== night.date)) {
-    return 'has a night without its visit';
-  }
-  if (hasDuplicates(nights.map(night => night.date))) {
-    return 'has two nights on one date';
-  }
-  if (stamps.some(stamp => !nightsById[stamp.nightId])) {
-    return 'has a house stamp without its night';
-  }
-  if (hasDuplicates(stamps.map(getStampKey))) {
-    return 'has a house stamped twice in one night';
-  }
-  return null;
+  const stamps = keepValid('stamp', ledger.stamps, {
+    pass,
+    isConsistent: stamp =>
+      nightsById[stamp.nightId] && isNewKey(getStampKey(stamp)),
+  });
+  return { pass, visits, redemptions, nights, stamps };
 };
 
-/** Returns the first broken rule, or null. */
-export const findIntegrityFault = ledgerList => {
-  const passes = ledgerList.map(ledger => ledger.pass);
-  const passesById = indexById(passes);
-  const recordIds = ledgerList
-    .flatMap(ledger => Object.values(ledger).flat())
-    .map(record => record.id);
-  if (hasDuplicates(recordIds)) {
-    return 'a record appears twice';
-  }
-  if (hasDuplicates(passes.map(pass => pass.renewedFromId).filter(Boolean))) {
-    return 'a pass is renewed twice';
-  }
-  for (const ledger of ledgerList) {
-    const fault =
-      findPassFault(ledger.pass, passesById) ??
-      findEntryFault(ledger) ??
-      findNightFault(ledger);
-    if (fault) {
-      return `“${getPassName(ledger.pass)}” ${fault}`;
-    }
-  }
-  return null;
+/** A term whose link to the term before it is invalid becomes a pass of its own. */
+const unlinkInvalidRenewals = ledgers => {
+  const isFirstRenewal = createUniquenessCheck();
+  const hasValidLink = pass => {
+    const previousTerm = ledgers[pass.renewedFromId]?.pass;
+    return (
+      previousTerm &&
+      !findRenewalFault(previousTerm, pass) &&
+      isFirstRenewal(previousTerm.id)
+    );
+  };
+  return listPasses(ledgers)
+    .filter(pass => pass.renewedFromId && !hasValidLink(pass))
+    .reduce(
+      (current, pass) => updatePass(current, pass.id, { renewedFromId: null }),
+      ledgers,
+    );
 };
 
-/** Clears links to passes that are not in `ledgerList`. */
-export const removeDanglingLinks = ledgerList => {
-  const passIds = new Set(ledgerList.map(({ pass }) => pass.id));
-  return ledgerList.map(({ pass, ...records }) => ({
-    pass: {
-      ...pass,
-      renewedFromId: passIds.has(pass.renewedFromId)
-        ? pass.renewedFromId
-        : null,
-      companionPassIds: pass.companionPassIds.filter(id => passIds.has(id)),
-    },
-    ...records,
-  }));
-};
+const addMissingHolders = (holders, ledgers) =>
+  listPasses(ledgers).reduce(
+    (current, { holderId, nickname }) =>
+      findById(current, holderId)
+        ? current
+        : [
+            ...current,
+            {
+              id: holderId,
+              name: makeNameDistinct(
+                nickname || 'Someone',
+                current.map(({ name }) => name),
+              ),
+            },
+          ],
+    holders,
+  );
+
+/**
+ * A generator that yields between ledgers. `snapshot` is of the current version. Returns
+ * the valid { ledgers, holders, ownHouses, plannedVisits }, and the rest as `damagedRecords`.
+ */
+export function* separateDamagedRecords(snapshot) {
+  const damagedRecords = [];
+  const keepValid = createRecordFilter(damagedRecords);
+  const ledgerList = [];
+  for (const ledger of snapshot.ledgers) {
+    ledgerList.push(checkLedger(ledger, keepValid));
+    yield;
+  }
+  const ledgers = unlinkInvalidRenewals(
+    indexLedgers(ledgerList.filter(Boolean)),
+  );
+  const holders = addMissingHolders(
+    keepValid('holder', snapshot.holders),
+    ledgers,
+  );
+  return {
+    ledgers,
+    holders,
+    ownHouses: keepValid('ownHouse', snapshot.ownHouses),
+    plannedVisits: keepValid('plannedVisit', snapshot.plannedVisits, {
+      isConsistent: ({ holderIds }) =>
+        holderIds.every(id => findById(holders, id)),
+    }),
+    damagedRecords,
+  };
+}

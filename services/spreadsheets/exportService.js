@@ -1,10 +1,8 @@
-import { getParkName, getPerkTitle } from '../catalog/catalogService';
+import { getParkName } from '../catalog/catalogService';
+import { getPerkTitle } from '../perks/perkService';
+import { getActivitySaving, isRedemption } from '../records/activityService';
 import { getPassName } from '../records/ledgerService';
-import {
-  getEntrySaving,
-  isRedemption,
-  listEntriesByDate,
-} from '../visits/historyService';
+import { listActivitiesByDate } from '../visits/historyService';
 
 // Excel needs the mark to read the file as UTF-8.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -42,8 +40,8 @@ const getVisitCells = (catalog, visit) => ({
   Note: visit.note,
 });
 
-const getRedemptionCells = (catalog, redemption) => ({
-  Perk: getPerkTitle(catalog, redemption.perkId),
+const getRedemptionCells = (catalog, pass, redemption) => ({
+  Perk: getPerkTitle(catalog, pass, redemption.perkId),
   Saving: formatDollars(redemption.savingCents),
 });
 
@@ -61,10 +59,10 @@ const serializeEntry = ({ ledgers, catalog }, entry) => {
     Date: entry.date,
     Pass: getPassName(pass),
     Tier: pass.tierName,
-    Total: formatDollars(getEntrySaving(entry)),
+    Total: formatDollars(getActivitySaving(entry)),
   };
   const entryCells = isRedemption(entry)
-    ? getRedemptionCells(catalog, entry)
+    ? getRedemptionCells(catalog, pass, entry)
     : getVisitCells(catalog, entry);
   return COLUMNS.map(column =>
     serializeCell(commonCells[column] ?? entryCells[column]),
@@ -73,7 +71,7 @@ const serializeEntry = ({ ledgers, catalog }, entry) => {
 
 export const serializeHistory = context => {
   // Joined a day at a time, so that the garbage collector can free each line early.
-  const dayTexts = listEntriesByDate(Object.values(context.ledgers)).map(
+  const dayTexts = listActivitiesByDate(Object.values(context.ledgers)).map(
     entries =>
       entries.map(entry => serializeEntry(context, entry)).join(LINE_BREAK),
   );

@@ -2,19 +2,13 @@ import { normalizeName } from '../../functions/contract/csvTable';
 import { readDateColumn } from '../../functions/contract/dateParser';
 import { listUnique, memoizeByKey } from '../../utils/collections';
 import { formatList } from '../../utils/text';
-import { coversPark, getPerkTitle } from '../catalog/catalogService';
+import { coversPark } from '../catalog/catalogService';
 import { getLockReason } from '../passes/subscriptionService';
-import { validateRedemption } from '../perks/redemptionService';
-import { listEntryKeys } from '../records/ledgerService';
+import { getPerkTitle } from '../perks/perkService';
+import { assertUsesLeft } from '../perks/redemptionService';
+import { isRedemption } from '../records/activityService';
 import { RuleError } from '../records/ruleError';
-import { isRedemption } from '../visits/historyService';
-import {
-  getDefaultEntrySaving,
-  getTierParkingSaving,
-  hasParkingSaving,
-  isParkingPerk,
-} from '../visits/savingService';
-import { validateVisit } from '../visits/visitService';
+import { createVisit, validateVisit } from '../visits/visitService';
 import { createParkMatcher, createPassMatcher } from './nameMatchingService';
 import {
   quoteCell,
@@ -23,7 +17,8 @@ import {
   readParkingCells,
 } from './spreadsheetService';
 
-const getKey = (...parts) => parts.join(' ');
+const listEntryKeys = ({ passId, date, parkIds, perkId }) =>
+  (parkIds ?? [perkId]).map(id => `${passId} ${date} ${id}`);
 
 /** Adds a sheet's rows, one at a time, to a copy of the ledgers. */
 export class SpreadsheetImport {
@@ -32,10 +27,9 @@ export class SpreadsheetImport {
   ledgers = {};
 
   savedEntryKeys = new Set();
-  parkIdsByPassDay = new Map();
-  parkingResortDays = new Set();
 
   constructor(context, { rows, columnIndexes, preferredPassId }) {
+    this.context = context;
     this.catalog = context.catalog;
     this.columnIndexes = columnIndexes;
     this.datesByText = readDateColumn(
@@ -55,31 +49,8 @@ export class SpreadsheetImport {
       redemptions: [...redemptions],
     };
     [...visits, ...redemptions].forEach(entry => {
-      this.indexEntry(entry);
       listEntryKeys(entry).forEach(key => this.savedEntryKeys.add(key));
     });
-  }
-
-  indexEntry(entry) {
-    const { pass } = this.ledgers[entry.passId];
-    if (hasParkingSaving(this.catalog, entry)) {
-      this.parkingResortDays.add(getKey(pass.resortId, entry.date));
-    }
-    if (!isRedemption(entry)) {
-      const parkIds = listUnique([
-        ...this.listLoggedParkIds(pass, entry.date),
-        ...entry.parkIds,
-      ]);
-      this.parkIdsByPassDay.set(getKey(pass.id, entry.date), parkIds);
-    }
-  }
-
-  listLoggedParkIds(pass, date) {
-    return this.parkIdsByPassDay.get(getKey(pass.id, date)) ?? [];
-  }
-
-  isParkingCounted(pass, date) {
-    return this.parkingResortDays.has(getKey(pass.resortId, date));
   }
 
   assertImportable(pass, entry) {
@@ -125,32 +96,26 @@ export class SpreadsheetImport {
     this.assertImportable(pass, { date, parkIds });
 
     const parking = readParkingCells(texts);
-    // A fee may be what the user paid, so it saves no more than the tier does.
-    const tierSaving = getTierParkingSaving(catalog, pass.tierId, date);
-    const parkingCents =
-      parking.isUsed && !this.isParkingCounted(pass, date)
-        ? (parking.cents ??
-          Math.min(parking.feeCents ?? tierSaving, tierSaving))
-        : 0;
-    return validateVisit(catalog, pass, {
-      id,
-      passId: pass.id,
-      date,
-      parkIds,
-      entrySavingCents:
-        readAmountCell(texts, 'saving') ??
-        getDefaultEntrySaving(
-          catalog,
-          pass,
-          parkIds,
-          this.listLoggedParkIds(pass, date),
-        ),
-      extraSavingCents:
-        parkingCents + (readAmountCell(texts, 'otherSaving') ?? 0),
-      parkingUsed: parking.isUsed,
-      parkingCents,
-      note: texts.note,
-    });
+    const entrySavingCents = readAmountCell(texts, 'saving');
+    return validateVisit(
+      catalog,
+      pass,
+      createVisit({
+        id,
+        passId: pass.id,
+        groupId: id,
+        date,
+        parkIds,
+        ...(entrySavingCents !== null && {
+          entrySavingCents,
+          entrySource: 'typed',
+        }),
+        extraSavingCents: readAmountCell(texts, 'otherSaving') ?? 0,
+        parkingUsed: parking.isUsed,
+        typedParkingCents: parking.cents ?? null,
+        note: texts.note,
+      }),
+    );
   }
 
   readRedemption(id, texts, date) {
@@ -159,7 +124,8 @@ export class SpreadsheetImport {
     const findPerk = pass =>
       catalog.perks[
         catalog.tiers[pass.tierId]?.perkIds.find(
-          perkId => normalizeName(getPerkTitle(catalog, perkId)) === title,
+          perkId =>
+            normalizeName(getPerkTitle(catalog, pass, perkId)) === title,
         )
       ];
     const pass = this.matchPasses(texts, date).find(findPerk);
@@ -171,18 +137,20 @@ export class SpreadsheetImport {
     const perk = findPerk(pass);
     this.assertImportable(pass, { date, perkId: perk.id });
 
-    const defaultCents =
-      isParkingPerk(catalog, perk.id) && this.isParkingCounted(pass, date)
-        ? 0
-        : perk.defaultSavingCents;
-    const savingCents = readAmountCell(texts, 'saving') ?? defaultCents;
-    return validateRedemption(catalog, this.ledgers[pass.id], {
+    const typedSavingCents = readAmountCell(texts, 'saving');
+    const redemption = {
       id,
       passId: pass.id,
       perkId: perk.id,
       date,
-      savingCents,
-    });
+      quantity: 1,
+      billCents: null,
+      savingCents: typedSavingCents ?? perk.defaultSavingCents,
+      typedSavingCents,
+      note: '',
+    };
+    assertUsesLeft(this.context, this.ledgers[pass.id], redemption);
+    return redemption;
   }
 
   readEntry(id, cells) {
@@ -206,7 +174,6 @@ export class SpreadsheetImport {
         isRedemption(entry) ? 'redemptions' : 'visits'
       ].push(entry);
       this.entries.push(entry);
-      this.indexEntry(entry);
     } catch (error) {
       if (!(error instanceof RuleError)) {
         throw error;

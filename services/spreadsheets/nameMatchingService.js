@@ -2,17 +2,11 @@
 import { normalizeName } from '../../functions/contract/csvTable';
 import { listUnique, memoizeByKey } from '../../utils/collections';
 import { formatDate } from '../../utils/dateFormats';
-import {
-  compareCreationTimes,
-  listWritablePasses,
-} from '../passes/subscriptionService';
+import { listWritablePasses } from '../passes/subscriptionService';
 import { getFirstTerm } from '../passes/termService';
-import {
-  getPassName,
-  isWithinTerm,
-  listPasses,
-} from '../records/ledgerService';
+import { getPassName, listPasses } from '../records/ledgerService';
 import { RuleError } from '../records/ruleError';
+import { isWithinTerm } from '../records/termRuleService';
 import { quoteCell } from './spreadsheetService';
 
 const MIN_PARTIAL_NAME_LENGTH = 5;
@@ -71,7 +65,7 @@ const filterByName = (passes, name) => {
  */
 export const createPassMatcher = (context, preferredPassId) => {
   const { ledgers } = context;
-  const passes = listPasses(ledgers).sort(compareCreationTimes);
+  const passes = listPasses(ledgers);
   const rankedPasses = listUnique([
     ...passes.filter(
       pass => getFirstTerm(ledgers, pass).id === preferredPassId,

@@ -1,12 +1,12 @@
 // Reads the cells of a user's spreadsheet.
 import { CsvError, readCsvTable } from '../../functions/contract/csvTable';
 import { groupDigits, parseMoney } from '../../utils/money';
-import { MAX_ENTRY_COUNT } from '../records/ledgerService';
+import { MAX_LOGGED_RECORD_COUNT } from '../records/limitService';
 import { RuleError } from '../records/ruleError';
 import { unescapeFormula } from './exportService';
 
 // Leaves room for titles, totals and an empty row after each entry.
-const MAX_LINE_COUNT = 3 * MAX_ENTRY_COUNT;
+const MAX_LINE_COUNT = 3 * MAX_LOGGED_RECORD_COUNT;
 
 /** The first header of each column is also its label on screen. */
 export const SPREADSHEET_COLUMNS = {
@@ -112,9 +112,9 @@ export const readSpreadsheet = text => {
   const rows = sheet.rows.filter(
     ({ cells }) => !isTotalsRow(cells, sheet.columnIndexes),
   );
-  if (sheet.isTruncated || rows.length > MAX_ENTRY_COUNT) {
+  if (sheet.isTruncated || rows.length > MAX_LOGGED_RECORD_COUNT) {
     throw new RuleError(
-      `This file has too many rows. Gateworth holds at most ${groupDigits(MAX_ENTRY_COUNT)} entries in all.`,
+      `This file has too many rows. Gateworth holds at most ${groupDigits(MAX_LOGGED_RECORD_COUNT)} entries in all.`,
     );
   }
   if (rows.length === 0) {

@@ -1,83 +1,87 @@
-import { groupBy, sumBy } from '../../utils/collections';
-import { formatCount, formatList, joinDetails } from '../../utils/text';
-import {
-  getEventName,
-  getParkName,
-  getPerkTitle,
-} from '../catalog/catalogService';
-import { getPassName, getVisitSaving } from '../records/ledgerService';
-import { findOwningNight } from './visitService';
+import { groupBy, memoizeByKey, sumBy } from '../../utils/collections';
+import { toNameKey } from '../../utils/text';
+import { getEventName, getParkName } from '../catalog/catalogService';
+import { getPerkTitle } from '../perks/perkService';
+import { isRedemption, sumSavings } from '../records/activityService';
 
-/** An entry is a visit or a redemption. */
-export const isRedemption = entry => 'perkId' in entry;
+/**
+ * @typedef {object} HistoryItem One row of History: a group's visits, or one perk use.
+ * @property {string} key
+ * @property {string} date
+ * @property {object[]} activities
+ */
 
-export const getEntrySaving = entry =>
-  isRedemption(entry) ? entry.savingCents : getVisitSaving(entry);
-
-/** One list of entries a date, oldest first. In each, visits come before perk uses. */
-export const listEntriesByDate = ledgerList => {
-  const entries = [].concat(
+/** One list of activities a date, oldest first. In each, visits come before perk uses. */
+export const listActivitiesByDate = ledgerList => {
+  const activities = [].concat(
     ...ledgerList.map(ledger => ledger.visits),
     ...ledgerList.map(ledger => ledger.redemptions),
   );
-  const entriesByDate = groupBy(entries, entry => entry.date);
-  return [...entriesByDate.keys()].sort().map(date => entriesByDate.get(date));
+  const activitiesByDate = groupBy(activities, activity => activity.date);
+  return [...activitiesByDate.keys()]
+    .sort()
+    .map(date => activitiesByDate.get(date));
 };
 
-/** One section a month, newest first. */
-export const listHistorySections = ledgerList => {
-  const daysByMonth = groupBy(listEntriesByDate(ledgerList), ([entry]) =>
-    entry.date.slice(0, 7),
+/** @returns {HistoryItem[]} newest first. */
+export const listHistoryItems = ledgerList => {
+  const items = [];
+  listActivitiesByDate(ledgerList).forEach(dayActivities =>
+    groupBy(dayActivities, activity => activity.groupId ?? activity.id).forEach(
+      activities =>
+        items.push({
+          key: activities[0].id,
+          date: activities[0].date,
+          activities,
+        }),
+    ),
   );
-  return [...daysByMonth].reverse().map(([month, days]) => {
-    const entries = [].concat(...days).reverse();
-    return {
-      key: month,
-      totalCents: sumBy(entries, getEntrySaving),
-      data: entries,
-    };
-  });
+  return items.reverse();
 };
 
-/** What an entry's row shows. `kind` is 'visit', 'perk' or 'night'. */
-export const describeEntry = ({ ledgers, catalog }, entry) => {
-  const ledger = ledgers[entry.passId];
-  const passName = getPassName(ledger.pass);
-  const common = {
-    date: entry.date,
-    cents: getEntrySaving(entry),
-    note: entry.note,
-  };
-  if (isRedemption(entry)) {
-    return {
-      ...common,
-      kind: 'perk',
-      title: getPerkTitle(catalog, entry.perkId),
-      detail: joinDetails([passName, 'Perk']),
-    };
-  }
-  const night = findOwningNight(ledger, entry.id);
-  if (night) {
-    const houseCount = ledger.stamps.filter(
-      stamp => stamp.nightId === night.id,
-    ).length;
-    return {
-      ...common,
-      kind: 'night',
-      title: getEventName(catalog, night.eventId),
-      detail: joinDetails([
-        passName,
-        formatCount(houseCount, 'house'),
-        night.state === 'finished' && 'Finished',
-      ]),
-    };
-  }
-  return {
-    ...common,
-    kind: 'visit',
-    title:
-      formatList(entry.parkIds.map(parkId => getParkName(catalog, parkId))) ||
-      'Park visit',
-    detail: joinDetails([passName, entry.parkingUsed && 'Parking']),
+/** Returns a test for activities whose note, parks or perk has `word`. Each name is searched once. */
+const createWordMatcher = ({ catalog, ledgers }, word) => {
+  const hasWord = memoizeByKey(text => toNameKey(text).includes(word));
+  const isParkMatch = memoizeByKey(parkId =>
+    [
+      getParkName(catalog, parkId),
+      ...(catalog.parks[parkId]?.aliases ?? []),
+    ].some(hasWord),
+  );
+  return activity => {
+    if (activity.note && hasWord(activity.note)) {
+      return true;
+    }
+    const { pass } = ledgers[activity.passId];
+    if (isRedemption(activity)) {
+      return hasWord(getPerkTitle(catalog, pass, activity.perkId));
+    }
+    return (
+      activity.parkIds.some(isParkMatch) ||
+      (pass.eventId && hasWord(getEventName(catalog, pass.eventId)))
+    );
   };
 };
+
+/** The items at `parkId`, if given, that have every word of `query`. */
+export const filterHistoryItems = (context, items, { query, parkId }) => {
+  const matchers = query
+    .split(/\s+/)
+    .filter(Boolean)
+    .map(word => createWordMatcher(context, toNameKey(word)));
+  if (parkId) {
+    matchers.push(activity => activity.parkIds?.includes(parkId));
+  }
+  return matchers.reduce(
+    (matches, isMatch) => matches.filter(item => item.activities.some(isMatch)),
+    items,
+  );
+};
+
+/** One { key, totalCents, data } a month, in the order of `items`. */
+export const groupItemsByMonth = items =>
+  [...groupBy(items, item => item.date.slice(0, 7))].map(([month, data]) => ({
+    key: month,
+    totalCents: sumBy(data, item => sumSavings(item.activities)),
+    data,
+  }));

@@ -1,169 +1,210 @@
 // In a form's values, null means "not typed": the field shows its prefill.
 import { isValidDate } from '../../functions/contract/calendarDates';
-import { listUnique } from '../../utils/collections';
 import {
-  formatAmount,
-  formatMoney,
-  parseMoney,
-  parseOptionalMoney,
-} from '../../utils/money';
-import { getParkName, listTierParks } from '../catalog/catalogService';
-import { clampToTerm } from '../passes/termService';
+  findMaxBy,
+  groupBy,
+  listUnique,
+  sortBy,
+  subtractItems,
+  sumBy,
+} from '../../utils/collections';
+import { formatAmount } from '../../utils/money';
+import { listTierParks } from '../catalog/catalogService';
 import {
-  getDefaultEntrySaving,
-  getTierParkingSaving,
-  isParkingCounted,
-} from './savingService';
+  clampToTerm,
+  getTermOnDate,
+  getTierIdOnDate,
+} from '../passes/termService';
+import { isBillDiscount, listOfferedPerks } from '../perks/perkService';
+import { getOtherSaving, listVisitedParkIds } from '../records/activityService';
+import { getActivityHolderId, listGroupVisits } from './groupService';
+import {
+  listCoveredParkIds,
+  listPartyPasses,
+  listRecentVisits,
+  listUsualHolderIds,
+} from './partyService';
 
-const getLastParkIds = (catalog, { pass, visits }) => {
-  const coveredIds = listTierParks(catalog, pass.tierId).map(park => park.id);
-  const lastVisit = visits.reduce(
-    (latest, visit) => (visit.date >= latest.date ? visit : latest),
-    visits[0],
-  );
-  const lastParkId = lastVisit?.parkIds.find(parkId =>
-    coveredIds.includes(parkId),
-  );
-  return lastParkId ? [lastParkId] : coveredIds.slice(0, 1);
-};
+/**
+ * @typedef {object} VisitValues
+ * @property {string} passId The lead pass, which decides the resort.
+ * @property {string} date
+ * @property {string[]} parkIds
+ * @property {string[] | null} holderIds
+ * @property {string | null} entrySaving
+ * @property {Object<string, { parkIds?: string[], entrySaving?: string | null }>} overrides By holder id.
+ * @property {boolean} parkingUsed
+ * @property {string} otherSaving
+ * @property {Object<string, string>} bills By the `kind` of a discount.
+ * @property {string} note
+ */
 
-/** The ledger's other visits on `date`. */
-export const listSameDayVisits = ({ ledger, savedVisit }, date) =>
-  ledger.visits.filter(
-    visit => visit.date === date && visit.id !== savedVisit?.id,
-  );
+const getTypedEntryText = visit =>
+  visit.entrySource === 'typed' ? formatAmount(visit.entrySavingCents) : null;
 
-export const getEntrySavingText = (context, { date, parkIds, entrySaving }) => {
-  const loggedParkIds = listSameDayVisits(context, date).flatMap(
-    visit => visit.parkIds,
-  );
-  return (
-    entrySaving ??
-    formatAmount(
-      getDefaultEntrySaving(
-        context.catalog,
-        context.ledger.pass,
-        parkIds,
-        loggedParkIds,
-      ),
-    )
-  );
-};
+export const getSharedNote = visits =>
+  visits.find(visit => visit.note)?.note ?? '';
 
-export const createVisitValues = (
-  { catalog, today, ledger, savedVisit },
-  requestedDate,
-) => {
-  if (savedVisit) {
-    const { date, parkIds, parkingUsed, note } = savedVisit;
-    const savedText = formatAmount(savedVisit.entrySavingCents);
-    const defaultText = getEntrySavingText(
-      { catalog, ledger, savedVisit },
-      { date, parkIds },
-    );
-    const otherCents = savedVisit.extraSavingCents - savedVisit.parkingCents;
-    return {
-      date,
-      parkIds,
-      // An amount that is still the default follows a change of parks.
-      entrySaving: savedText === defaultText ? null : savedText,
-      parkingUsed,
-      otherSaving: otherCents === 0 ? '' : formatAmount(otherCents),
-      note,
-      companionPassIds: [],
-    };
-  }
+/** @returns {VisitValues} of the usual day. `request` is { passId, date?, parkIds? }. */
+export const createVisitValues = (context, request) => {
+  const { catalog, ledgers, today } = context;
+  const requestedDate = isValidDate(request.date) ? request.date : null;
+  const requestedPass = ledgers[request.passId].pass;
+  const pass = requestedDate
+    ? getTermOnDate(ledgers, requestedPass, requestedDate)
+    : requestedPass;
+  const date = clampToTerm(pass, requestedDate ?? today);
+  const [lastVisit] = listRecentVisits(context, pass);
+  const coveredIds = listTierParks(catalog, getTierIdOnDate(pass, date)).map(
+    park => park.id,
+  );
+  const guessedIds = [...(lastVisit?.parkIds ?? []), ...coveredIds]
+    .filter(id => coveredIds.includes(id))
+    .slice(0, 1);
+  const requestedIds = (request.parkIds ?? []).filter(
+    id => catalog.parks[id]?.resortId === pass.resortId,
+  );
   return {
-    date: clampToTerm(
-      ledger.pass,
-      isValidDate(requestedDate) ? requestedDate : today,
-    ),
-    parkIds: getLastParkIds(catalog, ledger),
+    passId: pass.id,
+    date,
+    parkIds: requestedIds.length > 0 ? requestedIds : guessedIds,
+    holderIds: null,
     entrySaving: null,
-    parkingUsed: false,
+    overrides: {},
+    parkingUsed:
+      Boolean(lastVisit) &&
+      listGroupVisits(ledgers, lastVisit).some(visit => visit.parkingUsed),
     otherSaving: '',
+    bills: {},
     note: '',
-    companionPassIds: null,
   };
 };
 
-export const listParkOptions = ({ catalog, ledger, savedVisit }) =>
-  listUnique([
-    ...listTierParks(catalog, ledger.pass.tierId).map(park => park.id),
-    ...(savedVisit?.parkIds ?? []),
-  ]).map(parkId => ({ value: parkId, label: getParkName(catalog, parkId) }));
-
-/** What "Parking used" is worth, and to which of `passes`: the first with the best parking perk. */
-export const getParkingOffer = (context, passes, date) => {
-  const { catalog, savedVisit } = context;
-  if (savedVisit?.parkingUsed && savedVisit.date === date) {
-    return {
-      pass: passes[0],
-      cents: savedVisit.parkingCents,
-      detail: `Adds ${formatMoney(savedVisit.parkingCents)}`,
-    };
-  }
-  if (
-    isParkingCounted(context, {
-      resortId: passes[0].resortId,
-      date,
-      excludedEntryId: savedVisit?.id,
-    })
-  ) {
-    return {
-      pass: passes[0],
-      cents: 0,
-      detail: 'Parking is already counted for this day',
-    };
-  }
-  const savings = passes.map(pass =>
-    getTierParkingSaving(catalog, pass.tierId, date),
-  );
-  const bestSaving = Math.max(...savings);
-  const cents = savedVisit?.parkingCents || bestSaving;
-  return {
-    pass: passes[savings.indexOf(bestSaving)],
-    cents,
-    detail:
-      cents === 0
-        ? 'This pass saves nothing on parking'
-        : `Adds ${formatMoney(cents)}`,
-  };
-};
-
-/** Returns a message for each invalid field, and one visit (without an id) for each of `passes`. */
-export const readVisitForm = (context, passes, values) => {
-  const { date, parkIds } = values;
-  const parking = getParkingOffer(context, passes, date);
-  const otherSaving = parseOptionalMoney(values.otherSaving);
-  const entrySavings = passes.map(pass =>
-    parseMoney(
-      getEntrySavingText(
-        { ...context, ledger: context.ledgers[pass.id] },
-        values,
-      ),
-    ),
-  );
-  const visits = passes.map((pass, index) => {
-    const isCompanion = index > 0;
-    const parkingUsed = values.parkingUsed && pass === parking.pass;
-    const parkingCents = parkingUsed ? parking.cents : 0;
-    return {
-      passId: pass.id,
-      date,
-      parkIds,
-      entrySavingCents: entrySavings[index].cents,
-      extraSavingCents: parkingCents + (isCompanion ? 0 : otherSaving.cents),
-      parkingUsed,
-      parkingCents,
-      note: isCompanion ? '' : values.note,
-    };
+/** @returns {VisitValues} that save `savedVisits` unchanged. */
+export const createSavedVisitValues = ({ catalog, ledgers }, savedVisits) => {
+  const [{ passId, date }] = savedVisits;
+  const parkIds = listVisitedParkIds(savedVisits);
+  const typedTexts = listUnique(savedVisits.map(getTypedEntryText));
+  const entrySaving = typedTexts.length === 1 ? typedTexts[0] : null;
+  const otherCents = sumBy(savedVisits, getOtherSaving);
+  const overrides = {};
+  savedVisits.forEach(visit => {
+    const { pass } = ledgers[visit.passId];
+    const skippedIds = subtractItems(
+      listCoveredParkIds(catalog, pass, { parkIds, date }),
+      visit.parkIds,
+    );
+    if (skippedIds.length > 0) {
+      overrides[pass.holderId] = { parkIds: visit.parkIds };
+    }
+    if (getTypedEntryText(visit) !== entrySaving) {
+      overrides[pass.holderId] = {
+        ...overrides[pass.holderId],
+        entrySaving: getTypedEntryText(visit),
+      };
+    }
   });
   return {
-    errors: {
-      entrySaving: entrySavings[0].error,
-      otherSaving: otherSaving.error,
-    },
-    visits,
+    passId,
+    date,
+    parkIds,
+    holderIds: savedVisits.map(visit => getActivityHolderId(ledgers, visit)),
+    entrySaving,
+    overrides,
+    parkingUsed: savedVisits.some(visit => visit.parkingUsed),
+    otherSaving: otherCents === 0 ? '' : formatAmount(otherCents),
+    bills: {},
+    note: getSharedNote(savedVisits),
   };
+};
+
+export const prefillVisitValues = (context, values) => ({
+  ...values,
+  holderIds:
+    values.holderIds ??
+    listUsualHolderIds(context, context.ledgers[values.passId].pass, values),
+});
+
+/** The changes that give the day `parkIds`. A person's own parks gain and lose the same ones. */
+export const changeDayParks = (values, parkIds) => {
+  const addedIds = subtractItems(parkIds, values.parkIds);
+  const overrides = Object.entries(values.overrides).map(
+    ([holderId, { parkIds: ownIds, ...override }]) => {
+      const nextIds = ownIds
+        ? [...ownIds.filter(id => parkIds.includes(id)), ...addedIds]
+        : [];
+      return [
+        holderId,
+        nextIds.length > 0 ? { ...override, parkIds: nextIds } : override,
+      ];
+    },
+  );
+  return { parkIds, overrides: Object.fromEntries(overrides) };
+};
+
+/**
+ * @typedef {object} Member One person's part in the day on the form.
+ * @property {object} pass
+ * @property {string[]} parkIds
+ * @property {string[]} availableParkIds The day's parks that their pass covers.
+ * @property {boolean} isIncluded
+ * @property {object} [savedVisit]
+ */
+
+/** @returns {Member[]} for everyone who could be on the day. */
+export const listMembers = (context, savedVisits, values) => {
+  const { catalog, ledgers } = context;
+  const leadPass = ledgers[values.passId].pass;
+  const savedMembers = savedVisits.map(savedVisit => ({
+    savedVisit,
+    pass: getTermOnDate(ledgers, ledgers[savedVisit.passId].pass, values.date),
+  }));
+  const otherMembers = listPartyPasses(context, leadPass, values)
+    .filter(
+      pass =>
+        !savedMembers.some(member => member.pass.holderId === pass.holderId),
+    )
+    .map(pass => ({ pass }));
+  const getHouseholdIndex = ({ pass }) =>
+    context.holders.findIndex(({ id }) => id === pass.holderId);
+
+  return sortBy([...savedMembers, ...otherMembers], getHouseholdIndex).map(
+    ({ pass, savedVisit }) => {
+      const coveredIds = listCoveredParkIds(catalog, pass, values);
+      const availableParkIds = values.parkIds.filter(
+        id => coveredIds.includes(id) || savedVisit?.parkIds.includes(id),
+      );
+      const ownIds =
+        values.overrides[pass.holderId]?.parkIds ?? availableParkIds;
+      return {
+        pass,
+        savedVisit,
+        availableParkIds,
+        parkIds: availableParkIds.filter(id => ownIds.includes(id)),
+        isIncluded: values.holderIds.includes(pass.holderId),
+      };
+    },
+  );
+};
+
+/** The member's typed entry saving, or null where it is the default. */
+export const getMemberEntryText = (values, { pass }) => {
+  const { entrySaving = values.entrySaving } =
+    values.overrides[pass.holderId] ?? {};
+  return entrySaving;
+};
+
+/** The best dining, shopping and own discounts among `members`, each as { pass, perk }. */
+export const listDayDiscounts = (catalog, members, date) => {
+  const discounts = members.flatMap(({ pass }) =>
+    listOfferedPerks(catalog, pass, date)
+      .filter(isBillDiscount)
+      .map(perk => ({ pass, perk })),
+  );
+  const getKind = ({ perk }) =>
+    ['dining', 'merch'].includes(perk.category) ? perk.category : perk.id;
+  return [...groupBy(discounts, getKind)].map(([kind, group]) => ({
+    kind,
+    ...findMaxBy(group, ({ perk }) => perk.percentOff),
+  }));
 };

@@ -1,20 +1,27 @@
-import { findById, removeById, upsertById } from '../../utils/collections';
+import {
+  findById,
+  groupBy,
+  indexById,
+  subtractItems,
+  upsertById,
+} from '../../utils/collections';
 import {
   coversPark,
   getParkName,
   listTierParks,
 } from '../catalog/catalogService';
-import { assertWritable } from '../passes/subscriptionService';
-import { assertWithinTerm } from '../passes/termService';
-import { requireLedger, updateLedger } from '../records/ledgerService';
+import { requireWritableLedger } from '../passes/subscriptionService';
+import { assertWithinTerm, getTierIdOnDate } from '../passes/termService';
+import {
+  findOwningNight,
+  requireLedger,
+  updateLedger,
+} from '../records/ledgerService';
 import { VisitSchema } from '../records/recordSchemas';
 import { RuleError, validateRecord } from '../records/ruleError';
 
 export const FINISHED_NIGHT_MESSAGE =
   'This night is finished. Reopen it to make changes.';
-
-export const findOwningNight = (ledger, visitId) =>
-  ledger.nights.find(night => night.visitId === visitId);
 
 export const assertNightOpen = night => {
   if (night?.state === 'finished') {
@@ -22,17 +29,27 @@ export const assertNightOpen = night => {
   }
 };
 
+/** A visit at the default amounts, which revalueChangedDays fills in. `fields` has its ids, date and parks. */
+export const createVisit = fields => ({
+  entrySavingCents: 0,
+  entrySource: 'default',
+  extraSavingCents: 0,
+  parkingUsed: false,
+  parkingCents: 0,
+  typedParkingCents: null,
+  note: '',
+  ...fields,
+});
+
 const assertParksCovered = (catalog, pass, visit, savedVisit) => {
+  const tierId = getTierIdOnDate(pass, visit.date);
   // Without the tier's record there is no park to choose, and logging must still work.
-  if (
-    visit.parkIds.length === 0 &&
-    listTierParks(catalog, pass.tierId).length > 0
-  ) {
+  if (visit.parkIds.length === 0 && listTierParks(catalog, tierId).length > 0) {
     throw new RuleError('Choose at least one park.', { field: 'parkIds' });
   }
   const uncoveredParkId = visit.parkIds.find(
     parkId =>
-      !coversPark(catalog, pass.tierId, parkId) &&
+      !coversPark(catalog, tierId, parkId) &&
       !savedVisit?.parkIds.includes(parkId),
   );
   if (uncoveredParkId) {
@@ -51,47 +68,101 @@ export const validateVisit = (catalog, pass, fields, savedVisit) => {
   return visit;
 };
 
-/** Adds or edits a visit. Returns the new ledgers. */
-export const applyVisit = (context, fields) => {
-  const ledger = requireLedger(context.ledgers, fields.passId);
-  const night = findOwningNight(ledger, fields.id);
-  assertWritable(context, ledger.pass);
-  assertNightOpen(night);
-  const visit = validateVisit(
-    context.catalog,
-    ledger.pass,
-    fields,
-    findById(ledger.visits, fields.id),
+/** Every new visit on an event pass is a night, and a night follows its visit's date. */
+const syncNights = ({ createId }, ledger, changedVisits) => {
+  const { pass, visits } = ledger;
+  return changedVisits.reduce((nights, visit) => {
+    const night = findOwningNight(ledger, visit.id);
+    const isNewNight = pass.kind === 'event' && !findById(visits, visit.id);
+    if (night?.date === visit.date || (!night && !isNewNight)) {
+      return nights;
+    }
+    if (nights.some(({ date }) => date === visit.date)) {
+      throw new RuleError('That night is already logged.', { field: 'date' });
+    }
+    const newNight = {
+      id: createId(),
+      passId: pass.id,
+      eventId: pass.eventId,
+      visitId: visit.id,
+      state: 'open',
+      finishedAt: null,
+    };
+    return upsertById(nights, { ...(night ?? newNight), date: visit.date });
+  }, ledger.nights);
+};
+
+const putPassVisits = (context, passId, drafts, savedVisitsById) => {
+  const ledger = requireWritableLedger(context, passId);
+  const visits = drafts.map(draft =>
+    validateVisit(
+      context.catalog,
+      ledger.pass,
+      draft,
+      savedVisitsById[draft.id],
+    ),
   );
-  if (night && night.date !== visit.date) {
-    throw new RuleError(
-      'A night keeps its date. Delete it and add the other night.',
-      { field: 'date' },
-    );
+  return updateLedger(context.ledgers, passId, {
+    visits: visits.reduce(upsertById, ledger.visits),
+    nights: syncNights(context, ledger, visits),
+  });
+};
+
+/**
+ * Adds `visits` or, where they have the ids of `savedVisits`, replaces those. A saved visit
+ * that has no replacement on its pass is removed. Returns the ledgers, not yet revalued.
+ */
+export const putVisits = (context, visits, savedVisits = []) => {
+  savedVisits.forEach(({ id, passId }) =>
+    assertNightOpen(
+      findOwningNight(requireWritableLedger(context, passId), id),
+    ),
+  );
+  const droppedVisits = savedVisits.filter(
+    saved => findById(visits, saved.id)?.passId !== saved.passId,
+  );
+  return [...groupBy(visits, visit => visit.passId)].reduce(
+    (ledgers, [passId, drafts]) =>
+      putPassVisits(
+        { ...context, ledgers },
+        passId,
+        drafts,
+        indexById(savedVisits),
+      ),
+    removeActivities(context, droppedVisits).ledgers,
+  );
+};
+
+const removeFromLedger = (context, ledger, activities) => {
+  const ids = new Set(activities.map(activity => activity.id));
+  const removedNights = ledger.nights.filter(night => ids.has(night.visitId));
+  // Without Pro a night cannot be reopened, and must still be deletable.
+  if (context.isPro) {
+    removedNights.forEach(assertNightOpen);
   }
-  return updateLedger(context.ledgers, visit.passId, {
-    visits: upsertById(ledger.visits, visit),
-  });
+  const keepOthers = records =>
+    records.some(({ id }) => ids.has(id))
+      ? records.filter(({ id }) => !ids.has(id))
+      : records;
+  return {
+    visits: keepOthers(ledger.visits),
+    redemptions: keepOthers(ledger.redemptions),
+    nights: subtractItems(ledger.nights, removedNights),
+    stamps: ledger.stamps.filter(
+      stamp => !findById(removedNights, stamp.nightId),
+    ),
+  };
 };
 
-/** Undoes a delete. The visit keeps parks that its pass's tier has since lost. */
-export const reinstateVisit = (context, deletedVisit) => {
-  const { pass, visits } = requireLedger(context.ledgers, deletedVisit.passId);
-  assertWritable(context, pass);
-  assertWithinTerm(pass, deletedVisit.date);
-  return updateLedger(context.ledgers, pass.id, {
-    visits: upsertById(visits, deletedVisit),
-  });
-};
-
-/** Also removes the night that owns the visit, with its stamps. */
-export const removeVisit = ({ ledgers }, { passId, id }) => {
-  const ledger = requireLedger(ledgers, passId);
-  const night = findOwningNight(ledger, id);
-  assertNightOpen(night);
-  return updateLedger(ledgers, passId, {
-    visits: removeById(ledger.visits, id),
-    nights: removeById(ledger.nights, night?.id),
-    stamps: ledger.stamps.filter(stamp => stamp.nightId !== night?.id),
-  });
-};
+/** Removes visits and perk uses. A visit takes its night and that night's stamps with it. */
+export const removeActivities = (context, activities) => ({
+  ledgers: [...groupBy(activities, activity => activity.passId)].reduce(
+    (ledgers, [passId, group]) =>
+      updateLedger(
+        ledgers,
+        passId,
+        removeFromLedger(context, requireLedger(ledgers, passId), group),
+      ),
+    context.ledgers,
+  ),
+});

@@ -1,17 +1,20 @@
 import {
-  buildCalendarMonth,
+  describeCalendarDay,
   listParkFilters,
-} from '../../../services/parks/calendarService';
-import { listEventMonths } from '../../../services/parks/eventService';
-import { buildPass } from '../../support/builders';
+} from '../../../services/parks/calendarPresenter';
+import { buildCalendarMonth } from '../../../services/parks/calendarService';
+import {
+  describeEvent,
+  listEventMonths,
+} from '../../../services/parks/eventPresenter';
+import { listEventsInRange } from '../../../services/parks/eventService';
+import { buildContext, buildLedger } from '../../support/builders';
 import { catalog } from '../../support/testCatalog';
 
+const context = buildContext([buildLedger({ tierId: 'silver' })]);
+
 const buildMonth = (monthStart, parkIds = ['castle']) =>
-  buildCalendarMonth(
-    { catalog, passes: [buildPass({ tierId: 'silver' })] },
-    parkIds,
-    monthStart,
-  );
+  buildCalendarMonth(context, { parkIds, holderIds: ['me'] }, monthStart);
 
 test('a one-night event is listed before festivals that continue', () => {
   expect(
@@ -19,28 +22,79 @@ test('a one-night event is listed before festivals that continue', () => {
   ).toEqual(['concert', 'fright', 'feast']);
 });
 
-test('a one-night event has its own mark', () => {
-  const { days } = buildMonth('2026-10-01');
-  expect(Object.keys(days).filter(date => days[date].hasShortEvent)).toEqual([
-    '2026-10-17',
-  ]);
+test.each([
+  [
+    'a one-night event, and no continuing festival',
+    '2026-10-01',
+    ['2026-10-17'],
+  ],
+  ['a festival’s opening day only', '2026-08-01', ['2026-08-27']],
+])('the month marks %s', (_name, monthStart, dates) => {
+  const { days } = buildMonth(monthStart);
+  expect(
+    Object.keys(days).filter(date => days[date].markedEvents.length > 0),
+  ).toEqual(dates);
 });
 
 test.each([
-  [['castle'], null],
-  [['future'], 'all'],
-  [['castle', 'future'], 'some'],
+  [['castle'], false, null],
+  [['future'], true, null],
+  [['castle', 'future'], false, '½'],
 ])(
-  'filtered to %j, a blockout of future is marked: %s',
-  (parkIds, expected) => {
+  'filtered to %j, a blockout of one park is full: %s, with the tag %s',
+  (parkIds, isFullyBlocked, blockoutTag) => {
     expect(
-      buildMonth('2026-08-01', parkIds).days['2026-08-01'].blockoutExtent,
-    ).toBe(expected);
+      describeCalendarDay(
+        context,
+        '2026-08-01',
+        buildMonth('2026-08-01', parkIds).days['2026-08-01'],
+      ),
+    ).toMatchObject({ isFullyBlocked, blockoutTag });
   },
 );
 
-test('a pass whose blockouts are not published is named', () => {
-  expect(buildMonth('2026-12-01').unpublishedPassNames).toEqual(['Silver']);
+test.each([
+  [['me', 'Sam'], 'Saturday, July 4, 2026. Partly blocked out: Sam'],
+  [['Sam'], 'Saturday, July 4, 2026. Fully blocked out: Sam'],
+  [['me'], 'Saturday, July 4, 2026'],
+])('filtered to %j, a day reads "%s"', (holderIds, label) => {
+  const family = buildContext([
+    buildLedger(),
+    buildLedger({ id: 'second', holderId: 'Sam', tierId: 'silver' }),
+  ]);
+  const { days } = buildCalendarMonth(
+    family,
+    { parkIds: ['castle'], holderIds },
+    '2026-07-01',
+  );
+  expect(
+    describeCalendarDay(family, '2026-07-04', days['2026-07-04']).label,
+  ).toBe(label);
+});
+
+test('a person whose blockouts are not published is listed', () => {
+  expect(buildMonth('2026-12-01').unpublishedHolders).toMatchObject([
+    { id: 'me' },
+  ]);
+});
+
+test('an event with partly known dates says so in a month that has none of them', () => {
+  const party = {
+    ...catalog.events.concert,
+    provisional: false,
+    partialDates: true,
+    dates: ['2026-08-07', '2026-10-31'],
+  };
+  const partyCatalog = { ...catalog, events: { party } };
+  const [{ event }] = listEventsInRange(
+    partyCatalog,
+    ['castle'],
+    '2026-09-01',
+    '2026-09-30',
+  );
+  expect(describeEvent(partyCatalog, event).badges).toMatchObject([
+    { label: 'Not all dates are known' },
+  ]);
 });
 
 test('with no pass the default filter holds all parks', () => {

@@ -1,64 +1,108 @@
 import { HOUR_MS } from '../../../functions/contract/calendarDates';
+import { buildParkDay } from '../../../functions/contract/parkDays';
 import { toTimestamp } from '../../../functions/contract/parkTime';
 import {
   describeParkDay,
-  getCrowdBadge,
-  hasClosedForToday,
-} from '../../../services/parks/parkDayService';
-import { buildPass, TODAY } from '../../support/builders';
+  describeParkNow,
+  groupRowsByResort,
+} from '../../../services/parks/parkDayPresenter';
+import { indexParkDays } from '../../../services/parks/parkDayService';
+import { buildContext, buildLedger, TODAY } from '../../support/builders';
 import { catalog } from '../../support/testCatalog';
 
-const describeDay = (date, passes = []) =>
-  describeParkDay(
-    { catalog, parkDays: {}, passes },
-    catalog.parks.castle,
-    date,
+const { castle, future } = catalog.parks;
+const NOON = toTimestamp(TODAY, '12:00');
+
+const createContext = (parkDays, today) =>
+  buildContext([buildLedger()], {
+    today,
+    parkDays: { index: indexParkDays(parkDays) },
+  });
+
+const describeCrowdedDay = (ageMs, exception) =>
+  describeParkNow(
+    createContext([
+      {
+        ...buildParkDay(castle, TODAY, exception),
+        crowd: 'packed',
+        outlook: 'quiet',
+        updatedAt: new Date(NOON - ageMs).toISOString(),
+      },
+    ]),
+    castle,
+    NOON,
   );
 
-test.each([
-  [2 * HOUR_MS, 'Packed'],
-  [2 * HOUR_MS + 1, 'Crowd unavailable'],
-])('a crowd word %i ms old reads "%s"', (ageMs, label) => {
-  expect(
-    getCrowdBadge(
-      { crowd: 'packed', updatedAt: new Date(0).toISOString() },
-      ageMs,
-    ).label,
-  ).toBe(label);
+test('a crowd word of two hours ago is shown without the outlook', () => {
+  expect(describeCrowdedDay(2 * HOUR_MS)).toMatchObject({
+    crowdBadge: { label: 'Packed' },
+    outlook: undefined,
+  });
+});
+
+test('an older word is unavailable, with the outlook beside it', () => {
+  expect(describeCrowdedDay(2 * HOUR_MS + 1)).toMatchObject({
+    badges: [{ label: 'Allowed' }, { label: 'Crowd unavailable' }],
+    outlook: 'quiet',
+  });
+});
+
+test('a closed park has no crowd word, outlook or "Allowed"', () => {
+  const { hours, crowdBadge, outlook, badges } = describeCrowdedDay(0, {
+    closed: true,
+  });
+  expect([hours, crowdBadge, outlook, badges]).toEqual([
+    'Closed',
+    undefined,
+    undefined,
+    [],
+  ]);
 });
 
 test('a day that the server has not sent is marked as usual hours', () => {
-  expect(describeDay(TODAY).hours).toBe('Usually 9:00 AM – 9:00 PM');
+  expect(describeParkDay(createContext([]), castle, TODAY).hours).toBe(
+    'Usually 9:00 AM – 9:00 PM',
+  );
 });
 
 test('an event’s hours show beside the day’s', () => {
-  expect(describeDay(TODAY).eventHours).toEqual([
+  expect(describeParkDay(createContext([]), castle, TODAY).details).toEqual([
     'Fright Nights: 6:30 PM – 2:00 AM',
   ]);
 });
 
 test.each([
-  ['2026-07-02', true],
-  ['2026-07-03', false],
-  ['2026-12-01', false],
-])('on %s all passes get in: %s', (date, expected) => {
+  ['00:20', /^Open until 1:00 AM/],
+  ['01:00', /^9:00 AM/],
+])('at %s a park that was open until 01:00 reads %s', (time, hours) => {
+  const context = createContext(
+    [
+      buildParkDay(castle, TODAY, { close: '01:00' }),
+      buildParkDay(castle, '2026-10-02'),
+    ],
+    '2026-10-02',
+  );
   expect(
-    describeDay(date, [
-      buildPass(),
-      buildPass({ tierId: 'silver' }),
-      buildPass({ tierId: 'ocean' }),
-    ]).admitsAllPasses,
-  ).toBe(expected);
+    describeParkNow(context, castle, toTimestamp('2026-10-02', time)).hours,
+  ).toMatch(hours);
 });
 
-test.each([
-  ['21:00', true],
-  ['01:00', false],
-])('at 23:30 a park that closes at %s has closed: %s', (close, expected) => {
+test('what is true of every park is said once', () => {
+  const context = createContext([
+    buildParkDay(future, TODAY, { close: '17:00' }),
+  ]);
   expect(
-    hasClosedForToday(
-      { closed: false, open: '09:00', close },
-      toTimestamp(TODAY, '23:30'),
+    groupRowsByResort(
+      catalog,
+      [castle, future].map(park => describeParkDay(context, park, TODAY)),
     ),
-  ).toBe(expected);
+  ).toMatchObject([
+    {
+      sharedBadges: [{ label: 'Allowed' }],
+      rows: [
+        { badges: [] },
+        { badges: [{ label: 'Closes early at 5:00 PM' }] },
+      ],
+    },
+  ]);
 });

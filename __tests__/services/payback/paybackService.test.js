@@ -1,15 +1,17 @@
 import { listDates } from '../../../functions/contract/calendarDates';
-import { buildPaybackChart } from '../../../services/payback/chartService';
-import { summarizePass } from '../../../services/payback/paybackPresenter';
+import { buildPaybackChart } from '../../../services/payback/chartPresenter';
 import {
-  computePayback,
   listSavingSources,
-} from '../../../services/payback/paybackService';
+  summarizePass,
+} from '../../../services/payback/paybackPresenter';
+import { computePayback } from '../../../services/payback/paybackService';
 import {
+  buildContext,
   buildLedger,
   buildRedemption,
   buildVisit,
   buildVisits,
+  TODAY,
 } from '../../support/builders';
 import { catalog } from '../../support/testCatalog';
 
@@ -24,7 +26,7 @@ const slowLedger = buildLedger(
 );
 
 const summarizeLedger = (ledger, today) =>
-  summarizePass({ catalog, today }, ledger.pass, computePayback(ledger));
+  summarizePass(buildContext([ledger], { today }), ledger);
 
 test('five $160 visits pay back an $800 pass on the fifth', () => {
   expect(computePayback(buildLedger({}, { visits: fiveVisits }))).toMatchObject(
@@ -89,7 +91,7 @@ test('the projection extends the average value per day', () => {
 });
 
 test('a projection after expiry says what would close the gap', () => {
-  expect(summarizeLedger(slowLedger, '2026-07-09').outlook).toBe(
+  expect(summarizeLedger(slowLedger, '2026-07-09').progressNote).toBe(
     'At this pace it pays back in May 2027, after it expires on Jan 9, 2027. 4 more visits would close the $587 gap.',
   );
 });
@@ -111,7 +113,7 @@ test('a negligible pace gives no date', () => {
 
 test('an expired pass shows its result and no projection', () => {
   expect(summarizeLedger(slowLedger, '2027-01-10')).toMatchObject({
-    outlook: 'It ended $587 short of its price.',
+    progressNote: 'It ended $587 short of its price.',
     breakEven: { value: 'Not reached' },
   });
 });
@@ -135,9 +137,19 @@ test('the sources split the recovered value by kind', () => {
       redemptions: [buildRedemption({ perkId: 'dining' })],
     },
   );
-  expect(listSavingSources(ledger, catalog)).toEqual([
+  expect(listSavingSources(catalog, ledger)).toEqual([
     { label: 'Entry', cents: 16000 },
     { label: 'Parking', cents: 3500 },
     { label: 'Dining', cents: 1200 },
   ]);
+});
+
+test('a $0 repeat of a day does not raise the visits needed', () => {
+  const visits = [
+    buildVisit({ entrySavingCents: 19400 }),
+    buildVisit({ entrySavingCents: 0 }),
+  ];
+  expect(
+    summarizeLedger(buildLedger({}, { visits }), TODAY).projection.visitsNeeded,
+  ).toBe(4);
 });

@@ -1,22 +1,36 @@
 import { listDates } from '../../../functions/contract/calendarDates';
+import {
+  describeRenewalOption,
+  describeVerdict,
+} from '../../../services/payback/renewalPresenter';
 import { compareRenewalOptions } from '../../../services/payback/renewalService';
-import { buildLedger, buildVisits } from '../../support/builders';
+import {
+  buildContext,
+  buildLedger,
+  buildVisits,
+  TODAY,
+} from '../../support/builders';
 import { catalog } from '../../support/testCatalog';
+import { TestHousehold } from '../../support/testHousehold';
 
 const JULY_DATES = listDates('2026-07-01', '2026-07-08');
 
-const compareVisits = (dates, visitFields, passFields) =>
-  compareRenewalOptions(
-    catalog,
-    buildLedger(passFields, { visits: buildVisits(dates, visitFields) }),
-  );
+const adviseOn = (context, ledger) => {
+  const comparison = compareRenewalOptions(context, ledger);
+  return { ...comparison, ...describeVerdict(context, ledger, comparison) };
+};
+
+const compareVisits = (dates, visitFields, passFields, contextFields) => {
+  const ledger = buildLedger(passFields, {
+    visits: buildVisits(dates, visitFields),
+  });
+  return adviseOn(buildContext([ledger], contextFields), ledger);
+};
 
 test('a $900 tier beats a $500 tier that blocks three $169 days, by $107', () => {
   expect(compareVisits(JULY_DATES)).toMatchObject({
-    verdict: {
-      winner: { name: 'Gold' },
-      reason: expect.stringContaining('beats Silver by $107'),
-    },
+    winner: { name: 'Gold' },
+    reason: expect.stringContaining('beats Silver by $107'),
     options: [
       { totalCents: 90000 },
       { totalCents: 100700, blockedDayCount: 3 },
@@ -26,8 +40,21 @@ test('a $900 tier beats a $500 tier that blocks three $169 days, by $107', () =>
 });
 
 test('parking is charged where the tier does not include it', () => {
-  const { options } = compareVisits(JULY_DATES, { parkingCents: 3500 });
-  expect(options.map(option => option.parkingCents)).toEqual([0, 28000, 28000]);
+  expect(
+    compareVisits(JULY_DATES, { parkingCents: 3500 }).options.map(
+      option => option.parkingCents,
+    ),
+  ).toEqual([0, 28000, 28000]);
+});
+
+test('four days with free parking at Busch Gardens cost only the pass', () => {
+  const household = new TestHousehold().addPass('Ann', 'busch-gardens-silver');
+  JULY_DATES.slice(0, 4).forEach(date =>
+    household.logDay('Ann', { date, parkingUsed: true }),
+  );
+  expect(
+    adviseOn(household.context, household.getLedger('Ann')).winner,
+  ).toMatchObject({ tierId: 'busch-gardens-silver', totalCents: 25000 });
 });
 
 test('a resident also sees resident tiers, with the days that they do not cover', () => {
@@ -42,29 +69,56 @@ test('a resident also sees resident tiers, with the days that they do not cover'
   });
 });
 
+test('there is no verdict with two visits', () => {
+  expect(compareVisits(JULY_DATES.slice(0, 2)).title).toBe('No verdict yet');
+});
+
 test.each([
-  ['two visits', JULY_DATES.slice(0, 2), /at least three visits/],
-  [
-    'blockouts not published yet',
-    listDates('2026-12-01', '2026-12-08'),
-    /aren’t known for 8 days/,
-  ],
-  [
-    'a year before the listed blockouts',
-    listDates('2025-12-01', '2025-12-08'),
-    /aren’t known for 8 days/,
-  ],
-])('there is no verdict with %s', (_name, dates, reason) => {
+  ['not published yet', '2026'],
+  ['not listed for that year', '2025'],
+])(
+  'where a cheaper tier’s blockouts are %s, the best known tier wins and the other is to be checked',
+  (_name, year) => {
+    expect(
+      compareVisits(
+        listDates(`${year}-12-01`, `${year}-12-08`),
+        {},
+        { purchaseDate: '2025-11-01' },
+      ),
+    ).toMatchObject({
+      winner: { name: 'Gold' },
+      caveat:
+        'Silver could save another $400, but its blockouts aren’t known. Check it for Dec 1–8.',
+    });
+  },
+);
+
+test('a cheaper tier says on how many shared days it would leave the person out', () => {
+  const household = new TestHousehold({ catalog, today: TODAY })
+    .addPass('Ann', 'gold')
+    .addPass('Bo', 'gold');
+  JULY_DATES.forEach(date =>
+    household.logDay('Bo', {
+      date,
+      holderIds: date === '2026-07-05' ? ['Bo'] : ['Ann', 'Bo'],
+    }),
+  );
+  const ledger = household.getLedger('Bo');
+  const silver = adviseOn(household.context, ledger).options.find(
+    ({ tierId }) => tierId === 'silver',
+  );
   expect(
-    compareVisits(dates, {}, { purchaseDate: '2025-11-01' }).verdict,
-  ).toEqual({ reason: expect.stringMatching(reason) });
+    describeRenewalOption(household.context, ledger.pass, silver).badges,
+  ).toMatchObject([{ label: 'Leaves Bo out on 2 shared days' }]);
 });
 
 test('a tier that ends on December 31 does not cover January', () => {
   const tiers = { gold: { ...catalog.tiers.gold, endsWithCalendarYear: true } };
-  const { options } = compareRenewalOptions(
-    { ...catalog, tiers },
-    buildLedger({}, { visits: buildVisits(['2026-12-31', '2027-01-01']) }),
+  const { options } = compareVisits(
+    ['2026-12-31', '2027-01-01'],
+    {},
+    {},
+    { catalog: { ...catalog, tiers } },
   );
   expect(options.find(({ name }) => name === 'Gold').uncoveredDayCount).toBe(1);
 });

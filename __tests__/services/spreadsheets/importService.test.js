@@ -1,10 +1,12 @@
 import fc from 'fast-check';
-import { findIntegrityFault } from '../../../services/records/integrityService';
+import { listActivities } from '../../../services/records/activityService';
 import { RuleError } from '../../../services/records/ruleError';
 import { serializeHistory } from '../../../services/spreadsheets/exportService';
 import { SpreadsheetImport } from '../../../services/spreadsheets/importService';
 import { readSpreadsheet } from '../../../services/spreadsheets/spreadsheetService';
-import { listEntriesByDate } from '../../../services/visits/historyService';
+import { revalueChangedDays } from '../../../services/visits/dayValueService';
+import { listActivitiesByDate } from '../../../services/visits/historyService';
+import { indexById } from '../../../utils/collections';
 import {
   emptyPassesContext,
   ledgersArbitrary,
@@ -15,6 +17,7 @@ import {
   buildVisit,
   EVENT_PASS_FIELDS,
 } from '../../support/builders';
+import { listDamagedRecords } from '../../support/testHousehold';
 
 const CLEAN_SHEET =
   'Date,Park,Saving,Parking,Note\n2026-03-04,Castle Park,150.50,yes,Fun\n2026-03-25,Future Park,,no,\n';
@@ -29,7 +32,19 @@ const importText = (
   sheet.rows.forEach((row, index) =>
     sheetImport.addRow(row, `imported-${index}`),
   );
-  return sheetImport;
+  const ledgers = revalueChangedDays(
+    context.catalog,
+    context.ledgers,
+    sheetImport.ledgers,
+  );
+  const activitiesById = indexById(
+    Object.values(ledgers).flatMap(listActivities),
+  );
+  return {
+    ledgers,
+    skippedRows: sheetImport.skippedRows,
+    entries: sheetImport.entries.map(({ id }) => activitiesById[id]),
+  };
 };
 
 test('reads a clean sheet, with the default for a missing saving', () => {
@@ -188,9 +203,9 @@ test('an exported formula stays text', () => {
 
 test('every entry survives export and import', () => {
   const listContent = ledgers =>
-    listEntriesByDate(Object.values(ledgers))
+    listActivitiesByDate(Object.values(ledgers))
       .flat()
-      .map(({ id, ...content }) => content);
+      .map(({ id, groupId, typedParkingCents, ...content }) => content);
   fc.assert(
     fc.property(ledgersArbitrary, ledgers => {
       const text = serializeHistory({ ...emptyPassesContext, ledgers });
@@ -214,9 +229,7 @@ test('a corrupted sheet gives valid records or a RuleError', () => {
           insertion +
           CLEAN_SHEET.slice(index + removedCount);
         try {
-          return (
-            findIntegrityFault(Object.values(importText(text).ledgers)) === null
-          );
+          return listDamagedRecords(importText(text)).length === 0;
         } catch (error) {
           return error instanceof RuleError;
         }

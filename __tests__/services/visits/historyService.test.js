@@ -1,40 +1,69 @@
+import { describeActivities } from '../../../services/visits/historyPresenter';
 import {
-  describeEntry,
-  listHistorySections,
+  filterHistoryItems,
+  groupItemsByMonth,
+  listHistoryItems,
 } from '../../../services/visits/historyService';
-import {
-  buildContext,
-  buildLedger,
-  buildRedemption,
-  buildVisit,
-  buildVisits,
-} from '../../support/builders';
+import { buildContext, buildLedger, buildVisit } from '../../support/builders';
+import { TestHousehold } from '../../support/testHousehold';
 
-test('entries are grouped by month, newest first, with each month’s total', () => {
-  const visits = buildVisits(['2026-09-30', '2026-10-02', '2026-09-01']);
-  expect(
-    listHistorySections([
-      buildLedger({}, { visits, redemptions: [buildRedemption()] }),
-    ]),
-  ).toMatchObject([
+const { context } = new TestHousehold()
+  .addPass('Ann', 'disney-incredi-pass')
+  .addPass('Bo', 'disney-incredi-pass')
+  .logDay('Ann', {
+    date: '2027-01-02',
+    parkIds: ['magic-kingdom'],
+    holderIds: ['Ann', 'Bo'],
+    note: 'Café at dusk',
+  })
+  .logDay('Ann', { date: '2026-12-01', parkIds: ['epcot'], holderIds: ['Ann'] })
+  .logPerkUse('Bo', { date: '2027-01-01', perkId: 'disney-dining-10' });
+
+const items = listHistoryItems(Object.values(context.ledgers));
+
+test('a group is one row with its people and total', () => {
+  expect(describeActivities(context, items[0].activities)).toMatchObject({
+    title: 'Magic Kingdom',
+    detail: 'Ann and Bo',
+    cents: 38800,
+  });
+});
+
+test('items are grouped by month, newest first, with each month’s total', () => {
+  expect(groupItemsByMonth(items)).toMatchObject([
     {
-      key: '2026-10',
-      totalCents: 17200,
-      data: [{ date: '2026-10-02' }, { date: '2026-10-01' }],
+      key: '2027-01',
+      totalCents: 39300,
+      data: [{ date: '2027-01-02' }, { date: '2027-01-01' }],
     },
-    {
-      key: '2026-09',
-      totalCents: 32000,
-      data: [{ date: '2026-09-30' }, { date: '2026-09-01' }],
-    },
+    { key: '2026-12', totalCents: 18900 },
   ]);
 });
 
-test('an entry whose park is missing from the catalog still shows its saving', () => {
+test.each([
+  [{ query: 'cafe' }, ['2027-01-02']],
+  [{ query: 'MK' }, ['2027-01-02']],
+  [{ query: 'epc' }, ['2026-12-01']],
+  [{ query: 'dining' }, ['2027-01-01']],
+  [{ query: 'dusk magic' }, ['2027-01-02']],
+  [{ query: 'dusk epcot' }, []],
+  [{ query: '', parkId: 'epcot' }, ['2026-12-01']],
+])('the filter %j finds %j', (filter, dates) => {
   expect(
-    describeEntry(
-      buildContext([buildLedger()]),
+    filterHistoryItems(context, items, filter).map(({ date }) => date),
+  ).toEqual(dates);
+});
+
+test('with one person a row has no name', () => {
+  expect(
+    describeActivities(buildContext([buildLedger()]), [buildVisit()]).detail,
+  ).toBe('');
+});
+
+test('a visit whose park is missing from the catalog still shows its saving', () => {
+  expect(
+    describeActivities(buildContext([buildLedger()]), [
       buildVisit({ parkIds: ['demolished'] }),
-    ),
+    ]),
   ).toMatchObject({ title: 'Unlisted park', cents: 16000 });
 });

@@ -1,125 +1,165 @@
 import {
   createVisitValues,
-  readVisitForm,
+  listMembers,
+  prefillVisitValues,
 } from '../../../services/visits/visitForm';
-import {
-  buildContext,
-  buildLedger,
-  buildRedemption,
-  buildVisit,
-  EVENT_PASS_FIELDS,
-} from '../../support/builders';
+import { describeParty } from '../../../services/visits/visitPresenter';
+import { TestHousehold } from '../../support/testHousehold';
 
-const readVisit = (ledgerList, changes, savedVisit) => {
-  const context = { ...buildContext(ledgerList), savedVisit };
-  return readVisitForm(context, [context.ledger.pass], {
-    ...createVisitValues(context),
+const EVERYONE = ['Ann', 'Bo', 'Cy', 'Di'];
+
+let household;
+
+const listFirstVisitValues = field =>
+  EVERYONE.map(name => household.getVisit(name)?.[field]);
+
+const openForm = changes =>
+  prefillVisitValues(household.context, {
+    ...createVisitValues(household.context, { passId: 'Ann' }),
     ...changes,
-  }).visits[0];
-};
-
-test('two parks default to the dearest gate plus the hopper', () => {
-  expect(
-    readVisit([buildLedger()], { parkIds: ['castle', 'future'] })
-      .entrySavingCents,
-  ).toBe(24900);
-});
-
-test('gates add up where the resort sells no hopper', () => {
-  expect(
-    readVisit([buildLedger({ tierId: 'ocean' })], {
-      parkIds: ['reef', 'safari'],
-    }).entrySavingCents,
-  ).toBe(19000);
-});
-
-test.each([
-  ['castle', 0],
-  ['future', 8000],
-])('%s adds %i cents to a day with castle already logged', (parkId, cents) => {
-  expect(
-    readVisit([buildLedger({}, { visits: [buildVisit()] })], {
-      parkIds: [parkId],
-    }).entrySavingCents,
-  ).toBe(cents);
-});
-
-test('a typed amount is kept whatever the parks', () => {
-  expect(
-    readVisit([buildLedger()], {
-      entrySaving: '100',
-      parkIds: ['castle', 'future'],
-    }).entrySavingCents,
-  ).toBe(10000);
-});
-
-test('the last park is preselected', () => {
-  const visits = [
-    buildVisit({ date: '2026-09-02', parkIds: ['future'] }),
-    buildVisit({ date: '2026-09-01' }),
-  ];
-  expect(readVisit([buildLedger({}, { visits })]).parkIds).toEqual(['future']);
-});
-
-test('parking adds the tier’s saving to the extras', () => {
-  expect(
-    readVisit([buildLedger()], { parkingUsed: true, otherSaving: '5' })
-      .extraSavingCents,
-  ).toBe(4000);
-});
-
-test('parking adds nothing after the parking perk that day', () => {
-  const ledger = buildLedger(
-    {},
-    { redemptions: [buildRedemption({ perkId: 'parking' })] },
-  );
-  expect(readVisit([ledger], { parkingUsed: true }).extraSavingCents).toBe(0);
-});
-
-test.each([
-  ['gold', 0],
-  ['ocean', 3500],
-])(
-  'after parking on another %s pass, parking adds %i cents',
-  (tierId, cents) => {
-    const otherLedger = buildLedger(
-      { id: 'other', tierId },
-      { visits: [buildVisit({ parkingCents: 3500 })] },
-    );
-    expect(
-      readVisit([buildLedger(), otherLedger], { parkingUsed: true })
-        .extraSavingCents,
-    ).toBe(cents);
-  },
-);
-
-test('an edit keeps saved amounts that differ from the catalog’s', () => {
-  const savedVisit = buildVisit({
-    entrySavingCents: 12300,
-    parkingCents: 3000,
   });
-  expect(
-    readVisit(
-      [buildLedger({}, { visits: [savedVisit] })],
-      { date: '2026-09-01' },
-      savedVisit,
-    ),
-  ).toMatchObject({ entrySavingCents: 12300, extraSavingCents: 3000 });
+
+beforeEach(() => {
+  household = new TestHousehold()
+    .addPass('Ann', 'disney-incredi-pass-water-parks')
+    .addPass('Bo', 'disney-incredi-pass')
+    .addPass('Cy', 'disney-incredi-pass')
+    .addPass('Di', 'disney-pixie-dust')
+    .logDay('Ann', {
+      date: '2026-12-01',
+      parkIds: ['epcot'],
+      holderIds: EVERYONE,
+      parkingUsed: true,
+      otherSaving: '5',
+      note: 'Lights',
+    });
 });
 
-test('an event pass defaults to the night’s price, not the gate’s', () => {
-  expect(readVisit([buildLedger(EVENT_PASS_FIELDS)]).entrySavingCents).toBe(
-    9000,
-  );
+test('a day for four counts four entries, and parking and the other saving once', () => {
+  expect(household.getTotal()).toBe(4 * 18900 + 3500 + 500);
 });
 
-test('adding a hop to a visit saved at the default adds the hopper', () => {
-  const savedVisit = buildVisit({ entrySavingCents: 16900 });
-  expect(
-    readVisit(
-      [buildLedger({}, { visits: [savedVisit] })],
-      { parkIds: ['castle', 'future'] },
-      savedVisit,
-    ).entrySavingCents,
-  ).toBe(24900);
+describe('the next form', () => {
+  test('starts with the last park, people and parking', () => {
+    expect(openForm()).toMatchObject({
+      parkIds: ['epcot'],
+      holderIds: EVERYONE,
+      parkingUsed: true,
+    });
+  });
+
+  test('leaves a blocked companion unticked', () => {
+    expect(openForm({ date: '2026-12-05' }).holderIds).toEqual([
+      'Ann',
+      'Bo',
+      'Cy',
+    ]);
+  });
+
+  test('ticks a companion again after a day that they were blocked on', () => {
+    household.logDay('Ann', { date: '2026-12-05' });
+    expect(openForm().holderIds).toEqual(EVERYONE);
+  });
+
+  test('drops a companion who stayed home', () => {
+    household.logDay('Ann', { date: '2026-12-02', holderIds: ['Ann', 'Bo'] });
+    expect(openForm().holderIds).toEqual(['Ann', 'Bo']);
+  });
+
+  test('says why a companion gets only some of the parks', () => {
+    const values = openForm({ parkIds: ['epcot', 'typhoon-lagoon'] });
+    expect(
+      describeParty(
+        household.context,
+        listMembers(household.context, [], values),
+        values,
+      ),
+    ).toBe(
+      'Bo, Cy and Di: Not covered at Typhoon Lagoon, so only EPCOT counts.',
+    );
+  });
+
+  test('logs such a companion for the rest', () => {
+    household.logDay('Ann', { parkIds: ['epcot', 'typhoon-lagoon'] });
+    expect(household.getVisit('Bo', 1).parkIds).toEqual(['epcot']);
+  });
+
+  test('refuses a ticked companion with none of the parks', () => {
+    expect(() =>
+      household.logDay('Ann', {
+        parkIds: ['typhoon-lagoon'],
+        holderIds: ['Ann', 'Bo'],
+      }),
+    ).toThrow(/^Untick Bo/);
+  });
+
+  test('turns a dining bill into a perk use', () => {
+    household.logDay('Ann', { bills: { dining: '40+44' } });
+    expect(household.getLedger('Ann').redemptions).toMatchObject([
+      { perkId: 'disney-dining-10', billCents: 8400, savingCents: 840 },
+    ]);
+  });
+});
+
+describe('editing the day', () => {
+  const editDay = changes =>
+    household.editDay(household.getVisit('Cy'), changes);
+
+  test('without a change keeps every record', () => {
+    const { ledgers } = household.context;
+    expect(editDay({}).context.ledgers).toEqual(ledgers);
+  });
+
+  test('changes the park for all four', () => {
+    editDay({ parkIds: ['animal-kingdom'] });
+    expect(listFirstVisitValues('entrySavingCents')).toEqual(
+      Array(4).fill(16900),
+    );
+  });
+
+  test('changes the date for all four', () => {
+    editDay({ date: '2026-12-02' });
+    expect(listFirstVisitValues('date')).toEqual(Array(4).fill('2026-12-02'));
+  });
+
+  test('can give one person their own amount, which a later edit keeps', () => {
+    editDay({ overrides: { Di: { entrySaving: '120' } } });
+    editDay({ parkIds: ['animal-kingdom'] });
+    expect(listFirstVisitValues('entrySavingCents')).toEqual([
+      16900, 16900, 16900, 12000,
+    ]);
+  });
+
+  test('can give one person their own parks, which a later edit keeps', () => {
+    editDay({
+      parkIds: ['epcot', 'magic-kingdom'],
+      overrides: { Di: { parkIds: ['epcot'] } },
+    });
+    editDay({ note: 'Late' });
+    expect(listFirstVisitValues('entrySavingCents')).toEqual([
+      27400, 27400, 27400, 18900,
+    ]);
+  });
+
+  test('keeps the parking and the other saving when the first person is taken off', () => {
+    expect(editDay({ holderIds: ['Bo', 'Cy', 'Di'] }).getTotal()).toBe(
+      3 * 18900 + 3500 + 500,
+    );
+  });
+});
+
+test('Yesterday is logged on the term that holds it', () => {
+  household
+    .addPass('Ann', 'disney-incredi-pass', {
+      id: 'next',
+      renewedFromId: 'Ann',
+      purchaseDate: '2027-06-01',
+      expiryDate: '2028-05-31',
+    })
+    .changeContext({ today: '2027-06-01' })
+    .logDay('next', { date: '2027-05-31' });
+  expect(household.listVisitValues('Ann', 'date')).toEqual([
+    '2026-12-01',
+    '2027-05-31',
+  ]);
 });

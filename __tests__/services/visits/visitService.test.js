@@ -1,5 +1,5 @@
 import { indexCatalog } from '../../../services/catalog/catalogService';
-import { applyVisit } from '../../../services/visits/visitService';
+import { putVisits } from '../../../services/visits/visitService';
 import { buildContext, buildLedger, buildVisit } from '../../support/builders';
 
 const context = buildContext([buildLedger({ tierId: 'silver' })]);
@@ -8,7 +8,9 @@ test.each([
   ['a future date', '2027-01-09'],
   ['a blockout date', '2026-07-04'],
 ])('saves %s', (_name, date) => {
-  expect(applyVisit(context, buildVisit({ date })).pass.visits).toHaveLength(1);
+  expect(putVisits(context, [buildVisit({ date })]).pass.visits).toHaveLength(
+    1,
+  );
 });
 
 test.each([
@@ -19,23 +21,23 @@ test.each([
   [{ parkIds: ['reef'] }, /doesn’t cover Reef Park/],
   [{ note: 'x'.repeat(201) }, /at most 200 characters/],
 ])('refuses %j', (fields, message) => {
-  expect(() => applyVisit(context, buildVisit(fields))).toThrow(message);
+  expect(() => putVisits(context, [buildVisit(fields)])).toThrow(message);
 });
 
 test('a visit to a park missing from the catalog can be edited', () => {
   const visit = buildVisit({ parkIds: ['demolished'] });
-  const ledgers = applyVisit(
+  const ledgers = putVisits(
     buildContext([buildLedger({}, { visits: [visit] })]),
-    { ...visit, note: 'Last day' },
+    [{ ...visit, note: 'Last day' }],
+    [visit],
   );
   expect(ledgers.pass.visits).toEqual([{ ...visit, note: 'Last day' }]);
 });
 
 test('a visit saves with no catalog', () => {
   expect(
-    applyVisit(
-      { ...context, catalog: indexCatalog({}) },
+    putVisits({ ...context, catalog: indexCatalog({}) }, [
       buildVisit({ parkIds: [] }),
-    ).pass.visits,
+    ]).pass.visits,
   ).toHaveLength(1);
 });

@@ -1,0 +1,108 @@
+import {
+  createPassFormTarget,
+  createPassValues,
+  prefillPassValues,
+  readPassForm,
+} from '../../../services/passes/passForm';
+import {
+  applyPass,
+  getMonthlyStopDate,
+} from '../../../services/passes/passService';
+import {
+  getNextPaymentDate,
+  getTermPrice,
+  listCurrentTerms,
+} from '../../../services/passes/termService';
+import { getPerkAllowance } from '../../../services/perks/allowanceService';
+import { buildNotificationSchedule } from '../../../services/reminders/scheduleService';
+import { starterCatalog } from '../../support/starterCatalog';
+import { TestHousehold } from '../../support/testHousehold';
+
+let household;
+
+beforeEach(() => {
+  household = new TestHousehold({ today: '2027-04-02', isPro: false }).addPass(
+    'Ann',
+    'seaworld-platinum',
+    { purchaseDate: '2026-01-20', expiryDate: '2027-01-19' },
+  );
+  const { context } = household;
+  const target = createPassFormTarget(context, {
+    passId: 'Ann',
+    renewal: 'monthly',
+  });
+  const values = prefillPassValues(context, target, {
+    ...createPassValues(context, target),
+    monthlyPayment: '42',
+  });
+  household.applyRule(applyPass, {
+    ...readPassForm(context, target, values).fields,
+    id: 'monthly',
+  });
+});
+
+test('at $42 from January 20, two $145 visits are $164 ahead on April 2', () => {
+  const parkIds = ['seaworld-orlando'];
+  household
+    .logDay('monthly', { parkIds, date: '2027-02-01' })
+    .logDay('monthly', { parkIds, date: '2027-03-01' });
+  expect(household.getSummary('monthly')).toMatchObject({
+    breakEven: { value: '$164 ahead' },
+    projection: { status: 'monthly' },
+  });
+});
+
+test.each([
+  ['2027-01-19', 0],
+  ['2027-01-20', 4200],
+  ['2027-02-19', 4200],
+  ['2027-02-20', 8400],
+])('by %s it has cost %i cents', (today, cents) => {
+  expect(getTermPrice(household.getLedger('monthly').pass, today)).toBe(cents);
+});
+
+test('payments from the 31st do not drift after February', () => {
+  const pass = {
+    ...household.getLedger('monthly').pass,
+    purchaseDate: '2027-01-31',
+  };
+  expect(getNextPaymentDate(pass, '2027-02-28')).toBe('2027-03-31');
+});
+
+test('it is the term on Home', () => {
+  expect(listCurrentTerms(household.context)).toMatchObject([
+    { id: 'monthly' },
+  ]);
+});
+
+test('its yearly perks refill once a year', () => {
+  expect(
+    getPerkAllowance(
+      starterCatalog,
+      household.getLedger('monthly'),
+      starterCatalog.perks['seaworld-guest-tickets-6'],
+      '2027-04-02',
+    ).refillDate,
+  ).toBe('2028-01-20');
+});
+
+test('it has no renewal reminder, also once stopped', () => {
+  household.applyRule(applyPass, { id: 'monthly', expiryDate: '2027-06-19' });
+  expect(
+    buildNotificationSchedule(household.context).pending.filter(({ id }) =>
+      id.startsWith('renewal'),
+    ),
+  ).toEqual([]);
+});
+
+test('stopping it ends the payments with the month that is paid for', () => {
+  const expiryDate = getMonthlyStopDate(
+    household.getLedger('monthly').pass,
+    '2027-04-02',
+  );
+  household.applyRule(applyPass, { id: 'monthly', expiryDate });
+  expect([
+    expiryDate,
+    getTermPrice(household.getLedger('monthly').pass, '2028-01-01'),
+  ]).toEqual(['2027-04-19', 12600]);
+});

@@ -1,0 +1,110 @@
+import {
+  buildPaidBackCard,
+  buildRecapCard,
+} from '../../../services/payback/paybackCardPresenter';
+import {
+  computeRecap,
+  listHouseholdYearTerms,
+} from '../../../services/payback/recapService';
+import {
+  buildContext,
+  buildLedger,
+  buildRedemption,
+} from '../../support/builders';
+import { TestHousehold } from '../../support/testHousehold';
+
+const createHousehold = () =>
+  new TestHousehold()
+    .addPass('Ann', 'seaworld-4-park-gold', {
+      id: 'last',
+      purchaseDate: '2025-06-01',
+      expiryDate: '2026-05-31',
+    })
+    .logDay('last', { date: '2025-07-01' })
+    .logDay('last', { date: '2026-04-01' })
+    .addPass('Ann', 'seaworld-4-park-gold', { renewedFromId: 'last' })
+    .addPass('Bo', 'seaworld-silver', {
+      purchaseDate: '2026-08-01',
+      expiryDate: '2027-07-31',
+    })
+    .logDay('Ann', {
+      date: '2026-09-06',
+      parkIds: ['seaworld-orlando'],
+      holderIds: ['Ann', 'Bo'],
+    })
+    .logDay('Ann', {
+      date: '2026-09-07',
+      parkIds: ['seaworld-orlando', 'aquatica'],
+      holderIds: ['Ann'],
+    })
+    .logDay('Ann', { date: '2026-10-01', parkIds: ['seaworld-orlando'] });
+
+const household = createHousehold();
+const { context } = household;
+const { pass } = household.getLedger('Ann');
+
+test('a term’s figures are Home’s', () => {
+  const { recoveredCents, priceCents, percent } =
+    household.getSummary('Ann').payback;
+  expect(computeRecap(context, [pass])).toMatchObject({
+    recoveredCents,
+    priceCents,
+    percent,
+  });
+});
+
+test.each([
+  [
+    'parkDayCounts',
+    [
+      { parkId: 'seaworld-orlando', dayCount: 3 },
+      { parkId: 'aquatica', dayCount: 1 },
+    ],
+  ],
+  ['bestDay', { date: '2026-09-07', cents: 25500 }],
+  ['previous', { recoveredCents: 14500, parkDayCount: 1 }],
+])('%s is %j', (figure, expected) => {
+  expect(computeRecap(context, [pass])[figure]).toMatchObject(expected);
+});
+
+test('a Sunday and the Monday after it are two weeks in a row', () => {
+  expect(computeRecap(context, [pass]).weekStreak).toBe(2);
+});
+
+test('the household’s year has the terms that run alongside, and counts a shared day once', () => {
+  const terms = listHouseholdYearTerms(context, pass);
+  expect([
+    terms.map(({ id }) => id),
+    computeRecap(context, terms).days.length,
+  ]).toEqual([['Ann', 'Bo'], 3]);
+});
+
+test('perks are claimed, or lost once their period has ended', () => {
+  const ledger = buildLedger(
+    { purchaseDate: '2026-08-01' },
+    { redemptions: [buildRedemption({ date: '2026-09-05' })] },
+  );
+  expect(computeRecap(buildContext([ledger]), [ledger.pass])).toMatchObject({
+    claimedPerks: { count: 1, cents: 1200 },
+    lostPerks: { count: 3, cents: 3600 },
+  });
+});
+
+test.each([
+  ['paid-back', buildPaidBackCard, {}],
+  ['term’s recap', buildRecapCard, {}],
+  ['household’s recap', buildRecapCard, { isHouseholdYear: true }],
+])(
+  'the %s card can leave off amounts and names',
+  (_name, buildCard, params) => {
+    expect(
+      JSON.stringify(
+        buildCard(
+          context,
+          { passId: 'Ann', ...params },
+          { hasAmounts: false, hasNames: false },
+        ),
+      ),
+    ).not.toMatch(/\$|Ann|Bo\b/);
+  },
+);

@@ -1,0 +1,112 @@
+import { buildParkDay } from '../../../functions/contract/parkDays';
+import { indexParkDays } from '../../../services/parks/parkDayService';
+import { removePass } from '../../../services/passes/passService';
+import { findPaybackPlannedVisit } from '../../../services/payback/paybackService';
+import { describePlannedVisit } from '../../../services/visits/plannedVisitPresenter';
+import {
+  applyPlannedVisit,
+  applyPlannedVisitLog,
+  buildPlannedVisits,
+} from '../../../services/visits/plannedVisitService';
+import { createId } from '../../support/builders';
+import { starterCatalog } from '../../support/starterCatalog';
+import { TestHousehold } from '../../support/testHousehold';
+
+const PLANNED_VISIT = {
+  id: 'plan',
+  date: '2027-01-12',
+  parkIds: ['epcot'],
+  holderIds: ['Ann', 'Bo'],
+  hasReservation: false,
+  note: '',
+};
+
+let household;
+
+const getWarning = fields =>
+  describePlannedVisit(household.context, { ...PLANNED_VISIT, ...fields })
+    .warning;
+
+beforeEach(() => {
+  household = new TestHousehold()
+    .addPass('Ann', 'disney-incredi-pass', { pricePaid: 30000 })
+    .addPass('Bo', 'disney-pixie-dust')
+    .applyRule(applyPlannedVisit, PLANNED_VISIT);
+});
+
+test('a planned day counts toward nothing', () => {
+  expect(household.getSummary('Ann').payback).toMatchObject({
+    recoveredCents: 0,
+    visitCount: 0,
+  });
+});
+
+test('logging it replaces it with everyone’s visits', () => {
+  household.applyRule(applyPlannedVisitLog, {
+    id: 'plan',
+    visits: buildPlannedVisits(household.context, PLANNED_VISIT, createId),
+  });
+  expect([household.getTotal(), household.context.plannedVisits]).toEqual([
+    37800,
+    [],
+  ]);
+});
+
+test('logging it twice makes no more visits', () => {
+  const logPlan = () =>
+    household.applyRule(applyPlannedVisitLog, {
+      id: 'plan',
+      visits: buildPlannedVisits(household.context, PLANNED_VISIT, createId),
+    });
+  logPlan();
+  expect(logPlan().getLedger('Ann').visits).toHaveLength(1);
+});
+
+test('logging the same day in Log Visit ends the plan', () => {
+  expect(
+    household.logDay('Ann', { date: '2027-01-12', parkIds: ['epcot'] }).context
+      .plannedVisits,
+  ).toEqual([]);
+});
+
+test('a day with nothing in the way has no warning', () => {
+  expect(getWarning()).toBe('');
+});
+
+test('a blockout names its person', () => {
+  expect(getWarning({ date: '2027-01-16' })).toBe(
+    'Bo: Blocked for your pass at EPCOT.',
+  );
+});
+
+test.each([
+  [{ closed: true }, 'EPCOT is closed that day.'],
+  [{ close: '16:00' }, 'EPCOT closes early, at 4:00 PM.'],
+])('the exception %j gives a warning', (exception, warning) => {
+  household.changeContext({
+    parkDays: {
+      index: indexParkDays([
+        buildParkDay(starterCatalog.parks.epcot, '2027-01-12', exception),
+      ]),
+    },
+  });
+  expect(getWarning()).toBe(warning);
+});
+
+test('the planned day that would pay the pass back is found', () => {
+  household.applyRule(applyPlannedVisit, {
+    ...PLANNED_VISIT,
+    id: 'later',
+    date: '2027-02-02',
+  });
+  const { pass, payback } = household.getSummary('Ann');
+  expect(findPaybackPlannedVisit(household.context, pass, payback).id).toBe(
+    'later',
+  );
+});
+
+test('a person whose last pass is deleted leaves the plan', () => {
+  expect(
+    household.applyRule(removePass, 'Bo').context.plannedVisits[0].holderIds,
+  ).toEqual(['Ann']);
+});

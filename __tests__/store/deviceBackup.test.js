@@ -1,0 +1,141 @@
+import { DEVICE_BACKUP_KEY } from '../../dev/fakes/fakeDeviceBackup';
+import { findHomePrompt } from '../../services/backup/promptPresenter';
+import {
+  recoverFromDeviceBackup,
+  restoreBackup,
+  saveBackup,
+} from '../../store/backupThunks';
+import { selectViewContext } from '../../store/contexts';
+import {
+  readDeviceBackup,
+  setDeviceBackupEnabled,
+} from '../../store/deviceBackupThunks';
+import { savePass } from '../../store/ledgerThunks';
+import { selectHasFoundDeviceBackup } from '../../store/selectors';
+import { eraseAllData } from '../../store/storageThunks';
+import { buildPassFields, buildVisits, TODAY } from '../support/builders';
+import { readBackupText } from '../support/testHousehold';
+import { launchPhone, logVisits } from '../support/testPhone';
+
+jest.useFakeTimers({ advanceTimers: true });
+
+let phone;
+
+const readCopy = () => phone.storage.values.get(DEVICE_BACKUP_KEY);
+const waitForCopy = () => jest.advanceTimersByTimeAsync(2000);
+const addVisits = count =>
+  phone.dispatch(logVisits(buildVisits(Array(count).fill(TODAY))));
+const getPromptKind = () =>
+  findHomePrompt(
+    phone.select(selectViewContext),
+    phone.getRecords(),
+    phone.select(selectHasFoundDeviceBackup),
+  )?.kind;
+
+beforeEach(async () => {
+  phone = await launchPhone();
+  await phone.dispatch(savePass(buildPassFields()));
+});
+
+test.each([
+  [2, undefined],
+  [3, 'backupQuestion'],
+])('with %i visits Home’s prompt is %s', async (count, kind) => {
+  await addVisits(count);
+  expect(getPromptKind()).toBe(kind);
+});
+
+test('no copy is made before the user answers', async () => {
+  await addVisits(3);
+  await waitForCopy();
+  expect(readCopy()).toBeUndefined();
+});
+
+test('Home offers the recap once a term has ended', async () => {
+  await addVisits(1);
+  await phone.setClock('2027-01-10', '12:00');
+  expect(getPromptKind()).toBe('recap');
+});
+
+describe('with No', () => {
+  beforeEach(() => phone.dispatch(setDeviceBackupEnabled(false)));
+
+  test.each([
+    [19, undefined],
+    [20, 'backupSuggestion'],
+  ])('after %i entries Home’s prompt is %s', async (count, kind) => {
+    await addVisits(count);
+    expect(getPromptKind()).toBe(kind);
+  });
+
+  test('a backup ends the suggestion', async () => {
+    await addVisits(20);
+    await phone.dispatch(saveBackup());
+    expect(getPromptKind()).toBeUndefined();
+  });
+});
+
+describe('with Yes', () => {
+  beforeEach(async () => {
+    await addVisits(3);
+    await phone.dispatch(setDeviceBackupEnabled(true));
+    await waitForCopy();
+  });
+
+  test('the copy follows a save, after the save has finished', async () => {
+    const countCopiedVisits = () =>
+      readBackupText(readCopy()).ledgers.pass.visits.length;
+    await addVisits(1);
+    expect(countCopiedVisits()).toBe(3);
+    await waitForCopy();
+    expect(countCopiedVisits()).toBe(4);
+  });
+
+  test.each([
+    ['Erase all data', eraseAllData()],
+    ['changing the answer', setDeviceBackupEnabled(false)],
+  ])('%s removes the copy', async (_name, thunk) => {
+    await phone.dispatch(thunk);
+    await waitForCopy();
+    expect(readCopy()).toBeUndefined();
+  });
+
+  describe('a fresh install', () => {
+    let copy;
+
+    beforeEach(async () => {
+      copy = readCopy();
+      phone = await launchPhone({
+        storedValues: { [DEVICE_BACKUP_KEY]: copy },
+      });
+    });
+
+    test('offers to restore', () => {
+      expect(getPromptKind()).toBe('foundBackup');
+    });
+
+    test('does not overwrite the copy before restoring it', async () => {
+      await phone.dispatch(savePass(buildPassFields({ id: 'new' })));
+      await waitForCopy();
+      expect(readCopy()).toBe(copy);
+    });
+
+    test('restores the visits, and keeps the answer', async () => {
+      await phone.dispatch(
+        restoreBackup(await phone.dispatch(readDeviceBackup())),
+      );
+      expect([
+        phone.getRecords().ledgers.pass.visits.length,
+        phone.getRecords().settings.deviceBackup,
+      ]).toEqual([3, 'on']);
+    });
+  });
+
+  test('unreadable data can be replaced with the copy', async () => {
+    phone.storage.values.set('records:pass:pass', '{"broken');
+    await phone.launchApp();
+    expect(phone.select(selectHasFoundDeviceBackup)).toBe(true);
+    await phone.dispatch(recoverFromDeviceBackup());
+    expect(phone.getRecords().ledgers.pass.visits).toHaveLength(3);
+  });
+});

@@ -1,0 +1,24 @@
+import AppText from '../common/AppText';
+import ButtonRow from '../common/ButtonRow';
+import Card from '../common/Card';
+import ListRow from '../common/ListRow';
+import PillButton from '../common/PillButton';
+
+/** A question or offer on Home. `buttons` are PillButton props, the main one last. */
+const PromptCard = ({ prompt: { icon, title, message }, buttons }) => (
+  <Card>
+    <ListRow icon={icon} title={title} />
+    <AppText>{message}</AppText>
+    <ButtonRow>
+      {buttons.map((button, index) => (
+        <PillButton
+          key={button.label}
+          variant={index < buttons.length - 1 ? 'secondary' : 'primary'}
+          {...button}
+        />
+      ))}
+    </ButtonRow>
+  </Card>
+);
+
+export default PromptCard;

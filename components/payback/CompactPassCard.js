@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, spacing, statusColors } from '../../theme';
+import { formatMoney } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import SmallRing from './SmallRing';
+
+/** A pass on a Home that has three or more. `onOpen(passId)` must be stable. */
+const CompactPassCard = ({
+  summary: { pass, name, payback, breakEven },
+  statusLabel,
+  onOpen,
+}) => {
+  const amounts = joinDetails([
+    `${formatMoney(payback.recoveredCents)} of ${formatMoney(payback.priceCents)}`,
+    `${formatMoney(payback.costPerVisitCents)} a visit`,
+  ]);
+  const outcome = `${breakEven.label}: ${breakEven.value}`;
+  return (
+    <Card
+      color={pass.kind === 'event' ? colors.halloweenPanel : colors.card}
+      onPress={() => onOpen(pass.id)}
+      style={[layout.row, styles.card]}
+    >
+      <SmallRing percent={payback.percent} />
+      <View style={layout.fill}>
+        <View style={styles.titleRow}>
+          <AppText variant="cardTitle" numberOfLines={1} style={layout.fill}>
+            {name}
+          </AppText>
+          {statusLabel && (
+            <AppText variant="badge" color={statusColors.warning.onDark}>
+              {statusLabel}
+            </AppText>
+          )}
+        </View>
+        <AppText>{amounts}</AppText>
+        <AppText variant="caption">{outcome}</AppText>
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  card: {
+    marginVertical: -3,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: spacing.small,
+  },
+});
+
+export default memo(CompactPassCard);

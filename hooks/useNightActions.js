@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+import { toNightRef } from '../services/nights/nightService';
+import {
+  countHouseWalk,
+  rateHouse,
+  stampHouse,
+  unstampHouse,
+} from '../store/ledgerThunks';
+import { useAction } from './useAction';
+import { useAdapters } from './useAdapters';
+
+/** Night Detail's actions on a house, for the people whose `nights` these are. They are stable, so that a stamp redraws only its row. */
+export const useNightActions = (nights, openOptions) => {
+  const runAction = useAction();
+  const { haptics } = useAdapters();
+  const nightRefsJson = JSON.stringify(nights.map(toNightRef));
+
+  return useMemo(() => {
+    const nightRefs = JSON.parse(nightRefsJson);
+    const runWithHaptic = thunk =>
+      runAction(thunk, isWritten => isWritten && haptics.playImpact());
+    return {
+      openOptions,
+      stampHouse: houseId => runWithHaptic(stampHouse({ nightRefs, houseId })),
+      rateHouse: (houseId, rating, sharedRating) =>
+        runWithHaptic(rateHouse({ nightRefs, houseId, rating, sharedRating })),
+      countWalk: (houseId, step) =>
+        runWithHaptic(countHouseWalk({ nightRefs, houseId, step })),
+      unstampHouse: houseId => runAction(unstampHouse({ nightRefs, houseId })),
+    };
+  }, [haptics, nightRefsJson, openOptions, runAction]);
+};

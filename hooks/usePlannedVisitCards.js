@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { describePlannedVisit } from '../services/visits/plannedVisitPresenter';
+import {
+  buildPlannedVisits,
+  listOpenPlannedVisits,
+} from '../services/visits/plannedVisitService';
+import { createRecordId, selectViewContext } from '../store/contexts';
+import {
+  dropPlannedVisit,
+  logPlannedVisit,
+  savePlannedVisit,
+  undoPlannedVisitLog,
+} from '../store/ledgerThunks';
+import { useToast } from '../utils/useToast';
+import { useAction } from './useAction';
+import { useAdapters } from './useAdapters';
+
+/** PlannedVisitCard's props for each planned day, earliest first. */
+export const usePlannedVisitCards = (maxCount = Infinity) => {
+  const navigation = useNavigation();
+  const runAction = useAction();
+  const showToast = useToast();
+  const { haptics } = useAdapters();
+  const context = useSelector(selectViewContext);
+
+  const offerUndo = (message, thunk) =>
+    showToast({
+      message,
+      action: { label: 'Undo', onPress: () => runAction(thunk) },
+    });
+
+  const logDay = plannedVisit => {
+    const visits = buildPlannedVisits(context, plannedVisit, createRecordId);
+    runAction(logPlannedVisit({ id: plannedVisit.id, visits }), isWritten => {
+      // A second tap finds the day already logged.
+      if (isWritten) {
+        haptics.playImpact();
+        offerUndo('Visit saved', undoPlannedVisitLog({ plannedVisit, visits }));
+      }
+    });
+  };
+
+  return listOpenPlannedVisits(context)
+    .slice(0, maxCount)
+    .map(plannedVisit => ({
+      description: describePlannedVisit(context, plannedVisit),
+      onOpen: () =>
+        navigation.navigate('PlanVisit', { plannedVisitId: plannedVisit.id }),
+      onLog: () => logDay(plannedVisit),
+      onDrop: () =>
+        runAction(dropPlannedVisit(plannedVisit.id), () =>
+          offerUndo('Plan dropped', savePlannedVisit(plannedVisit)),
+        ),
+    }));
+};

@@ -1,0 +1,142 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import CatalogNote from '../components/catalog/CatalogNote';
+import ParkField from '../components/catalog/ParkField';
+import AppText from '../components/common/AppText';
+import Card from '../components/common/Card';
+import ChipField from '../components/common/ChipField';
+import ChipGroup from '../components/common/ChipGroup';
+import Disclosure from '../components/common/Disclosure';
+import EmptyState from '../components/common/EmptyState';
+import ListBody from '../components/common/ListBody';
+import PillButton from '../components/common/PillButton';
+import ScreenFrame from '../components/common/ScreenFrame';
+import ParkDaySummary from '../components/parks/ParkDaySummary';
+import { useCatalogStatus } from '../hooks/useCatalogStatus';
+import { listParks } from '../services/catalog/catalogService';
+import {
+  describeCriteria,
+  describeFoundDay,
+  explainNoDays,
+  HORIZON_OPTIONS,
+} from '../services/parks/dayFinderPresenter';
+import {
+  createDayCriteria,
+  findBestDays,
+} from '../services/parks/dayFinderService';
+import { isHousehold } from '../services/passes/holderService';
+import { listHolderOptions } from '../services/passes/passPresenter';
+import { createParkOption } from '../services/visits/visitPresenter';
+import { selectHeldParks } from '../store/parkSelectors';
+import { selectContextWithoutVisits } from '../store/passSelectors';
+import { colors, layout, sizes } from '../theme';
+import { formatWeekdayDate } from '../utils/dateFormats';
+
+const WEEKDAY_OPTIONS = [
+  { value: true, label: 'Weekends' },
+  { value: false, label: 'Any day' },
+];
+
+const FindDayScreen = ({ navigation }) => {
+  const context = useSelector(selectContextWithoutVisits);
+  const heldParks = useSelector(selectHeldParks);
+  const catalogStatus = useCatalogStatus();
+  const [criteria, setCriteria] = useState(() => createDayCriteria(context));
+  const days = useMemo(
+    () => findBestDays(context, criteria),
+    [context, criteria],
+  );
+  const { catalog, holders } = context;
+  const parks = heldParks.length > 0 ? heldParks : listParks(catalog);
+
+  const getFieldProps = field => ({
+    value: criteria[field],
+    onChange: value => setCriteria({ ...criteria, [field]: value }),
+  });
+
+  const renderDay = ({ item: day, index }) => (
+    <Card color={index === 0 ? colors.greenPanel : colors.card}>
+      <View style={[layout.wrap, styles.titleRow]}>
+        <AppText variant="heading" role="heading" aria-level={2}>
+          {formatWeekdayDate(day.date)}
+        </AppText>
+        {holders.length > 0 && (
+          <PillButton
+            label="Plan this day"
+            variant={index === 0 ? 'primary' : 'secondary'}
+            onPress={() =>
+              navigation.navigate('PlanVisit', {
+                date: day.date,
+                parkIds: [day.park.id],
+                holderIds: criteria.holderIds,
+              })
+            }
+            style={styles.planButton}
+          />
+        )}
+      </View>
+      <ParkDaySummary row={describeFoundDay(context, criteria, day)} />
+    </Card>
+  );
+
+  return (
+    <ScreenFrame title="Find a day" onBack={navigation.goBack}>
+      <ListBody
+        data={days}
+        initialNumToRender={4}
+        keyExtractor={day => day.date}
+        renderItem={renderDay}
+        ListEmptyComponent={
+          days.length === 0 ? (
+            <EmptyState
+              icon="calendar-clear-outline"
+              title="No day works"
+              message={explainNoDays(context, criteria).join(' ')}
+            />
+          ) : null
+        }
+        ListFooterComponent={<CatalogNote status={catalogStatus} />}
+      >
+        <ChipGroup
+          label="Days"
+          options={WEEKDAY_OPTIONS}
+          {...getFieldProps('isWeekendOnly')}
+        />
+        <Disclosure
+          label={
+            isHousehold(context)
+              ? 'Who, where and how far ahead'
+              : 'Where and how far ahead'
+          }
+          detail={describeCriteria(context, criteria)}
+        >
+          {isHousehold(context) && (
+            <ChipField
+              label="Who"
+              options={listHolderOptions(holders)}
+              {...getFieldProps('holderIds')}
+            />
+          )}
+          <ParkField
+            label="Parks"
+            options={parks.map(park => createParkOption(catalog, park.id))}
+            {...getFieldProps('parkIds')}
+          />
+          <ChipField
+            label="How far ahead"
+            options={HORIZON_OPTIONS}
+            {...getFieldProps('dayCount')}
+          />
+        </Disclosure>
+      </ListBody>
+    </ScreenFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  titleRow: { justifyContent: 'space-between' },
+  planButton: { minHeight: sizes.touchTarget },
+});
+
+export default FindDayScreen;

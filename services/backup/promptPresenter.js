@@ -1,0 +1,73 @@
+// Home asks one thing at a time. This is the order.
+import { sumBy } from '../../utils/collections';
+import { formatDate } from '../../utils/dateFormats';
+import { formatCount } from '../../utils/text';
+import { formatPassTitle } from '../passes/passPresenter';
+import { listJustEndedTerms } from '../payback/recapService';
+import { formatDamagedRecords } from './restorePresenter';
+
+const VISITS_BEFORE_BACKUP_QUESTION = 3;
+const RECORDS_PER_BACKUP_SUGGESTION = 20;
+
+const listPrompts = (
+  context,
+  { settings, damagedRecords },
+  hasFoundDeviceBackup,
+) => {
+  const visitCount = sumBy(
+    Object.values(context.ledgers),
+    ({ visits }) => visits.length,
+  );
+  return [
+    hasFoundDeviceBackup && {
+      id: 'foundBackup',
+      kind: 'foundBackup',
+      icon: 'cloud-download-outline',
+      title: 'Your passes came with this phone',
+      message: 'The phone’s backup has a copy of your Gateworth records.',
+    },
+    damagedRecords.length > 0 && {
+      id: `damage:${damagedRecords.length}`,
+      kind: 'damage',
+      icon: 'warning-outline',
+      title: 'Something couldn’t be read',
+      message: describeDamage(damagedRecords),
+    },
+    settings.deviceBackup === 'unanswered' &&
+      visitCount >= VISITS_BEFORE_BACKUP_QUESTION && {
+        id: 'backupQuestion',
+        kind: 'backupQuestion',
+        icon: 'cloud-outline',
+        title: 'Keep a copy in this phone’s backup?',
+        message:
+          'With Yes, your passes and visits go into your own iCloud or Google backup and come along to a new phone. With No, they never leave this phone unless you use Back up.',
+      },
+    ...listJustEndedTerms(context).map(pass => ({
+      // A household's terms that end together share one offer.
+      id: `recap:${pass.expiryDate}`,
+      kind: 'recap',
+      icon: 'sparkles-outline',
+      title: 'Your recap is ready',
+      message: `${formatPassTitle(context, pass)} ended on ${formatDate(pass.expiryDate)}.`,
+      passId: pass.id,
+    })),
+    settings.deviceBackup === 'off' &&
+      settings.unbackedRecordCount >= RECORDS_PER_BACKUP_SUGGESTION && {
+        id: 'backupSuggestion',
+        kind: 'backupSuggestion',
+        icon: 'save-outline',
+        title: 'Time to back up?',
+        message: `Your last ${formatCount(settings.unbackedRecordCount, 'entry', 'entries')} are only on this phone.`,
+      },
+  ];
+};
+
+export const describeDamage = damagedRecords =>
+  `Damaged, and not counted: ${formatDamagedRecords(damagedRecords)}. Everything else is fine, and your backups keep what is left of it.`;
+
+/** { id, kind, icon, title, message, passId? }, or undefined where there is nothing to ask. */
+export const findHomePrompt = (context, records, hasFoundDeviceBackup) =>
+  listPrompts(context, records, hasFoundDeviceBackup).find(
+    prompt =>
+      prompt && !records.settings.dismissedPromptIds.includes(prompt.id),
+  );

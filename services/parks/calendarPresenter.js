@@ -1,0 +1,106 @@
+import { listUnique } from '../../utils/collections';
+import { formatLongDate } from '../../utils/dateFormats';
+import { formatCount } from '../../utils/text';
+import { listParks } from '../catalog/catalogService';
+import { isHousehold } from '../passes/holderService';
+import { formatHolderNames } from '../passes/passPresenter';
+import { formatOutlook } from './parkDayPresenter';
+
+/** The park filter's options, each with its `parkIds`. The first is the default. */
+export const listParkFilters = (catalog, heldParks) => {
+  const allParks = listUnique([...heldParks, ...listParks(catalog)]);
+  const createFilter = (value, label, parks) => ({
+    value,
+    label,
+    parkIds: parks.map(park => park.id),
+  });
+  return [
+    ...(heldParks.length > 0
+      ? [createFilter('group:user', 'Your parks', heldParks)]
+      : []),
+    createFilter('group:all', 'All parks', allParks),
+    ...allParks.map(park => createFilter(park.id, park.name, [park])),
+  ];
+};
+
+/** The first letter of the name, with its last where another person has the same first. */
+const getInitials = (holders, holder) => {
+  const letters = [...holder.name];
+  const isShared = holders.some(
+    other => other !== holder && other.name.startsWith(letters[0]),
+  );
+  return isShared ? letters[0] + letters.at(-1) : letters[0];
+};
+
+const getBlockoutTag = (context, { blockedHolders, isFullyBlocked }) => {
+  if (blockedHolders.length === 0 || isFullyBlocked) {
+    return null;
+  }
+  if (!isHousehold(context)) {
+    return '½';
+  }
+  const initials = blockedHolders.map(holder =>
+    getInitials(context.holders, holder),
+  );
+  return initials.join('').length > 2 ? `${initials[0]}+` : initials.join('');
+};
+
+/** What a day's cell shows. `blockoutTag` marks a partial blockout, with the initials of those blocked. */
+export const describeCalendarDay = (context, date, day) => {
+  const {
+    blockedHolders,
+    isFullyBlocked,
+    isClosed,
+    isPlanned,
+    outlook,
+    markedEvents,
+  } = day;
+  const blockedNames = formatHolderNames(
+    context,
+    blockedHolders.map(({ id }) => id),
+  );
+  const blockoutLabel = [
+    isFullyBlocked ? 'Fully blocked out' : 'Partly blocked out',
+    blockedNames,
+  ]
+    .filter(Boolean)
+    .join(': ');
+  return {
+    isToday: date === context.today,
+    isFullyBlocked,
+    isClosed,
+    isPlanned,
+    outlook,
+    blockoutTag: getBlockoutTag(context, day),
+    hasEvent: markedEvents.length > 0,
+    label: [
+      date === context.today && 'Today',
+      formatLongDate(date),
+      isPlanned && 'Planned',
+      isClosed && 'Closed',
+      outlook && formatOutlook(outlook),
+      markedEvents.length > 0 &&
+        formatCount(markedEvents.length, 'special event'),
+      blockedHolders.length > 0 && blockoutLabel,
+    ]
+      .filter(Boolean)
+      .join('. '),
+  };
+};
+
+/** The legend's { tag, label } for the month's partial blockouts. */
+export const listBlockoutTags = (context, days) => {
+  const holders = listUnique(
+    Object.values(days).flatMap(day =>
+      day.isFullyBlocked ? [] : day.blockedHolders,
+    ),
+  );
+  return holders.map(holder =>
+    isHousehold(context)
+      ? {
+          tag: getInitials(context.holders, holder),
+          label: `${holder.name} blocked`,
+        }
+      : { tag: '½', label: 'Partly blocked' },
+  );
+};

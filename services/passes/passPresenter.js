@@ -1,0 +1,125 @@
+import { listUnique, sortBy } from '../../utils/collections';
+import { formatDate, formatShortDate } from '../../utils/dateFormats';
+import { formatMoney } from '../../utils/money';
+import { formatList, joinDetails, toNameKey } from '../../utils/text';
+import {
+  getTierPrice,
+  listPurchasableTiers,
+  listResorts,
+} from '../catalog/catalogService';
+import { getPassName } from '../records/ledgerService';
+import { getHolderName, isHousehold } from './holderService';
+import { isWritable } from './subscriptionService';
+import {
+  findNextTerm,
+  isMonthly,
+  isOpenEnded,
+  isRenewalDue,
+} from './termService';
+
+/** The pass's name, after its holder's in a household. */
+export const formatPassTitle = (context, pass) => {
+  if (!isHousehold(context)) {
+    return getPassName(pass);
+  }
+  const holderName = getHolderName(context, pass.holderId);
+  const isNamedAfterHolder = toNameKey(pass.nickname) === toNameKey(holderName);
+  return joinDetails([
+    holderName,
+    isNamedAfterHolder ? pass.tierName : getPassName(pass),
+  ]);
+};
+
+/** The names in the household's order, or '' with one person. */
+export const formatHolderNames = (context, holderIds) =>
+  isHousehold(context)
+    ? formatList(
+        context.holders
+          .filter(({ id }) => holderIds.includes(id))
+          .map(({ name }) => name),
+      )
+    : '';
+
+export const listHolderOptions = holders =>
+  holders.map(({ id, name }) => ({ value: id, label: name }));
+
+export const describeTermStatus = (ledgers, pass, today) => {
+  if (today < pass.purchaseDate) {
+    return `Starts ${formatDate(pass.purchaseDate)}`;
+  }
+  if (isOpenEnded(pass)) {
+    return `${formatMoney(pass.monthlyCents)} a month`;
+  }
+  if (today > pass.expiryDate) {
+    return `${isMonthly(pass) ? 'Ended' : 'Expired'} ${formatDate(pass.expiryDate)}`;
+  }
+  const nextTerm = findNextTerm(ledgers, pass.id);
+  return nextTerm
+    ? `${isMonthly(nextTerm) ? 'Monthly' : 'Renewed'} from ${formatDate(nextTerm.purchaseDate)}`
+    : `Expires ${formatDate(pass.expiryDate)}`;
+};
+
+/** Keeps a saved tier among the `options` after the catalog has dropped it. */
+export const includeTierOption = (options, { tierId, tierName }) =>
+  options.some(({ value }) => value === tierId)
+    ? options
+    : [{ value: tierId, label: tierName }, ...options];
+
+export const listResortOptions = ({ catalog }, { resortId }) =>
+  listUnique([...listResorts(catalog).map(({ id }) => id), resortId])
+    .filter(Boolean)
+    .map(id => ({
+      value: id,
+      label: catalog.resorts[id]?.name ?? 'Unlisted resort',
+    }));
+
+/** Annual tiers, then event tiers: featured ones, coming seasons, past seasons. */
+export const listTierOptions = (
+  { catalog, today, isPro },
+  { savedPass, previousTerm },
+  values,
+) => {
+  const getSeasonEnd = tier => catalog.events[tier.eventId]?.dates.at(-1) ?? '';
+  const getGroupIndex = tier =>
+    [!tier.eventId, tier.featured, getSeasonEnd(tier) >= today, true].indexOf(
+      true,
+    );
+  const getPrice = tier => getTierPrice(tier, values.isResident);
+  const tiers = listPurchasableTiers(catalog, values).filter(
+    tier => !previousTerm || !tier.eventId,
+  );
+  const options = sortBy(
+    tiers,
+    getGroupIndex,
+    getSeasonEnd,
+    getPrice,
+    tier => tier.name,
+  ).map(tier => ({
+    value: tier.id,
+    label: joinDetails([
+      tier.name,
+      formatMoney(getPrice(tier)),
+      tier.eventId && !isPro && 'Pro',
+    ]),
+  }));
+  return savedPass?.resortId === values.resortId
+    ? includeTierOption(options, savedPass)
+    : options;
+};
+
+/** A word for a compact card where the pass needs attention, or null. */
+export const describePassAttention = (context, pass) => {
+  const { ledgers, today } = context;
+  if (pass.expiryDate < today) {
+    return 'Expired';
+  }
+  if (!isWritable(context, pass.id)) {
+    return 'Read-only';
+  }
+  if (pass.purchaseDate > today) {
+    return `From ${formatShortDate(pass.purchaseDate)}`;
+  }
+  return isRenewalDue(ledgers, pass, today)
+    ? `Ends ${formatShortDate(pass.expiryDate)}`
+    : null;
+};

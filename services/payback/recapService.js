@@ -1,0 +1,162 @@
+import {
+  addDays,
+  countDaysBetween,
+  getEarlierDate,
+  getLaterDate,
+  getWeekday,
+  MAX_DATE,
+  MIN_DATE,
+} from '../../functions/contract/calendarDates';
+import {
+  findMaxBy,
+  groupBy,
+  listUnique,
+  sortBy,
+  sumBy,
+} from '../../utils/collections';
+import { clampToTerm, getTermPrice, isOpenEnded } from '../passes/termService';
+import { listUnusedAllowances } from '../perks/allowanceService';
+import {
+  isRedemption,
+  listActivities,
+  listVisitedParkIds,
+  sumSavings,
+} from '../records/activityService';
+import { listPasses } from '../records/ledgerService';
+import { listActivitiesByDate } from '../visits/historyService';
+import { getPaybackPercent, getRecoveredCents } from './paybackService';
+
+const RECAP_OFFER_DAYS = 30;
+
+/** `pass` and every other term that lies mostly within it, or mostly holds it. */
+export const listHouseholdYearTerms = ({ ledgers, today }, pass) => {
+  const getEndDate = term =>
+    isOpenEnded(term) ? clampToTerm(term, today) : term.expiryDate;
+  const countDays = (startDate, endDate) =>
+    countDaysBetween(startDate, endDate) + 1;
+  const getLength = term => countDays(term.purchaseDate, getEndDate(term));
+  return listPasses(ledgers).filter(term => {
+    const sharedDayCount = countDays(
+      getLaterDate(term.purchaseDate, pass.purchaseDate),
+      getEarlierDate(getEndDate(term), getEndDate(pass)),
+    );
+    return 2 * sharedDayCount > Math.min(getLength(term), getLength(pass));
+  });
+};
+
+/** The most consecutive weeks, Monday to Sunday, that each have one of `dates`. */
+const getLongestWeekStreak = dates => {
+  const mondays = new Set(
+    dates.map(date => addDays(date, -((getWeekday(date) + 6) % 7))),
+  );
+  const streaksByMonday = new Map();
+  [...mondays]
+    .sort()
+    .forEach(monday =>
+      streaksByMonday.set(
+        monday,
+        (streaksByMonday.get(addDays(monday, -7)) ?? 0) + 1,
+      ),
+    );
+  return Math.max(0, ...streaksByMonday.values());
+};
+
+/** What the terms before these had recovered after as many days, or null unless each annual term has one. */
+const summarizePreviousTerms = ({ ledgers, today }, terms) => {
+  const renewals = terms.filter(term => term.renewedFromId);
+  if (renewals.length === 0) {
+    return null;
+  }
+  const activities = renewals.flatMap(term => {
+    const previous = ledgers[term.renewedFromId];
+    const lastDate =
+      today > term.expiryDate
+        ? MAX_DATE
+        : addDays(
+            previous.pass.purchaseDate,
+            countDaysBetween(term.purchaseDate, today),
+          );
+    return listActivities(previous).filter(({ date }) => date <= lastDate);
+  });
+  return {
+    recoveredCents: sumSavings(activities),
+    parkDayCount: listUnique(
+      activities
+        .filter(activity => !isRedemption(activity))
+        .map(({ date }) => date),
+    ).length,
+    comparedCents: sumBy(renewals, term => getRecoveredCents(ledgers[term.id])),
+    isPartial: renewals.length < terms.length,
+  };
+};
+
+/** The figures of one term, or of a household's `terms` together. A day that people shared counts once. */
+export const computeRecap = (context, terms) => {
+  const { catalog, ledgers, today } = context;
+  const ledgerList = terms.map(term => ledgers[term.id]);
+  const days = listActivitiesByDate(ledgerList)
+    .filter(([activity]) => !isRedemption(activity))
+    .map(activities => ({
+      date: activities[0].date,
+      cents: sumSavings(activities),
+      parkIds: listVisitedParkIds(
+        activities.filter(activity => !isRedemption(activity)),
+      ),
+    }));
+  const redemptions = ledgerList.flatMap(ledger => ledger.redemptions);
+  const lostAllowances = ledgerList.flatMap(ledger =>
+    listUnusedAllowances(catalog, ledger, {
+      startDate: MIN_DATE,
+      endDate: addDays(today, -1),
+    }),
+  );
+  const parkDayCounts = [
+    ...groupBy(
+      days.flatMap(day => day.parkIds),
+      parkId => parkId,
+    ),
+  ].map(([parkId, group]) => ({
+    parkId,
+    dayCount: group.length,
+  }));
+  const recoveredCents = sumBy(ledgerList, getRecoveredCents);
+  const priceCents = sumBy(terms, term => getTermPrice(term, today));
+  const lastDayDate = getLaterDate(today, days.at(-1)?.date ?? today);
+  return {
+    startDate: terms.map(term => term.purchaseDate).reduce(getEarlierDate),
+    endDate: terms
+      .map(term =>
+        isOpenEnded(term) ? clampToTerm(term, lastDayDate) : term.expiryDate,
+      )
+      .reduce(getLaterDate),
+    isRunning: terms.some(term => term.expiryDate >= today),
+    recoveredCents,
+    priceCents,
+    percent: getPaybackPercent(recoveredCents, priceCents),
+    days,
+    parkDayCounts: sortBy(parkDayCounts, ({ dayCount }) => -dayCount),
+    bestDay: findMaxBy(days, day => day.cents),
+    weekStreak: getLongestWeekStreak(days.map(day => day.date)),
+    claimedPerks: {
+      count: sumBy(redemptions, use => use.quantity),
+      cents: sumSavings(redemptions),
+    },
+    lostPerks: {
+      count: sumBy(lostAllowances, ({ unusedCount }) => unusedCount),
+      cents: sumBy(lostAllowances, ({ cents }) => cents),
+    },
+    previous: summarizePreviousTerms(context, terms),
+  };
+};
+
+/** The terms with visits that ended in the last month, latest first. */
+export const listJustEndedTerms = ({ ledgers, today }) =>
+  sortBy(
+    listPasses(ledgers).filter(
+      pass =>
+        pass.expiryDate < today &&
+        countDaysBetween(pass.expiryDate, today) <= RECAP_OFFER_DAYS &&
+        ledgers[pass.id].visits.length > 0,
+    ),
+    pass => -Date.parse(pass.expiryDate),
+  );

@@ -1,0 +1,75 @@
+import { isValidDate } from '../../functions/contract/calendarDates';
+import { formatTime, formatWeekdayDate } from '../../utils/dateFormats';
+import { joinDetails } from '../../utils/text';
+import { getParkNames, resolveActiveRecords } from '../catalog/catalogService';
+import { listAdmissionBadges } from '../parks/admissionPresenter';
+import {
+  isBlockedOut,
+  listPartyAdmissions,
+  mayEnter,
+} from '../parks/admissionService';
+import { resolveParkDay } from '../parks/parkDayService';
+import { isHousehold } from '../passes/holderService';
+import { formatHolderNames } from '../passes/passPresenter';
+
+/** Sentences on what is now in the way of the planned day: a closure, an early close or a pass. */
+export const listPlannedVisitWarnings = (
+  context,
+  { date, parkIds, holderIds },
+) => {
+  const { catalog, parkDays } = context;
+  if (!isValidDate(date)) {
+    return [];
+  }
+  return resolveActiveRecords(catalog.parks, parkIds).flatMap(park => {
+    const { closed, earlyClose, close } = resolveParkDay(parkDays, park, date);
+    if (closed) {
+      return [`${park.name} is closed that day.`];
+    }
+    const refusals = listPartyAdmissions(
+      context,
+      holderIds,
+      park.id,
+      date,
+    ).filter(admission => !mayEnter(admission) || isBlockedOut(admission));
+    return [
+      ...listAdmissionBadges(refusals, { isNamed: isHousehold(context) }).map(
+        ({ label }) => `${label} at ${park.name}.`,
+      ),
+      ...(earlyClose
+        ? [`${park.name} closes early, at ${formatTime(close)}.`]
+        : []),
+    ];
+  });
+};
+
+const needsReservation = (context, { date, parkIds, holderIds }) =>
+  parkIds.some(parkId =>
+    listPartyAdmissions(context, holderIds, parkId, date).some(({ note }) =>
+      /reservation/i.test(note),
+    ),
+  );
+
+export const describePlannedVisit = (context, plannedVisit) => {
+  const { catalog, today } = context;
+  const { date, parkIds, holderIds, hasReservation, note } = plannedVisit;
+  const isPast = date < today;
+  const reservationLabel = hasReservation
+    ? 'Reservation made'
+    : needsReservation(context, plannedVisit) && 'Reservation needed';
+  return {
+    plannedVisit,
+    park: catalog.parks[parkIds[0]],
+    title: `${date === today ? 'Today' : formatWeekdayDate(date)}: ${getParkNames(catalog, parkIds)}`,
+    detail: joinDetails([
+      isPast ? 'Did you go?' : 'Planned',
+      formatHolderNames(context, holderIds),
+      !isPast && reservationLabel,
+      note,
+    ]),
+    warning: isPast
+      ? ''
+      : listPlannedVisitWarnings(context, plannedVisit).join(' '),
+    isDue: date <= today,
+  };
+};
