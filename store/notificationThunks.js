@@ -63,7 +63,7 @@ const diffNotifications = (schedule, { scheduled, displayed, isRearming }) => {
         ]),
     ),
     unshown: listUnique([
-      ...late,
+      ...late.filter(({ id }) => !findById(displayed, id)),
       ...due.filter(({ id }) => isRearming && findById(scheduled, id)),
     ]),
     corrections: due
@@ -105,16 +105,16 @@ export const syncNotifications = () =>
         unarmed.map(notification => notifications.schedule(notification)),
       );
       dispatch(notificationsArmed(utcOffset));
-      // Logged first, so that a failed write cannot make an alert repeat.
-      await dispatch(
-        updateDeliveryLog(context.settings.installId, {
-          earlyCloseAlertTimes: schedule.alertTimes,
-        }),
-      );
       await Promise.all(
         [...corrections, ...unshown].map(notification =>
           notifications.display(notification),
         ),
+      );
+      // Logged last, so that a process that ends here loses no alert.
+      await dispatch(
+        updateDeliveryLog(context.settings.installId, {
+          earlyCloseAlertTimes: schedule.alertTimes,
+        }),
       );
     },
   );

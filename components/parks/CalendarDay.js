@@ -21,7 +21,6 @@ export const PLANNED_MARK = <Icon name="flag" size={10} color={colors.text} />;
 /** `day` comes from describeCalendarDay. */
 const CalendarDay = ({ date, day, onSelect }) => (
   <View>
-    {' '}
     <Touchable
       label={day.label}
       onPress={() => onSelect(date)}
