@@ -1,10 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, statusColors } from '../../theme';
 import { formatMoney } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
 import ParkGlyph from '../catalog/ParkGlyph';
 import AppText from '../common/AppText';
 import DateTile from '../common/DateTile';
 import Icon from '../common/Icon';
+
+/** The accessible name of a control that holds an ActivityRow. */
+export const formatRowLabel = ({ title, detail, note, cents }, dateText) =>
+  joinDetails([dateText, title, detail, note, `${formatMoney(cents)} saved`]);
 
 /** `row` comes from describeActivities. `dateCaption` replaces the weekday above the day. */
 const ActivityRow = ({

@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { colors, radii, spacing, statusColors } from '../../theme';
 import { formatShortWeekday, getDayOfMonth } from '../../utils/dateFormats';
-import { formatMoney } from '../../utils/money';
-import { joinDetails } from '../../utils/text';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
-import ActivityRow from './ActivityRow';
+import ActivityRow, { formatRowLabel } from './ActivityRow';
 
 const DELETE_DISTANCE = 96;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
@@ -44,13 +42,10 @@ const HistoryRow = ({ item, row, onOpen, onDelete }) => {
       }}
     >
       <Touchable
-        label={joinDetails([
+        label={formatRowLabel(
+          row,
           `${formatShortWeekday(row.date)} ${getDayOfMonth(row.date)}`,
-          row.title,
-          row.detail,
-          row.note,
-          `${formatMoney(row.cents)} saved`,
-        ])}
+        )}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onDelete(item)}
         onPress={() => !isSwiping.current && onOpen(item)}

@@ -1,11 +1,9 @@
-import { formatDate, formatShortMonth } from '../../utils/dateFormats';
-import { formatMoney } from '../../utils/money';
-import { joinDetails } from '../../utils/text';
+import { formatShortDate, formatShortMonth } from '../../utils/dateFormats';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
 import SectionTitle from '../common/SectionTitle';
 import Touchable from '../common/Touchable';
-import ActivityRow from './ActivityRow';
+import ActivityRow, { formatRowLabel } from './ActivityRow';
 
 /** `items` are { key, row, onOpen }. */
 const RecentActivities = ({ items, onOpenAll }) => (
@@ -15,11 +13,7 @@ const RecentActivities = ({ items, onOpenAll }) => (
       {items.map(({ key, row, onOpen }) => (
         <Touchable
           key={key}
-          label={joinDetails([
-            formatDate(row.date),
-            row.title,
-            formatMoney(row.cents),
-          ])}
+          label={formatRowLabel(row, formatShortDate(row.date))}
           onPress={onOpen}
         >
           <ActivityRow row={row} dateCaption={formatShortMonth(row.date)} />
