@@ -67,8 +67,10 @@ export const openCsvFile = async path => {
             columnNames,
             requiredColumns,
           );
-          rowCount += rows.length;
-          onRows(rows);
+          if (rows.length > 0) {
+            rowCount += rows.length;
+            onRows(rows);
+          }
         },
       });
       assertHasRows(rowCount);

@@ -24,7 +24,8 @@ const MAX_LISTED_ERRORS = 10;
 const DATE_TIME_PATTERN =
   /^(?:(.+?)(?:T|,?\s+))??(\d\d?:\d\d[\d:.]*(?:\s*[ap]\.?m\.?)?)\s*(Z|UTC|[+-]\d\d(?::?\d\d)?)?$/i;
 const SERIAL_NUMBER_PATTERN = /^\d{5}(\.\d+)?$/;
-const MINUTES_PATTERN = /^([-+]?\d+(?:[.,]\d+)?)\s*(?:m|mins?|minutes)?$/i;
+const MINUTES_PATTERN =
+  /^([-+]?\d+(?:[.,]\d+)?(?:e[-+]?\d+)?)\s*(?:m|mins?|minutes)?$/i;
 const CLOSED_PATTERN = /^(|[-–—]|n\/?a|nan|null|none|closed|down)$/i;
 
 // A spreadsheet's serial number counts days, so its fraction is the time of day.

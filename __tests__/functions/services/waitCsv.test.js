@@ -47,6 +47,7 @@ it('reads separate date and time columns', async () => {
 it.each([
   ['45 min', 45],
   ['45,0', 45],
+  ['4.5E+01', 45],
   ['Closed', null],
   ['', null],
 ])('reads the wait "%s" as %s', async (text, expectedMinutes) => {
