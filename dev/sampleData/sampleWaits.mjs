@@ -1,5 +1,9 @@
 import { createHash } from 'node:crypto';
-import { addDays, listDates } from '../../functions/contract/calendarDates.js';
+import {
+  addDays,
+  getWeekday,
+  listDates,
+} from '../../functions/contract/calendarDates.js';
 import { buildParkDay, isOpenAt } from '../../functions/contract/parkDays.js';
 import {
   getParkDate,
@@ -15,16 +19,21 @@ const HOURLY_TIMES = Array.from(
   { length: 24 },
   (_, hour) => `${String(hour).padStart(2, '0')}:00`,
 );
-// Past days range from 0.7 to 1.3, so these are quiet, normal and packed.
-const CURRENT_CROWD_FACTORS = [0.55, 1, 1.5];
+// From Sunday. A weekly pattern gives every week's outlook some quieter and busier days.
+const WEEKDAY_CROWD_FACTORS = [1.05, 1, 0.75, 0.7, 0.95, 1.1, 1.45];
+const CROWD_FACTOR_NOISE = 0.1;
+// Quiet, normal and packed, against those past days.
+const CURRENT_CROWD_FACTORS = [0.35, 1, 1.8];
 
-const getPastCrowdFactor = (parkId, date) =>
-  0.7 +
-  (0.6 *
-    createHash('sha256')
-      .update(parkId + date)
-      .digest()[0]) /
-    255;
+const getPastCrowdFactor = (parkId, date) => {
+  const [hashByte] = createHash('sha256')
+    .update(parkId + date)
+    .digest();
+  return (
+    WEEKDAY_CROWD_FACTORS[getWeekday(date)] +
+    CROWD_FACTOR_NOISE * (hashByte / 255 - 0.5)
+  );
+};
 
 const simulateRides = (time, crowdFactor) => {
   const hourFactor = 1 - Math.abs(parseInt(time, 10) - PEAK_HOUR) / 20;
