@@ -6,6 +6,7 @@ import {
 import {
   buildTodayChanges,
   listEarlyCloseTimes,
+  listParkStatuses,
   validateEarlyClose,
 } from '../../backoffice/services/todayService';
 import { createChange, createWorkspace } from '../support/storedRecords';
@@ -88,6 +89,26 @@ describe('Needs attention', () => {
 });
 
 describe('Today', () => {
+  it('shows the word of a park that is still open after midnight', () => {
+    const date = '2027-01-08';
+    const workspace = createWorkspace({
+      time: '2027-01-09T00:20-05:00',
+      changes: [
+        createChange('hoursExceptions', `epcot_${date}`, {
+          parkId: 'epcot',
+          date,
+          close: '01:00',
+        }),
+      ],
+      crowdWords: {
+        epcot: { date, crowd: 'quiet', updatedAt: '2027-01-09T05:10:00Z' },
+      },
+    });
+    expect(
+      listParkStatuses(workspace).find(({ park }) => park.id === 'epcot'),
+    ).toMatchObject({ isOpenNow: true, crowd: 'quiet' });
+  });
+
   it('offers the whole hours before a close after midnight', () => {
     expect(listEarlyCloseTimes({ open: '21:30', usualClose: '01:00' })).toEqual(
       ['22:00', '23:00', '00:00'],

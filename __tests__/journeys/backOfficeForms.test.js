@@ -34,6 +34,18 @@ test('a saved record shows its editor', async () => {
   );
 });
 
+test('a park’s crowd levels are saved once each is in range', async () => {
+  const office = await openForm('Parks', 'llf');
+  const marchLevel = office.findControl('March', 'textbox');
+  await marchLevel.fill('150');
+  await office.press('Save park');
+  await office.readText('Enter a whole number from 0 to 100.');
+  await marchLevel.fill('15');
+  await office.submitForm('Save park');
+  await office.press(/Saved by/);
+  expect(await marchLevel.inputValue()).toBe('15');
+});
+
 test('an error that only the server finds appears under its field', async () => {
   const office = await openBackOffice({ resortIds: ['legoland', 'disney'] });
   await office.openRecord('Parks', 'peppa');
