@@ -4,76 +4,30 @@ import {
   buildSampleWaits,
 } from '../../dev/sampleData/sampleWaits.mjs';
 import { HOUR_MS, MINUTE_MS } from '../../functions/contract/calendarDates';
-import { createBackend } from '../../functions/createBackend';
 import { MAX_RIDE_COUNT } from '../../functions/services/readingService';
+import { STORED_INDEX, STORED_RECORDS } from '../support/storedRecords';
 import {
-  ALL_RESORT_IDS,
-  STORED_INDEX,
-  STORED_RECORDS,
-} from '../support/storedRecords';
-import { startKeyedServer, stopKeyedServers } from './support/keyedServer';
-
-const TODAY = '2027-01-08';
-// 14:00 in Florida.
-const START_TIME = '2027-01-08T19:00:00.000Z';
-const PARKS_WITH_HISTORY = STORED_RECORDS.parks.slice(0, 3);
-
-let now;
-let server;
-let key;
-const clock = { now: () => now };
-
-const createWait = fields => ({
-  parkId: 'epcot',
-  ride: 'Coaster',
-  time: new Date(now).toISOString(),
-  minutes: 200,
-  ...fields,
-});
+  clock,
+  createWait,
+  loadHistory,
+  PARKS_WITH_HISTORY,
+  postWaits,
+  readServedWord,
+  server,
+  setEditorWord,
+  setUpWaitServer,
+  START_TIME,
+  TODAY,
+} from './support/waitServer';
 
 const createRideWaits = (rideCount, fields) =>
   Array.from({ length: rideCount }, (_, ride) =>
     createWait({ ride, ...fields }),
   );
 
-const postWaits = async (...waits) =>
-  (await server.sendRequest('waitTimes', key, { waits })).body;
-
-const setEditorWord = crowd =>
-  server.sendRequest('backoffice/api/crowdWord', key, {
-    parkId: 'epcot',
-    crowd,
-  });
-
-// A new backend has an empty cache.
-const readServedWord = async () => {
-  const { json } = await createBackend(
-    server.firestore,
-    clock,
-  ).parkDayService.getParkDaysPayload({ parkIds: 'epcot', date: TODAY });
-  const [{ crowd, updatedAt }] = JSON.parse(json).parkDays;
-  return { crowd, updatedAt };
-};
-
-const loadHistory = parks =>
-  server.backend.waitHistoryService.loadHistory(onRows =>
-    onRows(buildSampleHistory(parks, TODAY)),
-  );
-
-const saveHours = (hours, dates = [TODAY]) =>
-  server.backend.publishingService.saveRecords('Ana', () => ({
-    hoursExceptions: dates.map(date => ({ parkId: 'epcot', date, ...hours })),
-  }));
-
-beforeEach(async () => {
-  now = Date.parse(START_TIME);
-  server = await startKeyedServer(clock);
-  key = await server.issueKey('editor', ...ALL_RESORT_IDS);
-});
+setUpWaitServer();
 
 afterEach(() => jest.restoreAllMocks());
-
-afterAll(stopKeyedServers);
 
 describe('without history', () => {
   it('stores the waits and gives no word', async () => {
@@ -184,7 +138,7 @@ describe('with history', () => {
 
   it('gives each word to the simulated waits', async () => {
     const { crowdWords } = await postWaits(
-      ...buildSampleWaits(PARKS_WITH_HISTORY, now),
+      ...buildSampleWaits(PARKS_WITH_HISTORY, clock.time),
     );
     expect(PARKS_WITH_HISTORY.map(({ id }) => crowdWords[id].crowd)).toEqual([
       'quiet',
@@ -196,7 +150,7 @@ describe('with history', () => {
   it('does not renew the word for a repeated batch', async () => {
     const wait = createWait();
     await postWaits(wait);
-    now += HOUR_MS;
+    clock.time += HOUR_MS;
     await postWaits(wait);
     expect(await readServedWord()).toEqual({
       crowd: 'packed',
@@ -206,7 +160,7 @@ describe('with history', () => {
 
   it('keeps a reading when an earlier one of its hour arrives late', async () => {
     const lateWait = createWait({ minutes: 5 });
-    now += 30 * MINUTE_MS;
+    clock.time += 30 * MINUTE_MS;
     await postWaits(createWait());
     const expectedWord = await readServedWord();
     await postWaits(lateWait);
@@ -220,65 +174,12 @@ describe('with history', () => {
     '%i minutes after an editor chose quiet, serves %s',
     async (minuteCount, expectedCrowd) => {
       await setEditorWord('quiet');
-      now += HOUR_MS;
+      clock.time += HOUR_MS;
       await postWaits(createWait());
-      now = Date.parse(START_TIME) + minuteCount * MINUTE_MS;
+      clock.time = Date.parse(START_TIME) + minuteCount * MINUTE_MS;
       expect((await readServedWord()).crowd).toBe(expectedCrowd);
     },
   );
-
-  it('serves no word once the day is closed', async () => {
-    await postWaits(createWait());
-    await setEditorWord('quiet');
-    await saveHours({ closed: true });
-    expect(await readServedWord()).toEqual({});
-  });
-
-  it('leaves out readings from before a delayed opening', async () => {
-    await postWaits(createWait({ minutes: 600 }));
-    await saveHours({ open: '15:00' });
-    now += HOUR_MS;
-    await postWaits(createWait({ minutes: 5 }));
-    expect((await readServedWord()).crowd).toBe('quiet');
-  });
-
-  it('does not count the history of closed days', async () => {
-    await saveHours({ closed: true }, ['2027-01-05', '2027-01-06']);
-    await loadHistory(PARKS_WITH_HISTORY);
-    expect((await postWaits(createWait())).crowdWords).toEqual({});
-  });
-
-  describe('at 00:20, in a park that is open until 01:00', () => {
-    const OVERNIGHT_TIME = '2027-01-09T05:20:00.000Z';
-
-    beforeEach(async () => {
-      await saveHours({ close: '01:00' });
-      now = Date.parse(OVERNIGHT_TIME);
-    });
-
-    it('serves a computed word on the day that the park opened', async () => {
-      await postWaits(createWait({ time: START_TIME }), createWait());
-      expect(await readServedWord()).toEqual({
-        crowd: 'packed',
-        updatedAt: OVERNIGHT_TIME,
-      });
-    });
-
-    it('serves an editor’s word on that day, ahead of later waits', async () => {
-      await setEditorWord('quiet');
-      now += 10 * MINUTE_MS;
-      await postWaits(createWait({ time: START_TIME }), createWait());
-      expect(await readServedWord()).toEqual({
-        crowd: 'quiet',
-        updatedAt: OVERNIGHT_TIME,
-      });
-    });
-
-    it('ignores a wait from after the close', async () => {
-      now += HOUR_MS;
-      expect((await postWaits(createWait())).ignored.parkClosed).toBe(1);
-    });
-  });
 
   it('serves the computed word once the editor withdraws theirs', async () => {
     await postWaits(createWait());
