@@ -33,6 +33,7 @@ import { describeEvent } from '../services/parks/eventPresenter';
 import { listEventsOnDate } from '../services/parks/eventService';
 import {
   describeParkDay,
+  formatOutlookCredit,
   groupRowsByResort,
 } from '../services/parks/parkDayPresenter';
 import { isHousehold } from '../services/passes/holderService';
@@ -165,7 +166,12 @@ const CalendarScreen = ({ navigation }) => {
         ListEmptyComponent={
           <AppText>No events are listed for these parks this month.</AppText>
         }
-        ListFooterComponent={<CatalogNote status={catalogStatus} />}
+        ListFooterComponent={
+          <CatalogNote
+            status={catalogStatus}
+            credit={formatOutlookCredit(parkIds.map(id => catalog.parks[id]))}
+          />
+        }
       >
         <FieldRow>
           <SelectField

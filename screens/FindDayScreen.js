@@ -25,6 +25,7 @@ import {
   createDayCriteria,
   findBestDays,
 } from '../services/parks/dayFinderService';
+import { formatOutlookCredit } from '../services/parks/parkDayPresenter';
 import { isHousehold } from '../services/passes/holderService';
 import { listHolderOptions } from '../services/passes/passPresenter';
 import { createParkOption } from '../services/visits/visitPresenter';
@@ -96,7 +97,12 @@ const FindDayScreen = ({ navigation }) => {
             />
           ) : null
         }
-        ListFooterComponent={<CatalogNote status={catalogStatus} />}
+        ListFooterComponent={
+          <CatalogNote
+            status={catalogStatus}
+            credit={formatOutlookCredit(parks)}
+          />
+        }
       >
         <ChipGroup
           label="Days"

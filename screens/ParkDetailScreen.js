@@ -22,6 +22,7 @@ import { listEventsInRange } from '../services/parks/eventService';
 import {
   describeParkDay,
   describeParkNow,
+  formatOutlookCredit,
 } from '../services/parks/parkDayPresenter';
 import { FORECAST_DAY_COUNT } from '../services/parks/parkDayService';
 import { selectContextWithoutVisits } from '../store/passSelectors';
@@ -96,7 +97,10 @@ const ParkDetailScreen = ({ navigation, route }) => {
             />
           ))}
         </ListCard>
-        <CatalogNote status={catalogStatus} />
+        <CatalogNote
+          status={catalogStatus}
+          credit={formatOutlookCredit([park])}
+        />
       </ScrollBody>
     </ScreenFrame>
   );

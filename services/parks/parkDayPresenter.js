@@ -1,6 +1,7 @@
 import { getFreshCrowd } from '../../functions/contract/parkDays';
-import { groupBy } from '../../utils/collections';
+import { groupBy, listUnique } from '../../utils/collections';
 import { formatHours, formatTime } from '../../utils/dateFormats';
+import { formatList } from '../../utils/text';
 import { listAdmissionBadges } from './admissionPresenter';
 import { listPersonAdmissions } from './admissionService';
 import { listEventsOnDate } from './eventService';
@@ -129,3 +130,11 @@ export const groupRowsByResort = (catalog, rows) =>
       ...extractSharedBadges(resortRows),
     }),
   );
+
+/** Names the sources of the crowd levels behind the outlook of `parks`. Empty where none has one. */
+export const formatOutlookCredit = parks => {
+  const sources = listUnique(parks.flatMap(park => park.levelsCredit ?? []));
+  return sources.length > 0
+    ? `Typical crowds from ${formatList(sources)}.`
+    : '';
+};

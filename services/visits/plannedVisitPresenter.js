@@ -1,16 +1,28 @@
 import { isValidDate } from '../../functions/contract/calendarDates';
+import { groupBy } from '../../utils/collections';
 import { formatTime, formatWeekdayDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
 import { getParkNames, resolveActiveRecords } from '../catalog/catalogService';
-import { listAdmissionBadges } from '../parks/admissionPresenter';
 import {
   isBlockedOut,
   listPartyAdmissions,
   mayEnter,
 } from '../parks/admissionService';
 import { resolveParkDay } from '../parks/parkDayService';
-import { isHousehold } from '../passes/holderService';
 import { formatHolderNames } from '../passes/passPresenter';
+
+const describeRefusal = (context, park, refusals) => {
+  const [refusal] = refusals;
+  const names = formatHolderNames(
+    context,
+    refusals.map(({ holder }) => holder.id),
+  );
+  if (!isBlockedOut(refusal)) {
+    return `No pass gets ${names || 'you'} into ${park.name} that day.`;
+  }
+  const end = refusal.until ? ` until ${formatTime(refusal.until)}` : '';
+  return `Blocked for ${names || 'your pass'} at ${park.name}${end}.`;
+};
 
 /** Sentences on what is now in the way of the planned day: a closure, an early close or a pass. */
 export const listPlannedVisitWarnings = (
@@ -32,9 +44,13 @@ export const listPlannedVisitWarnings = (
       park.id,
       date,
     ).filter(admission => !mayEnter(admission) || isBlockedOut(admission));
+    const refusalsByCause = groupBy(
+      refusals,
+      ({ status, until }) => `${status} ${until}`,
+    );
     return [
-      ...listAdmissionBadges(refusals, { isNamed: isHousehold(context) }).map(
-        ({ label }) => `${label} at ${park.name}.`,
+      ...[...refusalsByCause.values()].map(group =>
+        describeRefusal(context, park, group),
       ),
       ...(earlyClose
         ? [`${park.name} closes early, at ${formatTime(close)}.`]

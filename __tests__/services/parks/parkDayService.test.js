@@ -4,6 +4,7 @@ import { toTimestamp } from '../../../functions/contract/parkTime';
 import {
   describeParkDay,
   describeParkNow,
+  formatOutlookCredit,
   groupRowsByResort,
 } from '../../../services/parks/parkDayPresenter';
 import { indexParkDays } from '../../../services/parks/parkDayService';
@@ -105,4 +106,15 @@ test('what is true of every park is said once', () => {
       ],
     },
   ]);
+});
+
+describe('formatOutlookCredit', () => {
+  test('names each source once', () => {
+    const parks = [{ levelsCredit: 'A.com' }, {}, { levelsCredit: 'A.com' }];
+    expect(formatOutlookCredit(parks)).toBe('Typical crowds from A.com.');
+  });
+
+  test('is empty where no park has a source', () => {
+    expect(formatOutlookCredit([castle])).toBe('');
+  });
 });

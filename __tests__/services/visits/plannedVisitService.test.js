@@ -74,9 +74,7 @@ test('a day with nothing in the way has no warning', () => {
 });
 
 test('a blockout names its person', () => {
-  expect(getWarning({ date: '2027-01-16' })).toBe(
-    'Bo: Blocked for your pass at EPCOT.',
-  );
+  expect(getWarning({ date: '2027-01-16' })).toBe('Blocked for Bo at EPCOT.');
 });
 
 test.each([
