@@ -1,5 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { MINUTE_MS } from '../functions/contract/calendarDates';
 
 const POSITION_TIMEOUT_MS = 10000;
@@ -49,10 +49,18 @@ const readIosPosition = () =>
   new Promise(resolve => {
     const finishRead = position => {
       clearTimeout(timeoutId);
+      subscription.remove();
       Geolocation.clearWatch(watchId);
       resolve(position);
     };
     const timeoutId = setTimeout(() => finishRead(null), POSITION_TIMEOUT_MS);
+    // A process that is killed during the read would leave the
+    // significant-change watch paused until the next launch.
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState !== 'active') {
+        finishRead(null);
+      }
+    });
     const watchId = watchRecentPositions(finishRead, { distanceFilter: 0 });
   });
 

@@ -121,6 +121,7 @@ describeOnPlatform('ios', () => {
   test.each([
     ['a position', () => phone.geolocation.moveTo(POSITION)],
     ['a timeout', () => advanceTime(MINUTE_MS)],
+    ['a move to the background', () => phone.app.moveToBackground()],
   ])(
     'monitoring resumes after a read ends with %s',
     async (_outcome, endRead) => {
