@@ -4,9 +4,11 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { useForegroundRefresh } from '../hooks/useForegroundRefresh';
 import { selectViewContext } from '../store/contexts';
+import { appBackgrounded } from '../store/listeners';
 import { selectPendingLink } from '../store/selectors';
 import { pendingLinkChanged } from '../store/transientSlice';
 import { colors } from '../theme';
@@ -30,6 +32,15 @@ const AppNavigator = () => {
   const pendingLink = useSelector(selectPendingLink);
   const [isReady, setIsReady] = useState(false);
   useForegroundRefresh();
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'background') {
+        dispatch(appBackgrounded());
+      }
+    });
+    return () => subscription.remove();
+  }, [dispatch]);
 
   // The container's own `linking` prop drops a link that arrives before the store has loaded.
   useEffect(() => {

@@ -1,4 +1,8 @@
-import { createListenerMiddleware, createSelector } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createListenerMiddleware,
+  createSelector,
+} from '@reduxjs/toolkit';
 import { listUnansweredReminderIds } from '../services/reminders/scheduleService';
 import { writeDeviceBackup } from './deviceBackupThunks';
 import { syncRegistration } from './installThunks';
@@ -20,6 +24,9 @@ import {
 // Each lets the screen render a save first, and merges a burst of changes into one run.
 const NOTIFICATION_DEBOUNCE_MS = 50;
 const DEVICE_BACKUP_DEBOUNCE_MS = 1500;
+
+/** Ends each debounce at once, because timers are suspended in the background. */
+export const appBackgrounded = createAction('app/backgrounded');
 
 const selectUnansweredReminderIds = createSelector(
   [
@@ -76,9 +83,9 @@ export const createListeners = ({
   const watchDebounced = (selectors, delayMs, createThunk) =>
     watchState(
       selectors,
-      async ({ cancelActiveListeners, delay, dispatch }) => {
+      async ({ cancelActiveListeners, condition, dispatch }) => {
         cancelActiveListeners();
-        await delay(delayMs);
+        await condition(appBackgrounded.match, delayMs);
         await dispatch(createThunk());
       },
     );
