@@ -1,5 +1,6 @@
 import { act, render } from '@testing-library/react-native';
 import { EVENT_EMITTER_METHODS } from './nativeMocks/eventEmitterMethods';
+import { isAndroid } from './platform';
 
 // The preset replaces these two. Here they run, on mocked native modules.
 jest.unmock('react-native/Libraries/AppState/AppState');
@@ -42,10 +43,14 @@ export class AppLifecycle {
     this.loadBundle = loadBundle;
   }
 
-  /** Starts a process if there is none, and mounts nothing. */
+  /** Starts a process if there is none. */
   startInBackground() {
     if (this.state === 'terminated') {
       this.startProcess('background');
+    }
+    // AppDelegate.swift creates the root view at every launch. Android needs an activity.
+    if (!isAndroid) {
+      this.mountRoot();
     }
   }
 
@@ -83,11 +88,12 @@ export class AppLifecycle {
     await this.open();
   }
 
-  /** Takes an open app to `state`. */
+  /** Takes an open app to `state`. The system terminates it from the background. */
   async enterState(state) {
-    if (state === 'background') {
+    if (state !== 'active') {
       await this.moveToBackground();
-    } else if (state === 'terminated') {
+    }
+    if (state === 'terminated') {
       this.kill();
     }
   }

@@ -1,3 +1,4 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from '../appLifecycle';
 
 /** Android's Back, under React Native's BackHandler. */
@@ -8,7 +9,13 @@ export class BackButtonMock {
 
   /** A press that no listener handles moves the app to the background. */
   async press() {
-    this.app.emitEvent('hardwareBackPress');
+    // A Modal is a window of its own, so BackHandler receives no event.
+    const modal = screen.UNSAFE_queryByType('Modal');
+    if (modal) {
+      fireEvent(modal, 'requestClose');
+    } else {
+      this.app.emitEvent('hardwareBackPress');
+    }
     await advanceTime();
   }
 

@@ -24,6 +24,17 @@ export class FileSystemMock {
     return [...this.files.keys()];
   }
 
+  /** Copies what the system's backup holds of another phone's `source` file system. */
+  restoreDocuments(source) {
+    const isDocument = path => path.startsWith(`${DOCUMENT_DIRECTORY}/`);
+    for (const path of [...source.directories].filter(isDocument)) {
+      this.directories.add(path);
+    }
+    for (const path of source.listPaths().filter(isDocument)) {
+      this.setFile(path, source.getFile(path));
+    }
+  }
+
   setFile(uri, bytes) {
     this.files.set(toPath(uri), bytes);
   }

@@ -10,6 +10,8 @@ export class GeolocationMock {
   /** On iOS this outlives the process, and relaunches the app. */
   isMonitoringSignificantChanges = false;
   isUpdatingLocation = false;
+  /** { onSuccess, timeoutId } of each getCurrentPosition call that awaits a fix. */
+  pendingRequests = new Set();
 
   constructor(app) {
     this.app = app;
@@ -22,12 +24,37 @@ export class GeolocationMock {
       timestamp: Date.now(),
     };
     if (this.app.state !== 'terminated') {
+      this.resolvePendingRequests();
       this.emitLastFix();
     } else if (this.isMonitoringSignificantChanges) {
       // The fix is delivered only once the new process restarts the watch.
       this.app.startInBackground();
     }
     await advanceTime();
+  }
+
+  resolvePendingRequests() {
+    for (const { onSuccess, timeoutId } of this.pendingRequests) {
+      clearTimeout(timeoutId);
+      onSuccess(this.lastFix);
+    }
+    this.pendingRequests.clear();
+  }
+
+  requestPosition({ maximumAge, timeout }, onSuccess, onError) {
+    const fix = this.lastFix;
+    if (fix && Date.now() - fix.timestamp < maximumAge) {
+      setTimeout(() => onSuccess(fix), 0);
+      return;
+    }
+    const request = {
+      onSuccess,
+      timeoutId: setTimeout(() => {
+        this.pendingRequests.delete(request);
+        onError(TIMEOUT_ERROR);
+      }, timeout),
+    };
+    this.pendingRequests.add(request);
   }
 
   emitLastFix() {
@@ -40,6 +67,7 @@ export class GeolocationMock {
 
   createModules() {
     this.isUpdatingLocation = false;
+    this.pendingRequests.clear();
     // The library stops only the mode that this process started last.
     let usesSignificantChanges = false;
     const setObserving = isObserving => {
@@ -61,14 +89,8 @@ export class GeolocationMock {
           setTimeout(() => this.emitLastFix(), 0);
         },
         stopObserving: () => setObserving(false),
-        getCurrentPosition: ({ maximumAge, timeout }, onSuccess, onError) => {
-          const fix = this.lastFix;
-          if (fix && Date.now() - fix.timestamp < maximumAge) {
-            setTimeout(() => onSuccess(fix), 0);
-          } else {
-            setTimeout(() => onError(TIMEOUT_ERROR), timeout);
-          }
-        },
+        getCurrentPosition: (options, onSuccess, onError) =>
+          this.requestPosition(options, onSuccess, onError),
       },
     };
   }

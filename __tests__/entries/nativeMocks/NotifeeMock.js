@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../functions/contract/calendarDates';
 import { advanceTime } from '../appLifecycle';
 import { isAndroid } from '../platform';
@@ -93,7 +94,7 @@ export class NotifeeMock {
       ? { notification, pressAction: { id: action.id } }
       : { notification };
     if (isAndroid) {
-      this.sendAndroidEvent({ type, detail });
+      await act(async () => this.sendAndroidEvent({ type, detail }));
     } else {
       this.sendIosEvent({ type, detail });
     }
