@@ -1,11 +1,8 @@
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
-import {
-  createDefaultRecords,
-  FIRST_HOLDER,
-} from '../../services/records/defaultRecords';
+import { createDefaultRecords } from '../../services/records/defaultRecords';
 import { indexLedgers } from '../../services/records/ledgerService';
 import { readRecords, replaceRecords } from '../../store/recordStorage';
-import { buildLedger } from '../support/builders';
+import { buildContext, buildLedger } from '../support/builders';
 import { TestPhone } from '../support/testPhone';
 import { createEntryPhone } from './entryPhone';
 
@@ -34,7 +31,7 @@ export const openSeededPhone = async ({
   await replaceRecords(storage, {
     ...DEFAULT_RECORDS,
     ledgers: indexLedgers(ledgers),
-    holders: ledgers.length > 0 ? [FIRST_HOLDER] : [],
+    holders: buildContext(ledgers).holders,
     settings: { ...DEFAULT_RECORDS.settings, hasOnboarded: true, ...settings },
   });
   const phone = createFreshPhone();

@@ -4,7 +4,10 @@ import { colors, radii, spacing } from '../../theme';
 import AppText from './AppText';
 import { DialogContext } from './DialogHost';
 
-/** A centered dialog, open while mounted. DialogHost presents it. */
+/**
+ * A centered dialog, open while mounted. DialogHost renders its content one commit later,
+ * so a TextInput's state must be inside `children`: a late `value` resets the native text.
+ */
 const Dialog = ({ title, artwork, footer, onClose, children }) => {
   const id = useId();
   const { showDialog, closeDialog } = useContext(DialogContext);
@@ -26,7 +29,7 @@ const Dialog = ({ title, artwork, footer, onClose, children }) => {
     </View>
   );
 
-  // A layout effect, so that a controlled input in the dialog updates in the same frame.
+  // A layout effect, so that the content updates in the same frame.
   useLayoutEffect(() => showDialog({ id, title, content, onClose }));
   useLayoutEffect(() => () => closeDialog(id), [closeDialog, id]);
 

@@ -1,5 +1,6 @@
 import { createContext, useEffect, useMemo, useState } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -49,6 +50,14 @@ const DialogHost = ({ children }) => {
     return () => clearTimeout(timer);
   }, [closingId, fadeMs]);
 
+  const handleBackdropPress = () => {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else if (canDismiss) {
+      current.onClose();
+    }
+  };
+
   return (
     <DialogContext value={registry}>
       <IsDialogOpenContext value={Boolean(current)}>
@@ -69,14 +78,14 @@ const DialogHost = ({ children }) => {
             aria-hidden={current.isClosing}
             style={styles.backdrop}
           >
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              testID="dialog-backdrop"
+              onPress={handleBackdropPress}
+              style={StyleSheet.absoluteFill}
+            />
             <KeyboardAvoidingView behavior="padding" style={styles.center}>
-              <Pressable
-                accessible={false}
-                tabIndex={-1}
-                testID="dialog-backdrop"
-                onPress={() => canDismiss && current.onClose()}
-                style={StyleSheet.absoluteFill}
-              />
               {current.content}
             </KeyboardAvoidingView>
             {current.isClosing && (
@@ -95,7 +104,12 @@ const styles = StyleSheet.create({
     padding: spacing.wide,
     backgroundColor: colors.backdrop,
   },
-  center: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  center: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
 });
 
 export default DialogHost;

@@ -1,56 +1,11 @@
-import { useState } from 'react';
-import { useSubmission } from '../../utils/useSubmission';
-import ButtonRow from './ButtonRow';
 import Dialog from './Dialog';
-import PillButton from './PillButton';
-import TextField from './TextField';
+import NameForm from './NameForm';
 
-/** Asks for one line of text. `onSave(text)` resolves an error message, or nothing where it was saved. */
-const NameDialog = ({
-  title,
-  label,
-  initialText = '',
-  maxLength,
-  saveLabel,
-  onSave,
-  onClose,
-}) => {
-  const [text, setText] = useState(initialText);
-  const { errors, isSaving, submitForm, clearErrors } = useSubmission();
-
-  const saveText = () =>
-    submitForm({
-      save: async () => {
-        const error = await onSave(text);
-        return error ? { refusal: { errors: { text: error } } } : {};
-      },
-      onSaved: onClose,
-    });
-
-  const changeText = newText => {
-    setText(newText);
-    clearErrors(['text']);
-  };
-
-  return (
-    <Dialog title={title} onClose={onClose}>
-      <TextField
-        label={label}
-        value={text}
-        error={errors.text}
-        maxLength={maxLength}
-        autoCapitalize="words"
-        autoFocus
-        selectTextOnFocus
-        onChange={changeText}
-        onSubmitEditing={saveText}
-      />
-      <ButtonRow>
-        <PillButton label="Cancel" variant="secondary" onPress={onClose} />
-        <PillButton label={saveLabel} isBusy={isSaving} onPress={saveText} />
-      </ButtonRow>
-    </Dialog>
-  );
-};
+/** Asks for one line of text. It takes NameForm's props, and a `title`. */
+const NameDialog = ({ title, onClose, ...formProps }) => (
+  <Dialog title={title} onClose={onClose}>
+    <NameForm {...formProps} onClose={onClose} />
+  </Dialog>
+);
 
 export default NameDialog;

@@ -1,4 +1,4 @@
-import { useContext, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
 import {
   colors,
@@ -13,7 +13,19 @@ import Field from './Field';
 import { FormContext } from './FormContext';
 import { useRegisteredRef } from './useRegisteredRef';
 
-const TextField = ({ label, hint, error, prefix, onChange, ...inputProps }) => {
+const ANDROID_FOCUS_DELAY_MS = 200;
+// Android draws selectionColor opaque, so it keeps its theme's translucent highlight.
+const SELECTION_COLOR = Platform.select({ ios: colors.sage });
+
+const TextField = ({
+  label,
+  hint,
+  error,
+  prefix,
+  autoFocus,
+  onChange,
+  ...inputProps
+}) => {
   const [isFocused, setIsFocused] = useState(false);
   const form = useContext(FormContext);
   const inputRef = useRegisteredRef(form?.inputs);
@@ -23,6 +35,19 @@ const TextField = ({ label, hint, error, prefix, onChange, ...inputProps }) => {
     ['decimal', 'numeric'].includes(inputProps.inputMode);
   const returnKeyType =
     inputProps.returnKeyType ?? (form && !isIosNumberPad ? 'next' : 'done');
+
+  // Android shows no keyboard for an input that is focused before its dialog's window is.
+  const isFocusDelayed = autoFocus && Platform.OS === 'android';
+  useEffect(() => {
+    if (!isFocusDelayed) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => inputRef.current.focus(),
+      ANDROID_FOCUS_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [inputRef, isFocusDelayed]);
 
   const leaveInput = () => {
     const nextInput =
@@ -34,11 +59,10 @@ const TextField = ({ label, hint, error, prefix, onChange, ...inputProps }) => {
     }
   };
 
-  const returnKeyProps = !inputProps.multiline && {
-    returnKeyType,
-    submitBehavior: 'submit',
-    onSubmitEditing: leaveInput,
-  };
+  // iOS reveals a focused input by scrolling the innermost scroll view, which must be the form.
+  const lineModeProps = inputProps.multiline
+    ? { scrollEnabled: false }
+    : { returnKeyType, submitBehavior: 'submit', onSubmitEditing: leaveInput };
 
   return (
     <Field label={label} hint={hint} error={error}>
@@ -57,14 +81,15 @@ const TextField = ({ label, hint, error, prefix, onChange, ...inputProps }) => {
         <TextInput
           ref={inputRef}
           aria-label={label}
+          autoFocus={autoFocus && !isFocusDelayed}
           keyboardAppearance="dark"
           placeholderTextColor={colors.textFaint}
-          selectionColor={colors.sage}
+          selectionColor={SELECTION_COLOR}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multiline]}
-          {...returnKeyProps}
+          {...lineModeProps}
           {...inputProps}
         />
       </View>
