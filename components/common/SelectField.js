@@ -27,16 +27,20 @@ const SelectField = ({
   const [isExpanded, setIsExpanded] = useState(false);
   // iOS renders a tall wheel, so there it stays collapsed behind the chosen value.
   const isCollapsible = Platform.OS === 'ios';
-  const items =
-    placeholder && !options.some(option => option.value === value)
-      ? [{ value: '', label: placeholder }, ...options]
-      : options;
-  const selectedLabel = (items.find(item => item.value === value) ?? items[0])
-    ?.label;
+  const selectedOption = options.find(option => option.value === value);
+  // The native pickers select by index, so the placeholder keeps its row after a selection.
+  const items = placeholder
+    ? [
+        { value: '', label: placeholder, isDisabled: Boolean(selectedOption) },
+        ...options,
+      ]
+    : options;
+  const selectedLabel = (selectedOption ?? items[0])?.label;
 
   const changeValue = selectedValue => {
-    // Android also reports a tap on the option that is already selected.
-    if (selectedValue !== value) {
+    // The iOS wheel can stop on a disabled row, and Android also reports the current value.
+    const isPlaceholder = placeholder && selectedValue === '';
+    if (!isPlaceholder && selectedValue !== value) {
       onChange(selectedValue);
     }
   };
@@ -77,7 +81,8 @@ const SelectField = ({
                 key={item.value}
                 value={item.value}
                 label={item.label}
-                fontFamily={typography.input.fontFamily}
+                enabled={!item.isDisabled}
+                style={styles.androidItem}
               />
             ))}
           </Picker>
@@ -91,6 +96,7 @@ const styles = StyleSheet.create({
   invalid: { borderColor: statusColors.error.onDark },
   summary: { minHeight: sizes.control - 2 },
   item: { ...typography.input, color: colors.text },
+  androidItem: { fontFamily: typography.input.fontFamily },
   picker: {
     minHeight: sizes.control - 2,
     borderWidth: 0,
