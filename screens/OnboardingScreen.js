@@ -77,7 +77,8 @@ const OnboardingScreen = () => {
 
   return (
     <SafeAreaView style={styles.page}>
-      <ScrollBody>
+      {/* Keyed, so that each page starts at its top. */}
+      <ScrollBody key={pageIndex}>
         <SwipeArea onSwipe={turnPage} style={styles.story}>
           <Illustration scene={scene} />
           <Announcement
