@@ -15,7 +15,7 @@ import { memoizeByObject } from '../utils/collections';
 import { createViewContextSelector } from './contexts';
 import { selectLedgers } from './selectors';
 
-const PERK_WARNING_DAYS = 31;
+export const PERK_WARNING_DAYS = 31;
 
 const areListsEqual = (first, second) =>
   first.length === second.length &&

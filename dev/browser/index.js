@@ -4,7 +4,6 @@ import '../../assets/fonts/fonts.css';
 import { createRuntime } from '../../runtime';
 import { createSimulatedDevice } from '../fakes/simulatedDevice';
 import { createBrowserAdapters } from './browserAdapters';
-import ControlPanel from './ControlPanel';
 import './preview.css';
 
 const DEVICE_STATE_KEY = 'gateworth-preview-device';
@@ -28,6 +27,10 @@ adapters.push.watchStore(runtime.store);
 );
 
 createRoot(document.getElementById('app')).render(<App runtime={runtime} />);
-createRoot(document.getElementById('controls')).render(
-  <ControlPanel device={device} runtime={runtime} />,
+
+// Loaded after the app, so that the panel does not delay its start.
+import('./ControlPanel').then(({ default: ControlPanel }) =>
+  createRoot(document.getElementById('controls')).render(
+    <ControlPanel device={device} runtime={runtime} />,
+  ),
 );

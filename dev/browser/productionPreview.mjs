@@ -3,11 +3,15 @@ import os from 'node:os';
 import path from 'node:path';
 import { build, preview } from 'vite';
 
-/** Builds the browser entry for production and serves it on a free port. */
-export const startProductionPreview = async serverUrl => {
+/** Builds the page in `root` for production and serves it on a free port. */
+export const startProductionPreview = async (
+  serverUrl,
+  root = import.meta.dirname,
+) => {
   const outDir = await mkdtemp(path.join(os.tmpdir(), 'gateworth-preview-'));
   const config = {
     configFile: path.join(import.meta.dirname, 'vite.config.mjs'),
+    root,
     logLevel: 'error',
     define: {
       'import.meta.env.VITE_SERVER_URL': JSON.stringify(serverUrl),
