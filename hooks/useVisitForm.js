@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { getHolderName } from '../services/passes/holderService';
 import { listOnDate, sumSavings } from '../services/records/activityService';
 import { previewActivities } from '../services/visits/previewService';
@@ -10,7 +10,10 @@ import {
   listMembers,
   prefillVisitValues,
 } from '../services/visits/visitForm';
-import { readVisitForm } from '../services/visits/visitFormReader';
+import {
+  readVisitForm,
+  sumTypedSavings,
+} from '../services/visits/visitFormReader';
 import {
   createParkOption,
   describeParking,
@@ -21,6 +24,7 @@ import { listUnique, subtractItems } from '../utils/collections';
 import { formatAmount } from '../utils/money';
 import { useForm } from './useForm';
 import { useFrozenValue } from './useFrozenValue';
+import { useStableValue } from './useStableValue';
 
 const describeDraft = (context, savedVisits, values) => {
   const previewVisits = changes => {
@@ -30,18 +34,15 @@ const describeDraft = (context, savedVisits, values) => {
       { ...values, ...changes },
       createRecordId,
     );
-    return {
-      ...day,
-      visits: previewActivities(context, day.visits, savedVisits),
-    };
+    return previewActivities(context, day.visits, savedVisits);
   };
-  const { visits, redemptions } = previewVisits({});
+  const visits = previewVisits({});
   const parkedVisits = values.parkingUsed
     ? visits
-    : previewVisits({ parkingUsed: true }).visits;
+    : previewVisits({ parkingUsed: true });
   return {
     visits,
-    totalCents: sumSavings([...visits, ...redemptions]),
+    members: listMembers(context, savedVisits, values),
     parkingDetail: describeParking(context, parkedVisits),
   };
 };
@@ -60,13 +61,18 @@ export const useVisitForm = (liveContext, liveSavedVisits, request) => {
     form.isSaving,
   );
   const [isParkGuessed, setIsParkGuessed] = useState(savedVisits.length === 0);
-  const members = listMembers(context, savedVisits, values);
-  const includedMembers = members.filter(member => member.isIncluded);
-  const { visits, totalCents, parkingDetail } = describeDraft(
-    context,
-    savedVisits,
-    values,
+  // No other amount depends on these fields, so typing in them derives nothing again.
+  const draftValues = useStableValue({
+    ...values,
+    otherSaving: '',
+    bills: {},
+    note: '',
+  });
+  const { visits, members, parkingDetail } = useMemo(
+    () => describeDraft(context, savedVisits, draftValues),
+    [context, savedVisits, draftValues],
   );
+  const includedMembers = members.filter(member => member.isIncluded);
 
   // The first tap on another park replaces the form's guess.
   const changeParks = parkIds => {
@@ -141,7 +147,9 @@ export const useVisitForm = (liveContext, liveSavedVisits, request) => {
     members,
     includedMembers,
     memberFields,
-    totalCents,
+    totalCents:
+      sumSavings(visits) +
+      sumTypedSavings(context.catalog, includedMembers, values),
     parkingDetail,
     changeParks,
     changeLeadPass,

@@ -13,7 +13,6 @@ import SelectField from '../components/common/SelectField';
 import TextField from '../components/common/TextField';
 import HistoryRow from '../components/visits/HistoryRow';
 import { useActivityDeletion } from '../hooks/useActivityDeletion';
-import { useStableCallback } from '../hooks/useStableCallback';
 import { useTabScrollRef } from '../hooks/useTabScrollRef';
 import { isHousehold } from '../services/passes/holderService';
 import { listHolderOptions } from '../services/passes/passPresenter';
@@ -42,6 +41,7 @@ import {
 import { formatMonth } from '../utils/dateFormats';
 import { formatMoney } from '../utils/money';
 import { formatCount } from '../utils/text';
+import { useStableCallback } from '../utils/useStableCallback';
 
 const renderSectionHeader = ({ section }) => (
   <View style={styles.sectionHeader}>

@@ -27,7 +27,6 @@ import { useLogButton } from '../hooks/useLogButton';
 import { usePlannedVisitCards } from '../hooks/usePlannedVisitCards';
 import { useTabScrollRef } from '../hooks/useTabScrollRef';
 import { listBlockoutBadges } from '../services/parks/admissionPresenter';
-import { describePassAttention } from '../services/passes/passPresenter';
 import {
   canAddPass,
   getLockReason,
@@ -142,19 +141,18 @@ const HomeScreen = ({ navigation }) => {
     );
   };
 
-  const renderPass = ({ item: summary }) =>
-    isCompact ? (
-      <CompactPassCard
-        summary={summary}
-        statusLabel={describePassAttention(context, summary.pass)}
-        onOpen={openPass}
-      />
-    ) : (
-      <PassCard summary={summary} onOpen={() => openPass(summary.pass.id)}>
-        <BadgeList badges={listBlockoutBadges(context, summary.pass)} />
-        {renderActions(summary.pass)}
-      </PassCard>
-    );
+  const renderCompactPass = useCallback(
+    ({ item: summary }) => (
+      <CompactPassCard summary={summary} onOpen={openPass} />
+    ),
+    [openPass],
+  );
+  const renderPass = ({ item: summary }) => (
+    <PassCard summary={summary} onOpen={() => openPass(summary.pass.id)}>
+      <BadgeList badges={listBlockoutBadges(context, summary.pass)} />
+      {renderActions(summary.pass)}
+    </PassCard>
+  );
 
   const headerActions = (
     <>
@@ -249,7 +247,7 @@ const HomeScreen = ({ navigation }) => {
         initialNumToRender={6}
         isRefreshing={catalogStatus.isPulling}
         onRefresh={catalogStatus.refresh}
-        renderItem={renderPass}
+        renderItem={isCompact ? renderCompactPass : renderPass}
         ListEmptyComponent={emptyState}
         ListFooterComponent={footer}
       >

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import ParkField from '../components/catalog/ParkField';
 import CheckboxRow from '../components/common/CheckboxRow';
 import ChipField from '../components/common/ChipField';
@@ -21,22 +21,19 @@ import { useVisitForm } from '../hooks/useVisitForm';
 import { getParkNames } from '../services/catalog/catalogService';
 import { getHolderName } from '../services/passes/holderService';
 import { formatPassTitle } from '../services/passes/passPresenter';
-import {
-  getLockReason,
-  isWritable,
-} from '../services/passes/subscriptionService';
+import { getLockReason } from '../services/passes/subscriptionService';
 import { listVisitedParkIds } from '../services/records/activityService';
 import { findOwningNight } from '../services/records/ledgerService';
 import { MAX_NOTE_LENGTH } from '../services/records/recordSchemas';
-import {
-  getActivityHolderId,
-  listGroupVisits,
-} from '../services/visits/groupService';
+import { getActivityHolderId } from '../services/visits/groupService';
 import {
   formatActivityHolders,
   getActivityRoute,
 } from '../services/visits/historyPresenter';
-import { listDayDiscounts } from '../services/visits/visitForm';
+import {
+  listDayDiscounts,
+  partitionGroupVisits,
+} from '../services/visits/visitForm';
 import {
   describeDiscount,
   describeParty,
@@ -46,7 +43,7 @@ import {
 } from '../services/visits/visitPresenter';
 import { createRecordId } from '../store/contexts';
 import { savePlannedVisit } from '../store/ledgerThunks';
-import { findById, subtractItems } from '../utils/collections';
+import { findById } from '../utils/collections';
 import { useToast } from '../utils/useToast';
 
 /** Logs a day or, with `visitId`, edits that visit's group. */
@@ -57,13 +54,10 @@ const LogVisitScreen = ({ navigation, route }) => {
   const deletion = useActivityDeletion();
   const { context: liveContext, ledger } = usePassLedger(passId);
   const savedVisit = findById(ledger.visits, visitId);
-  const groupVisits = savedVisit
-    ? listGroupVisits(liveContext.ledgers, savedVisit)
-    : [];
-  const writableVisits = groupVisits.filter(visit =>
-    isWritable(liveContext, visit.passId),
+  const { savedVisits, lockedVisits } = useMemo(
+    () => partitionGroupVisits(liveContext, savedVisit),
+    [liveContext, savedVisit],
   );
-  const savedVisits = writableVisits.length > 0 ? writableVisits : groupVisits;
   const visitForm = useVisitForm(liveContext, savedVisits, {
     passId,
     date,
@@ -86,10 +80,7 @@ const LogVisitScreen = ({ navigation, route }) => {
   const resortOptions = savedVisit ? [] : listResortChoices(context, leadPass);
   const warnings = listBlockoutWarnings(context, includedMembers, values.date);
   const discounts = listDayDiscounts(catalog, includedMembers, values.date);
-  const lockedNames = formatActivityHolders(
-    context,
-    subtractItems(groupVisits, savedVisits),
-  );
+  const lockedNames = formatActivityHolders(context, lockedVisits);
   const removedNightVisits = members
     .filter(
       member =>

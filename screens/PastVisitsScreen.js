@@ -16,7 +16,6 @@ import { useAction } from '../hooks/useAction';
 import { useForm } from '../hooks/useForm';
 import { useFrozenValue } from '../hooks/useFrozenValue';
 import { usePassLedger } from '../hooks/usePassLedger';
-import { useStableCallback } from '../hooks/useStableCallback';
 import { listHolderOptions } from '../services/passes/passPresenter';
 import {
   formatTerm,
@@ -49,6 +48,7 @@ import { findById, listUnique } from '../utils/collections';
 import { formatDate } from '../utils/dateFormats';
 import { formatMoney } from '../utils/money';
 import { formatCount } from '../utils/text';
+import { useStableCallback } from '../utils/useStableCallback';
 import { useToast } from '../utils/useToast';
 import CatalogWaitScreen from './CatalogWaitScreen';
 

@@ -18,7 +18,8 @@ export const colors = {
   inputBorder: '#7A7A7A',
   halloween: '#FF9440',
   halloweenPanel: '#2B1C10',
-  ripple: 'rgba(255, 255, 255, 0.16)',
+  // Gray, so that it shows on light and dark surfaces alike.
+  ripple: 'rgba(128, 128, 128, 0.35)',
   backdrop: 'rgba(0, 0, 0, 0.75)',
 };
 

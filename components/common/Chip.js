@@ -1,12 +1,14 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-/** `role` is 'button', 'radio' or 'checkbox'. */
+/** `role` is 'button', 'radio' or 'checkbox'. `onPress` receives `value`. */
 const Chip = ({
   label,
   artwork,
+  value,
   role = 'button',
   isSelected = false,
   onPress,
@@ -15,7 +17,7 @@ const Chip = ({
     label={label}
     role={role}
     aria-checked={role === 'button' ? undefined : isSelected}
-    onPress={() => onPress()}
+    onPress={() => onPress(value)}
     style={[
       styles.chip,
       artwork && styles.withArtwork,
@@ -49,4 +51,4 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.sage },
 });
 
-export default Chip;
+export default memo(Chip);

@@ -9,8 +9,7 @@ import SmallRing from './SmallRing';
 
 /** A pass on a Home that has three or more. `onOpen(passId)` must be stable. */
 const CompactPassCard = ({
-  summary: { pass, name, payback, breakEven },
-  statusLabel,
+  summary: { pass, name, payback, breakEven, attentionLabel },
   onOpen,
 }) => {
   const amounts = joinDetails([
@@ -30,9 +29,9 @@ const CompactPassCard = ({
           <AppText variant="cardTitle" numberOfLines={1} style={layout.fill}>
             {name}
           </AppText>
-          {statusLabel && (
+          {attentionLabel && (
             <AppText variant="badge" color={statusColors.warning.onDark}>
-              {statusLabel}
+              {attentionLabel}
             </AppText>
           )}
         </View>

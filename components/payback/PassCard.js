@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, layout, radii } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import AppText from '../common/AppText';
@@ -34,9 +34,14 @@ const PassCard = ({ summary, onOpen, children }) => {
             />
           </Touchable>
           {/* A wider target for touch; screen readers use the button above and read each figure. */}
-          <Pressable accessible={false} tabIndex={-1} onPress={onOpen}>
+          <Touchable
+            role="none"
+            accessible={false}
+            tabIndex={-1}
+            onPress={onOpen}
+          >
             <PaybackSummary summary={summary} />
-          </Pressable>
+          </Touchable>
         </>
       ) : (
         <>

@@ -2,7 +2,11 @@ import { sortBy, sumBy } from '../../utils/collections';
 import { formatDate, formatMonth } from '../../utils/dateFormats';
 import { formatMoney } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
-import { describeTermStatus, formatPassTitle } from '../passes/passPresenter';
+import {
+  describePassAttention,
+  describeTermStatus,
+  formatPassTitle,
+} from '../passes/passPresenter';
 import { countPayments, getNextPaymentDate } from '../passes/termService';
 import { findPerk } from '../perks/perkService';
 import { getOtherSaving } from '../records/activityService';
@@ -90,6 +94,7 @@ export const summarizePass = (context, ledger) => {
       catalog.resorts[pass.resortId]?.name,
     ]),
     termStatus: describeTermStatus(ledgers, pass, today),
+    attentionLabel: describePassAttention(context, pass),
     breakEven: describeBreakEven(figures),
     progressNote: describeProgress(figures, today),
   };

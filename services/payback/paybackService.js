@@ -3,7 +3,7 @@ import {
   countDaysBetween,
   getLaterDate,
 } from '../../functions/contract/calendarDates';
-import { listUnique, memoizeByObject } from '../../utils/collections';
+import { memoizeByObject } from '../../utils/collections';
 import { getTicketPrice } from '../catalog/priceService';
 import {
   getCostPerVisit,
@@ -11,8 +11,9 @@ import {
   isMonthly,
 } from '../passes/termService';
 import {
+  getActivitySaving,
   indexByDate,
-  listOnDate,
+  listActivities,
   sumSavings,
 } from '../records/activityService';
 import {
@@ -29,16 +30,17 @@ const sumListSavings = memoizeByObject(sumSavings);
 export const getRecoveredCents = ({ visits, redemptions }) =>
   sumListSavings(visits) + sumListSavings(redemptions);
 
-const listCumulativePoints = memoizeByObject(({ visits, redemptions }) => {
-  const dates = listUnique([
-    ...indexByDate(visits).keys(),
-    ...indexByDate(redemptions).keys(),
-  ]);
+const listCumulativePoints = memoizeByObject(ledger => {
+  const centsByDate = new Map();
+  listActivities(ledger).forEach(activity =>
+    centsByDate.set(
+      activity.date,
+      (centsByDate.get(activity.date) ?? 0) + getActivitySaving(activity),
+    ),
+  );
   let cents = 0;
-  return dates.sort().map(date => {
-    cents +=
-      sumSavings(listOnDate(visits, date)) +
-      sumSavings(listOnDate(redemptions, date));
+  return [...centsByDate.keys()].sort().map(date => {
+    cents += centsByDate.get(date);
     return { date, cents };
   });
 });

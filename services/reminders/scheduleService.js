@@ -67,14 +67,14 @@ const listRenewalReminders = context => {
 
 /** The ids that the last visit reminder may have, for the passes that have not logged its day. */
 export const listUnansweredReminderIds = (ledgers, date) =>
-  listPasses(ledgers)
+  Object.values(ledgers)
     .filter(
-      pass =>
+      ({ pass, visits }) =>
         date &&
         isWithinTerm(pass, date) &&
-        listOnDate(ledgers[pass.id].visits, date).length === 0,
+        listOnDate(visits, date).length === 0,
     )
-    .map(pass => getVisitReminderId(pass.id, date));
+    .map(({ pass }) => getVisitReminderId(pass.id, date));
 
 /**
  * @typedef {object} NotificationSchedule

@@ -10,6 +10,7 @@ import {
 } from '../../utils/collections';
 import { formatAmount } from '../../utils/money';
 import { listTierParks } from '../catalog/catalogService';
+import { isWritable } from '../passes/subscriptionService';
 import {
   clampToTerm,
   getTermOnDate,
@@ -78,6 +79,16 @@ export const createVisitValues = (context, request) => {
     bills: {},
     note: '',
   };
+};
+
+/** The visits of `visit`'s group that the form shows, and the others, which are read-only. */
+export const partitionGroupVisits = (context, visit) => {
+  const groupVisits = visit ? listGroupVisits(context.ledgers, visit) : [];
+  const writableVisits = groupVisits.filter(({ passId }) =>
+    isWritable(context, passId),
+  );
+  const savedVisits = writableVisits.length > 0 ? writableVisits : groupVisits;
+  return { savedVisits, lockedVisits: subtractItems(groupVisits, savedVisits) };
 };
 
 /** @returns {VisitValues} that save `savedVisits` unchanged. */

@@ -73,7 +73,7 @@ const describePartyFault = (context, members, values) => {
     : undefined;
 };
 
-const readDiscounts = (catalog, members, values, createId) =>
+const readDiscounts = (catalog, members, values) =>
   listDayDiscounts(catalog, members, values.date)
     .filter(({ kind }) => values.bills[kind]?.trim())
     .map(({ kind, pass, perk }) => {
@@ -82,7 +82,6 @@ const readDiscounts = (catalog, members, values, createId) =>
         kind,
         error,
         redemption: {
-          id: createId(),
           passId: pass.id,
           perkId: perk.id,
           date: values.date,
@@ -95,6 +94,14 @@ const readDiscounts = (catalog, members, values, createId) =>
       };
     });
 
+/** The cents of the other saving and the discounts. An amount that cannot be read counts as 0. */
+export const sumTypedSavings = (catalog, members, values) =>
+  (parseOptionalMoney(values.otherSaving).cents ?? 0) +
+  sumBy(
+    readDiscounts(catalog, members, values),
+    ({ redemption }) => redemption.savingCents,
+  );
+
 /**
  * Returns a message for each invalid field, and the `day` for applyDay. An amount that
  * cannot be read counts as its default there, so that the form can still show a total.
@@ -105,7 +112,7 @@ export const readVisitForm = (context, savedVisits, values, createId) => {
   );
   const otherSaving = parseOptionalMoney(values.otherSaving);
   const otherShares = splitOtherSaving(members, otherSaving.cents ?? 0);
-  const discounts = readDiscounts(context.catalog, members, values, createId);
+  const discounts = readDiscounts(context.catalog, members, values);
   const groupId = savedVisits[0]?.groupId ?? createId();
   const savedNote = getSharedNote(savedVisits);
   const wasParked = savedVisits.some(visit => visit.parkingUsed);
@@ -154,7 +161,10 @@ export const readVisitForm = (context, savedVisits, values, createId) => {
     day: {
       visits,
       savedVisits,
-      redemptions: discounts.map(({ redemption }) => redemption),
+      redemptions: discounts.map(({ redemption }) => ({
+        id: createId(),
+        ...redemption,
+      })),
     },
   };
 };
