@@ -27,9 +27,9 @@ const VALUE_OPTIONS = [
 
 const LIMIT_OPTIONS = [
   { value: 'unlimited', label: 'Unlimited' },
-  { value: 'month', label: 'A month' },
-  { value: 'year', label: 'A year' },
-  { value: 'none', label: 'In all' },
+  { value: 'month', label: 'Per month' },
+  { value: 'year', label: 'Per year' },
+  { value: 'none', label: 'In total' },
 ];
 
 /** Adds a perk of the user's own or, with `ownPerkId`, edits one. */

@@ -21,6 +21,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.gap,
     rowGap: spacing.tiny,
+    paddingHorizontal: spacing.small,
   },
   item: { gap: 6 },
 });

@@ -26,7 +26,7 @@ const ScreenHeader = ({ title, onBack, children }) => {
           role="heading"
           aria-level={1}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.2}
           style={layout.fill}
         >
           {title}

@@ -7,6 +7,8 @@ import IconButton from '../common/IconButton';
 import Touchable from '../common/Touchable';
 import RatingPicker from './RatingPicker';
 
+const ICON_SIZE = 30;
+
 /**
  * `actions` ({ stampHouse, rateHouse, countWalk, openOptions }) must be stable; without it the row is
  * read-only. Every control always has its room, so that a stamp moves nothing.
@@ -27,7 +29,7 @@ const HouseRow = ({
     <>
       <Icon
         name={isStamped ? 'checkmark-circle' : 'ellipse-outline'}
-        size={30}
+        size={ICON_SIZE}
         color={isStamped ? colors.halloween : colors.textFaint}
       />
       <AppText variant="cardTitle" style={layout.fill}>
@@ -49,14 +51,9 @@ const HouseRow = ({
     return (
       <View
         accessible
-        style={[
-          styles.card,
-          isStamped && styles.stamped,
-          layout.row,
-          styles.readOnly,
-        ]}
+        style={[styles.card, isStamped && styles.stamped, styles.readOnly]}
       >
-        {title}
+        <View style={layout.row}>{title}</View>
         <View style={styles.result}>
           {rating && <RatingPicker rating={rating} ratingNames={ratingNames} />}
           {captionText}
@@ -124,8 +121,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   stamped: { backgroundColor: colors.halloweenPanel },
-  readOnly: { padding: spacing.gap },
-  result: { maxWidth: '45%', alignItems: 'flex-end' },
+  readOnly: { paddingHorizontal: spacing.gap, paddingVertical: spacing.small },
+  result: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.small,
+    marginLeft: ICON_SIZE + spacing.gap,
+  },
   caption: { marginTop: -6, marginLeft: 50, pointerEvents: 'none' },
   line: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, paddingLeft: spacing.small, paddingVertical: 6 },

@@ -7,7 +7,7 @@ import ShareCardFrame from '../common/ShareCardFrame';
 import HauntedSkyline from './HauntedSkyline';
 
 const MAX_LISTED_HOUSES = 12;
-const LIST_HEIGHT = 205;
+const LIST_HEIGHT = 192;
 const NAME_WIDTH = 262;
 const LINE_SPACING = 1.3;
 const CHARACTER_WIDTH = 0.53;

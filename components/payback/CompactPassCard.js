@@ -26,7 +26,7 @@ const CompactPassCard = ({
       <SmallRing percent={payback.percent} />
       <View style={layout.fill}>
         <View style={styles.titleRow}>
-          <AppText variant="cardTitle" numberOfLines={1} style={layout.fill}>
+          <AppText variant="cardTitle" numberOfLines={2} style={layout.fill}>
             {name}
           </AppText>
           {attentionLabel && (

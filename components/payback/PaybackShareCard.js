@@ -79,7 +79,13 @@ const PaybackShareCard = ({ ref, card }) => {
 const styles = StyleSheet.create({
   recap: { gap: spacing.small },
   parks: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.tiny },
-  park: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: 5 },
+  park: {
+    width: '50%',
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+  },
   parkName: { flex: 1, lineHeight: 13 },
 });
 
