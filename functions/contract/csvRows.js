@@ -1,4 +1,5 @@
-import { CsvError, readCsvTable } from './csvTable.js';
+import { readCsvChunks } from './csvChunks.js';
+import { CsvError } from './csvTable.js';
 
 /**
  * Returns the data rows of a table, or of a chunk of one, as { line, [column]: text }.
@@ -39,7 +40,11 @@ export const assertHasRows = rowCount => {
 
 /** As listDataRows, for a whole `text` that must have all of `columnNames` and a row. */
 export const readCsvRows = (text, columnNames) => {
-  const rows = listDataRows(readCsvTable(text, columnNames), columnNames);
+  const chunks = [...readCsvChunks(text, columnNames)];
+  const rows = listDataRows(
+    { ...chunks.at(-1), rows: chunks.flatMap(chunk => chunk.rows) },
+    columnNames,
+  );
   assertHasRows(rows.length);
   return rows;
 };

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_CHARACTERS = 20000;
-const HEADER_SEARCH_ROWS = 30;
+export const HEADER_SEARCH_ROWS = 30;
 const ZIP_SIGNATURE = 'PK\u0003\u0004';
 
 /** The whole file is unreadable. The message is in the user's words. */
@@ -15,20 +15,52 @@ export const normalizeName = name =>
     .toLowerCase()
     .replace(/[\s\u0300-\u036f\u2000-\u206f\u00ae\ufffd!-/:-@[-`{-~]/g, '');
 
-const findColumnIndexes = (cells, columnNames) => {
-  const headers = cells.map(cell =>
-    normalizeName(cell.replace(/\([^()]*\)/, '')),
-  );
-  const columnIndexes = {};
-  Object.entries(columnNames).forEach(([column, names]) => {
-    const header = names
-      .map(normalizeName)
-      .find(name => headers.includes(name));
-    if (header) {
-      columnIndexes[column] = headers.indexOf(header);
+/** As normalizeName, without a remark such as "($)". */
+export const normalizeHeader = header =>
+  normalizeName(header.replace(/\([^()]*\)/, ''));
+
+/**
+ * `columnNames` maps each column to the headers that it may have, preferred first.
+ * Returns a function from a row's cells to the index of each column that they name.
+ */
+export const createColumnFinder = columnNames => {
+  const namesByColumn = Object.entries(columnNames).map(([column, names]) => [
+    column,
+    names.map(normalizeName),
+  ]);
+  return cells => {
+    const headers = cells.map(cell => cell && normalizeHeader(cell));
+    const headerSet = new Set(headers);
+    const columnIndexes = {};
+    namesByColumn.forEach(([column, names]) => {
+      const header = names.find(name => headerSet.has(name));
+      if (header) {
+        columnIndexes[column] = headers.indexOf(header);
+      }
+    });
+    return columnIndexes;
+  };
+};
+
+/** Returns the first of the `candidates` whose `cells` name the most columns, with its `columnIndexes`, or null. */
+export const findHeaderRow = (candidates, columnNames) => {
+  const findColumnIndexes = createColumnFinder(columnNames);
+  let headerRow = null;
+  let bestMatchCount = 0;
+  candidates.forEach(candidate => {
+    const { cells } = candidate;
+    const columnIndexes = findColumnIndexes(cells);
+    const matchCount = Object.keys(columnIndexes).length;
+    // A title, or a data row's note, can equal one column name.
+    const isCoincidence =
+      matchCount === 1 &&
+      (cells.length === 1 || cells.some(cell => /^\d/.test(cell)));
+    if (matchCount > bestMatchCount && !isCoincidence) {
+      headerRow = { ...candidate, columnIndexes };
+      bestMatchCount = matchCount;
     }
   });
-  return columnIndexes;
+  return headerRow;
 };
 
 // Papa Parse's own guess fails on a narrow table with a title above its header.
@@ -36,18 +68,14 @@ const findHeader = (text, columnNames) => {
   const opening = text.slice(0, HEADER_SEARCH_CHARACTERS);
   const candidates = DELIMITERS.flatMap(delimiter =>
     Papa.parse(opening, { delimiter, preview: HEADER_SEARCH_ROWS }).data.map(
-      (cells, rowIndex) => {
-        const columnIndexes = findColumnIndexes(cells, columnNames);
-        const matchCount =
-          cells.length > 1 ? Object.keys(columnIndexes).length : 0;
-        return { delimiter, rowIndex, columnIndexes, matchCount };
-      },
+      (cells, rowIndex) => ({ delimiter, rowIndex, cells }),
     ),
   );
-  return candidates.reduce(
-    (best, candidate) =>
-      candidate.matchCount > best.matchCount ? candidate : best,
-    { rowIndex: -1, columnIndexes: {}, matchCount: 0 },
+  return (
+    findHeaderRow(candidates, columnNames) ?? {
+      rowIndex: -1,
+      columnIndexes: {},
+    }
   );
 };
 
@@ -106,6 +134,7 @@ export const createTableReader = (opening, columnNames) => {
       headers,
       columnIndexes: header.columnIndexes,
       isTruncated: meta.truncated,
+      nextLine,
       rows: allRows.filter(
         ({ cells }, index) => index > headerIndex && cells.some(Boolean),
       ),

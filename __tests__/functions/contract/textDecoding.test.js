@@ -15,3 +15,14 @@ it.each([
 it('decodes an empty file', () => {
   expect(decodeText(new Uint8Array())).toBe('');
 });
+
+it.each(['utf8', 'latin1'])(
+  'detects %s where only the middle of a long file shows it',
+  encoding => {
+    const asciiText = 'EPCOT,Soarin,2026-07-04T14:30,45\n'.repeat(2000);
+    const text = asciiText + TEXT + asciiText;
+    expect(decodeText(new Uint8Array(Buffer.from(text, encoding)))).toContain(
+      'Café',
+    );
+  },
+);
