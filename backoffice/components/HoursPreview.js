@@ -1,11 +1,14 @@
+import Card from '../../components/common/Card';
 import ListRow from '../../components/common/ListRow';
 import Notice from '../../components/common/Notice';
+import DateOrderField from '../../components/spreadsheets/DateOrderField';
 import { getHoursExceptionId } from '../../functions/contract/recordTypes';
 import { statusColors } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { RECORD_LABELS } from '../services/recordLabels';
 import PagedList from './PagedList';
 import ParkMatcher from './ParkMatcher';
+import TimeQuestions from './TimeQuestions';
 
 const ERROR_COLOR = statusColors.error.onDark;
 const { getName, describe } = RECORD_LABELS.hoursExceptions;
@@ -20,10 +23,19 @@ const renderError = ({ line, error }) => (
   />
 );
 
-/** `preview` comes from previewHoursImport. */
-const HoursPreview = ({ workspace, preview, onMatchPark }) => {
+/** `hoursImport` comes from useHoursImport. */
+const HoursPreview = ({ workspace, hoursImport }) => {
   const { index } = workspace;
-  const { parkIds, changes, rowErrors, unchangedCount } = preview;
+  const { preview, choices, matchPark, chooseTime, chooseDateOrder } =
+    hoursImport;
+  const {
+    parkIds,
+    dateFormat,
+    timeQuestions,
+    changes,
+    rowErrors,
+    unchangedCount,
+  } = preview;
 
   const renderChange = ({ record }) => {
     const { parkId, date } = record;
@@ -51,8 +63,20 @@ const HoursPreview = ({ workspace, preview, onMatchPark }) => {
         <ParkMatcher
           parks={[...index.parks.values()]}
           parkIds={parkIds}
-          onMatch={onMatchPark}
+          onMatch={matchPark}
         />
+      )}
+      {dateFormat && (
+        <Card>
+          <DateOrderField
+            dateFormat={dateFormat}
+            chosenOrder={choices.dateOrder}
+            onChange={chooseDateOrder}
+          />
+        </Card>
+      )}
+      {timeQuestions.length > 0 && (
+        <TimeQuestions questions={timeQuestions} onAnswer={chooseTime} />
       )}
       <PagedList
         title="Will be skipped"

@@ -3,9 +3,11 @@ import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
 import SelectField from '../../components/common/SelectField';
 import { spacing } from '../../theme';
+import { SKIPPED_PARK_ID } from '../services/hoursImportService';
 
 // More distinct names than this means that the column does not hold parks.
 const MAX_NAME_COUNT = 40;
+const SKIP_OPTION = { value: SKIPPED_PARK_ID, label: 'Skip these rows' };
 
 /** Shows and corrects `parkIds`, a Map from each name in a file to its park. */
 const ParkMatcher = ({ parks, parkIds, onMatch }) => (
@@ -17,7 +19,10 @@ const ParkMatcher = ({ parks, parkIds, onMatch }) => (
           <SelectField
             label={`“${name}” is`}
             placeholder="Choose a park…"
-            options={parks.map(park => ({ value: park.id, label: park.name }))}
+            options={[
+              SKIP_OPTION,
+              ...parks.map(park => ({ value: park.id, label: park.name })),
+            ]}
             value={parkId ?? ''}
             onChange={chosenId => onMatch(name, chosenId)}
           />

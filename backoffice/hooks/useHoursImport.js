@@ -1,17 +1,17 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { pickTextFile } from '../repositories/fileRepository';
-import { previewHoursImport } from '../services/hoursImportService';
+import { NO_CHOICES, previewHoursImport } from '../services/hoursImportService';
 import { useWorkspace } from './useWorkspace';
 
-/** The pasted or uploaded `source`, { text, name?, error? }, and its preview. */
+/** The pasted or uploaded `source`, { text, name?, error? }, its preview and the editor's `choices`. */
 export const useHoursImport = () => {
   const { index } = useWorkspace();
   const [source, setSource] = useState({ text: '' });
-  const [chosenParkIds, setChosenParkIds] = useState(new Map());
+  const [choices, setChoices] = useState(NO_CHOICES);
   const text = useDeferredValue(source.text);
   const preview = useMemo(
-    () => (text.trim() ? previewHoursImport(index, text, chosenParkIds) : null),
-    [index, text, chosenParkIds],
+    () => (text.trim() ? previewHoursImport(index, text, choices) : null),
+    [index, text, choices],
   );
 
   const chooseFile = async () => {
@@ -21,12 +21,27 @@ export const useHoursImport = () => {
     }
   };
 
+  const changeText = typedText => {
+    setSource({ text: typedText });
+    // An answer about dates or times must not carry over to other rows.
+    setChoices(({ parkIds }) => ({ ...NO_CHOICES, parkIds }));
+  };
+
+  const createAnswerSetter = mapName => (key, answer) =>
+    setChoices(current => ({
+      ...current,
+      [mapName]: new Map(current[mapName]).set(key, answer),
+    }));
+
   return {
     source,
     preview,
+    choices,
     chooseFile,
-    changeText: typedText => setSource({ text: typedText }),
-    matchPark: (name, parkId) =>
-      setChosenParkIds(current => new Map(current).set(name, parkId)),
+    changeText,
+    matchPark: createAnswerSetter('parkIds'),
+    chooseTime: createAnswerSetter('times'),
+    chooseDateOrder: dateOrder =>
+      setChoices(current => ({ ...current, dateOrder })),
   };
 };

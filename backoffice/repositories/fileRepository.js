@@ -1,3 +1,5 @@
+import { decodeText } from '../../functions/contract/textDecoding';
+
 const MAX_FILE_BYTES = 2 * 1024 * 1024;
 
 const chooseFile = () =>
@@ -20,8 +22,14 @@ export const pickTextFile = async () => {
     return { error: 'That file is over 2 MB. Split it and import each part.' };
   }
   try {
-    return { name: file.name, text: await file.text() };
-  } catch {
-    return { error: 'That file couldn’t be opened. Choose it again.' };
+    const bytes = new Uint8Array(await file.arrayBuffer());
+    return { name: file.name, text: decodeText(bytes) };
+  } catch (error) {
+    return {
+      error:
+        error instanceof RangeError
+          ? 'That file’s text can’t be read. Save it as CSV (UTF-8) and try again.'
+          : 'That file couldn’t be opened. Choose it again.',
+    };
   }
 };

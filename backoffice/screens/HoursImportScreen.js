@@ -15,8 +15,8 @@ const EXAMPLE = 'park, date, open, close\nEPCOT, 7/4/2027, 9am, 11pm';
 
 const HoursImportScreen = ({ navigation }) => {
   const workspace = useWorkspace();
-  const { source, preview, chooseFile, changeText, matchPark } =
-    useHoursImport();
+  const hoursImport = useHoursImport();
+  const { source, preview, chooseFile, changeText } = hoursImport;
   const form = useCatalogSubmission(source.text !== '');
   const changes = preview?.changes ?? [];
   const dayCount = formatCount(changes.length, 'day');
@@ -69,11 +69,7 @@ const HoursImportScreen = ({ navigation }) => {
       )}
       {error && <Notice tone="error" message={error} />}
       {preview?.changes && (
-        <HoursPreview
-          workspace={workspace}
-          preview={preview}
-          onMatchPark={matchPark}
-        />
+        <HoursPreview workspace={workspace} hoursImport={hoursImport} />
       )}
     </FormFrame>
   );

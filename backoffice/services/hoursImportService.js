@@ -1,6 +1,10 @@
 import { readCsvRows } from '../../functions/contract/csvRows';
 import { CsvError } from '../../functions/contract/csvTable';
-import { readDateColumn } from '../../functions/contract/dateParser';
+import { DateOrderSurvey } from '../../functions/contract/dateOrder';
+import {
+  parseDateCell,
+  readFullDate,
+} from '../../functions/contract/dateParser';
 import {
   findRuleErrors,
   MAX_CHANGE_COUNT,
@@ -10,9 +14,9 @@ import {
   PARK_COLUMN_NAMES,
 } from '../../functions/contract/parkNames';
 import { getHoursExceptionId } from '../../functions/contract/recordTypes';
-import { parseTime } from '../../functions/contract/timeParser';
-import { groupBy, listUnique } from '../../utils/collections';
+import { groupBy, listUnique, memoizeByKey } from '../../utils/collections';
 import { formatCount } from '../../utils/text';
+import { is24HourTime, readHoursCells } from './hoursCellService';
 
 const COLUMN_NAMES = {
   park: PARK_COLUMN_NAMES,
@@ -21,74 +25,109 @@ const COLUMN_NAMES = {
   close: ['close', 'closes', 'closing', 'close time', 'closing time'],
 };
 
-const BLANK_CELL_PATTERN = /^[-–—]*$/;
-// Without AM or PM: an hour from 1 to 12, and an hour that only a 24-hour clock writes.
-const AMBIGUOUS_TIME_PATTERN = /^([1-9]|1[0-2])([:.]\d\d)*$/;
-const TIME_24_HOUR_PATTERN = /^(0\d?|1[3-9]|2\d)([:.]\d\d)*$/;
+// No record's id has a space.
+export const SKIPPED_PARK_ID = 'skip rows';
 
-const readHours = (row, is24Hour) => {
-  const cells = [row.open, row.close].filter(
-    cell => !BLANK_CELL_PATTERN.test(cell),
-  );
-  if (
-    cells.length > 0 &&
-    cells.every(cell => cell.toLowerCase() === 'closed')
-  ) {
-    return { hours: { closed: true } };
-  }
-  if (cells.length < 2) {
-    return { error: 'Give both times, or “closed”.' };
-  }
-  const badCell = cells.find(cell => !parseTime(cell));
-  if (badCell) {
-    return { error: `“${badCell}” is not a time.` };
-  }
-  return !is24Hour && AMBIGUOUS_TIME_PATTERN.test(row.close)
-    ? { error: `Add AM or PM to the closing time “${row.close}”.` }
-    : { hours: { open: parseTime(row.open), close: parseTime(row.close) } };
+/** The editor's answers: `parkIds` by name, `times` by a time question's key, and the `dateOrder`. */
+export const NO_CHOICES = {
+  parkIds: new Map(),
+  times: new Map(),
+  dateOrder: null,
 };
 
-const readException = (index, row, { parkIds, dates, is24Hour }) => {
-  const parkId = parkIds.get(row.park);
-  if (!parkId) {
-    return {
-      error: row.park
-        ? `Choose which park “${row.park}” is.`
-        : 'The park is missing.',
-    };
+const describeUnmatchedPark = (name, parkId) => {
+  if (!name) {
+    return 'The park is missing.';
   }
-  const { date, error: dateError } = dates.get(row.date);
-  const { hours, error: hoursError } = readHours(row, is24Hour);
-  if (dateError || hoursError) {
-    return { error: dateError ?? hoursError };
+  return parkId === SKIPPED_PARK_ID
+    ? `“${name}” is set to be skipped.`
+    : `Choose which park “${name}” is.`;
+};
+
+/** Returns { exception } or { error }, with the `timeQuestions` of readHoursCells. */
+const readException = (index, row, { dateOrder, ...timeFormat }) => {
+  const { parkId } = row;
+  if (!parkId || parkId === SKIPPED_PARK_ID) {
+    return { error: describeUnmatchedPark(row.park, parkId) };
   }
+  const { date, error: dateError } = readFullDate(row.dateCell, dateOrder);
+  if (dateError) {
+    return { error: dateError };
+  }
+  const { hours, error, timeQuestions } = readHoursCells(row, timeFormat);
   const exception = { parkId, date, ...hours };
   return {
     exception,
-    error: findRuleErrors(index, 'hoursExceptions', exception)?.close,
+    timeQuestions,
+    error: error ?? findRuleErrors(index, 'hoursExceptions', exception)?.close,
   };
 };
+
+const surveyDateOrder = (index, rows, chosenTimes) => {
+  const survey = new DateOrderSurvey();
+  rows.forEach(row =>
+    survey.addCell(row.line, row.dateCell, dateOrder => {
+      const { error, timeQuestions = [] } = readException(index, row, {
+        dateOrder,
+        chosenTimes,
+      });
+      return !error || timeQuestions.some(({ time }) => !time);
+    }),
+  );
+  return survey.getResult();
+};
+
+/** Reads each column's format from the rows that are not refused, and then every row. */
+const readExceptions = (index, rows, choices) => {
+  const dateFormat = surveyDateOrder(index, rows, choices.times);
+  const format = {
+    dateOrder: choices.dateOrder ?? dateFormat?.order,
+    chosenTimes: choices.times,
+  };
+  const is24Hour = rows.some(
+    row => is24HourTime(row.close) && !readException(index, row, format).error,
+  );
+  return {
+    dateFormat,
+    results: rows.map(row => ({
+      line: row.line,
+      ...readException(index, row, { ...format, is24Hour }),
+    })),
+  };
+};
+
+const listTimeQuestions = results =>
+  [
+    ...groupBy(
+      results.flatMap(({ timeQuestions = [] }) => timeQuestions),
+      question => question.key,
+    ).values(),
+  ].map(questions => ({ ...questions[0], rowCount: questions.length }));
 
 const hasSameHours = (first, second) =>
   Boolean(first.closed) === Boolean(second.closed) &&
   first.open === second.open &&
   first.close === second.close;
 
-const buildPreview = (index, rows, chosenParkIds) => {
+const buildPreview = (index, rows, choices) => {
   const parks = [...index.parks.values()];
   const parkNames = listUnique(rows.map(({ park }) => park).filter(Boolean));
   const parkIds = new Map(
     parkNames.map(name => [
       name,
-      chosenParkIds.get(name) ?? matchParkId(parks, name),
+      choices.parkIds.get(name) ?? matchParkId(parks, name),
     ]),
   );
-  const dates = readDateColumn(rows.map(({ date }) => date));
-  const is24Hour = rows.some(({ close }) => TIME_24_HOUR_PATTERN.test(close));
-  const results = rows.map(row => ({
-    line: row.line,
-    ...readException(index, row, { parkIds, dates, is24Hour }),
-  }));
+  const getDateCell = memoizeByKey(parseDateCell);
+  const { dateFormat, results } = readExceptions(
+    index,
+    rows.map(row => ({
+      ...row,
+      parkId: parkIds.get(row.park),
+      dateCell: getDateCell(row.date),
+    })),
+    choices,
+  );
 
   const rowErrors = results.filter(({ error }) => error);
   const changes = [];
@@ -116,6 +155,8 @@ const buildPreview = (index, rows, chosenParkIds) => {
   });
   return {
     parkIds,
+    dateFormat,
+    timeQuestions: listTimeQuestions(results),
     changes,
     rowErrors: rowErrors.sort((first, second) => first.line - second.line),
     unchangedCount: rows.length - changes.length - rowErrors.length,
@@ -124,16 +165,16 @@ const buildPreview = (index, rows, chosenParkIds) => {
 
 /**
  * Returns { fileError }, or the `changes` that `text` makes, its `rowErrors` ({ line, error }),
- * `unchangedCount`, and `parkIds` by the names it uses. `chosenParkIds` overrides those matches.
+ * `unchangedCount`, `parkIds` by the names it uses, its `dateFormat` and its `timeQuestions`.
  */
-export const previewHoursImport = (index, text, chosenParkIds) => {
+export const previewHoursImport = (index, text, choices) => {
   try {
     const rows = readCsvRows(text, COLUMN_NAMES);
     return rows.length > MAX_CHANGE_COUNT
       ? {
           fileError: `Import at most ${formatCount(MAX_CHANGE_COUNT, 'row')} at a time.`,
         }
-      : buildPreview(index, rows, chosenParkIds);
+      : buildPreview(index, rows, choices);
   } catch (error) {
     if (error instanceof CsvError) {
       return { fileError: error.message };
