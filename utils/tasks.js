@@ -30,3 +30,18 @@ export const runToCompletion = generator => {
   }
   return step.value;
 };
+
+export const RECORDS_PER_STEP = 250;
+
+/** As `items.forEach`, but a generator that yields the fraction done after every RECORDS_PER_STEP records. */
+export function* forEachInSteps(items, visitItem, countRecords = () => 1) {
+  let recordCount = 0;
+  for (let index = 0; index < items.length; index += 1) {
+    if (recordCount >= RECORDS_PER_STEP) {
+      yield index / items.length;
+      recordCount = 0;
+    }
+    visitItem(items[index]);
+    recordCount += countRecords(items[index]);
+  }
+}

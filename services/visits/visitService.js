@@ -69,7 +69,7 @@ export const validateVisit = (catalog, pass, fields, savedVisit) => {
 };
 
 /** Every new visit on an event pass is a night, and a night follows its visit's date. */
-const syncNights = ({ createId }, ledger, changedVisits) => {
+export const syncNights = ({ createId }, ledger, changedVisits) => {
   const { pass, visits } = ledger;
   return changedVisits.reduce((nights, visit) => {
     const night = findOwningNight(ledger, visit.id);
