@@ -4,19 +4,23 @@ import { waitForDelay } from '../utils/tasks';
 import { useToast } from '../utils/useToast';
 import { useAction } from './useAction';
 
-/** Stores a previewed file's records, then shows Home. */
+/** Stores a previewed file's records, then shows Home. With an `undoThunk`, the toast offers Undo. */
 export const useFileCommit = () => {
   const navigation = useNavigation();
   const runAction = useAction();
   const showToast = useToast();
   const [isSaving, setIsSaving] = useState(false);
 
-  const commitFile = async (thunk, successMessage) => {
+  const commitFile = async (thunk, successMessage, undoThunk) => {
+    const action = undoThunk && {
+      label: 'Undo',
+      onPress: () => runAction(undoThunk),
+    };
     setIsSaving(true);
     // Lets the spinner render before a large write blocks the thread.
     await waitForDelay(0);
     await runAction(thunk, () => {
-      showToast({ message: successMessage });
+      showToast({ message: successMessage, action });
       navigation.popTo('Tabs', { screen: 'Home' });
     });
     setIsSaving(false);

@@ -3,29 +3,45 @@ import { useDispatch } from 'react-redux';
 import { attemptThunk } from '../store/attemptThunks';
 import { previewImport } from '../store/spreadsheetThunks';
 
-/** Returns { progress }, then { preview } or { failure }. It starts over when an argument changes. */
-export const useImportPreview = (rows, columnIndexes, preferredPassId) => {
+const PROGRESS_STEP_PERCENT = 5;
+
+/**
+ * Returns { preview, failure, isCurrent, percent }. After a change of `table` or `choices`, and
+ * after a failure, the last preview stays, so that its controls do not leave the screen.
+ */
+export const useImportPreview = (table, choices) => {
   const dispatch = useDispatch();
-  const [status, setStatus] = useState({ progress: 0 });
+  const [outcome, setOutcome] = useState({});
+  const [percent, setPercent] = useState(0);
 
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    const onProgress = progress => setStatus({ progress });
-    onProgress(0);
+    const onProgress = fraction =>
+      setPercent(
+        Math.floor((fraction * 100) / PROGRESS_STEP_PERCENT) *
+          PROGRESS_STEP_PERCENT,
+      );
     dispatch(
-      attemptThunk(
-        previewImport(
-          { rows, columnIndexes, preferredPassId },
-          { onProgress, signal },
-        ),
-      ),
-    ).then(
-      ({ result, failure }) =>
-        signal.aborted || setStatus({ preview: result, failure }),
-    );
+      attemptThunk(previewImport(table, { choices, onProgress, signal })),
+    ).then(({ result, failure }) => {
+      if (!signal.aborted) {
+        setOutcome(({ preview }) => ({
+          table,
+          choices,
+          failure,
+          preview: result ?? preview,
+        }));
+      }
+    });
     return () => controller.abort();
-  }, [dispatch, rows, columnIndexes, preferredPassId]);
+  }, [dispatch, table, choices]);
 
-  return status;
+  const { preview, failure } = outcome;
+  return {
+    preview,
+    failure,
+    percent,
+    isCurrent: outcome.table === table && outcome.choices === choices,
+  };
 };

@@ -1,102 +1,139 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import AppText from '../components/common/AppText';
 import Card from '../components/common/Card';
-import FigureRow from '../components/common/FigureRow';
+import CheckboxRow from '../components/common/CheckboxRow';
+import LinkButton from '../components/common/LinkButton';
 import ListBody from '../components/common/ListBody';
-import ListRow from '../components/common/ListRow';
-import LoadingState from '../components/common/LoadingState';
-import Notice from '../components/common/Notice';
 import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import SectionTitle from '../components/common/SectionTitle';
 import SelectField from '../components/common/SelectField';
 import ColumnMapper from '../components/spreadsheets/ColumnMapper';
+import ImportQuestions from '../components/spreadsheets/ImportQuestions';
+import ImportSummary from '../components/spreadsheets/ImportSummary';
+import RowMessage from '../components/spreadsheets/RowMessage';
 import ActivityRow from '../components/visits/ActivityRow';
 import { useFileCommit } from '../hooks/useFileCommit';
 import { useImportPreview } from '../hooks/useImportPreview';
 import { usePickedFile } from '../hooks/usePickedFile';
-import { formatPassTitle } from '../services/passes/passPresenter';
-import { listWritablePasses } from '../services/passes/subscriptionService';
-import { sumSavings } from '../services/records/activityService';
+import { changeColumn } from '../services/spreadsheets/columnService';
 import {
-  listColumnOptions,
-  SPREADSHEET_COLUMNS,
-} from '../services/spreadsheets/spreadsheetService';
-import { describeActivities } from '../services/visits/historyPresenter';
+  describeAddition,
+  describeMessage,
+  describeRepeat,
+  listPreviewItems,
+  summarizePreview,
+} from '../services/spreadsheets/importPresenter';
+import { createImportChoices } from '../services/spreadsheets/importService';
+import {
+  describeColumns,
+  describeNameQuestion,
+  describeTotalQuestion,
+  listChoiceQuestions,
+} from '../services/spreadsheets/questionPresenter';
 import { selectViewContext } from '../store/contexts';
-import { commitImport } from '../store/spreadsheetThunks';
-import { colors, statusColors } from '../theme';
-import { formatLongDate } from '../utils/dateFormats';
-import { formatMoney, groupDigits } from '../utils/money';
+import { commitImport, undoImport } from '../store/spreadsheetThunks';
+import { toggleItem } from '../utils/collections';
 import { formatCount } from '../utils/text';
 
-const COLUMNS = Object.entries(SPREADSHEET_COLUMNS).map(([key, [label]]) => ({
-  key,
-  label,
-}));
-
-const listSectionItems = (title, items) =>
-  items.length > 0 ? [{ title, rowCount: items.length }].concat(items) : [];
-
 const ImportVisitsScreen = ({ navigation }) => {
-  const sheet = usePickedFile();
+  const { fileName, tables } = usePickedFile();
   const context = useSelector(selectViewContext);
   const { isSaving, commitFile } = useFileCommit();
-  const passOptions = listWritablePasses(context)
-    .filter(pass => !pass.renewedFromId)
-    .sort((first, second) => first.kind.localeCompare(second.kind))
-    .map(pass => ({ value: pass.id, label: formatPassTitle(context, pass) }));
-  const [columnIndexes, setColumnIndexes] = useState(sheet.columnIndexes);
-  const [preferredPassId, setPreferredPassId] = useState(passOptions[0]?.value);
-  const { progress, preview, failure } = useImportPreview(
-    sheet.rows,
-    columnIndexes,
-    preferredPassId,
+  const [table, setTable] = useState(tables[0]);
+  const [choices, setChoices] = useState(() => createImportChoices(context));
+  const [expandedKinds, setExpandedKinds] = useState([]);
+  const { preview, failure, percent, isCurrent } = useImportPreview(
+    table,
+    choices,
   );
 
-  const isIncomplete =
-    columnIndexes.date === undefined || columnIndexes.park === undefined;
-  const { entries, skippedRows } =
-    preview && !isIncomplete ? preview : { entries: [], skippedRows: [] };
+  const columnDescription = describeColumns(table.columns);
+  const showsRows = preview && !columnDescription.isIncomplete;
+  const items = useMemo(
+    () => (showsRows ? listPreviewItems(context, preview, expandedKinds) : []),
+    [showsRows, context, preview, expandedKinds],
+  );
+  const dateFormat = preview?.questions.dateFormat;
+  const needsDateOrder = dateFormat && !(choices.dateOrder ?? dateFormat.order);
+  const canImport =
+    showsRows &&
+    !failure &&
+    !needsDateOrder &&
+    preview.activityGroups.length > 0;
+
+  const changeChoices = changes =>
+    setChoices(current => ({ ...current, ...changes }));
+  const keepLines = lines => changeChoices({ keptLines: new Set(lines) });
+  const changeRole = (index, role) =>
+    setTable({
+      ...table,
+      columns: changeColumn(table.columns, index, { role }),
+    });
+  const chooseWorksheet = name => {
+    setTable(tables.find(other => other.name === name));
+    setChoices(createImportChoices(context));
+  };
   const importRows = () =>
     commitFile(
       commitImport(preview),
-      `${formatCount(entries.length, 'entry', 'entries')} imported`,
+      `${formatCount(preview.activityGroups.length, 'entry', 'entries')} imported`,
+      undoImport(preview),
     );
 
-  const renderItem = ({ item }) => {
-    if (item.title) {
-      return (
-        <SectionTitle
-          title={item.title}
-          detail={formatCount(item.rowCount, 'row')}
-        />
-      );
-    }
-    if (item.reason) {
-      return (
-        <Card>
-          <ListRow
-            icon="alert-circle-outline"
-            iconColor={statusColors.warning.onDark}
-            title={`Line ${item.line}`}
-            detail={item.reason}
-          />
-        </Card>
-      );
-    }
-    const entry = describeActivities(context, [item]);
-    return (
+  const itemRenderers = {
+    heading: heading => <SectionTitle {...heading} />,
+    expander: ({ kind, label }) => (
+      <LinkButton
+        label={label}
+        isCentered
+        onPress={() => setExpandedKinds([...expandedKinds, kind])}
+      />
+    ),
+    name: question => (
+      <SelectField
+        {...describeNameQuestion(context, question, preview.questions.isExport)}
+        value={choices.nameAnswers.get(question.key) ?? question.answer}
+        onChange={answer =>
+          changeChoices({
+            nameAnswers: new Map(choices.nameAnswers).set(question.key, answer),
+          })
+        }
+      />
+    ),
+    skipped: message => (
+      <RowMessage tone="error" {...describeMessage(message)} />
+    ),
+    changed: message => (
+      <RowMessage tone="warning" {...describeMessage(message)} />
+    ),
+    repeat: row => (
       <Card>
-        <ActivityRow
-          row={{
-            ...entry,
-            detail: `${formatLongDate(entry.date)}\n${entry.detail}`,
-          }}
+        <CheckboxRow
+          {...describeRepeat(context, row)}
+          isChecked={choices.keptLines.has(row.line)}
+          onChange={isKept =>
+            keepLines(toggleItem([...choices.keptLines], row.line, isKept))
+          }
         />
       </Card>
-    );
+    ),
+    allRepeats: () => {
+      const lines = preview.repeatedRows.map(row => row.line);
+      const areAllKept = lines.every(line => choices.keptLines.has(line));
+      return (
+        <LinkButton
+          label={areAllKept ? 'Keep no repeats' : 'Keep all repeats'}
+          isCentered
+          onPress={() => keepLines(areAllKept ? [] : lines)}
+        />
+      );
+    },
+    addition: activities => (
+      <Card>
+        <ActivityRow row={describeAddition(context, preview, activities)} />
+      </Card>
+    ),
   };
 
   return (
@@ -106,63 +143,42 @@ const ImportVisitsScreen = ({ navigation }) => {
       footer={
         <PillButton
           label="Import"
-          isBusy={isSaving}
-          disabled={entries.length === 0}
+          isBusy={isSaving || (Boolean(preview) && !isCurrent)}
+          disabled={!canImport}
           onPress={importRows}
         />
       }
     >
       <ListBody
-        data={listSectionItems('Left out', skippedRows).concat(
-          listSectionItems('Coming in', entries),
-        )}
-        keyExtractor={(_item, index) => String(index)}
-        renderItem={renderItem}
+        data={items}
+        renderItem={({ item }) => itemRenderers[item.kind](item.value)}
       >
-        <Card color={colors.greenPanel}>
-          <AppText variant="cardTitle">{sheet.fileName}</AppText>
-          {progress === undefined ? (
-            <FigureRow
-              figures={[
-                {
-                  label: 'Entries to import',
-                  value: groupDigits(entries.length),
-                },
-                {
-                  label: 'Total saving',
-                  value: formatMoney(sumSavings(entries)),
-                },
-              ]}
-            />
-          ) : (
-            <LoadingState
-              message={`Reading rows… ${Math.round(progress * 100)}%`}
-            />
-          )}
-        </Card>
-        {failure && <Notice tone="error" message={failure.message} />}
-        {isIncomplete && (
-          <Notice
-            tone="warning"
-            message="Choose which columns hold the date and the park."
-          />
-        )}
-        <ColumnMapper
-          columns={COLUMNS}
-          options={listColumnOptions(sheet)}
-          columnIndexes={columnIndexes}
-          isIncomplete={isIncomplete}
-          onChange={setColumnIndexes}
+        <ImportSummary
+          fileName={fileName}
+          summary={preview && summarizePreview(preview)}
+          percent={percent}
+          failure={failure}
         />
-        {passOptions.length > 1 && (
+        {tables.length > 1 && (
           <SelectField
-            label="Whose visits?"
-            hint="Used where a row names no pass and several cover its park."
-            value={preferredPassId}
-            options={passOptions}
-            onChange={setPreferredPassId}
+            label="Tab"
+            hint="One tab is imported at a time."
+            value={table.name}
+            options={tables.map(({ name }) => ({ value: name, label: name }))}
+            onChange={chooseWorksheet}
           />
         )}
+        {showsRows && (
+          <ImportQuestions
+            dateFormat={dateFormat}
+            totalQuestion={describeTotalQuestion(table.columns)}
+            choiceQuestions={listChoiceQuestions(context, preview.questions)}
+            choices={choices}
+            onChangeChoices={changeChoices}
+            onChangeRole={changeRole}
+          />
+        )}
+        <ColumnMapper description={columnDescription} onChange={changeRole} />
       </ListBody>
     </ScreenFrame>
   );

@@ -1,20 +1,20 @@
-import { requireWritableLedger } from '../services/passes/subscriptionService';
-import { listActivities } from '../services/records/activityService';
-import { assertWithinLimits } from '../services/records/limitService';
 import { RuleError } from '../services/records/ruleError';
 import { serializeHistory } from '../services/spreadsheets/exportService';
-import { SpreadsheetImport } from '../services/spreadsheets/importService';
+import {
+  applyImport,
+  revertImport,
+} from '../services/spreadsheets/importCommitService';
+import {
+  buildImportPreview,
+  createImportChoices,
+} from '../services/spreadsheets/importService';
+import { MAX_FILE_MEGABYTES } from '../services/spreadsheets/spreadsheetLimits';
 import { readSpreadsheet } from '../services/spreadsheets/spreadsheetService';
-import { revalueChangedDays } from '../services/visits/dayValueService';
-import { indexById } from '../utils/collections';
 import { waitForDelay } from '../utils/tasks';
-import { commitRule } from './commitThunks';
-import { createRecordId, selectViewContext } from './contexts';
+import { commitRecords } from './commitThunks';
+import { getActionContext, selectViewContext } from './contexts';
 import { holdParsedFile, pickFile, shareTextFile } from './fileThunks';
 import { selectHasCatalog, selectLedgers } from './selectors';
-
-const MAX_SPREADSHEET_MEGABYTES = 30;
-const IMPORT_BATCH_SIZE = 1000;
 
 export const shareHistory = () => (dispatch, getState) =>
   dispatch(
@@ -34,70 +34,44 @@ export const pickSpreadsheet = () => async (dispatch, getState) => {
       'Connect once so that Gateworth can load the parks, then import.',
     );
   }
-  const file = await dispatch(pickFile(MAX_SPREADSHEET_MEGABYTES));
+  const file = await dispatch(pickFile(MAX_FILE_MEGABYTES));
   if (file) {
-    dispatch(
-      holdParsedFile({
-        fileName: file.name,
-        ...readSpreadsheet(await file.readText()),
-      }),
-    );
+    const tables = await readSpreadsheet(await file.readBytes());
+    dispatch(holdParsedFile({ fileName: file.name, tables }));
   }
   return Boolean(file);
 };
 
 /**
- * Computes what importing `sheet` would add, in batches so that the screen can
- * render `onProgress(fraction)`. Resolves null once `signal` is aborted.
+ * Resolves the ImportPreview of a Table, or null once `signal` is aborted. It works in
+ * steps, so that the screen can render `onProgress(fraction)`.
  */
 export const previewImport =
-  (sheet, { onProgress, signal } = {}) =>
-  async (_dispatch, getState) => {
-    const context = selectViewContext(getState());
-    const sheetImport = new SpreadsheetImport(context, sheet);
-    for (
-      let rowIndex = 0;
-      rowIndex < sheet.rows.length;
-      rowIndex += IMPORT_BATCH_SIZE
-    ) {
-      if (rowIndex > 0) {
-        onProgress?.(rowIndex / sheet.rows.length);
-        await waitForDelay(0);
-      }
+  (table, { choices, onProgress, signal } = {}) =>
+  async (_dispatch, getState, { clock }) => {
+    const context = getActionContext(getState(), clock.now());
+    const steps = buildImportPreview(
+      context,
+      table,
+      choices ?? createImportChoices(context),
+    );
+    let step;
+    do {
+      await waitForDelay(0);
       if (signal?.aborted) {
         return null;
       }
-      sheet.rows
-        .slice(rowIndex, rowIndex + IMPORT_BATCH_SIZE)
-        .forEach(row => sheetImport.addRow(row, createRecordId()));
-      assertWithinLimits(sheetImport);
-    }
-    const changedLedgers = sheetImport.getChangedLedgers();
-    const revaluedLedgers = revalueChangedDays(
-      context.catalog,
-      context.ledgers,
-      { ...context.ledgers, ...changedLedgers },
-    );
-    const activitiesById = indexById(
-      Object.values(revaluedLedgers).flatMap(listActivities),
-    );
-    return {
-      entries: sheetImport.entries.map(({ id }) => activitiesById[id]),
-      skippedRows: sheetImport.skippedRows,
-      sourceLedgers: context.ledgers,
-      changedLedgers,
-    };
+      step = steps.next();
+      if (step.value?.progress) {
+        onProgress?.(step.value.progress);
+      }
+    } while (!step.done);
+    return step.value;
   };
 
-export const commitImport = ({ sourceLedgers, changedLedgers }) =>
-  commitRule(context => {
-    if (context.ledgers !== sourceLedgers) {
-      throw new RuleError(
-        'Your passes changed since this preview. Choose the file again.',
-      );
-    }
-    Object.values(changedLedgers).forEach(({ pass }) =>
-      requireWritableLedger(context, pass.id),
-    );
-    return { ledgers: { ...context.ledgers, ...changedLedgers } };
-  });
+// Not commitRule: the preview is already revalued, and doing that again would block the screen.
+export const commitImport = preview =>
+  commitRecords(context => applyImport(context, preview));
+
+export const undoImport = preview =>
+  commitRecords(context => revertImport(context, preview));

@@ -1,60 +1,34 @@
-import { useState } from 'react';
-import { formatList } from '../../utils/text';
-import AppText from '../common/AppText';
-import Card from '../common/Card';
-import LinkButton from '../common/LinkButton';
+import Disclosure from '../common/Disclosure';
+import Notice from '../common/Notice';
 import SelectField from '../common/SelectField';
 
-const UNUSED_OPTION = { value: '', label: 'Not in this file' };
-
-/** Lets the user correct which of the file's columns (`options`) holds each of `columns` ({ key, label }). */
+/** `description` comes from describeColumns. `onChange` gets a column's index and its new role, or null. */
 const ColumnMapper = ({
-  columns,
-  options,
-  columnIndexes,
-  isIncomplete,
+  description: { isIncomplete, summary, fields, options },
   onChange,
-}) => {
-  const [isExpanded, setIsExpanded] = useState(isIncomplete);
-  const isUsed = option =>
-    Object.values(columnIndexes).includes(Number(option.value));
-  const formatLabels = columnOptions =>
-    formatList(columnOptions.map(({ label }) => `“${label}”`));
-  const ignoredOptions = options.filter(option => !isUsed(option));
-
-  return (
-    <Card>
-      <AppText variant="cardTitle">Columns</AppText>
-      {isExpanded ? (
-        columns.map(({ key, label }) => (
-          <SelectField
-            key={key}
-            label={`${label} column`}
-            value={String(columnIndexes[key] ?? '')}
-            options={[UNUSED_OPTION, ...options]}
-            onChange={value =>
-              onChange({
-                ...columnIndexes,
-                [key]: value === '' ? undefined : Number(value),
-              })
-            }
-          />
-        ))
-      ) : (
-        <>
-          <AppText>
-            Reading {formatLabels(options.filter(isUsed))}.
-            {ignoredOptions.length > 0 &&
-              ` Ignoring ${formatLabels(ignoredOptions)}.`}
-          </AppText>
-          <LinkButton
-            label="Change columns"
-            onPress={() => setIsExpanded(true)}
-          />
-        </>
-      )}
-    </Card>
-  );
-};
+}) => (
+  <>
+    {isIncomplete && (
+      <Notice
+        tone="warning"
+        message="Choose which columns hold the date and the park."
+      />
+    )}
+    <Disclosure
+      label="Change columns"
+      detail={summary}
+      isForcedOpen={isIncomplete}
+    >
+      {fields.map(({ index, ...field }) => (
+        <SelectField
+          key={index}
+          {...field}
+          options={options}
+          onChange={role => onChange(index, role || null)}
+        />
+      ))}
+    </Disclosure>
+  </>
+);
 
 export default ColumnMapper;

@@ -95,9 +95,11 @@ const countLineBreaks = cells =>
 export const normalizeLineBreaks = text => text.replace(/\r\n?/g, '\n');
 
 /**
- * Prepares to read, whole or in chunks, the table whose text starts with `opening`.
+ * Prepares to read in chunks the table whose text starts with `opening`.
  * Give Papa Parse the `parseOptions` and text with normalized line breaks, and pass its
- * results in order to `readChunk`, which returns them as readCsvTable does.
+ * results in order to `readChunk`. That returns `headers` (empty where no row names a known
+ * column), `columnIndexes`, the non-empty `rows` as { line, cells }, and the `nextLine`.
+ * Both throw CsvError.
  */
 export const createTableReader = (opening, columnNames) => {
   if (opening.startsWith(ZIP_SIGNATURE) || opening.includes('\0')) {
@@ -116,7 +118,7 @@ export const createTableReader = (opening, columnNames) => {
     return { line, cells: cells.map(cell => cell.trim()) };
   };
 
-  const readChunk = ({ data, errors, meta }) => {
+  const readChunk = ({ data, errors }) => {
     const allRows = data.map(numberRow);
     // A chunk's unfinished last row is not in `data`; it is parsed again with the next.
     const quoteError = errors.find(
@@ -133,7 +135,6 @@ export const createTableReader = (opening, columnNames) => {
     return {
       headers,
       columnIndexes: header.columnIndexes,
-      isTruncated: meta.truncated,
       nextLine,
       rows: allRows.filter(
         ({ cells }, index) => index > headerIndex && cells.some(Boolean),
@@ -148,21 +149,4 @@ export const createTableReader = (opening, columnNames) => {
     fastMode: false,
   };
   return { parseOptions, readChunk };
-};
-
-/**
- * Reads a table as people save it. `columnNames` maps each column to the
- * headers that it may have, preferred first. Returns `headers` (empty where no
- * row names a known column), `columnIndexes` and the non-empty `rows`, each as
- * { line, cells }. `isTruncated` is true where reading stopped at the optional
- * `maxRowCount`. Throws CsvError.
- */
-export const readCsvTable = (text, columnNames, maxRowCount) => {
-  const { parseOptions, readChunk } = createTableReader(text, columnNames);
-  return readChunk(
-    Papa.parse(normalizeLineBreaks(text), {
-      ...parseOptions,
-      preview: maxRowCount,
-    }),
-  );
 };

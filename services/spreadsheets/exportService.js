@@ -1,6 +1,14 @@
+import Papa from 'papaparse';
+import { normalizeName } from '../../functions/contract/csvTable';
+import { findById } from '../../utils/collections';
 import { getParkName } from '../catalog/catalogService';
+import { getHolderName } from '../passes/holderService';
 import { getPerkTitle } from '../perks/perkService';
-import { getActivitySaving, isRedemption } from '../records/activityService';
+import {
+  getActivitySaving,
+  getOtherSaving,
+  isRedemption,
+} from '../records/activityService';
 import { getPassName } from '../records/ledgerService';
 import { listActivitiesByDate } from '../visits/historyService';
 
@@ -8,11 +16,17 @@ import { listActivitiesByDate } from '../visits/historyService';
 const BYTE_ORDER_MARK = '\ufeff';
 // Text that already starts with apostrophes is escaped too, so that importing can undo it exactly.
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
-
 const LINE_BREAK = '\r\n';
-const QUOTED_CHARACTERS = /["',;\t\r\n]/;
 
-const COLUMNS = [
+const UNPARSE_OPTIONS = {
+  newline: LINE_BREAK,
+  escapeFormulae: FORMULA_PATTERN,
+  // In some regions a spreadsheet app splits at these too.
+  quotes: text => /[;\t]/.test(text),
+};
+
+// Users' formulas point at these, so they keep their names and order.
+const VERSION_1_HEADERS = [
   'Date',
   'Pass',
   'Tier',
@@ -25,6 +39,19 @@ const COLUMNS = [
   'Total',
   'Note',
 ];
+const HEADERS = [
+  ...VERSION_1_HEADERS,
+  'Person',
+  'Quantity',
+  'Bill',
+  'Own perk',
+];
+
+/** True for the headers of an export from any release. */
+export const isHistoryExport = headers => {
+  const keys = new Set(headers.filter(Boolean).map(normalizeName));
+  return VERSION_1_HEADERS.every(header => keys.has(normalizeName(header)));
+};
 
 export const unescapeFormula = text =>
   text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
@@ -36,46 +63,50 @@ const getVisitCells = (catalog, visit) => ({
   Saving: formatDollars(visit.entrySavingCents),
   'Parking used': visit.parkingUsed ? 'Yes' : 'No',
   'Parking saving': formatDollars(visit.parkingCents),
-  'Other saving': formatDollars(visit.extraSavingCents - visit.parkingCents),
-  Note: visit.note,
+  'Other saving': formatDollars(getOtherSaving(visit)),
 });
 
-const getRedemptionCells = (catalog, pass, redemption) => ({
-  Perk: getPerkTitle(catalog, pass, redemption.perkId),
-  Saving: formatDollars(redemption.savingCents),
+const getRedemptionCells = (
+  catalog,
+  pass,
+  { perkId, savingCents, quantity, billCents },
+) => ({
+  Perk: getPerkTitle(catalog, pass, perkId),
+  Saving: formatDollars(savingCents),
+  Quantity: String(quantity),
+  Bill: billCents === null ? '' : formatDollars(billCents),
+  'Own perk': findById(pass.ownPerks, perkId) ? 'Yes' : 'No',
 });
 
-// Not Papa.unparse, which is much slower on a long history.
-const serializeCell = (text = '') => {
-  const safeText = FORMULA_PATTERN.test(text) ? `'${text}` : text;
-  return QUOTED_CHARACTERS.test(safeText)
-    ? `"${safeText.replace(/"/g, '""')}"`
-    : safeText;
-};
-
-const serializeEntry = ({ ledgers, catalog }, entry) => {
-  const { pass } = ledgers[entry.passId];
+const listActivityCells = (context, activity) => {
+  const { pass } = context.ledgers[activity.passId];
   const commonCells = {
-    Date: entry.date,
+    Date: activity.date,
     Pass: getPassName(pass),
     Tier: pass.tierName,
-    Total: formatDollars(getActivitySaving(entry)),
+    Total: formatDollars(getActivitySaving(activity)),
+    Note: activity.note,
+    Person: getHolderName(context, pass.holderId),
   };
-  const entryCells = isRedemption(entry)
-    ? getRedemptionCells(catalog, pass, entry)
-    : getVisitCells(catalog, entry);
-  return COLUMNS.map(column =>
-    serializeCell(commonCells[column] ?? entryCells[column]),
-  ).join(',');
+  const ownCells = isRedemption(activity)
+    ? getRedemptionCells(context.catalog, pass, activity)
+    : getVisitCells(context.catalog, activity);
+  return HEADERS.map(header => commonCells[header] ?? ownCells[header]);
 };
 
+const serializeRows = rows => Papa.unparse(rows, UNPARSE_OPTIONS);
+
+/** The CSV text of every visit and perk use in a ViewContext, oldest first. */
 export const serializeHistory = context => {
-  // Joined a day at a time, so that the garbage collector can free each line early.
+  // Serialized a day at a time, so that the garbage collector can free each row early.
   const dayTexts = listActivitiesByDate(Object.values(context.ledgers)).map(
-    entries =>
-      entries.map(entry => serializeEntry(context, entry)).join(LINE_BREAK),
+    activities =>
+      serializeRows(
+        activities.map(activity => listActivityCells(context, activity)),
+      ),
   );
   return (
-    BYTE_ORDER_MARK + [COLUMNS.join(',')].concat(dayTexts).join(LINE_BREAK)
+    BYTE_ORDER_MARK +
+    [serializeRows([HEADERS])].concat(dayTexts).join(LINE_BREAK)
   );
 };

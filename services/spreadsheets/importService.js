@@ -1,196 +1,222 @@
-import { normalizeName } from '../../functions/contract/csvTable';
-import { readDateColumn } from '../../functions/contract/dateParser';
-import { listUnique, memoizeByKey } from '../../utils/collections';
-import { formatList } from '../../utils/text';
-import { coversPark } from '../catalog/catalogService';
-import { getLockReason } from '../passes/subscriptionService';
-import { getPerkTitle } from '../perks/perkService';
-import { assertUsesLeft } from '../perks/redemptionService';
-import { isRedemption } from '../records/activityService';
-import { RuleError } from '../records/ruleError';
-import { createVisit, validateVisit } from '../visits/visitService';
-import { createParkMatcher, createPassMatcher } from './nameMatchingService';
+import { DateOrderSurvey } from '../../functions/contract/dateOrder';
+import { forEachInSteps } from '../../utils/tasks';
+import { getActivitySaving } from '../records/activityService';
+import { listPasses } from '../records/ledgerService';
 import {
-  quoteCell,
-  readAmountCell,
-  readCells,
-  readParkingCells,
-} from './spreadsheetService';
+  assertWithinLimits,
+  countLoggedRecords,
+} from '../records/limitService';
+import { RuleError } from '../records/ruleError';
+import { listAddedActivities } from './importCommitService';
+import { LedgerDraft } from './ledgerDraftService';
+import { getDefaultHolderId } from './passMatchingService';
+import { createRepeatFinder } from './repeatService';
+import { revalueInSteps } from './revaluationService';
+import { RowReader } from './rowService';
 
-const listEntryKeys = ({ passId, date, parkIds, perkId }) =>
-  (parkIds ?? [perkId]).map(id => `${passId} ${date} ${id}`);
+/**
+ * @typedef {object} ImportChoices The user's answers in the preview.
+ * @property {Map<string, string>} nameAnswers By the key of a NameQuestion.
+ * @property {'monthFirst' | 'dayFirst' | null} dateOrder null follows the file.
+ * @property {?string} year For a date without one that fits several.
+ * @property {string[]} holderIds The people of a row that names no one.
+ * @property {boolean} areNights Whether a row that fits an event pass without naming it is a night.
+ * @property {boolean} isEntrySplit Whether several people share a row's entry saving.
+ * @property {Set<number>} keptLines The repeats to import.
+ */
 
-/** Adds a sheet's rows, one at a time, to a copy of the ledgers. */
-export class SpreadsheetImport {
-  entries = [];
-  skippedRows = [];
-  ledgers = {};
+/** @returns {ImportChoices} */
+export const createImportChoices = context => ({
+  nameAnswers: new Map(),
+  dateOrder: null,
+  year: null,
+  holderIds: [getDefaultHolderId(context)],
+  areNights: listPasses(context.ledgers).every(pass => pass.kind === 'event'),
+  isEntrySplit: false,
+  keptLines: new Set(),
+});
 
-  savedEntryKeys = new Set();
-
-  constructor(context, { rows, columnIndexes, preferredPassId }) {
-    this.context = context;
-    this.catalog = context.catalog;
-    this.columnIndexes = columnIndexes;
-    this.datesByText = readDateColumn(
-      rows.map(({ cells }) => cells[columnIndexes.date] ?? ''),
-    );
-    this.matchParks = createParkMatcher(context.catalog);
-    this.matchPasses = createPassMatcher(context, preferredPassId);
-    this.getLockReason = memoizeByKey(pass => getLockReason(context, pass));
-    Object.values(context.ledgers).forEach(ledger => this.copyLedger(ledger));
+/** Returns the message of the RuleError that `runStep` throws, or null. */
+const findRefusal = runStep => {
+  try {
+    runStep();
+    return null;
+  } catch (error) {
+    if (error instanceof RuleError) {
+      return error.message;
+    }
+    throw error;
   }
+};
 
-  copyLedger(ledger) {
-    const { pass, visits, redemptions } = ledger;
-    this.ledgers[pass.id] = {
-      ...ledger,
-      visits: [...visits],
-      redemptions: [...redemptions],
-    };
-    [...visits, ...redemptions].forEach(entry => {
-      listEntryKeys(entry).forEach(key => this.savedEntryKeys.add(key));
+function* surveyDateOrder(reader, rows) {
+  const survey = new DateOrderSurvey();
+  yield* forEachInSteps(rows, row =>
+    survey.addCell(
+      row.line,
+      reader.readDateCell(row),
+      order => !findRefusal(() => reader.readRow(row, order)),
+    ),
+  );
+  return survey.getResult();
+}
+
+/** Adds each RowDraft of `readRow` that is not refused or a repeat to a LedgerDraft. */
+function* addRows(context, rows, readRow, { isExport, keptLines }) {
+  const draft = new LedgerDraft(context);
+  const { checkVisit, checkPerkUse } = createRepeatFinder(context, isExport);
+  const report = { skippedRows: [], repeatedRows: [], changedRows: [] };
+  const linesByVisitId = new Map();
+
+  const addRow = ({ line, visits, perkUse, changes }) => {
+    const isIncluded = repeat =>
+      !repeat || (repeat.canKeep && keptLines.has(line));
+    const perkRepeat = perkUse && checkPerkUse(perkUse);
+    const isPerkUsed = perkUse && isIncluded(perkRepeat);
+    if (
+      isPerkUsed &&
+      draft.addPerkUse(perkUse, { checksAllowance: !isExport }).isNewPerk
+    ) {
+      report.changedRows.push({
+        line,
+        kind: 'newOwnPerk',
+        title: perkUse.title,
+      });
+    }
+    const repeats = visits.map(visit => checkVisit(visit, line));
+    const includedVisits = visits.filter((_visit, index) =>
+      isIncluded(repeats[index]),
+    );
+    includedVisits.forEach(visit => {
+      draft.addVisit(visit);
+      linesByVisitId.set(visit.id, line);
     });
-  }
-
-  assertImportable(pass, entry) {
-    const keys = listEntryKeys({ ...entry, passId: pass.id });
-    const savedKeys = keys.filter(key => this.savedEntryKeys.has(key));
-    if (savedKeys.length > 0) {
-      throw new RuleError(
-        savedKeys.length === keys.length
-          ? 'Already logged.'
-          : 'One of these parks is already logged that day. Add the other to that visit in History.',
-      );
+    const repeat = repeats.find(Boolean) ?? perkRepeat;
+    if (repeat?.canKeep) {
+      report.repeatedRows.push({
+        line,
+        ...repeat,
+        perkUse,
+        visits: visits.filter((_visit, index) => repeats[index]),
+      });
+    } else if (repeat) {
+      report.skippedRows.push({
+        line,
+        reason: 'That night is already logged.',
+      });
     }
-    if (this.getLockReason(pass)) {
-      throw new RuleError(this.getLockReason(pass));
+    if (isPerkUsed || includedVisits.length > 0) {
+      changes.forEach(change => report.changedRows.push({ line, ...change }));
     }
-  }
+  };
 
-  readVisit(id, texts, date) {
-    const { catalog } = this;
-    const parkChoices = this.matchParks(texts.park);
-    const findCoveredPark = (pass, parks) => {
-      const coveredParks = parks.filter(park =>
-        coversPark(catalog, pass.tierId, park.id),
-      );
-      if (coveredParks.length > 1) {
-        throw new RuleError(
-          `${quoteCell(texts.park)} fits both ${coveredParks[0].name} and ${coveredParks[1].name}.`,
-        );
-      }
-      return coveredParks[0];
-    };
-    const pass = this.matchPasses(texts, date).find(term =>
-      parkChoices.every(parks => findCoveredPark(term, parks)),
+  const steps = forEachInSteps(rows, row => {
+    const reason = findRefusal(() => addRow(readRow(row)));
+    if (reason) {
+      report.skippedRows.push({ line: row.line, reason });
+    }
+  });
+  for (const fraction of steps) {
+    assertWithinLimits(draft);
+    yield { progress: fraction };
+  }
+  assertWithinLimits(draft);
+  return { draft, report, linesByVisitId };
+}
+
+/** Groups the added activities as History will show them, and finds the visits that lost their stated parking. */
+function* summarizeAdditions(sourceLedgers, ledgers) {
+  const groupsByDate = {};
+  const unparkedVisits = [];
+  let totalCents = 0;
+  const addLedger = ledger =>
+    listAddedActivities(sourceLedgers[ledger.pass.id], ledger).forEach(
+      activity => {
+        const groups = (groupsByDate[activity.date] ??= new Map());
+        const key = activity.groupId ?? activity.id;
+        groups.set(key, [...(groups.get(key) ?? []), activity]);
+        totalCents += getActivitySaving(activity);
+        if (activity.typedParkingCents > activity.parkingCents) {
+          unparkedVisits.push(activity);
+        }
+      },
     );
-    if (!pass) {
-      throw new RuleError(
-        `No pass of that date covers ${formatList(parkChoices.map(parks => parks[0].name))}.`,
-      );
-    }
-    const parkIds = listUnique(
-      parkChoices.map(parks => findCoveredPark(pass, parks).id),
-    );
-    this.assertImportable(pass, { date, parkIds });
+  yield* forEachInSteps(Object.values(ledgers), addLedger, countLoggedRecords);
+  const activityGroups = Object.keys(groupsByDate)
+    .sort()
+    .flatMap(date => [...groupsByDate[date].values()]);
+  return { activityGroups, totalCents, unparkedVisits };
+}
 
-    const parking = readParkingCells(texts);
-    const entrySavingCents = readAmountCell(texts, 'saving');
-    return validateVisit(
-      catalog,
-      pass,
-      createVisit({
-        id,
-        passId: pass.id,
-        groupId: id,
-        date,
-        parkIds,
-        ...(entrySavingCents !== null && {
-          entrySavingCents,
-          entrySource: 'typed',
-        }),
-        extraSavingCents: readAmountCell(texts, 'otherSaving') ?? 0,
-        parkingUsed: parking.isUsed,
-        typedParkingCents: parking.cents ?? null,
-        note: texts.note,
-      }),
-    );
-  }
+/**
+ * @typedef {object} ImportPreview
+ * @property {Object<string, Ledger>} sourceLedgers The ledgers before the import.
+ * @property {Object<string, Ledger>} ledgers The ledgers after it, revalued.
+ * @property {object[][]} activityGroups What is added, one list for each row of History, oldest first.
+ * @property {number} totalCents
+ * @property {{ line: number, reason: string }[]} skippedRows
+ * @property {object[]} repeatedRows Each a Repeat with its `line`, `visits` and `perkUse`, kept or not.
+ * @property {{ line: number, kind: string }[]} changedRows
+ * @property {object} questions What the table leaves open, for ImportChoices to answer.
+ */
 
-  readRedemption(id, texts, date) {
-    const { catalog } = this;
-    const title = normalizeName(texts.perk);
-    const findPerk = pass =>
-      catalog.perks[
-        catalog.tiers[pass.tierId]?.perkIds.find(
-          perkId =>
-            normalizeName(getPerkTitle(catalog, pass, perkId)) === title,
-        )
-      ];
-    const pass = this.matchPasses(texts, date).find(findPerk);
-    if (!pass) {
-      throw new RuleError(
-        `No pass of that date has the perk ${quoteCell(texts.perk)}.`,
-      );
-    }
-    const perk = findPerk(pass);
-    this.assertImportable(pass, { date, perkId: perk.id });
+/** A generator, which yields { progress } at times. `context` is an ActionContext. @returns {ImportPreview} */
+export function* buildImportPreview(context, table, choices) {
+  const { rows } = table;
+  const reader = new RowReader(context, table, choices);
+  yield* forEachInSteps(rows, row => reader.registerOwner(row));
+  const dateFormat = yield* surveyDateOrder(reader, rows);
+  const readRow = row =>
+    reader.readRow(row, choices.dateOrder ?? dateFormat?.order);
+  const { draft, report, linesByVisitId } = yield* addRows(
+    context,
+    rows,
+    readRow,
+    {
+      isExport: reader.isExport,
+      keptLines: choices.keptLines,
+    },
+  );
 
-    const typedSavingCents = readAmountCell(texts, 'saving');
-    const redemption = {
-      id,
-      passId: pass.id,
-      perkId: perk.id,
-      date,
-      quantity: 1,
-      billCents: null,
-      savingCents: typedSavingCents ?? perk.defaultSavingCents,
-      typedSavingCents,
-      note: '',
-    };
-    assertUsesLeft(this.context, this.ledgers[pass.id], redemption);
-    return redemption;
-  }
+  const draftLedgers = {};
+  yield* forEachInSteps(
+    Object.values(draft.ledgers),
+    ({ pass }) => {
+      draftLedgers[pass.id] = draft.finishLedger(pass.id);
+    },
+    countLoggedRecords,
+  );
+  const ledgers = yield* revalueInSteps(
+    context.catalog,
+    context.ledgers,
+    draftLedgers,
+  );
+  const { unparkedVisits, ...additions } = yield* summarizeAdditions(
+    context.ledgers,
+    ledgers,
+  );
+  unparkedVisits.forEach(({ id }) =>
+    report.changedRows.push({
+      line: linesByVisitId.get(id),
+      kind: 'repeatedParking',
+    }),
+  );
 
-  readEntry(id, cells) {
-    const texts = readCells(cells, this.columnIndexes);
-    const { date, error } = this.datesByText.get(
-      cells[this.columnIndexes.date] ?? '',
-    );
-    if (error) {
-      throw new RuleError(error);
-    }
-    return texts.perk && !texts.park
-      ? this.readRedemption(id, texts, date)
-      : this.readVisit(id, texts, date);
-  }
-
-  /** Adds the row as an entry with this `id`, or records why it is left out. */
-  addRow({ line, cells }, id) {
-    try {
-      const entry = this.readEntry(id, cells);
-      this.ledgers[entry.passId][
-        isRedemption(entry) ? 'redemptions' : 'visits'
-      ].push(entry);
-      this.entries.push(entry);
-    } catch (error) {
-      if (!(error instanceof RuleError)) {
-        throw error;
-      }
-      const reason =
-        error.field === 'note'
-          ? `The note is too long. ${error.message}`
-          : error.message;
-      this.skippedRows.push({ line, reason });
-    }
-  }
-
-  /** The ledgers that gained an entry, by pass id. */
-  getChangedLedgers() {
-    const passIds = listUnique(this.entries.map(entry => entry.passId));
-    return Object.fromEntries(
-      passIds.map(passId => [passId, this.ledgers[passId]]),
-    );
-  }
+  return {
+    ...report,
+    ...additions,
+    sourceLedgers: context.ledgers,
+    ledgers,
+    questions: {
+      dateFormat,
+      isExport: reader.isExport,
+      names: reader.nameQuestions.listQuestions(),
+      years: [...reader.possibleYears].sort(),
+      asksHolders: reader.passMatcher.usesDefaultHolders,
+      asksNights:
+        reader.visitReader.hasPossibleNights &&
+        !createImportChoices(context).areNights,
+      asksEntrySplit: reader.visitReader.hasSharedEntrySavings,
+    },
+  };
 }

@@ -1,172 +1,142 @@
-// Reads the cells of a user's spreadsheet.
-import { CsvError, readCsvTable } from '../../functions/contract/csvTable';
-import { groupDigits, parseMoney } from '../../utils/money';
-import { MAX_LOGGED_RECORD_COUNT } from '../records/limitService';
+// Turns the bytes of a CSV file or a workbook into tables of text.
+import { readCsvChunks } from '../../functions/contract/csvChunks';
+import {
+  CsvError,
+  findHeaderRow,
+  HEADER_SEARCH_ROWS,
+} from '../../functions/contract/csvTable';
+import { decodeText } from '../../functions/contract/textDecoding';
+import { sortBy } from '../../utils/collections';
+import { forEachInSteps, runInSteps } from '../../utils/tasks';
 import { RuleError } from '../records/ruleError';
-import { unescapeFormula } from './exportService';
+import { COLUMN_NAMES } from './columnNames';
+import { hasRequiredRoles, inferColumns } from './columnService';
+import { assertColumnCount, assertRowCount } from './spreadsheetLimits';
+import { readWorkbook } from './workbookService';
 
-// Leaves room for titles, totals and an empty row after each entry.
-const MAX_LINE_COUNT = 3 * MAX_LOGGED_RECORD_COUNT;
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+const TOTALS_PATTERN = /^(grand |sub-?)?(totals?|sum)\b|\btotal:?$/i;
+const UNKNOWN_FORMAT_MESSAGE =
+  'Gateworth can’t read this kind of file. In your spreadsheet app, save it as Excel (.xlsx) or CSV (UTF-8), with no password, and try again.';
 
-/** The first header of each column is also its label on screen. */
-export const SPREADSHEET_COLUMNS = {
-  date: [
-    'Date',
-    'Visit date',
-    'Date visited',
-    'Date of visit',
-    'Trip date',
-    'Visited',
-    'Visited on',
-    'When',
-    'Day',
-  ],
-  park: [
-    'Park',
-    'Parks',
-    'Park name',
-    'Park visited',
-    'Parks visited',
-    'Theme park',
-    'Where',
-    'Location',
-    'Place',
-    'Destination',
-  ],
-  saving: [
-    'Saving',
-    'Entry saving',
-    'Entry savings',
-    'Savings',
-    'Saved',
-    'Amount saved',
-    'Ticket value',
-    'Ticket price',
-    'Ticket cost',
-    'Gate price',
-    'Admission',
-    'Value',
-    'Amount',
-    'Ticket',
-    'Entry',
-    'Worth',
-    'Price',
-  ],
-  parking: [
-    'Parking',
-    'Parking used',
-    'Used parking',
-    'Parked',
-    'Free parking',
-    'Drove',
-  ],
-  parkingSaving: [
-    'Parking saving',
-    'Parking savings',
-    'Parking saved',
-    'Parking value',
-    'Parking cost',
-    'Parking fee',
-  ],
-  otherSaving: [
-    'Other saving',
-    'Other savings',
-    'Extra saving',
-    'Extra savings',
-    'Extras',
-    'Discount',
-    'Discounts',
-  ],
-  note: [
-    'Note',
-    'Notes',
-    'Comment',
-    'Comments',
-    'Memo',
-    'Remarks',
-    'Description',
-    'Details',
-  ],
-  pass: ['Pass', 'Pass name', 'Passholder', 'Nickname', 'Who', 'Person'],
-  tier: ['Tier', 'Pass type'],
-  perk: ['Perk', 'Perk used'],
+/**
+ * @typedef {object} Row
+ * @property {number} line Its line in a CSV file, or its number in a worksheet.
+ * @property {string[]} cells
+ * @property {number} [cellCount] In a CSV file, its cells including empty ones at its end.
+ * @property {boolean} [hasStrayQuote]
+ */
+
+/**
+ * @typedef {object} Table A CSV file, or one worksheet of a workbook.
+ * @property {string} [name] The worksheet's name.
+ * @property {string[]} headers Empty where no row names the columns.
+ * @property {Column[]} columns
+ * @property {Row[]} rows Without titles, totals and empty rows.
+ */
+
+const dropEmptyEnd = cells => {
+  let length = cells.length;
+  while (length > 0 && !cells[length - 1]) {
+    length -= 1;
+  }
+  assertColumnCount(length);
+  return cells.slice(0, length);
 };
 
-const YES_PATTERN =
-  /^(y|yes|true|x|1|used|free|standard|preferred|prime|valet|[✓✔✅]\ufe0f?)$/i;
-const NO_PATTERN = /^(n|no|false|0)$/i;
-const BLANK_PATTERN = /^(|\$?\s*[-–—]|n\/?a|none|null)$/i;
-const TOTALS_PATTERN = /^(grand |sub-?)?(totals?|sum)\b|\btotal:?$/i;
+/** A generator. @returns {Table} */
+function* createTable({ name, headers, rows: allRows }) {
+  const { date: dateIndex } =
+    findHeaderRow([{ cells: headers }], COLUMN_NAMES)?.columnIndexes ?? {};
+  const isTotal = cells =>
+    TOTALS_PATTERN.test(cells[dateIndex] || cells.find(Boolean));
+  // Files that were joined repeat their header row.
+  const isHeader = cells =>
+    cells.every((cell, index) => cell === headers[index]);
+  const rows = [];
+  yield* forEachInSteps(allRows, row => {
+    if (!isTotal(row.cells) && !isHeader(row.cells)) {
+      rows.push(row);
+    }
+  });
+  yield;
+  return {
+    name,
+    headers,
+    rows,
+    columns: inferColumns(dropEmptyEnd(headers), rows),
+  };
+}
 
-const isTotalsRow = (cells, columnIndexes) =>
-  TOTALS_PATTERN.test(cells[columnIndexes.date] || cells.find(Boolean));
-
-/** Returns { headers, columnIndexes, rows }, or throws RuleError. */
-export const readSpreadsheet = text => {
-  let sheet;
+const decodeCsv = bytes => {
   try {
-    sheet = readCsvTable(text, SPREADSHEET_COLUMNS, MAX_LINE_COUNT);
+    const text = decodeText(bytes);
+    if (!text.includes('\0')) {
+      return text;
+    }
+  } catch (error) {
+    if (!(error instanceof RangeError)) {
+      throw error;
+    }
+  }
+  throw new RuleError(UNKNOWN_FORMAT_MESSAGE);
+};
+
+function* readCsvTables(bytes) {
+  const text = decodeCsv(bytes);
+  const rows = [];
+  let headers;
+  yield;
+  try {
+    for (const chunk of readCsvChunks(text, COLUMN_NAMES)) {
+      ({ headers } = chunk);
+      chunk.rows.forEach(row =>
+        rows.push({
+          ...row,
+          cells: dropEmptyEnd(row.cells),
+          cellCount: row.cells.length,
+        }),
+      );
+      assertRowCount(rows.length);
+      yield;
+    }
   } catch (error) {
     throw error instanceof CsvError ? new RuleError(error.message) : error;
   }
-  const rows = sheet.rows.filter(
-    ({ cells }) => !isTotalsRow(cells, sheet.columnIndexes),
-  );
-  if (sheet.isTruncated || rows.length > MAX_LOGGED_RECORD_COUNT) {
-    throw new RuleError(
-      `This file has too many rows. Gateworth holds at most ${groupDigits(MAX_LOGGED_RECORD_COUNT)} entries in all.`,
+  return [yield* createTable({ headers, rows })];
+}
+
+function* createWorksheetTables(worksheets) {
+  const tables = [];
+  for (const { name, rows } of worksheets) {
+    const headerRow = findHeaderRow(
+      rows.slice(0, HEADER_SEARCH_ROWS),
+      COLUMN_NAMES,
+    ) ?? { line: 0, cells: [] };
+    tables.push(
+      yield* createTable({
+        name,
+        headers: headerRow.cells,
+        rows: rows.filter(row => row.line > headerRow.line),
+      }),
     );
   }
-  if (rows.length === 0) {
+  return tables;
+}
+
+/** Resolves the Tables that have rows, those with a date and a park first. Rejects with RuleError. */
+export const readSpreadsheet = async bytes => {
+  const isWorkbook = ZIP_SIGNATURE.every(
+    (byte, index) => bytes[index] === byte,
+  );
+  const allTables = await runInSteps(
+    isWorkbook
+      ? createWorksheetTables(await readWorkbook(bytes))
+      : readCsvTables(bytes),
+  );
+  const tables = allTables.filter(table => table.rows.length > 0);
+  if (tables.length === 0) {
     throw new RuleError('This file has no rows to import.');
   }
-  return { ...sheet, rows };
+  return sortBy(tables, table => !hasRequiredRoles(table.columns));
 };
-
-/** Returns each column's text, or '' where the sheet lacks the column. */
-export const readCells = (cells, columnIndexes) => {
-  const texts = {};
-  Object.keys(SPREADSHEET_COLUMNS).forEach(column => {
-    texts[column] = unescapeFormula(cells[columnIndexes[column]] ?? '');
-  });
-  return texts;
-};
-
-export const quoteCell = text =>
-  `“${text.length > 40 ? `${text.slice(0, 40)}…` : text}”`;
-
-/** Returns cents, or null for a blank cell. */
-export const readAmountCell = (texts, column) => {
-  if (BLANK_PATTERN.test(texts[column])) {
-    return null;
-  }
-  const { cents, error } = parseMoney(texts[column]);
-  if (error) {
-    throw new RuleError(
-      `${SPREADSHEET_COLUMNS[column][0]} ${quoteCell(texts[column])}: ${error}`,
-    );
-  }
-  return cents;
-};
-
-/** The parking column holds yes, no or the fee. `cents` is a stated saving, or null. */
-export const readParkingCells = texts => {
-  if (NO_PATTERN.test(texts.parking)) {
-    return { isUsed: false };
-  }
-  if (YES_PATTERN.test(texts.parking)) {
-    return { isUsed: true, cents: readAmountCell(texts, 'parkingSaving') };
-  }
-  const feeCents = readAmountCell(texts, 'parking');
-  const cents = readAmountCell(texts, 'parkingSaving');
-  return { isUsed: feeCents > 0 || cents > 0, cents, feeCents };
-};
-
-/** The choices for correcting a column: its header or, without one, its first cell. */
-export const listColumnOptions = ({ headers, rows }) =>
-  (headers.length > 0 ? headers : rows[0].cells)
-    .slice(0, 100)
-    .map((text, index) => ({
-      value: String(index),
-      label: text.slice(0, 40) || `Column ${index + 1}`,
-    }));

@@ -1,280 +1,256 @@
 import fc from 'fast-check';
-import { listActivities } from '../../../services/records/activityService';
 import { RuleError } from '../../../services/records/ruleError';
-import { serializeHistory } from '../../../services/spreadsheets/exportService';
-import { SpreadsheetImport } from '../../../services/spreadsheets/importService';
-import { readSpreadsheet } from '../../../services/spreadsheets/spreadsheetService';
-import { revalueChangedDays } from '../../../services/visits/dayValueService';
-import { listActivitiesByDate } from '../../../services/visits/historyService';
-import { indexById } from '../../../utils/collections';
+import { listChoiceQuestions } from '../../../services/spreadsheets/questionPresenter';
+import { listDamagedRecords, TestHousehold } from '../../support/testHousehold';
 import {
-  emptyPassesContext,
-  ledgersArbitrary,
-} from '../../support/arbitraryLedgers';
-import {
-  buildContext,
-  buildLedger,
-  buildVisit,
-  EVENT_PASS_FIELDS,
-} from '../../support/builders';
-import { listDamagedRecords } from '../../support/testHousehold';
+  createDisneyHousehold,
+  previewFile,
+  TERM_2026,
+} from '../../support/testImport';
 
-const CLEAN_SHEET =
-  'Date,Park,Saving,Parking,Note\n2026-03-04,Castle Park,150.50,yes,Fun\n2026-03-25,Future Park,,no,\n';
+const CLEAN_CSV =
+  'Date,Park,Saving,Parking,Note\n2026-03-04,Magic Kingdom,150.50,yes,Fun\n2026-03-25,EPCOT,,no,\n';
 
-const importText = (
-  text,
-  context = buildContext([buildLedger()]),
-  options = {},
-) => {
-  const sheet = { ...readSpreadsheet(text), ...options };
-  const sheetImport = new SpreadsheetImport(context, sheet);
-  sheet.rows.forEach((row, index) =>
-    sheetImport.addRow(row, `imported-${index}`),
-  );
-  const ledgers = revalueChangedDays(
-    context.catalog,
-    context.ledgers,
-    sheetImport.ledgers,
-  );
-  const activitiesById = indexById(
-    Object.values(ledgers).flatMap(listActivities),
-  );
-  return {
-    ledgers,
-    skippedRows: sheetImport.skippedRows,
-    entries: sheetImport.entries.map(({ id }) => activitiesById[id]),
-  };
-};
-
-test('reads a clean sheet, with the default for a missing saving', () => {
-  expect(importText(CLEAN_SHEET).entries).toMatchObject([
+test('reads a clean spreadsheet, with the default for a missing saving', async () => {
+  expect((await previewFile(CLEAN_CSV)).activities).toMatchObject([
     {
       date: '2026-03-04',
-      parkIds: ['castle'],
+      parkIds: ['magic-kingdom'],
       entrySavingCents: 15050,
+      entrySource: 'typed',
       extraSavingCents: 3500,
       note: 'Fun',
     },
     {
       date: '2026-03-25',
-      parkIds: ['future'],
-      entrySavingCents: 15900,
+      parkIds: ['epcot'],
+      entrySavingCents: 18900,
+      entrySource: 'default',
       extraSavingCents: 0,
     },
   ]);
 });
 
-test.each([
-  [
-    'semicolons and a decimal comma',
-    CLEAN_SHEET.replaceAll(',', ';').replace('.', ','),
-  ],
-  ['tabs', CLEAN_SHEET.replaceAll(',', '\t')],
-  [
-    'a byte-order mark and CRLF',
-    `\ufeff${CLEAN_SHEET.replaceAll('\n', '\r\n')}`,
-  ],
-  ['upper case', CLEAN_SHEET.toUpperCase().replace('FUN', 'Fun')],
-  ['a title', `Our park days, 2026\n\n${CLEAN_SHEET}`],
-  ['empty rows', CLEAN_SHEET.replaceAll('\n', '\n,,,,\n\n')],
-  ['a totals row', `${CLEAN_SHEET},Total,309.50,,`],
-  [
-    'days first',
-    CLEAN_SHEET.replace('2026-03-04', '4/3/2026').replace(
-      '2026-03-25',
-      '25/3/2026',
-    ),
-  ],
-  ['fans’ names', CLEAN_SHEET.replace('Castle Park', 'cp')],
-  [
-    'other headers',
-    CLEAN_SHEET.replace(
-      'Date,Park,Saving',
-      'Visit Date,Where,Ticket value ($)',
-    ),
-  ],
-])('a sheet with %s gives the clean result', (_name, text) => {
-  const { entries, skippedRows } = importText(text);
-  expect({ entries, skippedRows }).toEqual({
-    entries: importText(CLEAN_SHEET).entries,
-    skippedRows: [],
-  });
+test('one pass and a clean spreadsheet raise no question', async () => {
+  const { context } = createDisneyHousehold('Me');
+  const { questions } = await previewFile(CLEAN_CSV, { context });
+  expect(questions).toMatchObject({ dateFormat: null, names: [] });
+  expect(listChoiceQuestions(context, questions)).toEqual([]);
 });
 
 test.each([
-  ['soon,CP', /is not a date/],
-  ['2025-03-04,CP', /outside the dates of your passes/],
-  ['2026-03-04,Moon Base', /No park is called “Moon Base”/],
+  ['soon,MK', /is not a date/],
+  ['2025-03-04,MK', /Mar 4, 2025 is outside the pass’s dates/],
+  ['2026-03-04,Moon Base', /“Moon Base” isn’t matched/],
   ['2026-03-04,', /park is missing/],
-  ['2026-03-04,Reef Park', /covers Reef Park/],
-  ['2026-03-04,CP,-5', /negative/],
-  [`2026-03-04,CP,,${'x'.repeat(201)}`, /at most 200 characters/],
-  ['2026-03-04,CP,,,Nobody', /None of your passes is called/],
-])('row %# is left out with its line and reason', (row, reason) => {
-  expect(
-    importText(
-      `Date,Park,Saving,Note,Pass\n2026-02-01,CP,,"two\nlines"\n\n${row}`,
-    ).skippedRows,
-  ).toEqual([{ line: 5, reason: expect.stringMatching(reason) }]);
-});
-
-test('several parks in a cell make one visit', () => {
-  expect(importText('Date,Park\n2026-03-04,CP & FP').entries).toMatchObject([
-    { parkIds: ['castle', 'future'], entrySavingCents: 24900 },
+  ['2026-03-04,SeaWorld', /No pass covers SeaWorld Orlando/],
+  ['2026-03-04,MK,-5', /negative/],
+])('the row %s is left out with its line and reason', async (row, reason) => {
+  const { skippedRows } = await previewFile(
+    `Date,Park,Saving,Note\n2026-02-01,MK,,"two\nlines"\n\n${row}`,
+  );
+  expect(skippedRows).toEqual([
+    { line: 5, reason: expect.stringMatching(reason) },
   ]);
 });
 
-test('parking counts once on a day with two rows', () => {
-  expect(
-    importText(
-      'Date,Park,Parking\n2026-03-04,CP,35\n2026-03-04,FP,35',
-    ).entries.map(visit => visit.parkingCents),
-  ).toEqual([3500, 0]);
-});
-
-test('rows already logged are skipped', () => {
-  const context = buildContext(Object.values(importText(CLEAN_SHEET).ledgers));
-  expect(
-    importText(CLEAN_SHEET, context).skippedRows.map(({ reason }) => reason),
-  ).toEqual(['Already logged.', 'Already logged.']);
-});
-
-test('a row goes to the term that holds its date', () => {
-  const renewal = buildLedger({
-    id: 'renewal',
-    renewedFromId: 'pass',
-    purchaseDate: '2027-01-10',
-    expiryDate: '2028-01-09',
+test('a locked pass takes no rows', async () => {
+  const { context } = createDisneyHousehold('Me')
+    .addPass('Me', 'seaworld-gold', { ...TERM_2026, id: 'second' })
+    .changeContext({ isPro: false });
+  const { skippedRows } = await previewFile('Date,Park\n2026-03-04,SeaWorld', {
+    context,
   });
-  const { entries } = importText(
-    'Date,Park\n2027-01-09,CP\n2027-01-10,CP',
-    buildContext([buildLedger(), renewal]),
+  expect(skippedRows[0].reason).toMatch(/oldest annual pass/);
+});
+
+test('perk uses beyond the allowance are left out', async () => {
+  const { context } = new TestHousehold().addPass(
+    'Me',
+    'seaworld-platinum',
+    TERM_2026,
   );
-  expect(entries.map(entry => entry.passId)).toEqual(['pass', 'renewal']);
-});
-
-test('a locked pass takes no rows', () => {
-  const context = buildContext([
-    buildLedger(),
-    buildLedger({ id: 'second', tierId: 'ocean' }),
+  const text =
+    'Date,Perk,Quantity\n2026-03-04,guest tickets,4\n2026-03-05,guest tickets,3';
+  expect((await previewFile(text, { context })).skippedRows).toEqual([
+    { line: 3, reason: 'Only 2 uses left.' },
   ]);
-  expect(
-    importText('Date,Park\n2026-03-04,Reef Park', context).skippedRows[0]
-      .reason,
-  ).toMatch(/oldest annual pass/);
 });
 
-test('corrected columns are used in a sheet with no header', () => {
-  expect(
-    importText('CP,2026-03-04\nFP,2026-03-05', undefined, {
-      columnIndexes: { park: 0, date: 1 },
-    }).entries,
-  ).toHaveLength(2);
+describe('repeats', () => {
+  const REPEATED_CSV = `Date,Park,Saving${'\n"May 13, 2026",Animal Kingdom,169'.repeat(2)}`;
+  const PERK_CSV = `Date,Perk,Saving${'\n2026-05-13,dining,6'.repeat(2)}`;
+
+  test('a repeated visit is marked and left out', async () => {
+    expect(await previewFile(REPEATED_CSV)).toMatchObject({
+      totalCents: 16900,
+      repeatedRows: [{ line: 3, firstLine: 2 }],
+    });
+  });
+
+  test('a kept repeat comes in', async () => {
+    expect(
+      (await previewFile(REPEATED_CSV, { keptLines: new Set([3]) })).totalCents,
+    ).toBe(33800);
+  });
+
+  test('two equal perk uses both stay', async () => {
+    expect(await previewFile(PERK_CSV)).toMatchObject({
+      totalCents: 1200,
+      repeatedRows: [],
+    });
+  });
+
+  test('a saved perk use accounts for one row only', async () => {
+    const { context } = createDisneyHousehold('Me').logPerkUse('Me', {
+      perkId: 'disney-dining-10',
+      date: '2026-05-13',
+    });
+    expect((await previewFile(PERK_CSV, { context })).activities).toHaveLength(
+      1,
+    );
+  });
+
+  test.each([CLEAN_CSV, PERK_CSV])(
+    'a second import of file %# adds nothing',
+    async text => {
+      const { context } = createDisneyHousehold('Me');
+      const { ledgers } = await previewFile(text, { context });
+      expect(
+        await previewFile(text, { context: { ...context, ledgers } }),
+      ).toMatchObject({
+        activities: [],
+        repeatedRows: [{ firstLine: null }, { firstLine: null }],
+      });
+    },
+  );
 });
 
-test.each([
-  ['a workbook', 'PK\u0003\u0004content', /save it as CSV/],
-  ['an empty file', '', /no rows/],
-  [
-    'an open quote',
-    'Date,Park\n2026-03-04,"CP\n2026-03-05,FP',
-    /Line 2 has a quotation mark/,
-  ],
-  [
-    '30,001 rows',
-    `Date,Park\n${'2026-03-04,CP\n'.repeat(30001)}`,
-    /at most 30,000/,
-  ],
-  ['a million rows', `Date,Park\n${'a,b\n'.repeat(1000000)}`, /at most 30,000/],
-])('refuses %s by cause', (_name, text, message) => {
-  expect(() => readSpreadsheet(text)).toThrow(message);
+describe('groups', () => {
+  test('different people’s rows of one date and parks become one', async () => {
+    const { context } = createDisneyHousehold('Mom', 'Dad', 'Kid');
+    const text =
+      'Date,Park,Who\n2026-03-04,MK + AK,Mom\n2026-03-04,MK,Kid\n2026-03-04,AK + MK,Dad';
+    expect((await previewFile(text, { context })).activityGroups).toMatchObject(
+      [[{ passId: 'Mom' }, { passId: 'Dad' }], [{ passId: 'Kid' }]],
+    );
+  });
+
+  test('a row joins another person’s saved visit', async () => {
+    const household = createDisneyHousehold('Mom').logDay('Mom', {
+      date: '2026-03-04',
+      parkIds: ['epcot'],
+    });
+    const { context } = household.addPass(
+      'Dad',
+      'disney-incredi-pass',
+      TERM_2026,
+    );
+    const { activities } = await previewFile(
+      'Date,Park,Who\n2026-03-04,EPCOT,Dad',
+      { context },
+    );
+    expect(activities[0].groupId).toBe(household.getVisit('Mom').groupId);
+  });
 });
 
-test('an exported formula stays text', () => {
-  expect(
-    serializeHistory(
-      buildContext([
-        buildLedger({}, { visits: [buildVisit({ note: '=1+1' })] }),
-      ]),
-    ),
-  ).toContain(`"'=1+1"`);
+describe('event passes', () => {
+  const { context } = new TestHousehold()
+    .addPass('Me', 'universal-2-park-premier', TERM_2026)
+    .addPass('Me', 'ultimate-frequent-fear-2026', {
+      id: 'fear',
+      purchaseDate: '2026-08-01',
+      expiryDate: '2026-11-01',
+    });
+  const previewRows = (rows, choices) =>
+    previewFile(`Date,Park,Pass\n${rows}`, { context, ...choices });
+
+  test.each([
+    'USF,Ultimate Frequent Fear 2026',
+    'HHN',
+    'Halloween Horror Nights',
+  ])('the row %p makes a night', async cells => {
+    const { ledgers } = await previewRows(`2026-08-28,${cells}`);
+    expect(ledgers.fear.nights).toMatchObject([
+      { date: '2026-08-28', visitId: ledgers.fear.visits[0].id },
+    ]);
+  });
+
+  test('a row that names no event is a day visit, with a question', async () => {
+    expect(await previewRows('2026-08-28,USF')).toMatchObject({
+      activities: [{ passId: 'Me' }],
+      questions: { asksNights: true },
+    });
+  });
+
+  test('the answer makes nights of the rows on event dates only', async () => {
+    const { activities } = await previewRows('2026-08-10,USF\n2026-08-28,USF', {
+      areNights: true,
+    });
+    expect(activities).toMatchObject([{ passId: 'Me' }, { passId: 'fear' }]);
+  });
+
+  test('a night cannot be kept twice', async () => {
+    const { skippedRows } = await previewRows(
+      '2026-08-28,HHN\n2026-08-28,HHN',
+      { keptLines: new Set([3]) },
+    );
+    expect(skippedRows).toEqual([
+      { line: 3, reason: 'That night is already logged.' },
+    ]);
+  });
 });
 
-test('every entry survives export and import', () => {
-  const listContent = ledgers =>
-    listActivitiesByDate(Object.values(ledgers))
-      .flat()
-      .map(({ id, groupId, typedParkingCents, ...content }) => content);
-  fc.assert(
-    fc.property(ledgersArbitrary, ledgers => {
-      const text = serializeHistory({ ...emptyPassesContext, ledgers });
-      expect(listContent(importText(text, emptyPassesContext).ledgers)).toEqual(
-        listContent(ledgers),
+describe('a corrupted spreadsheet', () => {
+  const { context } = createDisneyHousehold('Me');
+  const createMutations = text =>
+    fc
+      .tuple(
+        fc.nat(text.length),
+        fc.nat(10),
+        fc.oneof(fc.string(), fc.stringMatching(/^[",;\n\d]{1,4}$/)),
+      )
+      .map(
+        ([index, removedCount, insertion]) =>
+          text.slice(0, index) + insertion + text.slice(index + removedCount),
       );
-    }),
-    { seed: 4, numRuns: 200 },
-  );
-});
 
-test('a corrupted sheet gives valid records or a RuleError', () => {
-  fc.assert(
-    fc.property(
-      fc.nat(CLEAN_SHEET.length),
-      fc.nat(10),
-      fc.string({ unit: 'binary-ascii' }),
-      (index, removedCount, insertion) => {
-        const text =
-          CLEAN_SHEET.slice(0, index) +
-          insertion +
-          CLEAN_SHEET.slice(index + removedCount);
-        try {
-          return listDamagedRecords(importText(text)).length === 0;
-        } catch (error) {
-          return error instanceof RuleError;
+  test('gives valid records or a RuleError, and usually some records', async () => {
+    let acceptedCount = 0;
+    await fc.assert(
+      fc.asyncProperty(createMutations(CLEAN_CSV), async text => {
+        const result = await previewFile(text, { context }).catch(
+          error => error,
+        );
+        if (result instanceof Error) {
+          expect(result).toBeInstanceOf(RuleError);
+          return;
         }
-      },
-    ),
-    { seed: 5, numRuns: 1000 },
-  );
-});
+        expect(
+          listDamagedRecords({ ...context, ledgers: result.ledgers }),
+        ).toEqual([]);
+        acceptedCount += result.activities.length > 0 ? 1 : 0;
+      }),
+      { seed: 5, numRuns: 300 },
+    );
+    expect(acceptedCount).toBeGreaterThan(200);
+  });
 
-test('a row that overlaps a saved visit is left out', () => {
-  const context = buildContext([buildLedger({}, { visits: [buildVisit()] })]);
-  expect(
-    importText('Date,Park,Saving\n2026-10-01,CP + FP,249', context).entries,
-  ).toEqual([]);
-});
-
-test('a row that names no pass never lands on an event pass', () => {
-  const context = buildContext(
-    [
-      buildLedger({ purchaseDate: '2026-11-01' }),
-      buildLedger(EVENT_PASS_FIELDS),
-    ],
-    { isPro: true },
-  );
-  expect(
-    importText('Date,Park\n2026-10-01,CP', context, { preferredPassId: 'pass' })
-      .entries,
-  ).toEqual([]);
-});
-
-test.each(['Future', 'FP (food & wine)'])('%p matches Future Park', name => {
-  expect(importText(`Date,Park\n2026-03-04,${name}`).entries).toMatchObject([
-    { parkIds: ['future'] },
-  ]);
-});
-
-test('a name that fits two of the pass’s parks is left out', () => {
-  expect(
-    importText('Date,Park\n2026-03-04,e Park').skippedRows[0].reason,
-  ).toMatch(/fits both Castle Park and Future Park/);
-});
-
-test('a parking fee saves nothing on a tier without parking', () => {
-  const context = buildContext([buildLedger({ tierId: 'silver' })]);
-  expect(
-    importText('Date,Park,Parking\n2026-03-04,CP,35', context).entries,
-  ).toMatchObject([{ parkingUsed: true, parkingCents: 0 }]);
+  test('keeps the valid rows around a corrupted one', async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        createMutations('2026-04-10,Animal Kingdom,169,yes,Hot'),
+        async row => {
+          const { activities } = await previewFile(
+            `${CLEAN_CSV}${row}\n2026-12-01,DHS`,
+            { context },
+          );
+          expect(activities.map(({ date }) => date)).toEqual(
+            expect.arrayContaining(['2026-03-04', '2026-03-25', '2026-12-01']),
+          );
+        },
+      ),
+      { seed: 5, numRuns: 300 },
+    );
+  });
 });

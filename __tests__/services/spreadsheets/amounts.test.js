@@ -1,0 +1,172 @@
+import { TestHousehold } from '../../support/testHousehold';
+import { previewFile, readTable, TERM_2026 } from '../../support/testImport';
+
+const buildCsv = (headers, ...rows) =>
+  [
+    `Date,Park,${headers}`,
+    ...rows.map((cells, index) => `2026-03-1${index},EPCOT,${cells}`),
+  ].join('\n');
+
+test.each([
+  ['Ticket price,Parking,Discounts,Savings', '150,30,20,200', 20000],
+  ['Ticket price,Savings', '180,12.60', 19260],
+  ['Price,Savings', '180,12.60', 19260],
+  ['Ticket price,Savings', '180,192.60', 19260],
+  ['Ticket price,Parking,Savings', '150,yes,180', 18000],
+  ['Parking,Discounts,Total saved', 'yes,20,200', 20000],
+  ['Saving,Food savings,Merch savings', '100,12.60,7', 11960],
+  ['Saving,Discount %,Discount code', '100,20,1234', 10000],
+  ['Ticket price,Gate price', '150,160', 15000],
+  ['Saving,Parking', '100,30', 13000],
+  ['Saving', '"$1,099.00"', 109900],
+])('%s as %s is %i cents', async (headers, cells, expectedCents) => {
+  expect((await previewFile(buildCsv(headers, cells))).totalCents).toBe(
+    expectedCents,
+  );
+});
+
+test('savings beside a ticket price are a question unless they are the exact sum', async () => {
+  const { columns } = await readTable(
+    buildCsv('Ticket price,Savings', '180,12.60'),
+  );
+  expect(columns[3]).toMatchObject({ role: 'otherSaving', mayBeTotal: true });
+});
+
+test('a column has one meaning for all of its rows', async () => {
+  const { activities } = await previewFile(
+    buildCsv('Ticket price,Savings', '100,10', '100,20', '100,100'),
+  );
+  expect(activities[2]).toMatchObject({
+    entrySavingCents: 10000,
+    extraSavingCents: 10000,
+  });
+});
+
+test('rows without a date do not decide a column’s meaning', async () => {
+  const text = `${buildCsv('Ticket price,Savings', '180,12.60')}${'\nsoon,MK,150,150'.repeat(3)}`;
+  expect((await previewFile(text)).totalCents).toBe(19260);
+});
+
+test('a running total is ignored', async () => {
+  expect(
+    (
+      await previewFile(
+        buildCsv('Saving,Total', '100,100', '120,220', '90,310'),
+      )
+    ).totalCents,
+  ).toBe(31000);
+});
+
+test.each(['Entry #', 'Entry'])(
+  'a row counter headed %s leaves gate prices',
+  async header => {
+    const { activities } = await previewFile(buildCsv(header, '1', '2'));
+    expect(activities).toMatchObject(
+      Array(2).fill({ entrySource: 'default', entrySavingCents: 18900 }),
+    );
+  },
+);
+
+test('a dot groups thousands in a column with decimal commas', async () => {
+  const { totalCents } = await previewFile(
+    'Date;Park;Saving\n2026-03-04;MK;159,50\n2026-03-05;MK;1.099',
+  );
+  expect(totalCents).toBe(125850);
+});
+
+test.each([
+  ['Saving', 'EPCOT,$1,099.00', '099.00'],
+  ['Saving,Note', 'EPCOT,$1,099.00', '099.00'],
+  ['Saving,Note', 'EPCOT,$1,299.00', '299.00'],
+  ['Saving,Parking', 'EPCOT,$1,299.00,', '299.00'],
+  ['Saving,Note', 'EPCOT,12,50,', '50'],
+  ['Saving', 'EPCOT, MK,249', 'MK'],
+  ['Note', 'EPCOT, MK,', 'MK'],
+  ['Note', 'EPCOT,Hot, but fun', 'but fun'],
+])(
+  'under %s, the row %s is named for its extra cell',
+  async (headers, cells, extraCell) => {
+    expect(
+      await previewFile(`Date,Park,${headers}\n2026-03-04,${cells}`),
+    ).toMatchObject({
+      activities: [],
+      skippedRows: [
+        {
+          line: 2,
+          reason: expect.stringContaining(`“${extraCell}” is an extra cell`),
+        },
+      ],
+    });
+  },
+);
+
+test('a second park after the last column is named as an extra cell', async () => {
+  const { skippedRows } = await previewFile('Date,Park\n2026-03-04,EPCOT, MK');
+  expect(skippedRows[0].reason).toContain('“MK” is an extra cell');
+});
+
+test.each([
+  [
+    'Parking',
+    'Uber',
+    { parkingUsed: false },
+    'Parking “Uber” is read as no parking.',
+  ],
+  [
+    'Note',
+    'x'.repeat(250),
+    { note: `${'x'.repeat(199)}…` },
+    'The note is cut to 200 characters.',
+  ],
+  [
+    'Saving',
+    '169.335',
+    { entrySavingCents: 16934 },
+    '“169.335” is rounded to $169.34.',
+  ],
+  [
+    'Notes',
+    '"Soarin" was great',
+    { note: '"Soarin" was great' },
+    'A quotation mark is read as part of the text.',
+  ],
+  [
+    'Ticket price,Total',
+    '150,20',
+    { entrySavingCents: 15000 },
+    'The total of $20 is ignored, as the row’s amounts come to more.',
+  ],
+])(
+  'an odd cell under %s comes in, with its change',
+  async (header, cell, expectedVisit, message) => {
+    expect(await previewFile(buildCsv(header, cell))).toMatchObject({
+      activities: [expectedVisit],
+      changeMessages: [message],
+    });
+  },
+);
+
+test('parking counts once on a day with two rows', async () => {
+  expect(
+    await previewFile(
+      'Date,Park,Parking\n2026-03-04,MK,35\n2026-03-04,EPCOT,35',
+    ),
+  ).toMatchObject({
+    activities: [{ parkingCents: 3500 }, { parkingCents: 0 }],
+    changedRows: [{ line: 3, kind: 'repeatedParking' }],
+  });
+});
+
+test('a parking fee saves nothing on a tier without parking', async () => {
+  const { context } = new TestHousehold().addPass(
+    'Me',
+    'universal-2-park-seasonal',
+    TERM_2026,
+  );
+  expect(
+    await previewFile('Date,Park,Parking\n2026-03-04,IOA,35', { context }),
+  ).toMatchObject({
+    activities: [{ parkingUsed: true, parkingCents: 0 }],
+    changedRows: [{ kind: 'reducedParking' }],
+  });
+});
