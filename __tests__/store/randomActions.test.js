@@ -9,7 +9,6 @@ import {
   listVisitedParkIds,
 } from '../../services/records/activityService';
 import { RuleError } from '../../services/records/ruleError';
-import { readSpreadsheet } from '../../services/spreadsheets/spreadsheetService';
 import {
   listGroupActivities,
   listGroupVisits,
@@ -41,6 +40,7 @@ import {
 } from '../support/builders';
 import { LAKESIDE_POSITION } from '../support/testCatalog';
 import { readBackupText } from '../support/testHousehold';
+import { readTable } from '../support/testImport';
 import { flushListeners, launchPhone } from '../support/testPhone';
 
 jest.useFakeTimers();
@@ -224,16 +224,18 @@ const USER_ACTIONS = {
   setNightState: ({ house, number }) =>
     house &&
     thunks.setNightState({ ...house, state: number % 3 ? 'open' : 'finished' }),
-  importSheet:
-    ({ date }) =>
-    async dispatch =>
-      dispatch(
-        commitImport(
-          await dispatch(
-            previewImport(readSpreadsheet(`Date,Park,Parking\n${date},FP,yes`)),
-          ),
+  importSpreadsheet: ({ pass, date }) =>
+    pass &&
+    (async dispatch => {
+      // Reading pauses on timers.
+      const [preview] = await Promise.all([
+        readTable(`Date,Park,Parking\n${date},FP,yes`).then(table =>
+          dispatch(previewImport(table)),
         ),
-      ),
+        flushListeners(),
+      ]);
+      return dispatch(commitImport(preview));
+    }),
   backUp:
     ({ phone, memory }) =>
     async dispatch => {
