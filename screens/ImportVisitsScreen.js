@@ -23,6 +23,7 @@ import {
   describeRepeat,
   listPreviewItems,
   summarizePreview,
+  summarizeTable,
 } from '../services/spreadsheets/importPresenter';
 import { createImportChoices } from '../services/spreadsheets/importService';
 import {
@@ -49,18 +50,17 @@ const ImportVisitsScreen = ({ navigation }) => {
   );
 
   const columnDescription = describeColumns(table.columns);
-  const showsRows = preview && !columnDescription.isIncomplete;
+  const questions = columnDescription.isIncomplete ? null : preview?.questions;
+  const dateFormat = questions?.dateFormat;
+  // Until the columns and the order of dates are known, every row would read as left out.
+  const showsRows = Boolean(
+    questions && (!dateFormat || choices.dateOrder || dateFormat.order),
+  );
+  const canImport = showsRows && !failure && preview.activityGroups.length > 0;
   const items = useMemo(
     () => (showsRows ? listPreviewItems(context, preview, expandedKinds) : []),
     [showsRows, context, preview, expandedKinds],
   );
-  const dateFormat = preview?.questions.dateFormat;
-  const needsDateOrder = dateFormat && !(choices.dateOrder ?? dateFormat.order);
-  const canImport =
-    showsRows &&
-    !failure &&
-    !needsDateOrder &&
-    preview.activityGroups.length > 0;
 
   const changeChoices = changes =>
     setChoices(current => ({ ...current, ...changes }));
@@ -92,7 +92,7 @@ const ImportVisitsScreen = ({ navigation }) => {
     ),
     name: question => (
       <SelectField
-        {...describeNameQuestion(context, question, preview.questions.isExport)}
+        {...describeNameQuestion(context, question, questions.isExport)}
         value={choices.nameAnswers.get(question.key) ?? question.answer}
         onChange={answer =>
           changeChoices({
@@ -155,7 +155,11 @@ const ImportVisitsScreen = ({ navigation }) => {
       >
         <ImportSummary
           fileName={fileName}
-          summary={preview && summarizePreview(preview)}
+          summary={
+            showsRows
+              ? summarizePreview(preview)
+              : preview && summarizeTable(table)
+          }
           percent={percent}
           failure={failure}
         />
@@ -168,11 +172,13 @@ const ImportVisitsScreen = ({ navigation }) => {
             onChange={chooseWorksheet}
           />
         )}
-        {showsRows && (
+        {questions && (
           <ImportQuestions
             dateFormat={dateFormat}
-            totalQuestion={describeTotalQuestion(table.columns)}
-            choiceQuestions={listChoiceQuestions(context, preview.questions)}
+            totalQuestion={showsRows && describeTotalQuestion(table.columns)}
+            choiceQuestions={
+              showsRows ? listChoiceQuestions(context, questions) : []
+            }
             choices={choices}
             onChangeChoices={changeChoices}
             onChangeRole={changeRole}

@@ -17,7 +17,7 @@ const ImportSummary = ({ fileName, summary, percent, failure }) => (
     )}
     {!failure && summary && (
       <>
-        <FigureRow figures={summary.figures} />
+        {summary.figures && <FigureRow figures={summary.figures} />}
         {summary.caption ? (
           <AppText color={statusColors.warning.onDark}>
             {summary.caption}

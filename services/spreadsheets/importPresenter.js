@@ -149,3 +149,8 @@ export const summarizePreview = ({
     changedRows.length > 0 && formatCount(changedRows.length, 'change'),
   ]),
 });
+
+/** As summarizePreview, while a question keeps the rows from being read. */
+export const summarizeTable = ({ rows }) => ({
+  caption: `Answer below to preview ${formatCount(rows.length, 'row')}.`,
+});

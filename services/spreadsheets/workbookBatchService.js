@@ -18,7 +18,7 @@ const WORKSHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
 const MIN_BATCH_LENGTH = 48 * 1024;
 
 // An element's name may have a namespace prefix.
-const SHEET_DATA_START = /<(?:\w+:)?sheetData>/;
+const ROWS_START = /<(?:\w+:)?sheetData>/;
 const ROW_END = /<\/(?:\w+:)?row>|<(?:\w+:)?row\b[^<>]*\/>/g;
 const STRING_END = /<\/(?:\w+:)?si>|<(?:\w+:)?si\s*\/>/g;
 const STRING_START = /(?=<(?:\w+:)?si[\s/>])/;
@@ -32,33 +32,44 @@ export const isWorkbookPath = path =>
   STRINGS_PATH_PATTERN.test(path) ||
   WORKSHEET_PATH_PATTERN.test(path);
 
-/** Yields consecutive pieces of `xml` of about `length` characters, each up to a match of `endPattern`. */
-function* sliceElements(xml, endPattern, length) {
-  let startIndex = 0;
-  let endIndex = 0;
-  for (const match of xml.matchAll(endPattern)) {
-    endIndex = match.index + match[0].length;
-    if (endIndex - startIndex >= length) {
-      yield xml.slice(startIndex, endIndex);
-      startIndex = endIndex;
+const getEndIndex = match => match.index + match[0].length;
+
+/** Regroups `chunks` of XML into pieces of about `length` characters that end at a match of `endPattern`. */
+function* sliceElements(chunks, endPattern, length) {
+  let xml = '';
+  for (const chunk of chunks) {
+    xml += chunk;
+    // Otherwise a long stretch without a match would be searched again for every chunk.
+    if (chunk.search(endPattern) < 0) {
+      continue;
     }
+    let startIndex = 0;
+    for (const match of xml.matchAll(endPattern)) {
+      if (getEndIndex(match) - startIndex >= length) {
+        yield xml.slice(startIndex, getEndIndex(match));
+        startIndex = getEndIndex(match);
+      }
+    }
+    xml = xml.slice(startIndex);
   }
-  if (endIndex > startIndex) {
-    yield xml.slice(startIndex, endIndex);
+  const lastMatch = [...xml.matchAll(endPattern)].at(-1);
+  if (lastMatch) {
+    yield xml.slice(0, getEndIndex(lastMatch));
   }
 }
 
 /** A generator. Returns the `path` of the shared strings, and their `elements` as XML. */
 export function* splitSharedStrings(parts) {
   const path = [...parts.keys()].find(key => STRINGS_PATH_PATTERN.test(key));
-  const xml = parts.get(path) ?? '';
   const elements = [];
   for (const piece of sliceElements(
-    xml.slice(xml.search(STRING_START)),
+    parts.get(path) ?? [],
     STRING_END,
     MIN_BATCH_LENGTH,
   )) {
-    piece.split(STRING_START).forEach(element => elements.push(element));
+    elements.push(
+      ...piece.slice(piece.search(STRING_START)).split(STRING_START),
+    );
     yield;
   }
   return { path, elements };
@@ -111,9 +122,9 @@ const createWorksheetXml = rowsXml =>
  * and the others are empty, and the numbers that those rows have in the original.
  */
 export function* createWorkbookBatches(parts, sharedStrings) {
-  const commonParts = [...parts].filter(([path]) =>
-    COMMON_PATHS.includes(path),
-  );
+  const commonParts = [...parts]
+    .filter(([path]) => COMMON_PATHS.includes(path))
+    .map(([path, chunks]) => [path, chunks.join('')]);
   const worksheetPaths = [...parts.keys()].filter(path =>
     WORKSHEET_PATH_PATTERN.test(path),
   );
@@ -123,11 +134,14 @@ export function* createWorkbookBatches(parts, sharedStrings) {
   let repeatedLength = 0;
 
   for (const worksheetPath of worksheetPaths) {
-    const [, rowsXml = ''] = parts
-      .get(worksheetPath)
-      .split(SHEET_DATA_START, 2);
-    for (const piece of sliceElements(rowsXml, ROW_END, batchLength)) {
-      const { xml, rowNumbers, stringIndexes } = renumberBatch(piece);
+    for (const piece of sliceElements(
+      parts.get(worksheetPath),
+      ROW_END,
+      batchLength,
+    )) {
+      const { xml, rowNumbers, stringIndexes } = renumberBatch(
+        piece.split(ROWS_START).at(-1),
+      );
       const stringsXml = stringIndexes
         .map(index => sharedStrings.elements[index])
         .join('');

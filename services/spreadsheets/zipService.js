@@ -9,7 +9,7 @@ import {
 const BYTES_PER_STEP = 16 * 1024;
 
 /**
- * A generator. Returns a Map from each path that `isPathNeeded` accepts to its content.
+ * A generator. Returns a Map from each path that `isPathNeeded` accepts to its content, in chunks.
  * It counts the bytes that come out, because an archive can understate its sizes.
  */
 export function* unzipParts(bytes, isPathNeeded) {
@@ -22,13 +22,16 @@ export function* unzipParts(bytes, isPathNeeded) {
     if (!isPathNeeded(file.name)) {
       return;
     }
-    let content = '';
+    const chunks = [];
     file.ondata = (error, chunk, isFinal) => {
-      failure ??= error;
-      byteCount += chunk?.length ?? 0;
-      content += chunk ? strFromU8(chunk, true) : '';
+      if (error) {
+        failure = error;
+        return;
+      }
+      byteCount += chunk.length;
+      chunks.push(strFromU8(chunk, true));
       if (isFinal) {
-        parts.set(file.name, content);
+        parts.set(file.name, chunks);
       }
     };
     file.start();
