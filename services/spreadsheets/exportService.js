@@ -1,4 +1,3 @@
-import Papa from 'papaparse';
 import { normalizeName } from '../../functions/contract/csvTable';
 import { findById } from '../../utils/collections';
 import { getParkName } from '../catalog/catalogService';
@@ -18,12 +17,8 @@ const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 const LINE_BREAK = '\r\n';
 
-const UNPARSE_OPTIONS = {
-  newline: LINE_BREAK,
-  escapeFormulae: FORMULA_PATTERN,
-  // In some regions a spreadsheet app splits at these too.
-  quotes: text => /[;\t]/.test(text),
-};
+// In some regions a spreadsheet app also splits at semicolons or tabs.
+const QUOTED_CHARACTERS = /["',;\t\r\n]/;
 
 // Users' formulas point at these, so they keep their names and order.
 const VERSION_1_HEADERS = [
@@ -94,7 +89,16 @@ const listActivityCells = (context, activity) => {
   return HEADERS.map(header => commonCells[header] ?? ownCells[header]);
 };
 
-const serializeRows = rows => Papa.unparse(rows, UNPARSE_OPTIONS);
+// Not Papa.unparse, which makes a long export two to three times as slow.
+const serializeCell = (text = '') => {
+  const safeText = FORMULA_PATTERN.test(text) ? `'${text}` : text;
+  return QUOTED_CHARACTERS.test(safeText)
+    ? `"${safeText.replace(/"/g, '""')}"`
+    : safeText;
+};
+
+const serializeRows = rows =>
+  rows.map(cells => cells.map(serializeCell).join(',')).join(LINE_BREAK);
 
 /** The CSV text of every visit and perk use in a ViewContext, oldest first. */
 export const serializeHistory = context => {
