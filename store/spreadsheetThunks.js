@@ -1,3 +1,5 @@
+import { computePayback } from '../services/payback/paybackService';
+import { countLoggedRecords } from '../services/records/limitService';
 import { RuleError } from '../services/records/ruleError';
 import { serializeHistory } from '../services/spreadsheets/exportService';
 import {
@@ -10,11 +12,11 @@ import {
 } from '../services/spreadsheets/importService';
 import { MAX_FILE_MEGABYTES } from '../services/spreadsheets/spreadsheetLimits';
 import { readSpreadsheet } from '../services/spreadsheets/spreadsheetService';
-import { waitForDelay } from '../utils/tasks';
+import { forEachInSteps, runInSteps, waitForDelay } from '../utils/tasks';
 import { commitRecords } from './commitThunks';
 import { getActionContext, selectViewContext } from './contexts';
 import { holdParsedFile, pickFile, shareTextFile } from './fileThunks';
-import { selectHasCatalog, selectLedgers } from './selectors';
+import { selectHasCatalog, selectLedgers, selectToday } from './selectors';
 
 export const shareHistory = () => (dispatch, getState) =>
   dispatch(
@@ -69,9 +71,18 @@ export const previewImport =
     return step.value;
   };
 
-// Not commitRule: the preview is already revalued, and doing that again would block the screen.
-export const commitImport = preview =>
-  commitRecords(context => applyImport(context, preview));
+export const commitImport = preview => async (dispatch, getState) => {
+  // Payback is memoized by ledger. Otherwise Home would compute it for all of them in one task.
+  await runInSteps(
+    forEachInSteps(
+      Object.values(preview.ledgers),
+      ledger => computePayback(ledger, selectToday(getState())),
+      countLoggedRecords,
+    ),
+  );
+  // Not commitRule: the preview is already revalued, and doing that again would block the screen.
+  return dispatch(commitRecords(context => applyImport(context, preview)));
+};
 
 export const undoImport = preview =>
   commitRecords(context => revertImport(context, preview));

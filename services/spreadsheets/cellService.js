@@ -9,6 +9,7 @@ import { unescapeFormula } from './exportService';
 const YES_PATTERN =
   /^(y|yes|true|x|1|used|free|standard|preferred|prime|valet|[✓✔✅]\ufe0f?)$/i;
 const NO_PATTERN = /^(n|no|false|0)$/i;
+const CUT_AMOUNT_PATTERN = /^\$?\d{1,3},\d{2,3}(\.\d+)?$/;
 const MAX_QUOTED_LENGTH = 40;
 
 export const quoteCell = text =>
@@ -29,8 +30,12 @@ export const quoteCell = text =>
  */
 
 export class CellReader {
-  constructor({ headers, columns }) {
-    this.headerCount = headers.length;
+  constructor({ headers, columns, rows }) {
+    this.headerCount = headers.length || Infinity;
+    // Some programs end every row but the header with a delimiter.
+    const hasTrailingDelimiters =
+      rows.length > 1 && rows.every(row => row.cellCount > this.headerCount);
+    this.maxCellCount = this.headerCount + (hasTrailingDelimiters ? 1 : 0);
     this.columns = columns;
     this.columnsByRole = groupBy(columns, column => column.role);
   }
@@ -66,27 +71,25 @@ export class CellReader {
 
   /** The index of a cell that an unquoted delimiter cut from the one before it, or -1. */
   findExtraCell({ cells, cellCount }, isParkName) {
-    if (cellCount === undefined || this.headerCount === 0) {
+    if (cellCount === undefined) {
       return -1;
     }
-    const isTooWide = cellCount > this.headerCount;
+    const isTooWide = cellCount > this.maxCellCount;
     const isCutAfter = ({ index, role }) => {
       const nextCell = cells[index + 1] ?? '';
+      const nextRole = this.columns[index + 1]?.role;
       if (role === 'park') {
-        return (
-          isTooWide &&
-          this.columns[index + 1]?.role !== 'park' &&
-          isParkName(nextCell)
-        );
+        return isTooWide && nextRole !== 'park' && isParkName(nextCell);
       }
-      const restPattern = isTooWide ? /^\d{2,3}(\.\d+)?$/ : /^0\d\d(\.\d\d)?$/;
-      const isAmountInNote =
-        this.columns[index + 1]?.role === 'note' &&
-        /^\d{3}(\.\d\d)?$/.test(nextCell);
+      // In a row of the usual width, the digits must also be implausible as a cell of their own.
+      const isSuspect =
+        isTooWide ||
+        /^0\d\d/.test(nextCell) ||
+        (nextRole === 'note' && nextCell.length > 2);
       return (
         AMOUNT_ROLES.includes(role) &&
-        /^\$?\d{1,3}$/.test(cells[index]) &&
-        (restPattern.test(nextCell) || isAmountInNote)
+        isSuspect &&
+        CUT_AMOUNT_PATTERN.test(`${cells[index]},${nextCell}`)
       );
     };
     const cutColumn = this.columns.find(isCutAfter);

@@ -1,6 +1,6 @@
 import { DateOrderSurvey } from '../../functions/contract/dateOrder';
 import { forEachInSteps } from '../../utils/tasks';
-import { getActivitySaving } from '../records/activityService';
+import { getActivitySaving, isRedemption } from '../records/activityService';
 import { listPasses } from '../records/ledgerService';
 import {
   assertWithinLimits,
@@ -66,22 +66,25 @@ function* addRows(context, rows, readRow, { isExport, keptLines }) {
   const draft = new LedgerDraft(context);
   const { checkVisit, checkPerkUse } = createRepeatFinder(context, isExport);
   const report = { skippedRows: [], repeatedRows: [], changedRows: [] };
-  const linesByVisitId = new Map();
+  const linesById = new Map();
 
   const addRow = ({ line, visits, perkUse, changes }) => {
     const isIncluded = repeat =>
       !repeat || (repeat.canKeep && keptLines.has(line));
     const perkRepeat = perkUse && checkPerkUse(perkUse);
     const isPerkUsed = perkUse && isIncluded(perkRepeat);
-    if (
-      isPerkUsed &&
-      draft.addPerkUse(perkUse, { checksAllowance: !isExport }).isNewPerk
-    ) {
-      report.changedRows.push({
-        line,
-        kind: 'newOwnPerk',
-        title: perkUse.title,
+    if (isPerkUsed) {
+      const { id, isNewPerk } = draft.addPerkUse(perkUse, {
+        checksAllowance: !isExport,
       });
+      linesById.set(id, line);
+      if (isNewPerk) {
+        report.changedRows.push({
+          line,
+          kind: 'newOwnPerk',
+          title: perkUse.title,
+        });
+      }
     }
     const repeats = visits.map(visit => checkVisit(visit, line));
     const includedVisits = visits.filter((_visit, index) =>
@@ -89,7 +92,7 @@ function* addRows(context, rows, readRow, { isExport, keptLines }) {
     );
     includedVisits.forEach(visit => {
       draft.addVisit(visit);
-      linesByVisitId.set(visit.id, line);
+      linesById.set(visit.id, line);
     });
     const repeat = repeats.find(Boolean) ?? perkRepeat;
     if (repeat?.canKeep) {
@@ -121,13 +124,18 @@ function* addRows(context, rows, readRow, { isExport, keptLines }) {
     yield { progress: fraction };
   }
   assertWithinLimits(draft);
-  return { draft, report, linesByVisitId };
+  return { draft, report, linesById };
 }
 
-/** Groups the added activities as History will show them, and finds the visits that lost their stated parking. */
+const hasLostParking = activity =>
+  isRedemption(activity)
+    ? activity.typedSavingCents > activity.savingCents
+    : activity.typedParkingCents > activity.parkingCents;
+
+/** Groups the added activities as History will show them, and finds those that lost their stated parking. */
 function* summarizeAdditions(sourceLedgers, ledgers) {
   const groupsByDate = {};
-  const unparkedVisits = [];
+  const lostParkingIds = [];
   let totalCents = 0;
   const addLedger = ledger =>
     listAddedActivities(sourceLedgers[ledger.pass.id], ledger).forEach(
@@ -136,8 +144,8 @@ function* summarizeAdditions(sourceLedgers, ledgers) {
         const key = activity.groupId ?? activity.id;
         groups.set(key, [...(groups.get(key) ?? []), activity]);
         totalCents += getActivitySaving(activity);
-        if (activity.typedParkingCents > activity.parkingCents) {
-          unparkedVisits.push(activity);
+        if (hasLostParking(activity)) {
+          lostParkingIds.push(activity.id);
         }
       },
     );
@@ -145,7 +153,7 @@ function* summarizeAdditions(sourceLedgers, ledgers) {
   const activityGroups = Object.keys(groupsByDate)
     .sort()
     .flatMap(date => [...groupsByDate[date].values()]);
-  return { activityGroups, totalCents, unparkedVisits };
+  return { activityGroups, totalCents, lostParkingIds };
 }
 
 /**
@@ -168,15 +176,10 @@ export function* buildImportPreview(context, table, choices) {
   const dateFormat = yield* surveyDateOrder(reader, rows);
   const readRow = row =>
     reader.readRow(row, choices.dateOrder ?? dateFormat?.order);
-  const { draft, report, linesByVisitId } = yield* addRows(
-    context,
-    rows,
-    readRow,
-    {
-      isExport: reader.isExport,
-      keptLines: choices.keptLines,
-    },
-  );
+  const { draft, report, linesById } = yield* addRows(context, rows, readRow, {
+    isExport: reader.isExport,
+    keptLines: choices.keptLines,
+  });
 
   const draftLedgers = {};
   yield* forEachInSteps(
@@ -191,13 +194,13 @@ export function* buildImportPreview(context, table, choices) {
     context.ledgers,
     draftLedgers,
   );
-  const { unparkedVisits, ...additions } = yield* summarizeAdditions(
+  const { lostParkingIds, ...additions } = yield* summarizeAdditions(
     context.ledgers,
     ledgers,
   );
-  unparkedVisits.forEach(({ id }) =>
+  lostParkingIds.forEach(id =>
     report.changedRows.push({
-      line: linesByVisitId.get(id),
+      line: linesById.get(id),
       kind: 'repeatedParking',
     }),
   );

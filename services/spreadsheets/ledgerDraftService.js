@@ -116,7 +116,7 @@ export class LedgerDraft {
       }).ledgers;
     }
     this.ledgers[pass.id].redemptions.push(redemption);
-    return { isNewPerk };
+    return { id: redemption.id, isNewPerk };
   }
 
   // A stated $0 stops the day's parking from moving to a companion. On other days it would only be stale.

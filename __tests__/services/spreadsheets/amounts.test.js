@@ -100,6 +100,13 @@ test.each([
   },
 );
 
+test('a comma at the end of every row is not an extra cell', async () => {
+  expect(
+    (await previewFile(buildCsv('Saving,Parking', '150,30,', '100,20,')))
+      .totalCents,
+  ).toBe(30000);
+});
+
 test('a second park after the last column is named as an extra cell', async () => {
   const { skippedRows } = await previewFile('Date,Park\n2026-03-04,EPCOT, MK');
   expect(skippedRows[0].reason).toContain('“MK” is an extra cell');

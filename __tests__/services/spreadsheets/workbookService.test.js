@@ -25,6 +25,18 @@ const MANY_ROWS = Array.from({ length: 3000 }, (_, index) => [
 
 const readRows = async bytes => (await readWorkbook(bytes))[0].rows;
 
+const zipAsStream = contentsByPath => {
+  const chunks = [];
+  const zip = new Zip((_error, chunk) => chunks.push(chunk));
+  Object.entries(contentsByPath).forEach(([partPath, content]) => {
+    const file = new ZipDeflate(partPath, { level: 1 });
+    zip.add(file);
+    file.push(content, true);
+  });
+  zip.end();
+  return Buffer.concat(chunks);
+};
+
 test('reads date cells, formulas, booleans and rich text', async () => {
   expect(await previewFile(FIXTURE_BYTES)).toMatchObject({
     skippedRows: [],
@@ -84,16 +96,17 @@ test('refuses a value in column 16,384', async () => {
   ).rejects.toThrow('too many columns');
 });
 
-test('refuses an archive that declares no size and expands past the limit', async () => {
-  const chunks = [];
-  const zip = new Zip((_error, chunk) => chunks.push(chunk));
-  const file = new ZipDeflate('xl/worksheets/sheet1.xml', { level: 1 });
-  zip.add(file);
-  file.push(new Uint8Array(51 * 1024 * 1024), true);
-  zip.end();
-  await expect(readRows(Buffer.concat(chunks))).rejects.toThrow(
-    'over 50 MB once unpacked',
+test('reads an archive that gives each part’s size after it', async () => {
+  expect(await readWorkbook(zipAsStream(unzipSync(FIXTURE_BYTES)))).toEqual(
+    await readWorkbook(FIXTURE_BYTES),
   );
+});
+
+test('refuses an archive that expands past the limit', async () => {
+  const bytes = zipAsStream({
+    'xl/worksheets/sheet1.xml': new Uint8Array(51 * 1024 * 1024),
+  });
+  await expect(readRows(bytes)).rejects.toThrow('over 50 MB once unpacked');
 });
 
 test.each([
