@@ -171,7 +171,7 @@ const SettingsScreen = ({ navigation }) => {
           <FileActionRow
             icon="download-outline"
             title="Import visits"
-            detail="From a CSV file with a date and a park"
+            detail="From an Excel or CSV file with dates and parks"
             action={fileActions.importVisits}
           />
           <ListRow
