@@ -122,7 +122,7 @@ const ROUTES = {
         name: 'days.csv',
         buffer: Buffer.from(`Date,Park\n${getToday()},MK\nsoon,MK`),
       }),
-    'Change columns',
+    /^Change columns/,
   ],
 };
 
