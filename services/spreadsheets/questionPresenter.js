@@ -65,7 +65,7 @@ export const describeTotalQuestion = columns => {
       label: `${getColumnName(column)} is`,
       value: column.role,
       options: [
-        { value: 'otherSaving', label: 'On top of the ticket' },
+        { value: 'otherSaving', label: 'An extra saving' },
         { value: 'total', label: 'The total' },
       ],
     }
@@ -86,7 +86,7 @@ export const listChoiceQuestions = (
     },
     asksEntrySplit && {
       name: 'isEntrySplit',
-      label: 'With several people, the entry saving is',
+      label: 'A group’s entry saving is',
       options: [
         { value: false, label: 'For each' },
         { value: true, label: 'For all together' },
