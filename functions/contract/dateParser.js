@@ -1,10 +1,13 @@
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
+import { toDate } from 'date-fns/toDate';
 import { addDays, fromLocalDate, isValidDate } from './calendarDates.js';
 
 const SPREADSHEET_EPOCH = '1899-12-30';
 // date-fns reads a two-digit year as the one nearest to this date: 2000 to 2099.
 const REFERENCE_DATE = new Date(2050, 0, 1);
+// The default context is an arrow function, which date-fns mistakes for a constructor in some Hermes versions.
+const PARSE_OPTIONS = { in: toDate };
 const NUMERIC_PATTERN = /^(\d\d?) (\d\d?) (\d\d|\d{4})$/;
 const YEARLESS_PATTERN = /^(\d\d? (\d\d?|[a-z]+)|[a-z]+ \d\d?)$/;
 // A leap year, so that February 29 parses without a year of its own.
@@ -40,7 +43,12 @@ const parseNormalizedDate = (text, isDayFirst) => {
   if (/^\d{5}$/.test(text)) {
     return addDays(SPREADSHEET_EPOCH, Number(text));
   }
-  const localDate = parse(text, getFormat(text, isDayFirst), REFERENCE_DATE);
+  const localDate = parse(
+    text,
+    getFormat(text, isDayFirst),
+    REFERENCE_DATE,
+    PARSE_OPTIONS,
+  );
   return isValid(localDate) ? fromLocalDate(localDate) : null;
 };
 
