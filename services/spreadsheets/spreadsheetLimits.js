@@ -8,6 +8,8 @@ const MAX_COLUMN_COUNT = 100;
 const MAX_WORKBOOK_PART_COUNT = 1000;
 // Leaves room for titles, totals and a workbook's other worksheets.
 const MAX_ROW_COUNT = 2 * MAX_LOGGED_RECORD_COUNT;
+// Above Excel's 1,048,576 rows, all of which it can save as empty lines.
+const MAX_LINE_COUNT = 1100000;
 
 const createLimitCheck = (maxValue, message) => value => {
   if (value > maxValue) {
@@ -18,6 +20,11 @@ const createLimitCheck = (maxValue, message) => value => {
 export const assertRowCount = createLimitCheck(
   MAX_ROW_COUNT,
   `This file has too many rows. The limit is ${groupDigits(MAX_ROW_COUNT)}.`,
+);
+
+export const assertLineCount = createLimitCheck(
+  MAX_LINE_COUNT,
+  `This file has too many lines, counting empty ones. The limit is ${groupDigits(MAX_LINE_COUNT)}.`,
 );
 
 export const assertColumnCount = createLimitCheck(

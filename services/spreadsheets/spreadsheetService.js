@@ -11,7 +11,11 @@ import { forEachInSteps, runInSteps } from '../../utils/tasks';
 import { RuleError } from '../records/ruleError';
 import { COLUMN_NAMES } from './columnNames';
 import { hasRequiredRoles, inferColumns } from './columnService';
-import { assertColumnCount, assertRowCount } from './spreadsheetLimits';
+import {
+  assertColumnCount,
+  assertLineCount,
+  assertRowCount,
+} from './spreadsheetLimits';
 import { readWorkbook } from './workbookService';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
@@ -98,6 +102,7 @@ function* readCsvTables(bytes) {
         }),
       );
       assertRowCount(rows.length);
+      assertLineCount(chunk.nextLine - 1);
       yield;
     }
   } catch (error) {

@@ -79,6 +79,11 @@ describe('16,384 mostly empty columns', () => {
 
 test.each([
   ['an empty file', '', /no rows/],
+  [
+    'two million empty lines',
+    `Date,Park${'\n'.repeat(2000000)}`,
+    /too many lines/,
+  ],
   ['a header alone', 'Date,Park\n', /no rows/],
   [
     'an .xls file',
