@@ -1,10 +1,10 @@
+import { savePass } from '../../store/ledgerThunks';
 import {
   commitImport,
   pickSpreadsheet,
   previewImport,
   undoImport,
 } from '../../store/spreadsheetThunks';
-import { savePass } from '../../store/ledgerThunks';
 import { purchasePro } from '../../store/subscriptionThunks';
 import { buildPassFields, buildVisit } from '../support/builders';
 import { readTable } from '../support/testImport';
