@@ -1,3 +1,4 @@
+import { computePayback } from '../services/payback/paybackService';
 import { findById } from '../utils/collections';
 import {
   selectCatalog,
@@ -5,6 +6,7 @@ import {
   selectIsRefreshing,
   selectLedgers,
   selectRecords,
+  selectToday,
 } from './selectors';
 
 const hasLedgerTarget = (
@@ -20,6 +22,14 @@ const hasLedgerTarget = (
     [ownPerkId, ledger.pass.ownPerks.filter(perk => !perk.retired)],
   ].every(([id, records]) => !id || findById(records, id));
 
+// An Undo toast outlives navigation, so it can remove what an open share card shows.
+const hasCardContent = (ledger, { kind }, today) => {
+  if (kind === 'paidBack') {
+    return computePayback(ledger, today).breakEvenDate !== null;
+  }
+  return kind !== 'season' || ledger.nights.length > 0;
+};
+
 /** Whether the records that a route's `params` name exist: 'found', 'waiting' or 'missing'. */
 export const selectTargetStatus = (state, params = {}) => {
   const { passId, parkId, eventId, plannedVisitId } = params;
@@ -29,7 +39,9 @@ export const selectTargetStatus = (state, params = {}) => {
       : 'missing';
   }
   if (passId) {
-    return hasLedgerTarget(selectLedgers(state)[passId], params)
+    const ledger = selectLedgers(state)[passId];
+    return hasLedgerTarget(ledger, params) &&
+      hasCardContent(ledger, params, selectToday(state))
       ? 'found'
       : 'missing';
   }

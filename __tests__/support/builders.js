@@ -81,6 +81,16 @@ export const buildRedemption = fields => ({
   ...fields,
 });
 
+export const buildPlannedVisit = fields => ({
+  id: 'plan',
+  date: TODAY,
+  parkIds: ['castle'],
+  holderIds: ['me'],
+  hasReservation: false,
+  note: '',
+  ...fields,
+});
+
 export const buildLedger = (passFields, records) => ({
   ...createLedger(buildPass(passFields)),
   ...records,
