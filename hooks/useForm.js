@@ -49,7 +49,7 @@ export const useForm = (createValues, resolveValues = values => values) => {
     clearErrors(Object.keys(values));
   };
 
-  const saveWithThunk = async thunk => {
+  const saveWithThunk = async (thunk, onRetry) => {
     const { result, failure } = await dispatch(attemptThunk(thunk));
     if (!failure) {
       haptics.playImpact();
@@ -59,12 +59,24 @@ export const useForm = (createValues, resolveValues = values => values) => {
       navigation.navigate('Paywall');
       return { refusal: {} };
     }
+    const { field, message, isRetryable } = failure;
     return {
       refusal:
-        failure.field in values
-          ? { errors: { [failure.field]: failure.message } }
-          : { failure },
+        field in values
+          ? { errors: { [field]: message } }
+          : { failure: { message, isRetryable, onRetry } },
     };
+  };
+
+  /** `fieldErrors` has a message for each invalid field; `thunk` runs only where it has none. */
+  const submitThunk = request => {
+    const { fieldErrors, thunk, onSaved } = request;
+    Keyboard.dismiss();
+    return submitForm({
+      fieldErrors,
+      save: () => saveWithThunk(thunk, () => submitThunk(request)),
+      onSaved,
+    });
   };
 
   return {
@@ -74,15 +86,7 @@ export const useForm = (createValues, resolveValues = values => values) => {
     /** Leaves through `navigateAway` without saving or asking. */
     exitForm: navigateAway =>
       submitForm({ save: async () => ({}), onSaved: navigateAway }),
-    /** `fieldErrors` has a message for each invalid field; `thunk` runs only where it has none. */
-    submitThunk: ({ fieldErrors, thunk, onSaved }) => {
-      Keyboard.dismiss();
-      return submitForm({
-        fieldErrors,
-        save: () => saveWithThunk(thunk),
-        onSaved,
-      });
-    },
+    submitThunk,
     getFieldProps: field => ({
       value: values[field],
       error: submission.errors[field],

@@ -125,6 +125,18 @@ test('a future date can be planned, which logs nothing', async () => {
   });
 });
 
+test('trying a failed plan again saves the plan, not a visit', async () => {
+  typeText('Date', '2026-10-10');
+  phone.device.setState({ failsWrites: true });
+  await pressControl('Plan this day');
+  phone.device.setState({ failsWrites: false });
+  await pressControl('Try again');
+  expect(phone.getRecords()).toMatchObject({
+    plannedVisits: [{ date: '2026-10-10' }],
+    ledgers: { pass: { visits: [] } },
+  });
+});
+
 test('a tap outside a dialog closes it', async () => {
   typeText('Note', 'Fireworks');
   await pressControl('Back');

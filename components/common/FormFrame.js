@@ -10,7 +10,7 @@ import ScreenFrame from './ScreenFrame';
 /**
  * A form's screen, with its save button, failure and discard question. `form` comes from
  * useSubmission. `header` is pinned above the fields, `summary` above the save button, and
- * `primaryButton` goes before it.
+ * `primaryButton` goes before it. A failure's `onRetry` repeats whichever of the two was pressed.
  */
 const FormFrame = ({
   form,
@@ -31,7 +31,10 @@ const FormFrame = ({
           tone="error"
           message={failure.message}
           action={
-            failure.isRetryable && { label: 'Try again', onPress: onSave }
+            failure.isRetryable && {
+              label: 'Try again',
+              onPress: failure.onRetry ?? onSave,
+            }
           }
         />
       )}
