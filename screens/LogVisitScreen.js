@@ -103,8 +103,13 @@ const LogVisitScreen = ({ navigation, route }) => {
       navigation.popTo('PassDetail', {
         passId: (leadVisit ?? visits[0]).passId,
       });
-    } else if (findById(visits, visitId)?.passId === passId) {
-      // Where the route's visit is gone, TargetGuard goes back instead.
+      return;
+    }
+    const isRouteVisitKept =
+      lockedVisits.includes(savedVisit) ||
+      findById(visits, visitId)?.passId === passId;
+    // Where the route's visit is gone, TargetGuard goes back instead.
+    if (isRouteVisitKept) {
       navigation.goBack();
     }
   };
