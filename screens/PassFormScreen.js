@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import CheckboxRow from '../components/common/CheckboxRow';
 import ChipField from '../components/common/ChipField';
 import DateField from '../components/common/DateField';
+import Field from '../components/common/Field';
 import FormFrame from '../components/common/FormFrame';
 import MoneyField from '../components/common/MoneyField';
 import Notice from '../components/common/Notice';
@@ -71,6 +72,7 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
   const coveredParkIds = listTierParks(catalog, values.tierId).map(
     park => park.id,
   );
+  const hasExpiryField = !(isMonthlyTerm && values.isStillPaying);
   const asksForHolder = savedPass
     ? listLatestTerms(context.ledgers, context.today).length > 1
     : !previousTerm && holders.length > 0;
@@ -233,13 +235,15 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
         {...getFieldProps('purchaseDate')}
       />
       {isMonthlyTerm && savedPass && (
-        <CheckboxRow
-          label="Still paying"
-          isChecked={values.isStillPaying}
-          onChange={isStillPaying => form.changeValues({ isStillPaying })}
-        />
+        <Field error={!hasExpiryField && form.errors.expiryDate}>
+          <CheckboxRow
+            label="Still paying"
+            isChecked={values.isStillPaying}
+            onChange={isStillPaying => form.changeValues({ isStillPaying })}
+          />
+        </Field>
       )}
-      {!(isMonthlyTerm && values.isStillPaying) && (
+      {hasExpiryField && (
         <DateField
           DateInput={DateInput}
           label="Expiry date"
