@@ -122,7 +122,7 @@ export const getTermOnDate = (ledgers, term, date) =>
 
 export const isRenewable = (ledgers, pass) =>
   pass.kind === 'annual' &&
-  !isOpenEnded(pass) &&
+  pass.expiryDate < MAX_DATE &&
   !findNextTerm(ledgers, pass.id);
 
 export const getRenewalOfferDate = pass =>

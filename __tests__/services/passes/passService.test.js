@@ -1,3 +1,4 @@
+import { MAX_DATE } from '../../../functions/contract/calendarDates';
 import { toTimestamp } from '../../../functions/contract/parkTime';
 import { applyHolder } from '../../../services/passes/holderService';
 import { applyPass, removePass } from '../../../services/passes/passService';
@@ -6,6 +7,7 @@ import {
   listWritablePasses,
 } from '../../../services/passes/subscriptionService';
 import {
+  isRenewable,
   isRenewalDue,
   listCurrentTerms,
   listPastTerms,
@@ -13,6 +15,7 @@ import {
 import {
   buildContext,
   buildLedger,
+  buildPass,
   buildPassFields,
   buildVisits,
   EVENT_PASS_FIELDS,
@@ -170,6 +173,10 @@ test.each([
   ['2026-12-10', true],
 ])('on %s renewal is due: %s', (today, expected) => {
   expect(isRenewalDue(context.ledgers, firstLedger.pass, today)).toBe(expected);
+});
+
+test('a term that ends on the last valid date cannot be renewed', () => {
+  expect(isRenewable({}, buildPass({ expiryDate: MAX_DATE }))).toBe(false);
 });
 
 test.each([
