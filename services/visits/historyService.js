@@ -1,5 +1,5 @@
+import { normalizeName } from '../../functions/contract/csvTable';
 import { groupBy, memoizeByKey, sumBy } from '../../utils/collections';
-import { toNameKey } from '../../utils/text';
 import { getEventName, getParkName } from '../catalog/catalogService';
 import { getPerkTitle } from '../perks/perkService';
 import { isRedemption, sumSavings } from '../records/activityService';
@@ -41,7 +41,7 @@ export const listHistoryItems = ledgerList => {
 
 /** Returns a test for activities whose note, parks or perk has `word`. Each name is searched once. */
 const createWordMatcher = ({ catalog, ledgers }, word) => {
-  const hasWord = memoizeByKey(text => toNameKey(text).includes(word));
+  const hasWord = memoizeByKey(text => normalizeName(text).includes(word));
   const isParkMatch = memoizeByKey(parkId =>
     [
       getParkName(catalog, parkId),
@@ -67,8 +67,9 @@ const createWordMatcher = ({ catalog, ledgers }, word) => {
 export const filterHistoryItems = (context, items, { query, parkId }) => {
   const matchers = query
     .split(/\s+/)
+    .map(normalizeName)
     .filter(Boolean)
-    .map(word => createWordMatcher(context, toNameKey(word)));
+    .map(word => createWordMatcher(context, word));
   if (parkId) {
     matchers.push(activity => activity.parkIds?.includes(parkId));
   }

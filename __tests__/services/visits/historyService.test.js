@@ -14,7 +14,7 @@ const { context } = new TestHousehold()
     date: '2027-01-02',
     parkIds: ['magic-kingdom'],
     holderIds: ['Ann', 'Bo'],
-    note: 'Café at dusk',
+    note: 'Café at dusk, fish & chips',
   })
   .logDay('Ann', { date: '2026-12-01', parkIds: ['epcot'], holderIds: ['Ann'] })
   .logPerkUse('Bo', { date: '2027-01-01', perkId: 'disney-dining-10' });
@@ -42,6 +42,7 @@ test('items are grouped by month, newest first, with each month’s total', () =
 
 test.each([
   [{ query: 'cafe' }, ['2027-01-02']],
+  [{ query: 'fish & chips' }, ['2027-01-02']],
   [{ query: 'MK' }, ['2027-01-02']],
   [{ query: 'epc' }, ['2026-12-01']],
   [{ query: 'dining' }, ['2027-01-01']],
