@@ -13,11 +13,13 @@ import { listHeldTierIds } from '../passes/termService';
 import { isLimited, isPerkOffered, listPassPerks } from './perkService';
 
 const getPeriodBounds = (perk, pass, date) => {
-  if (perk.period === 'month') {
+  // An unlimited perk never refills, whatever its `period`.
+  const period = isLimited(perk) ? perk.period : 'none';
+  if (period === 'month') {
     const startDate = getMonthStart(date);
     return { startDate, nextStartDate: addMonths(startDate, 1) };
   }
-  if (perk.period === 'year') {
+  if (period === 'year') {
     // Anniversaries count from the purchase date, so that February 29 does not drift.
     const yearIndex = Math.floor(
       countWholeMonths(pass.purchaseDate, date) / 12,

@@ -77,6 +77,11 @@ test('uses with no period are a total for the term', () => {
   ).toMatchObject({ usesLeft: 0, refillDate: null });
 });
 
+test('an unlimited offer ends on its last day, whatever its period', () => {
+  const offer = { ...snack, usesPerPeriod: null, validTo: '2026-12-15' };
+  expect(getAllowance(offer, buildLedger(), TODAY).endDate).toBe('2026-12-15');
+});
+
 test.each([
   ['2026-10-04', false],
   ['2026-10-05', true],
