@@ -145,7 +145,9 @@ const PastVisitsScreen = ({ navigation, route }) => {
 
   const summary = (
     <View accessible style={layout.row}>
-      <SmallRing percent={getPaybackPercent(recoveredCents, priceCents)} />
+      <SmallRing
+        percent={getPaybackPercent([movedPass], recoveredCents, today)}
+      />
       <View style={layout.fill}>
         <AppText variant="cardTitle">{`${formatCount(dayCount, 'day')} · ${formatMoney(sumSavings(valuedVisits))}`}</AppText>
         <AppText variant="caption">{`This pass: ${formatMoney(recoveredCents)} of ${formatMoney(priceCents)}`}</AppText>

@@ -3,7 +3,7 @@ import {
   countDaysBetween,
   getLaterDate,
 } from '../../functions/contract/calendarDates';
-import { memoizeByObject } from '../../utils/collections';
+import { memoizeByObject, sumBy } from '../../utils/collections';
 import { getTicketPrice } from '../catalog/priceService';
 import {
   getCostPerVisit,
@@ -45,9 +45,17 @@ const listCumulativePoints = memoizeByObject(ledger => {
   });
 });
 
-/** Rounded down, so that 100% always means paid back. */
-export const getPaybackPercent = (recoveredCents, priceCents) =>
-  priceCents === 0 ? 100 : Math.floor((recoveredCents * 100) / priceCents);
+/** The recovered share of the price of `terms`. Rounded down, so that 100% always means paid back. */
+export const getPaybackPercent = (terms, recoveredCents, today) => {
+  // A month-to-month term costs $0 until it starts, without being paid back.
+  if (recoveredCents === 0 && terms.some(isMonthly)) {
+    return 0;
+  }
+  const priceCents = sumBy(terms, term => getTermPrice(term, today));
+  return priceCents === 0
+    ? 100
+    : Math.floor((recoveredCents * 100) / priceCents);
+};
 
 /**
  * @typedef {object} Payback A term's figures, in cents.
@@ -82,10 +90,7 @@ export const computePayback = (ledger, today) => {
     parkDayCount: indexByDate(visits).size,
     visitCents: sumListSavings(visits),
     costPerVisitCents: getCostPerVisit(ledger, today),
-    percent:
-      isMonthly(pass) && recoveredCents === 0
-        ? 0
-        : getPaybackPercent(recoveredCents, priceCents),
+    percent: getPaybackPercent([pass], recoveredCents, today),
     breakEvenDate: isMonthly(pass) ? null : (crossingDate ?? null),
   };
 };

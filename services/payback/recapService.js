@@ -132,7 +132,7 @@ export const computeRecap = (context, terms) => {
     isRunning: terms.some(term => term.expiryDate >= today),
     recoveredCents,
     priceCents,
-    percent: getPaybackPercent(recoveredCents, priceCents),
+    percent: getPaybackPercent(terms, recoveredCents, today),
     days,
     parkDayCounts: sortBy(parkDayCounts, ({ dayCount }) => -dayCount),
     bestDay: findMaxBy(days, day => day.cents),

@@ -53,6 +53,15 @@ test('a term’s figures are Home’s', () => {
   });
 });
 
+test('a month-to-month term with no payment yet is at 0 percent', () => {
+  const ledger = buildLedger({
+    purchaseDate: '2026-12-01',
+    pricePaid: 0,
+    monthlyCents: 4200,
+  });
+  expect(computeRecap(buildContext([ledger]), [ledger.pass]).percent).toBe(0);
+});
+
 test.each([
   [
     'parkDayCounts',
