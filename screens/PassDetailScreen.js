@@ -42,7 +42,7 @@ import {
   getActivityRoute,
 } from '../services/visits/historyPresenter';
 import { listVisitsLatestFirst } from '../services/visits/partyService';
-import { shouldOfferPastVisits } from '../services/visits/pastVisitsForm';
+import { shouldOfferPastVisits } from '../services/visits/pastVisitsService';
 import {
   deletePass,
   renameHolder,

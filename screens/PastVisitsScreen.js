@@ -29,7 +29,6 @@ import {
 import { sumSavings } from '../services/records/activityService';
 import {
   createPastVisitsValues,
-  listPastVisitPasses,
   readPastVisitsForm,
   toggleParkOnDate,
 } from '../services/visits/pastVisitsForm';
@@ -39,7 +38,11 @@ import {
   describeSkippedDays,
   listPastMonths,
 } from '../services/visits/pastVisitsPresenter';
-import { previewActivities } from '../services/visits/previewService';
+import {
+  invertTermChanges,
+  listPastVisitPasses,
+  previewPastVisits,
+} from '../services/visits/pastVisitsService';
 import { listParkOptions } from '../services/visits/visitPresenter';
 import { createRecordId } from '../store/contexts';
 import { savePastVisits, undoPastVisits } from '../store/ledgerThunks';
@@ -71,7 +74,8 @@ const PastVisitsScreen = ({ navigation, route }) => {
   const { values } = form;
   const partyPasses = listPastVisitPasses(context, pass);
   const parkOptions = listParkOptions(catalog, partyPasses, pass.expiryDate);
-  const [parkId, setParkId] = useState(parkOptions[0]?.value);
+  const [chosenParkId, setChosenParkId] = useState(null);
+  const parkId = chosenParkId ?? parkOptions[0]?.value;
   const [earlierYearCount, setEarlierYearCount] = useState(0);
   const [earlyDate, setEarlyDate] = useState(null);
 
@@ -92,7 +96,7 @@ const PastVisitsScreen = ({ navigation, route }) => {
     values,
     createRecordId,
   );
-  const valuedVisits = previewActivities(context, visits);
+  const valuedVisits = previewPastVisits(context, { termChanges, visits });
   const recoveredCents =
     getRecoveredCents(ledger) +
     sumSavings(valuedVisits.filter(visit => visit.passId === pass.id));
@@ -117,10 +121,7 @@ const PastVisitsScreen = ({ navigation, route }) => {
   };
 
   const submitVisits = () => {
-    const previousTerms = termChanges.map(({ id }) => {
-      const { purchaseDate, expiryDate } = context.ledgers[id].pass;
-      return { id, purchaseDate, expiryDate };
-    });
+    const previousTerms = invertTermChanges(context.ledgers, termChanges);
     form.submitThunk({
       thunk: savePastVisits({ termChanges, visits }),
       onSaved: () => {
@@ -172,7 +173,7 @@ const PastVisitsScreen = ({ navigation, route }) => {
         <ParkPickerBar
           options={parkOptions}
           value={parkId}
-          onChange={setParkId}
+          onChange={setChosenParkId}
         />
       }
       summary={summary}

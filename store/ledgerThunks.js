@@ -20,7 +20,7 @@ import { applyDay } from '../services/visits/dayService';
 import {
   applyPastVisits,
   revertPastVisits,
-} from '../services/visits/pastVisitsForm';
+} from '../services/visits/pastVisitsService';
 import {
   applyPlannedVisit,
   applyPlannedVisitLog,

@@ -1,35 +1,13 @@
-import { addDays } from '../../functions/contract/calendarDates';
 import { toggleItem } from '../../utils/collections';
-import { applyPass } from '../passes/passService';
-import { listWritablePasses } from '../passes/subscriptionService';
 import { getMovedExpiryDate, getTermOnDate } from '../passes/termService';
-import { updatePass } from '../records/ledgerService';
-import { arePassesParallel, isWithinTerm } from '../records/termRuleService';
+import { isWithinTerm } from '../records/termRuleService';
 import {
   countEnterableParks,
   listCoveredParkIds,
   listUnloggedParkIds,
 } from './partyService';
-import { createVisit, putVisits, removeActivities } from './visitService';
-
-const OFFER_AFTER_DAYS = 7;
-
-export const shouldOfferPastVisits = ({ pass, visits }, today) =>
-  pass.kind === 'annual' &&
-  visits.length === 0 &&
-  addDays(pass.purchaseDate, OFFER_AFTER_DAYS) <= today;
-
-/** One annual term for each person whose pass at the resort overlaps `leadPass`. */
-export const listPastVisitPasses = (context, leadPass) =>
-  context.holders
-    .map(({ id }) =>
-      id === leadPass.holderId
-        ? leadPass
-        : listWritablePasses(context).find(
-            pass => pass.holderId === id && arePassesParallel(pass, leadPass),
-          ),
-    )
-    .filter(Boolean);
+import { listPastVisitPasses, previewTermChanges } from './pastVisitsService';
+import { createVisit } from './visitService';
 
 /** `parkIdsByDate` has the ticked days. The earliest of them moves the term's start, if it is before it. */
 export const createPastVisitsValues = pass => ({
@@ -64,13 +42,6 @@ const listTermChanges = (context, leadPass, { holderIds, parkIdsByDate }) => {
     : [];
 };
 
-/** Returns the ledgers. */
-const applyTermChanges = (context, termChanges) =>
-  termChanges.reduce(
-    (ledgers, fields) => applyPass({ ...context, ledgers }, fields).ledgers,
-    context.ledgers,
-  );
-
 /**
  * Returns { termChanges, visits }. A person gets the ticked parks that their pass covers and that
  * they have not logged. A companion is left off a day on which they are blocked.
@@ -78,10 +49,7 @@ const applyTermChanges = (context, termChanges) =>
 export const readPastVisitsForm = (context, leadPass, values, createId) => {
   const { catalog } = context;
   const termChanges = listTermChanges(context, leadPass, values);
-  const ledgers = termChanges.reduce(
-    (current, fields) => updatePass(current, fields.id, fields),
-    context.ledgers,
-  );
+  const ledgers = previewTermChanges(context.ledgers, termChanges);
   const passes = listPastVisitPasses(context, leadPass).filter(pass =>
     values.holderIds.includes(pass.holderId),
   );
@@ -115,18 +83,3 @@ export const readPastVisitsForm = (context, leadPass, values, createId) => {
     visits: visits.filter(visit => visit.parkIds.length > 0),
   };
 };
-
-export const applyPastVisits = (context, { termChanges, visits }) => ({
-  ledgers: putVisits(
-    { ...context, ledgers: applyTermChanges(context, termChanges) },
-    visits,
-  ),
-});
-
-/** `termChanges` has the dates from before. */
-export const revertPastVisits = (context, { termChanges, visits }) => ({
-  ledgers: applyTermChanges(
-    { ...context, ...removeActivities(context, visits) },
-    termChanges,
-  ),
-});

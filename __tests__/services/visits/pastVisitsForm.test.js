@@ -1,11 +1,14 @@
 import {
-  applyPastVisits,
   createPastVisitsValues,
   readPastVisitsForm,
-  revertPastVisits,
-  shouldOfferPastVisits,
   toggleParkOnDate,
 } from '../../../services/visits/pastVisitsForm';
+import {
+  applyPastVisits,
+  invertTermChanges,
+  revertPastVisits,
+  shouldOfferPastVisits,
+} from '../../../services/visits/pastVisitsService';
 import { createId } from '../../support/builders';
 import { TestHousehold } from '../../support/testHousehold';
 
@@ -82,7 +85,10 @@ describe('a day before the pass began', () => {
     const { visits, termChanges } = readForm(values);
     household
       .applyRule(applyPastVisits, { visits, termChanges })
-      .applyRule(revertPastVisits, { visits, termChanges: [ledgers.Ann.pass] });
+      .applyRule(revertPastVisits, {
+        visits,
+        termChanges: invertTermChanges(ledgers, termChanges),
+      });
     expect(household.context.ledgers).toEqual(ledgers);
   });
 });
