@@ -41,7 +41,7 @@ import {
   formatHolderNames,
   listHolderOptions,
 } from '../services/passes/passPresenter';
-import { selectContextWithoutVisits } from '../store/passSelectors';
+import { selectCalendarContext } from '../store/passSelectors';
 import { findById } from '../utils/collections';
 import { formatMonth } from '../utils/dateFormats';
 import CatalogWaitScreen from './CatalogWaitScreen';
@@ -66,7 +66,7 @@ const describeMonth = (context, { parkIds, holderId }, monthStart) => {
 };
 
 const CalendarScreen = ({ navigation }) => {
-  const context = useSelector(selectContextWithoutVisits);
+  const context = useSelector(selectCalendarContext);
   const catalogStatus = useCatalogStatus();
   const plannedVisitCards = usePlannedVisitCards();
   const scrollRef = useTabScrollRef();

@@ -14,7 +14,6 @@ import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ParkDaySummary from '../components/parks/ParkDaySummary';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
-import { listParks } from '../services/catalog/catalogService';
 import {
   describeCriteria,
   describeFoundDay,
@@ -24,12 +23,12 @@ import {
 import {
   createDayCriteria,
   findBestDays,
+  listSearchableParks,
 } from '../services/parks/dayFinderService';
 import { formatOutlookCredit } from '../services/parks/parkDayPresenter';
 import { isHousehold } from '../services/passes/holderService';
 import { listHolderOptions } from '../services/passes/passPresenter';
 import { createParkOption } from '../services/visits/visitPresenter';
-import { selectHeldParks } from '../store/parkSelectors';
 import { selectContextWithoutVisits } from '../store/passSelectors';
 import { colors, layout, sizes } from '../theme';
 import { formatWeekdayDate } from '../utils/dateFormats';
@@ -41,7 +40,6 @@ const WEEKDAY_OPTIONS = [
 
 const FindDayScreen = ({ navigation }) => {
   const context = useSelector(selectContextWithoutVisits);
-  const heldParks = useSelector(selectHeldParks);
   const catalogStatus = useCatalogStatus();
   const [criteria, setCriteria] = useState(() => createDayCriteria(context));
   const days = useMemo(
@@ -49,7 +47,7 @@ const FindDayScreen = ({ navigation }) => {
     [context, criteria],
   );
   const { catalog, holders } = context;
-  const parks = heldParks.length > 0 ? heldParks : listParks(catalog);
+  const parks = listSearchableParks(context);
 
   const getFieldProps = field => ({
     value: criteria[field],

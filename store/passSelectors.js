@@ -11,8 +11,9 @@ import {
   indexLedgers,
   listPasses,
 } from '../services/records/ledgerService';
+import { listOpenPlannedVisits } from '../services/visits/plannedVisitService';
 import { memoizeByObject } from '../utils/collections';
-import { createViewContextSelector } from './contexts';
+import { createViewContextSelector, selectViewContext } from './contexts';
 import { selectLedgers } from './selectors';
 
 export const PERK_WARNING_DAYS = 31;
@@ -21,15 +22,17 @@ const areListsEqual = (first, second) =>
   first.length === second.length &&
   first.every((item, index) => item === second[index]);
 
+const STABLE_LIST_OPTIONS = {
+  memoize: lruMemoize,
+  memoizeOptions: { resultEqualityCheck: areListsEqual },
+};
+
 /** Selects one part of each ledger. The list keeps its identity while those parts do. */
 const createLedgerPartSelector = partName =>
   createSelector(
     [selectLedgers],
     ledgers => Object.values(ledgers).map(ledger => ledger[partName]),
-    {
-      memoize: lruMemoize,
-      memoizeOptions: { resultEqualityCheck: areListsEqual },
-    },
+    STABLE_LIST_OPTIONS,
   );
 
 export const selectPasses = createLedgerPartSelector('pass');
@@ -51,6 +54,18 @@ export const selectContextWithoutVisits = createViewContextSelector(
         })),
       ),
   ),
+);
+
+const selectOpenPlannedVisits = createSelector(
+  [selectViewContext],
+  listOpenPlannedVisits,
+  STABLE_LIST_OPTIONS,
+);
+
+/** As selectContextWithoutVisits, with only the planned days that have not been logged. */
+export const selectCalendarContext = createSelector(
+  [selectContextWithoutVisits, selectOpenPlannedVisits],
+  (context, plannedVisits) => ({ ...context, plannedVisits }),
 );
 
 const selectCurrentTerms = createSelector(

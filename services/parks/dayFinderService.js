@@ -18,6 +18,7 @@ import {
 import { listPasses } from '../records/ledgerService';
 import {
   getAdmissionRank,
+  listHeldParks,
   listPartyAdmissions,
   mayEnter,
 } from './admissionService';
@@ -38,11 +39,23 @@ const OUTLOOK_ORDER = ['quiet', 'normal', undefined, 'packed'];
  * @property {number} dayCount How far ahead to look, from tomorrow.
  */
 
-/** @returns {DayCriteria} for everyone with an annual pass, at their theme parks, on the coming weekends. */
-export const createDayCriteria = ({ catalog, ledgers, today }) => {
-  const passes = listPasses(ledgers).filter(
+const listUnexpiredAnnualPasses = ({ ledgers, today }) =>
+  listPasses(ledgers).filter(
     pass => pass.kind === 'annual' && pass.expiryDate >= today,
   );
+
+/** The user's parks or, without an annual pass, all parks. */
+export const listSearchableParks = context => {
+  const heldParks = listHeldParks(context);
+  return heldParks.length > 0 && listUnexpiredAnnualPasses(context).length > 0
+    ? heldParks
+    : listParks(context.catalog);
+};
+
+/** @returns {DayCriteria} for everyone with an annual pass, at their theme parks, on the coming weekends. */
+export const createDayCriteria = context => {
+  const { catalog } = context;
+  const passes = listUnexpiredAnnualPasses(context);
   const parks = listParks(catalog).filter(
     park =>
       passes.length === 0 ||
