@@ -4,9 +4,11 @@ import {
   serializeBackup,
   serializeRawData,
 } from '../services/backup/backupService';
-import { mergeBackup } from '../services/backup/restoreService';
+import {
+  mergeBackup,
+  mergeCelebratedPassIds,
+} from '../services/backup/restoreService';
 import { rejectWithMessage } from '../services/records/ruleError';
-import { listUnique } from '../utils/collections';
 import { runInSteps } from '../utils/tasks';
 import { commitRecords, mergeChanges, updateSettings } from './commitThunks';
 import { readDeviceBackup } from './deviceBackupThunks';
@@ -96,15 +98,12 @@ export const pickBackup = () => async dispatch => {
 export const restoreBackup = (backup, choices) =>
   commitRecords(context => {
     const { settings } = context;
-    const { records } = mergeBackup(context, backup, choices);
+    const merge = mergeBackup(context, backup, choices);
     return {
-      ...records,
+      ...merge.records,
       settings: mergeChanges(settings, {
         hasOnboarded: true,
-        celebratedPassIds: listUnique([
-          ...settings.celebratedPassIds,
-          ...backup.celebratedPassIds,
-        ]),
+        celebratedPassIds: mergeCelebratedPassIds(settings, backup, merge),
         lastBackupAt: getLaterDate(
           settings.lastBackupAt ?? '',
           backup.createdAt,

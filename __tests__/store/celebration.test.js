@@ -1,3 +1,5 @@
+import { serializeBackup } from '../../services/backup/backupService';
+import { restoreBackup } from '../../store/backupThunks';
 import {
   deleteActivities,
   savePass,
@@ -5,10 +7,13 @@ import {
 } from '../../store/ledgerThunks';
 import { selectCelebratedSummaries } from '../../store/passSelectors';
 import {
+  buildContext,
+  buildLedger,
   buildPassFields,
   buildRedemption,
   buildVisit,
 } from '../support/builders';
+import { readBackupText } from '../support/testHousehold';
 import { launchPhone, logVisits } from '../support/testPhone';
 
 jest.useFakeTimers();
@@ -50,5 +55,17 @@ test.each([
   ['a month-to-month term', { pricePaid: 100, monthlyCents: 100 }],
 ])('%s is not celebrated', async (_name, fields) => {
   await phone.dispatch(savePass(buildPassFields(fields)));
+  expect(phone.select(selectCelebratedSummaries)).toEqual([]);
+});
+
+test('a pass that takes its id from a restored backup is not celebrated again', async () => {
+  const fileLedger = buildLedger({ id: 'original', pricePaid: 17000 });
+  const backupText = serializeBackup(
+    buildContext([fileLedger]),
+    '2026-09-01T16:00:00.000Z',
+  );
+  await phone.dispatch(logVisits([buildVisit()]));
+  await phone.launchApp();
+  await phone.dispatch(restoreBackup(readBackupText(backupText)));
   expect(phone.select(selectCelebratedSummaries)).toEqual([]);
 });

@@ -134,7 +134,8 @@ const createMixedDayTest = (mergedLedgers, fileLedgers) => {
 
 /**
  * Merges a backup into the phone's records, removing none. Returns the merged `records`, the pass
- * `matches`, the `differences` ({ phoneRecord, fileRecord, side }) and the `notes` ({ reason, record }).
+ * `matches` and the `joinedMatches` among them, the `differences` ({ phoneRecord, fileRecord, side })
+ * and the `notes` ({ reason, record }).
  */
 export const mergeBackup = (
   context,
@@ -206,5 +207,20 @@ export const mergeBackup = (
     }),
     ownHouses: addMissingRecords(context.ownHouses, backup.ownHouses),
   };
-  return { records, matches, differences, notes };
+  return { records, matches, joinedMatches, differences, notes };
+};
+
+/** A joined pass takes the file's id, and stays celebrated under it. */
+export const mergeCelebratedPassIds = (
+  { celebratedPassIds },
+  backup,
+  { joinedMatches },
+) => {
+  const getMergedId = passId =>
+    joinedMatches.find(({ phonePass }) => phonePass.id === passId)?.filePass
+      .id ?? passId;
+  return listUnique([
+    ...celebratedPassIds.map(getMergedId),
+    ...backup.celebratedPassIds,
+  ]);
 };
