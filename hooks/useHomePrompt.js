@@ -13,10 +13,11 @@ export const useHomePrompt = () => {
   const navigation = useNavigation();
   const runAction = useAction();
   const { backUp, restoreDeviceBackup } = useFileActions();
+  const hasFoundDeviceBackup = useSelector(selectHasFoundDeviceBackup);
   const prompt = findHomePrompt(
     useSelector(selectViewContext),
     useSelector(selectRecords),
-    useSelector(selectHasFoundDeviceBackup),
+    hasFoundDeviceBackup,
   );
   if (!prompt) {
     return null;
@@ -27,15 +28,14 @@ export const useHomePrompt = () => {
     onPress: () => runAction(thunk, onDone),
   });
   const dismissal = dismissPrompt(prompt.id);
+  const restoreButton = { label: 'Restore my passes', ...restoreDeviceBackup };
   const buttonsByKind = {
-    foundBackup: [
-      createButton('Not now', dismissal),
-      { label: 'Restore my passes', ...restoreDeviceBackup },
-    ],
+    foundBackup: [createButton('Not now', dismissal), restoreButton],
     damage: [createButton('Got it', dismissal)],
     backupQuestion: [
       createButton('No', setDeviceBackupEnabled(false)),
       createButton('Yes', setDeviceBackupEnabled(true)),
+      ...(hasFoundDeviceBackup ? [restoreButton] : []),
     ],
     recap: [
       createButton('Not now', dismissal),

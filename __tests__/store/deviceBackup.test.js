@@ -5,6 +5,7 @@ import {
   restoreBackup,
   saveBackup,
 } from '../../store/backupThunks';
+import { dismissPrompt } from '../../store/commitThunks';
 import { selectViewContext } from '../../store/contexts';
 import {
   readDeviceBackup,
@@ -25,12 +26,13 @@ const readCopy = () => phone.storage.values.get(DEVICE_BACKUP_KEY);
 const waitForCopy = () => jest.advanceTimersByTimeAsync(2000);
 const addVisits = count =>
   phone.dispatch(logVisits(buildVisits(Array(count).fill(TODAY))));
-const getPromptKind = () =>
+const getPrompt = () =>
   findHomePrompt(
     phone.select(selectViewContext),
     phone.getRecords(),
     phone.select(selectHasFoundDeviceBackup),
-  )?.kind;
+  );
+const getPromptKind = () => getPrompt()?.kind;
 
 beforeEach(async () => {
   phone = await launchPhone();
@@ -118,6 +120,13 @@ describe('with Yes', () => {
       await phone.dispatch(savePass(buildPassFields({ id: 'new' })));
       await waitForCopy();
       expect(readCopy()).toBe(copy);
+    });
+
+    test('warns that answering the backup question discards the copy', async () => {
+      await phone.dispatch(dismissPrompt('foundBackup'));
+      await phone.dispatch(savePass(buildPassFields()));
+      await addVisits(3);
+      expect(getPrompt().message).toMatch(/Either answer discards the copy/);
     });
 
     test('restores the visits, and keeps the answer', async () => {

@@ -9,6 +9,17 @@ import { formatDamagedRecords } from './restorePresenter';
 const VISITS_BEFORE_BACKUP_QUESTION = 3;
 const RECORDS_PER_BACKUP_SUGGESTION = 20;
 
+export const describeDamage = damagedRecords =>
+  `Damaged, and not counted: ${formatDamagedRecords(damagedRecords)}. Everything else is fine, and your backups keep what is left of it.`;
+
+const describeBackupQuestion = hasFoundDeviceBackup => {
+  const explanation =
+    'With Yes, your passes and visits go into your own iCloud or Google backup and come along to a new phone. With No, they never leave this phone unless you use Back up.';
+  return hasFoundDeviceBackup
+    ? `${explanation} Either answer discards the copy that came with this phone, so restore it first to keep it.`
+    : explanation;
+};
+
 const listPrompts = (
   context,
   { settings, damagedRecords },
@@ -39,8 +50,7 @@ const listPrompts = (
         kind: 'backupQuestion',
         icon: 'cloud-outline',
         title: 'Keep a copy in this phone’s backup?',
-        message:
-          'With Yes, your passes and visits go into your own iCloud or Google backup and come along to a new phone. With No, they never leave this phone unless you use Back up.',
+        message: describeBackupQuestion(hasFoundDeviceBackup),
       },
     ...listJustEndedTerms(context).map(pass => ({
       // A household's terms that end together share one offer.
@@ -61,9 +71,6 @@ const listPrompts = (
       },
   ];
 };
-
-export const describeDamage = damagedRecords =>
-  `Damaged, and not counted: ${formatDamagedRecords(damagedRecords)}. Everything else is fine, and your backups keep what is left of it.`;
 
 /** { id, kind, icon, title, message, passId? }, or undefined where there is nothing to ask. */
 export const findHomePrompt = (context, records, hasFoundDeviceBackup) =>
