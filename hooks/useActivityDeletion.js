@@ -1,13 +1,10 @@
 import { useState } from 'react';
 import { useStore } from 'react-redux';
-import { formatHolderNames } from '../services/passes/passPresenter';
 import { isWritable } from '../services/passes/subscriptionService';
 import { isRedemption } from '../services/records/activityService';
 import { findOwningNight } from '../services/records/ledgerService';
-import {
-  getActivityHolderId,
-  listGroupActivities,
-} from '../services/visits/groupService';
+import { listGroupActivities } from '../services/visits/groupService';
+import { formatActivityHolders } from '../services/visits/historyPresenter';
 import { listPlacements } from '../services/visits/undoService';
 import { FINISHED_NIGHT_MESSAGE } from '../services/visits/visitService';
 import { selectViewContext } from '../store/contexts';
@@ -65,10 +62,7 @@ export const useActivityDeletion = () => {
     if (context.isPro && nights.some(night => night.state === 'finished')) {
       showToast({ message: FINISHED_NIGHT_MESSAGE, isError: true });
     } else if (nights.length > 0) {
-      const names = formatHolderNames(
-        context,
-        nights.map(night => getActivityHolderId(ledgers, night)),
-      );
+      const names = formatActivityHolders(context, nights);
       setRequest({ activities, ...describeNightDeletion(names) });
     } else if (!activities.every(({ passId }) => isWritable(context, passId))) {
       setRequest({ activities, ...LOCKED_PASS_PROMPT });

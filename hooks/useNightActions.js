@@ -8,15 +8,15 @@ import {
 } from '../store/ledgerThunks';
 import { useAction } from './useAction';
 import { useAdapters } from './useAdapters';
+import { useStableValue } from './useStableValue';
 
 /** Night Detail's actions on a house, for the people whose `nights` these are. They are stable, so that a stamp redraws only its row. */
 export const useNightActions = (nights, openOptions) => {
   const runAction = useAction();
   const { haptics } = useAdapters();
-  const nightRefsJson = JSON.stringify(nights.map(toNightRef));
+  const nightRefs = useStableValue(nights.map(toNightRef));
 
   return useMemo(() => {
-    const nightRefs = JSON.parse(nightRefsJson);
     const runWithHaptic = thunk =>
       runAction(thunk, isWritten => isWritten && haptics.playImpact());
     return {
@@ -28,5 +28,5 @@ export const useNightActions = (nights, openOptions) => {
         runWithHaptic(countHouseWalk({ nightRefs, houseId, step })),
       unstampHouse: houseId => runAction(unstampHouse({ nightRefs, houseId })),
     };
-  }, [haptics, nightRefsJson, openOptions, runAction]);
+  }, [haptics, nightRefs, openOptions, runAction]);
 };

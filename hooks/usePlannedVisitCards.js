@@ -12,23 +12,17 @@ import {
   savePlannedVisit,
   undoPlannedVisitLog,
 } from '../store/ledgerThunks';
-import { useToast } from '../utils/useToast';
 import { useAction } from './useAction';
 import { useAdapters } from './useAdapters';
+import { useUndoToast } from './useUndoToast';
 
 /** PlannedVisitCard's props for each planned day, earliest first. */
 export const usePlannedVisitCards = (maxCount = Infinity) => {
   const navigation = useNavigation();
   const runAction = useAction();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const { haptics } = useAdapters();
   const context = useSelector(selectViewContext);
-
-  const offerUndo = (message, thunk) =>
-    showToast({
-      message,
-      action: { label: 'Undo', onPress: () => runAction(thunk) },
-    });
 
   const logDay = plannedVisit => {
     const visits = buildPlannedVisits(context, plannedVisit, createRecordId);
@@ -36,7 +30,10 @@ export const usePlannedVisitCards = (maxCount = Infinity) => {
       // A second tap finds the day already logged.
       if (isWritten) {
         haptics.playImpact();
-        offerUndo('Visit saved', undoPlannedVisitLog({ plannedVisit, visits }));
+        showUndoToast(
+          'Visit saved',
+          undoPlannedVisitLog({ plannedVisit, visits }),
+        );
       }
     });
   };
@@ -50,7 +47,7 @@ export const usePlannedVisitCards = (maxCount = Infinity) => {
       onLog: () => logDay(plannedVisit),
       onDrop: () =>
         runAction(dropPlannedVisit(plannedVisit.id), () =>
-          offerUndo('Plan dropped', savePlannedVisit(plannedVisit)),
+          showUndoToast('Plan dropped', savePlannedVisit(plannedVisit)),
         ),
     }));
 };

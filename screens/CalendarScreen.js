@@ -14,6 +14,7 @@ import SelectField from '../components/common/SelectField';
 import DayDialog from '../components/parks/DayDialog';
 import EventRow from '../components/parks/EventRow';
 import MonthCard from '../components/parks/MonthCard';
+import HolderFilter from '../components/passes/HolderFilter';
 import PlannedVisitCard from '../components/visits/PlannedVisitCard';
 import { getMonthStart } from '../functions/contract/calendarDates';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
@@ -181,13 +182,9 @@ const CalendarScreen = ({ navigation }) => {
             onChange={setChosenFilter}
           />
           {isHousehold(context) && (
-            <SelectField
-              label="Person"
+            <HolderFilter
+              options={listHolderOptions(holders)}
               value={holderId}
-              options={[
-                { value: '', label: 'Everyone' },
-                ...listHolderOptions(holders),
-              ]}
               onChange={setChosenHolderId}
             />
           )}

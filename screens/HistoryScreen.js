@@ -11,6 +11,7 @@ import ScreenFrame from '../components/common/ScreenFrame';
 import SectionTitle from '../components/common/SectionTitle';
 import SelectField from '../components/common/SelectField';
 import TextField from '../components/common/TextField';
+import HolderFilter from '../components/passes/HolderFilter';
 import HistoryRow from '../components/visits/HistoryRow';
 import { useActivityDeletion } from '../hooks/useActivityDeletion';
 import { useTabScrollRef } from '../hooks/useTabScrollRef';
@@ -109,13 +110,9 @@ const HistoryScreen = ({ navigation, route }) => {
       />
       <FieldRow>
         {isHousehold(context) && (
-          <SelectField
-            label="Person"
+          <HolderFilter
+            options={listHolderOptions(holders)}
             value={holderId}
-            options={[
-              { value: '', label: 'Everyone' },
-              ...listHolderOptions(holders),
-            ]}
             onChange={id => navigation.setParams({ holderId: id })}
           />
         )}

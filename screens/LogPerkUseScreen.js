@@ -7,8 +7,8 @@ import DateField from '../components/common/DateField';
 import MoneyField from '../components/common/MoneyField';
 import Notice from '../components/common/Notice';
 import SelectField from '../components/common/SelectField';
-import TextField from '../components/common/TextField';
 import ActivityFormFrame from '../components/visits/ActivityFormFrame';
+import NoteField from '../components/visits/NoteField';
 import { useActivityDateField } from '../hooks/useActivityDateField';
 import { useActivityDeletion } from '../hooks/useActivityDeletion';
 import { useForm } from '../hooks/useForm';
@@ -132,13 +132,7 @@ const LogPerkUseScreen = ({ navigation, route }) => {
       {isParking && savingCents === 0 && (
         <Notice message="This adds nothing. Parking counts once a day, and only where the pass saves on it." />
       )}
-      <TextField
-        label="Note"
-        placeholder="Optional"
-        multiline
-        maxLength={MAX_NOTE_LENGTH}
-        {...form.getFieldProps('note')}
-      />
+      <NoteField maxLength={MAX_NOTE_LENGTH} {...form.getFieldProps('note')} />
       <AppText variant="caption">
         Perks and their values are illustrative. Check with the park.
       </AppText>

@@ -9,11 +9,11 @@ import Disclosure from '../components/common/Disclosure';
 import MoneyField from '../components/common/MoneyField';
 import Notice from '../components/common/Notice';
 import PillButton from '../components/common/PillButton';
-import TextField from '../components/common/TextField';
 import ActivityFormFrame from '../components/visits/ActivityFormFrame';
 import DayTotal from '../components/visits/DayTotal';
 import EntrySavingField from '../components/visits/EntrySavingField';
 import MemberFields from '../components/visits/MemberFields';
+import NoteField from '../components/visits/NoteField';
 import { useActivityDateField } from '../hooks/useActivityDateField';
 import { useActivityDeletion } from '../hooks/useActivityDeletion';
 import { usePassLedger } from '../hooks/usePassLedger';
@@ -262,13 +262,7 @@ const LogVisitScreen = ({ navigation, route }) => {
         placeholder="0"
         {...form.getFieldProps('otherSaving')}
       />
-      <TextField
-        label="Note"
-        placeholder="Optional"
-        multiline
-        maxLength={MAX_NOTE_LENGTH}
-        {...form.getFieldProps('note')}
-      />
+      <NoteField maxLength={MAX_NOTE_LENGTH} {...form.getFieldProps('note')} />
       {isConfirmingRemoval && (
         <ConfirmDialog
           title={`Take ${formatActivityHolders(context, removedNightVisits)} off this night?`}

@@ -10,6 +10,7 @@ import { useAction } from '../hooks/useAction';
 import { useAdapters } from '../hooks/useAdapters';
 import { useForm } from '../hooks/useForm';
 import { usePassLedger } from '../hooks/usePassLedger';
+import { useUndoToast } from '../hooks/useUndoToast';
 import {
   createOwnPerkValues,
   readOwnPerkForm,
@@ -37,6 +38,7 @@ const OwnPerkScreen = ({ navigation, route }) => {
   const { passId, ownPerkId } = route.params;
   const { DateInput } = useAdapters();
   const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const runAction = useAction();
   const { context, pass } = usePassLedger(passId);
   const savedPerk = findById(pass.ownPerks, ownPerkId);
@@ -61,13 +63,10 @@ const OwnPerkScreen = ({ navigation, route }) => {
 
   const removePerk = () =>
     runAction(deleteOwnPerk({ passId, id: ownPerkId }), () =>
-      showToast({
-        message: 'Perk removed. Its uses stay.',
-        action: {
-          label: 'Undo',
-          onPress: () => runAction(saveOwnPerk({ ...savedPerk, passId })),
-        },
-      }),
+      showUndoToast(
+        'Perk removed. Its uses stay.',
+        saveOwnPerk({ ...savedPerk, passId }),
+      ),
     );
 
   return (

@@ -12,10 +12,10 @@ import SmallRing from '../components/payback/SmallRing';
 import ParkPickerBar from '../components/visits/ParkPickerBar';
 import { HOLIDAY_MARK, LOGGED_MARK } from '../components/visits/PastDayCell';
 import PastMonthCard from '../components/visits/PastMonthCard';
-import { useAction } from '../hooks/useAction';
 import { useForm } from '../hooks/useForm';
 import { useFrozenValue } from '../hooks/useFrozenValue';
 import { usePassLedger } from '../hooks/usePassLedger';
+import { useUndoToast } from '../hooks/useUndoToast';
 import { listHolderOptions } from '../services/passes/passPresenter';
 import {
   formatTerm,
@@ -52,7 +52,6 @@ import { formatDate } from '../utils/dateFormats';
 import { formatMoney } from '../utils/money';
 import { formatCount } from '../utils/text';
 import { useStableCallback } from '../utils/useStableCallback';
-import { useToast } from '../utils/useToast';
 import CatalogWaitScreen from './CatalogWaitScreen';
 
 const LEGEND_ITEMS = [
@@ -62,8 +61,7 @@ const LEGEND_ITEMS = [
 ];
 
 const PastVisitsScreen = ({ navigation, route }) => {
-  const runAction = useAction();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const livePassLedger = usePassLedger(route.params.passId);
   const form = useForm(() => createPastVisitsValues(livePassLedger.pass));
   const { context, ledger, pass } = useFrozenValue(
@@ -125,14 +123,10 @@ const PastVisitsScreen = ({ navigation, route }) => {
     form.submitThunk({
       thunk: savePastVisits({ termChanges, visits }),
       onSaved: () => {
-        showToast({
-          message: `${formatCount(dayCount, 'day')} added`,
-          action: {
-            label: 'Undo',
-            onPress: () =>
-              runAction(undoPastVisits({ termChanges: previousTerms, visits })),
-          },
-        });
+        showUndoToast(
+          `${formatCount(dayCount, 'day')} added`,
+          undoPastVisits({ termChanges: previousTerms, visits }),
+        );
         navigation.goBack();
       },
     });

@@ -7,10 +7,11 @@ import DateField from '../components/common/DateField';
 import FormFrame from '../components/common/FormFrame';
 import IconButton from '../components/common/IconButton';
 import Notice from '../components/common/Notice';
-import TextField from '../components/common/TextField';
+import NoteField from '../components/visits/NoteField';
 import { useAction } from '../hooks/useAction';
 import { useAdapters } from '../hooks/useAdapters';
 import { useForm } from '../hooks/useForm';
+import { useUndoToast } from '../hooks/useUndoToast';
 import { listParks } from '../services/catalog/catalogService';
 import { isHousehold } from '../services/passes/holderService';
 import { listHolderOptions } from '../services/passes/passPresenter';
@@ -29,6 +30,7 @@ const PlanVisitScreen = ({ navigation, route }) => {
   const { DateInput } = useAdapters();
   const runAction = useAction();
   const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const context = useSelector(selectViewContext);
   const heldParks = useSelector(selectHeldParks);
   const { catalog, holders } = context;
@@ -60,13 +62,7 @@ const PlanVisitScreen = ({ navigation, route }) => {
 
   const dropPlan = () =>
     runAction(dropPlannedVisit(plannedVisitId), () =>
-      showToast({
-        message: 'Plan dropped',
-        action: {
-          label: 'Undo',
-          onPress: () => runAction(savePlannedVisit(savedPlan)),
-        },
-      }),
+      showUndoToast('Plan dropped', savePlannedVisit(savedPlan)),
     );
 
   return (
@@ -114,13 +110,7 @@ const PlanVisitScreen = ({ navigation, route }) => {
         isChecked={values.hasReservation}
         onChange={hasReservation => form.changeValues({ hasReservation })}
       />
-      <TextField
-        label="Note"
-        placeholder="Optional"
-        multiline
-        maxLength={MAX_NOTE_LENGTH}
-        {...form.getFieldProps('note')}
-      />
+      <NoteField maxLength={MAX_NOTE_LENGTH} {...form.getFieldProps('note')} />
       <AppText variant="caption">
         A plan stays on this phone, and counts toward nothing until you log it.
       </AppText>

@@ -1,12 +1,13 @@
 // Table lookups, because these run in list rows and Intl is slow on Hermes.
 import {
+  addDays,
   DAY_MS,
   getWeekday,
   HOUR_MS,
   MINUTE_MS,
 } from '../functions/contract/calendarDates';
 import { getParkDate } from '../functions/contract/parkTime';
-import { groupBy } from './collections';
+import { listUnique } from './collections';
 import { formatCount, formatList } from './text';
 
 export const MONTH_NAMES = [
@@ -100,21 +101,31 @@ export const formatAge = ageMs => {
 export const formatTimestamp = timestamp =>
   formatDate(getParkDate(Date.parse(timestamp)));
 
+/** Splits sorted `dates` into runs of consecutive days, each within one month. */
+export const listDayRanges = dates => {
+  const ranges = [];
+  dates.forEach((date, index) => {
+    if (getDayOfMonth(date) > 1 && dates[index - 1] === addDays(date, -1)) {
+      ranges.at(-1).push(date);
+    } else {
+      ranges.push([date]);
+    }
+  });
+  return ranges;
+};
+
+/** "1–3" or "7", for a range from listDayRanges. */
+export const formatDayRange = range =>
+  listUnique([range[0], range.at(-1)])
+    .map(getDayOfMonth)
+    .join('–');
+
 /** "Mar 1–3, Mar 7 and 4 more days", for sorted `dates`. */
 export const formatDateList = (dates, maxRangeCount) => {
-  const ranges = [
-    ...groupBy(
-      dates.map((date, index) => ({ date, index })),
-      ({ date, index }) => `${date.slice(0, 7)} ${getDayOfMonth(date) - index}`,
-    ).values(),
-  ];
+  const ranges = listDayRanges(dates);
   const labels = ranges
     .slice(0, maxRangeCount)
-    .map(range =>
-      range.length > 1
-        ? `${formatShortDate(range[0].date)}–${getDayOfMonth(range.at(-1).date)}`
-        : formatShortDate(range[0].date),
-    );
+    .map(range => `${formatShortMonth(range[0])} ${formatDayRange(range)}`);
   const omittedCount = ranges.slice(maxRangeCount).flat().length;
   return formatList(
     omittedCount > 0

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '../../functions/contract/calendarDates';
 import {
   formatAge,
+  formatDateList,
   formatDateRange,
   formatLongDate,
   formatTime,
@@ -31,4 +32,24 @@ test.each([
   [100, '4 days ago'],
 ])('formats an age of %d hours as %s', (hourCount, expected) => {
   expect(formatAge(hourCount * HOUR_MS)).toBe(expected);
+});
+
+test.each([
+  [
+    'joins consecutive days',
+    ['2026-03-01', '2026-03-02', '2026-03-07'],
+    'Mar 1–2 and Mar 7',
+  ],
+  [
+    'ends a range with its month',
+    ['2026-03-31', '2026-04-01'],
+    'Mar 31 and Apr 1',
+  ],
+  [
+    'counts the days that it omits',
+    ['2026-03-01', '2026-03-03', '2026-03-05', '2026-03-06'],
+    'Mar 1, Mar 3 and 2 more days',
+  ],
+])('a list of dates %s', (_name, dates, expected) => {
+  expect(formatDateList(dates, 2)).toBe(expected);
 });

@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { Animated, PanResponder, StyleSheet } from 'react-native';
+import { useStableCallback } from '../../utils/useStableCallback';
 
 const START_DISTANCE = 16;
 const SWIPE_DISTANCE = 48;
@@ -12,10 +13,7 @@ const isHorizontalDrag = (_event, { dx, dy }) =>
 const SwipeArea = ({ onSwipe, style, children }) => {
   const [translateX] = useState(() => new Animated.Value(0));
   // A new responder in the middle of a gesture would lose its distance.
-  const latestOnSwipe = useRef(onSwipe);
-  useEffect(() => {
-    latestOnSwipe.current = onSwipe;
-  });
+  const handleSwipe = useStableCallback(onSwipe);
 
   const [responder] = useState(() =>
     PanResponder.create({
@@ -27,7 +25,7 @@ const SwipeArea = ({ onSwipe, style, children }) => {
       onPanResponderRelease: (_event, { dx }) => {
         translateX.setValue(0);
         if (Math.abs(dx) > SWIPE_DISTANCE) {
-          latestOnSwipe.current(-Math.sign(dx));
+          handleSwipe(-Math.sign(dx));
         }
       },
     }),

@@ -31,26 +31,25 @@ const serializeFile = content =>
     ...content,
   });
 
+const pickBackupParts = records => ({
+  ledgers: records.ledgers,
+  holders: records.holders,
+  ownHouses: records.ownHouses,
+  plannedVisits: records.plannedVisits,
+  damagedRecords: records.damagedRecords,
+});
+
 /** A backup of `records`. It holds neither the subscription nor the install id. */
 export const serializeBackup = (records, createdAt) => {
-  const {
-    ledgers,
-    holders,
-    ownHouses,
-    plannedVisits,
-    damagedRecords,
-    settings,
-  } = records;
-  const { celebratedPassIds } = settings;
+  const { ledgers, ...otherParts } = pickBackupParts(records);
   const textWithoutLedgers = serializeFile({
     createdAt,
-    celebratedPassIds,
-    holders,
-    ownHouses,
-    plannedVisits,
-    damagedRecords,
+    celebratedPassIds: records.settings.celebratedPassIds,
+    ...otherParts,
   });
-  return `${textWithoutLedgers.slice(0, -1)},"ledgers":[${Object.values(ledgers).map(stringifyRecords).join()}]}`;
+  // Joined as text, so that unchanged ledgers are not serialized again.
+  const ledgersText = Object.values(ledgers).map(stringifyRecords).join();
+  return `${textWithoutLedgers.slice(0, -1)},"ledgers":[${ledgersText}]}`;
 };
 
 /** A file of every stored value, verbatim. parseBackup reads it as the device store is read. */
@@ -115,26 +114,15 @@ export function* parseBackup(text) {
     ),
   });
   yield;
-  const {
-    ledgers,
-    holders,
-    ownHouses,
-    plannedVisits,
-    damagedRecords,
-    settings,
-  } = yield* readSnapshot(snapshot);
+  const records = yield* readSnapshot(snapshot);
   const celebratedIds = [].concat(
-    snapshot.celebratedPassIds ?? settings?.celebratedPassIds,
+    snapshot.celebratedPassIds ?? records.settings?.celebratedPassIds,
   );
   return {
     createdAt: snapshot.createdAt,
-    celebratedPassIds: Object.keys(ledgers).filter(passId =>
+    celebratedPassIds: Object.keys(records.ledgers).filter(passId =>
       celebratedIds.includes(passId),
     ),
-    ledgers,
-    holders,
-    ownHouses,
-    plannedVisits,
-    damagedRecords,
+    ...pickBackupParts(records),
   };
 }

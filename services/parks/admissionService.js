@@ -34,6 +34,10 @@ export const mayEnter = admission =>
 export const isBlockedOut = ({ status, isEvent }) =>
   status === 'blocked' || (status === 'delayed' && !isEvent);
 
+/** True where the holder is kept out for all or part of the day, for any reason. */
+export const isRestricted = admission =>
+  !mayEnter(admission) || isBlockedOut(admission);
+
 /**
  * @typedef {object} Admission The one answer for a pass, a park and a date.
  * @property {string} status One of STATUSES.

@@ -2,8 +2,9 @@ import { countDaysBetween } from '../../functions/contract/calendarDates';
 import { groupBy } from '../../utils/collections';
 import {
   formatDateRange,
+  formatDayRange,
   formatMonth,
-  getDayOfMonth,
+  listDayRanges,
 } from '../../utils/dateFormats';
 import { formatCount, joinDetails } from '../../utils/text';
 import { getParkNames } from '../catalog/catalogService';
@@ -33,14 +34,8 @@ export const describeEvent = (catalog, event) => ({
   ].filter(Boolean),
 });
 
-// [1, 2, 3, 7] becomes "1–3, 7".
-const formatDayRanges = days =>
-  [...groupBy(days, day => day - days.indexOf(day)).values()]
-    .map(range => (range.length > 1 ? `${range[0]}–${range.at(-1)}` : range[0]))
-    .join(', ');
-
 export const listEventMonths = event =>
   [...groupBy(event.dates, formatMonth)].map(([title, dates]) => ({
     title,
-    days: formatDayRanges(dates.map(getDayOfMonth)),
+    days: listDayRanges(dates).map(formatDayRange).join(', '),
   }));

@@ -5,7 +5,7 @@ import { getParkingFee, getTicketPrice } from '../catalog/priceService';
 import {
   getAdmission,
   isBlockedOut,
-  mayEnter,
+  isRestricted,
 } from '../parks/admissionService';
 import {
   clampToTerm,
@@ -65,9 +65,7 @@ const replayDay = (catalog, pass, day) => {
     parkId,
     ...getAdmission(catalog, pass, parkId, date),
   }));
-  const refusals = admissions.filter(
-    admission => !mayEnter(admission) || isBlockedOut(admission),
-  );
+  const refusals = admissions.filter(isRestricted);
   const parkingSaving =
     refusals.length === admissions.length
       ? 0

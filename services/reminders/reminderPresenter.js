@@ -11,10 +11,11 @@ import {
   getParkName,
   getParkNames,
 } from '../catalog/catalogService';
-import { formatHolderNames, formatPassTitle } from '../passes/passPresenter';
+import { formatPassTitle } from '../passes/passPresenter';
 import { getTermPrice } from '../passes/termService';
 import { listVisitedParkIds, sumSavings } from '../records/activityService';
-import { getActivityHolderId, listGroupVisits } from '../visits/groupService';
+import { listGroupVisits } from '../visits/groupService';
+import { formatActivityHolders } from '../visits/historyPresenter';
 
 /**
  * @typedef {object} Notification
@@ -73,10 +74,7 @@ export const createVisitReceipt = (context, visit, recoveredCents) => {
   const { catalog, ledgers, today } = context;
   const { pass } = ledgers[visit.passId];
   const visits = listGroupVisits(ledgers, visit);
-  const names = formatHolderNames(
-    context,
-    visits.map(other => getActivityHolderId(ledgers, other)),
-  );
+  const names = formatActivityHolders(context, visits);
   return {
     id: RECEIPT_ID_PREFIX + pass.id,
     title: `Logged: ${getParkNames(catalog, listVisitedParkIds(visits))}, ${formatMoney(sumSavings(visits))}`,

@@ -18,7 +18,7 @@ import {
 } from '../records/activityService';
 import { isWithinTerm } from '../records/termRuleService';
 
-/** The date of a new pass's first visit. A renewal has none. */
+/** The date of a new pass's first visit: MAX_DATE before it has one, and null for a renewal. */
 export const getFirstVisitDate = ({ pass, visits }) =>
   pass.renewedFromId
     ? null
@@ -26,6 +26,12 @@ export const getFirstVisitDate = ({ pass, visits }) =>
         (date, visit) => getEarlierDate(date, visit.date),
         MAX_DATE,
       );
+
+/** True where `date` is, or would become, a new pass's first park day. */
+export const isFirstParkDay = (ledger, date) => {
+  const firstVisitDate = getFirstVisitDate(ledger);
+  return firstVisitDate !== null && date <= firstVisitDate;
+};
 
 export const listParkingUses = (catalog, { redemptions }, date) =>
   listOnDate(redemptions, date).filter(use =>
@@ -44,7 +50,7 @@ const listParkingCandidates = (catalog, ledger, date, parkedParkIds) => {
     return [];
   }
   const tier = catalog.tiers[getTierIdOnDate(ledger.pass, date)];
-  const isFirstDay = date <= getFirstVisitDate(ledger);
+  const isFirstDay = isFirstParkDay(ledger, date);
 
   // Without the catalog's records, a saved amount stands.
   const getVisitCents = ({ parkIds, parkingCents }) =>

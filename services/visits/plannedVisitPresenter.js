@@ -5,8 +5,8 @@ import { joinDetails } from '../../utils/text';
 import { getParkNames, resolveActiveRecords } from '../catalog/catalogService';
 import {
   isBlockedOut,
+  isRestricted,
   listPartyAdmissions,
-  mayEnter,
 } from '../parks/admissionService';
 import { resolveParkDay } from '../parks/parkDayService';
 import { formatHolderNames } from '../passes/passPresenter';
@@ -43,7 +43,7 @@ export const listPlannedVisitWarnings = (
       holderIds,
       park.id,
       date,
-    ).filter(admission => !mayEnter(admission) || isBlockedOut(admission));
+    ).filter(isRestricted);
     const refusalsByCause = groupBy(
       refusals,
       ({ status, until }) => `${status} ${until}`,

@@ -18,7 +18,7 @@ import { getTierIdOnDate } from '../passes/termService';
 import { getTierParkingSaving } from '../perks/parkingPerkService';
 import { listVisitedParkIds } from '../records/activityService';
 import { getActivityHolderId } from './groupService';
-import { getFirstVisitDate } from './parkingService';
+import { isFirstParkDay } from './parkingService';
 import { listLeadPasses, listUnloggedParkIds } from './partyService';
 
 export const createParkOption = (catalog, parkId) => ({
@@ -120,10 +120,7 @@ export const describeParking = (context, visits) => {
     ) > 0;
   if (
     visits.some(visit =>
-      savesParking(
-        visit,
-        visit.date <= getFirstVisitDate(ledgers[visit.passId]),
-      ),
+      savesParking(visit, isFirstParkDay(ledgers[visit.passId], visit.date)),
     )
   ) {
     return 'Parking is already counted for this day';
