@@ -1,13 +1,12 @@
 import { useMemo, useState } from 'react';
 import { getHolderName } from '../services/passes/holderService';
 import { listOnDate, sumSavings } from '../services/records/activityService';
-import { previewActivities } from '../services/visits/previewService';
 import {
+  changeDayEntrySaving,
   changeDayParks,
   createSavedVisitValues,
   createVisitValues,
   getMemberEntryText,
-  listMembers,
   prefillVisitValues,
 } from '../services/visits/visitForm';
 import {
@@ -16,7 +15,7 @@ import {
 } from '../services/visits/visitFormReader';
 import {
   createParkOption,
-  describeParking,
+  describeVisitDraft,
 } from '../services/visits/visitPresenter';
 import { createRecordId } from '../store/contexts';
 import { saveDay } from '../store/ledgerThunks';
@@ -25,27 +24,6 @@ import { formatAmount } from '../utils/money';
 import { useForm } from './useForm';
 import { useFrozenValue } from './useFrozenValue';
 import { useStableValue } from './useStableValue';
-
-const describeDraft = (context, savedVisits, values) => {
-  const previewVisits = changes => {
-    const { day } = readVisitForm(
-      context,
-      savedVisits,
-      { ...values, ...changes },
-      createRecordId,
-    );
-    return previewActivities(context, day.visits, savedVisits);
-  };
-  const visits = previewVisits({});
-  const parkedVisits = values.parkingUsed
-    ? visits
-    : previewVisits({ parkingUsed: true });
-  return {
-    visits,
-    members: listMembers(context, savedVisits, values),
-    parkingDetail: describeParking(context, parkedVisits),
-  };
-};
 
 /** Log Visit's form with everything derived from it. `savedVisits` makes it an edit. */
 export const useVisitForm = (liveContext, liveSavedVisits, request) => {
@@ -69,7 +47,7 @@ export const useVisitForm = (liveContext, liveSavedVisits, request) => {
     note: '',
   });
   const { visits, members, parkingDetail } = useMemo(
-    () => describeDraft(context, savedVisits, draftValues),
+    () => describeVisitDraft(context, savedVisits, draftValues, createRecordId),
     [context, savedVisits, draftValues],
   );
   const includedMembers = members.filter(member => member.isIncluded);
@@ -92,19 +70,6 @@ export const useVisitForm = (liveContext, liveSavedVisits, request) => {
       ...createVisitValues(context, { passId, date: values.date }),
       date: values.date,
       note: values.note,
-    });
-  };
-
-  // The day's amount is everyone's, so it replaces their own.
-  const changeEntrySaving = entrySaving => {
-    const overrides = Object.entries(values.overrides).map(
-      ([holderId, { parkIds }]) => [holderId, { parkIds }],
-    );
-    form.changeValues({
-      entrySaving,
-      overrides: Object.fromEntries(
-        overrides.filter(([, { parkIds }]) => parkIds),
-      ),
     });
   };
 
@@ -163,7 +128,8 @@ export const useVisitForm = (liveContext, liveSavedVisits, request) => {
         (memberFields.length === 1
           ? memberFields[0].entrySaving.error
           : undefined),
-      onChange: changeEntrySaving,
+      onChange: entrySaving =>
+        form.changeValues(changeDayEntrySaving(values, entrySaving)),
     },
     sameDayVisit: includedMembers
       .flatMap(({ pass }) =>

@@ -20,23 +20,14 @@ import { getMonthStart } from '../functions/contract/calendarDates';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import { usePlannedVisitCards } from '../hooks/usePlannedVisitCards';
 import { useTabScrollRef } from '../hooks/useTabScrollRef';
+import { listHeldParks } from '../services/parks/admissionService';
 import {
-  listHeldParks,
-  listPartyAdmissions,
-} from '../services/parks/admissionService';
-import {
-  describeCalendarDay,
-  listBlockoutTags,
+  describeCalendarMonth,
+  describeSelectedDay,
   listParkFilters,
 } from '../services/parks/calendarPresenter';
-import { buildCalendarMonth } from '../services/parks/calendarService';
 import { describeEvent } from '../services/parks/eventPresenter';
-import { listEventsOnDate } from '../services/parks/eventService';
-import {
-  describeParkDay,
-  formatOutlookCredit,
-  groupRowsByResort,
-} from '../services/parks/parkDayPresenter';
+import { formatOutlookCredit } from '../services/parks/parkDayPresenter';
 import { isHousehold } from '../services/passes/holderService';
 import {
   formatHolderNames,
@@ -46,25 +37,6 @@ import { selectCalendarContext } from '../store/passSelectors';
 import { findById } from '../utils/collections';
 import { formatMonth } from '../utils/dateFormats';
 import CatalogWaitScreen from './CatalogWaitScreen';
-
-const describeMonth = (context, { parkIds, holderId }, monthStart) => {
-  const holderIds = holderId ? [holderId] : context.holders.map(({ id }) => id);
-  const { days, ...month } = buildCalendarMonth(
-    context,
-    { parkIds, holderIds },
-    monthStart,
-  );
-  return {
-    ...month,
-    cells: Object.fromEntries(
-      Object.entries(days).map(([date, day]) => [
-        date,
-        describeCalendarDay(context, date, day),
-      ]),
-    ),
-    blockoutTags: listBlockoutTags(context, days),
-  };
-};
 
 const CalendarScreen = ({ navigation }) => {
   const context = useSelector(selectCalendarContext);
@@ -91,7 +63,7 @@ const CalendarScreen = ({ navigation }) => {
     filters.find(({ value }) => value === chosenFilter) ?? filters[0];
   const { parkIds } = filter;
   const month = useMemo(
-    () => describeMonth(context, { parkIds, holderId }, monthStart),
+    () => describeCalendarMonth(context, { parkIds, holderId }, monthStart),
     [context, parkIds, holderId, monthStart],
   );
   const selectedPlan = context.plannedVisits.find(
@@ -117,16 +89,6 @@ const CalendarScreen = ({ navigation }) => {
             parkIds: parkIds.length === 1 ? parkIds : [],
             holderIds: holderId ? [holderId] : undefined,
           },
-    );
-
-  const describeSelectedDay = parkId =>
-    describeParkDay(
-      context,
-      catalog.parks[parkId],
-      selectedDate,
-      holderId
-        ? listPartyAdmissions(context, [holderId], parkId, selectedDate)
-        : undefined,
     );
 
   if (!catalogStatus.hasCatalog) {
@@ -222,10 +184,7 @@ const CalendarScreen = ({ navigation }) => {
       {selectedDate && (
         <DayDialog
           date={selectedDate}
-          groups={groupRowsByResort(catalog, parkIds.map(describeSelectedDay))}
-          events={listEventsOnDate(catalog, parkIds, selectedDate).map(event =>
-            describeEvent(catalog, event),
-          )}
+          {...describeSelectedDay(context, { parkIds, holderId }, selectedDate)}
           planLabel={selectedPlan ? 'Edit plan' : 'Plan this day'}
           onPlan={
             (selectedPlan || (holders.length > 0 && selectedDate >= today)) &&

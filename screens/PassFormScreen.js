@@ -18,11 +18,13 @@ import {
   listTierParks,
 } from '../services/catalog/catalogService';
 import {
+  changeResidency,
   createPassFormTarget,
   createPassValues,
   NEW_HOLDER_VALUE,
   prefillPassValues,
   readPassForm,
+  shouldAskForHolder,
   suggestHolderName,
 } from '../services/passes/passForm';
 import {
@@ -34,7 +36,6 @@ import {
   calculatePrice,
   createCalculatorValues,
 } from '../services/passes/priceForm';
-import { listLatestTerms } from '../services/passes/termService';
 import { mayBeUpgrade } from '../services/passes/upgradeService';
 import { MAX_NICKNAME_LENGTH } from '../services/records/recordSchemas';
 import { createRecordId, selectViewContext } from '../store/contexts';
@@ -73,19 +74,11 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
     park => park.id,
   );
   const hasExpiryField = !(isMonthlyTerm && values.isStillPaying);
-  const asksForHolder = savedPass
-    ? listLatestTerms(context.ledgers, context.today).length > 1
-    : !previousTerm && holders.length > 0;
 
   const getFieldProps = field => ({
     ...form.getFieldProps(field),
     value: values[field],
   });
-
-  const changeResidency = isResident => {
-    const losesTier = !isResident && catalog.tiers[values.tierId]?.residentOnly;
-    form.changeValues({ isResident, tierId: losesTier ? '' : values.tierId });
-  };
 
   const changeTier = tierId => {
     form.changeValues({ tierId });
@@ -164,7 +157,9 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
         label="Florida resident"
         detail="Shows resident passes and prices"
         isChecked={values.isResident}
-        onChange={changeResidency}
+        onChange={isResident =>
+          form.changeValues(changeResidency(catalog, values, isResident))
+        }
       />
       <SelectField
         label="Tier"
@@ -185,7 +180,7 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
           action={{ label: 'Upgrade pass', onPress: openUpgrade }}
         />
       )}
-      {asksForHolder && (
+      {shouldAskForHolder(context, target) && (
         <ChipField
           label="Whose pass?"
           options={[

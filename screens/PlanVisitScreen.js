@@ -12,16 +12,16 @@ import { useAction } from '../hooks/useAction';
 import { useAdapters } from '../hooks/useAdapters';
 import { useForm } from '../hooks/useForm';
 import { useUndoToast } from '../hooks/useUndoToast';
-import { listParks } from '../services/catalog/catalogService';
 import { isHousehold } from '../services/passes/holderService';
 import { listHolderOptions } from '../services/passes/passPresenter';
 import { MAX_NOTE_LENGTH } from '../services/records/recordSchemas';
-import { listPlannedVisitWarnings } from '../services/visits/plannedVisitPresenter';
-import { createParkOption } from '../services/visits/visitPresenter';
+import {
+  listPlannableParkOptions,
+  listPlannedVisitWarnings,
+} from '../services/visits/plannedVisitPresenter';
 import { createRecordId, selectViewContext } from '../store/contexts';
 import { dropPlannedVisit, savePlannedVisit } from '../store/ledgerThunks';
-import { selectHeldParks } from '../store/parkSelectors';
-import { findById, listUnique } from '../utils/collections';
+import { findById } from '../utils/collections';
 import { useToast } from '../utils/useToast';
 
 /** Plans a day or, with `plannedVisitId`, edits a planned one. */
@@ -32,8 +32,7 @@ const PlanVisitScreen = ({ navigation, route }) => {
   const showToast = useToast();
   const showUndoToast = useUndoToast();
   const context = useSelector(selectViewContext);
-  const heldParks = useSelector(selectHeldParks);
-  const { catalog, holders } = context;
+  const { holders } = context;
   const savedPlan = findById(context.plannedVisits, plannedVisitId);
   const form = useForm(
     () =>
@@ -49,7 +48,6 @@ const PlanVisitScreen = ({ navigation, route }) => {
   );
   const { values } = form;
   const warnings = listPlannedVisitWarnings(context, values);
-  const parks = heldParks.length > 0 ? heldParks : listParks(catalog);
 
   const submitPlan = () =>
     form.submitThunk({
@@ -89,10 +87,7 @@ const PlanVisitScreen = ({ navigation, route }) => {
       />
       <ParkField
         label="Parks"
-        options={listUnique([
-          ...parks.map(park => park.id),
-          ...values.parkIds,
-        ]).map(id => createParkOption(catalog, id))}
+        options={listPlannableParkOptions(context, values.parkIds)}
         {...form.getFieldProps('parkIds')}
       />
       {isHousehold(context) && (

@@ -11,10 +11,10 @@ import { useForm } from '../hooks/useForm';
 import { usePassLedger } from '../hooks/usePassLedger';
 import {
   createUpgradeValues,
-  listUpgradeOptions,
   prefillUpgradeValues,
   readUpgradeForm,
 } from '../services/passes/upgradeForm';
+import { listUpgradeOptions } from '../services/passes/upgradePresenter';
 import { listUpgradeSteps } from '../services/passes/upgradeService';
 import { createRecordId } from '../store/contexts';
 import { deleteUpgrade, saveUpgrade } from '../store/ledgerThunks';

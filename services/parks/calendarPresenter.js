@@ -4,7 +4,15 @@ import { formatCount } from '../../utils/text';
 import { listParks } from '../catalog/catalogService';
 import { isHousehold } from '../passes/holderService';
 import { formatHolderNames } from '../passes/passPresenter';
-import { formatOutlook } from './parkDayPresenter';
+import { listPartyAdmissions } from './admissionService';
+import { buildCalendarMonth } from './calendarService';
+import { describeEvent } from './eventPresenter';
+import { listEventsOnDate } from './eventService';
+import {
+  describeParkDay,
+  formatOutlook,
+  groupRowsByResort,
+} from './parkDayPresenter';
 
 /** The park filter's options, each with its `parkIds`. The first is the default. */
 export const listParkFilters = (catalog, heldParks) => {
@@ -89,7 +97,7 @@ export const describeCalendarDay = (context, date, day) => {
 };
 
 /** The legend's { tag, label } for the month's partial blockouts. */
-export const listBlockoutTags = (context, days) => {
+const listBlockoutTags = (context, days) => {
   const holders = listUnique(
     Object.values(days).flatMap(day =>
       day.isFullyBlocked ? [] : day.blockedHolders,
@@ -103,4 +111,49 @@ export const listBlockoutTags = (context, days) => {
         }
       : { tag: '½', label: 'Partly blocked' },
   );
+};
+
+/** What MonthCard and the list of events show. `holderId` is '' for everyone. */
+export const describeCalendarMonth = (
+  context,
+  { parkIds, holderId },
+  monthStart,
+) => {
+  const holderIds = holderId ? [holderId] : context.holders.map(({ id }) => id);
+  const { days, ...month } = buildCalendarMonth(
+    context,
+    { parkIds, holderIds },
+    monthStart,
+  );
+  return {
+    ...month,
+    cells: Object.fromEntries(
+      Object.entries(days).map(([date, day]) => [
+        date,
+        describeCalendarDay(context, date, day),
+      ]),
+    ),
+    blockoutTags: listBlockoutTags(context, days),
+  };
+};
+
+/** The `groups` and `events` that DayDialog shows. */
+export const describeSelectedDay = (context, { parkIds, holderId }, date) => {
+  const { catalog } = context;
+  const rows = parkIds.map(parkId =>
+    describeParkDay(
+      context,
+      catalog.parks[parkId],
+      date,
+      holderId
+        ? listPartyAdmissions(context, [holderId], parkId, date)
+        : undefined,
+    ),
+  );
+  return {
+    groups: groupRowsByResort(catalog, rows),
+    events: listEventsOnDate(catalog, parkIds, date).map(event =>
+      describeEvent(catalog, event),
+    ),
+  };
 };

@@ -176,6 +176,21 @@ export const prefillPassValues = (context, target, values) => {
   };
 };
 
+/** The changes that set `isResident`. A non-resident loses a resident-only tier. */
+export const changeResidency = (catalog, { tierId }, isResident) => ({
+  isResident,
+  tierId: !isResident && catalog.tiers[tierId]?.residentOnly ? '' : tierId,
+});
+
+/** False for the user's first or only pass, and for a renewal. */
+export const shouldAskForHolder = (
+  { ledgers, holders, today },
+  { savedPass, previousTerm },
+) =>
+  savedPass
+    ? listLatestTerms(ledgers, today).length > 1
+    : !previousTerm && holders.length > 0;
+
 /** The name that a new person gets where none is typed. */
 export const suggestHolderName = ({ holders }, { nickname }) =>
   nickname.trim() && !findHolderByName(holders, nickname)

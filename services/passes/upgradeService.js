@@ -1,4 +1,5 @@
 import { removeById, upsertById } from '../../utils/collections';
+import { getTierPrice } from '../catalog/catalogService';
 import { requireLedger } from '../records/ledgerService';
 import { UpgradeSchema } from '../records/recordSchemas';
 import { RuleError, validateRecord } from '../records/ruleError';
@@ -12,6 +13,18 @@ export const listUpgradeSteps = ({ upgrades, tierId, tierName }) =>
     tierId: upgrades[index + 1]?.fromTierId ?? tierId,
     tierName: upgrades[index + 1]?.fromTierName ?? tierName,
   }));
+
+/** The tier that `savedStep`, or else a new upgrade, starts from. */
+export const getFromTierId = (pass, savedStep) =>
+  savedStep?.fromTierId ?? pass.tierId;
+
+export const getPriceDifference = (catalog, { pass, savedStep }, tier) => {
+  const fromTier = catalog.tiers[getFromTierId(pass, savedStep)];
+  return (
+    getTierPrice(tier, pass.isResident) -
+    (fromTier ? getTierPrice(fromTier, pass.isResident) : pass.pricePaid)
+  );
+};
 
 const replaceUpgradeSteps = (context, pass, steps) => {
   const [firstUpgrade] = pass.upgrades;

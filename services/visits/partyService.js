@@ -88,6 +88,15 @@ export const listRecentVisits = ({ ledgers, today }, pass) =>
     [],
   );
 
+/** True where anyone in the group of the pass's last visit used parking. */
+export const wasParkingUsedLastVisit = (context, pass) => {
+  const [lastVisit] = listRecentVisits(context, pass);
+  return (
+    Boolean(lastVisit) &&
+    listGroupVisits(context.ledgers, lastVisit).some(visit => visit.parkingUsed)
+  );
+};
+
 /** True where the holder of `pass` came on the last of `recentVisits` that they could have joined. */
 export const isUsualCompanion = ({ catalog, ledgers }, recentVisits, pass) => {
   const hasJoined = visit =>

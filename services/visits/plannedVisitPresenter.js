@@ -1,15 +1,31 @@
 import { isValidDate } from '../../functions/contract/calendarDates';
-import { groupBy } from '../../utils/collections';
+import { groupBy, listUnique } from '../../utils/collections';
 import { formatTime, formatWeekdayDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
-import { getParkNames, resolveActiveRecords } from '../catalog/catalogService';
+import {
+  getParkNames,
+  listParks,
+  resolveActiveRecords,
+} from '../catalog/catalogService';
 import {
   isBlockedOut,
   isRestricted,
+  listHeldParks,
   listPartyAdmissions,
 } from '../parks/admissionService';
 import { resolveParkDay } from '../parks/parkDayService';
 import { formatHolderNames } from '../passes/passPresenter';
+import { createParkOption } from './visitPresenter';
+
+/** The user's parks, or all parks where they have none, and any others in `chosenParkIds`. */
+export const listPlannableParkOptions = (context, chosenParkIds) => {
+  const { catalog } = context;
+  const heldParks = listHeldParks(context);
+  const parks = heldParks.length > 0 ? heldParks : listParks(catalog);
+  return listUnique([...parks.map(park => park.id), ...chosenParkIds]).map(
+    parkId => createParkOption(catalog, parkId),
+  );
+};
 
 const describeRefusal = (context, park, refusals) => {
   const [refusal] = refusals;

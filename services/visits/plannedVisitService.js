@@ -13,8 +13,8 @@ import {
   findBestPass,
   listCoveredParkIds,
   listUnloggedParkIds,
+  wasParkingUsedLastVisit,
 } from './partyService';
-import { createVisitValues } from './visitForm';
 import { createVisit, putVisits, removeActivities } from './visitService';
 
 export const applyPlannedVisit = ({ plannedVisits, holders }, fields) => {
@@ -80,10 +80,7 @@ export const buildPlannedVisits = (context, plannedVisit, createId) => {
   );
   return [...parties.values()].flatMap(party => {
     const groupId = createId();
-    const { parkingUsed } = createVisitValues(context, {
-      passId: party[0].pass.id,
-      date,
-    });
+    const parkingUsed = wasParkingUsedLastVisit(context, party[0].pass);
     return party.map(({ pass, parkIds }) =>
       createVisit({
         id: createId(),

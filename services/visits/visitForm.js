@@ -24,6 +24,7 @@ import {
   listPartyPasses,
   listRecentVisits,
   listUsualHolderIds,
+  wasParkingUsedLastVisit,
 } from './partyService';
 
 /**
@@ -72,9 +73,7 @@ export const createVisitValues = (context, request) => {
     holderIds: null,
     entrySaving: null,
     overrides: {},
-    parkingUsed:
-      Boolean(lastVisit) &&
-      listGroupVisits(ledgers, lastVisit).some(visit => visit.parkingUsed),
+    parkingUsed: wasParkingUsedLastVisit(context, pass),
     otherSaving: '',
     bills: {},
     note: '',
@@ -151,6 +150,14 @@ export const changeDayParks = (values, parkIds) => {
     },
   );
   return { parkIds, overrides: Object.fromEntries(overrides) };
+};
+
+/** The changes that give everyone `entrySaving`, in place of any amounts of their own. */
+export const changeDayEntrySaving = (values, entrySaving) => {
+  const overrides = Object.entries(values.overrides)
+    .filter(([, { parkIds }]) => parkIds)
+    .map(([holderId, { parkIds }]) => [holderId, { parkIds }]);
+  return { entrySaving, overrides: Object.fromEntries(overrides) };
 };
 
 /**

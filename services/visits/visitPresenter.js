@@ -20,6 +20,9 @@ import { listVisitedParkIds } from '../records/activityService';
 import { getActivityHolderId } from './groupService';
 import { isFirstParkDay } from './parkingService';
 import { listLeadPasses, listUnloggedParkIds } from './partyService';
+import { previewActivities } from './previewService';
+import { listMembers } from './visitForm';
+import { readVisitForm } from './visitFormReader';
 
 export const createParkOption = (catalog, parkId) => ({
   value: parkId,
@@ -95,7 +98,7 @@ export const listBlockoutWarnings = (context, members, date) =>
   );
 
 /** What ticking "Parking used" adds, given the form's `visits` as they would be saved with it. */
-export const describeParking = (context, visits) => {
+const describeParking = (context, visits) => {
   const { catalog, ledgers } = context;
   const parkedVisit = visits.find(visit => visit.parkingCents > 0);
   if (parkedVisit) {
@@ -128,6 +131,28 @@ export const describeParking = (context, visits) => {
   return visits.some(visit => savesParking(visit, false))
     ? 'This pass saves on parking from its second visit'
     : 'This pass saves nothing on parking';
+};
+
+/** The form's `members`, its `visits` with the amounts that saving would give them, and the parking caption. */
+export const describeVisitDraft = (context, savedVisits, values, createId) => {
+  const previewVisits = changes => {
+    const { day } = readVisitForm(
+      context,
+      savedVisits,
+      { ...values, ...changes },
+      createId,
+    );
+    return previewActivities(context, day.visits, savedVisits);
+  };
+  const visits = previewVisits({});
+  const parkedVisits = values.parkingUsed
+    ? visits
+    : previewVisits({ parkingUsed: true });
+  return {
+    visits,
+    members: listMembers(context, savedVisits, values),
+    parkingDetail: describeParking(context, parkedVisits),
+  };
 };
 
 const BILL_LABELS = { dining: 'Dining bill', merch: 'Shopping bill' };
