@@ -39,7 +39,7 @@ export const useVisitForm = (liveContext, liveSavedVisits, request) => {
     form.isSaving,
   );
   const [isParkGuessed, setIsParkGuessed] = useState(savedVisits.length === 0);
-  // No other amount depends on these fields, so typing in them derives nothing again.
+  // No other amount depends on these fields, so typing in them does not recompute the draft.
   const draftValues = useStableValue({
     ...values,
     otherSaving: '',

@@ -98,7 +98,7 @@ export const commitRecords =
       return true;
     });
 
-/** Commits `applyRule(actionContext, payload)`, with the amounts of every day that it changes worked out again. */
+/** Commits `applyRule(actionContext, payload)`, and revalues each day that it changes. */
 export const commitRule = (applyRule, payload) =>
   commitRecords(context => {
     const { ledgers = context.ledgers, ...otherChanges } = applyRule(

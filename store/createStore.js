@@ -10,7 +10,7 @@ import { transientSlice } from './transientSlice';
 
 const CACHE_VERSION = 2;
 
-// An older version dropped the fields that it did not know, so its ETag would prevent their download.
+// An older version dropped the fields that it did not know. Clearing the ETag downloads them.
 const upgradeCatalogCache = state => ({
   ...state,
   index: { ...indexCatalog({}), ...state.index },

@@ -40,7 +40,7 @@ const createSettingSelector = name => state => selectSettings(state)[name];
 
 const createPartSelector = name => state => selectRecords(state)[name];
 
-// Visits and stamps are not among these, so saving one schedules nothing again.
+// Visits and stamps are not among these, so saving one does not rebuild the schedule.
 const SCHEDULE_INPUT_SELECTORS = [
   selectPasses,
   selectRedemptionLists,

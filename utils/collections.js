@@ -1,6 +1,8 @@
 export const sumBy = (items, getValue) =>
   items.reduce((total, item) => total + getValue(item), 0);
 
+export const sumNumbers = numbers => sumBy(numbers, number => number);
+
 export const listUnique = items => [...new Set(items)];
 
 export const indexById = records =>

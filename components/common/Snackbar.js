@@ -8,7 +8,7 @@ import Icon from './Icon';
 import LinkButton from './LinkButton';
 import { VisibleToastContext } from './ToastHost';
 
-/** The current toast. It takes its own room in the layout, so that it covers no control. */
+/** The current toast. It is in the layout flow, not an overlay, so that it covers no control. */
 const Snackbar = () => {
   const toast = useContext(VisibleToastContext);
   const showToast = useToast();

@@ -11,7 +11,7 @@ const ICON_SIZE = 30;
 
 /**
  * `actions` ({ stampHouse, rateHouse, countWalk, openOptions }) must be stable; without it the row is
- * read-only. Every control always has its room, so that a stamp moves nothing.
+ * read-only. Space is reserved for hidden controls, so that a stamp does not shift the layout.
  */
 const HouseRow = ({
   houseId,

@@ -17,8 +17,8 @@ import { isWithinTerm } from '../records/termRuleService';
 
 /**
  * @typedef {object} MergeLog
- * @property {(phoneRecord: object, fileRecord: object) => boolean} prefersFile Records that the two
- * differ, and returns the user's choice.
+ * @property {(phoneRecord: object, fileRecord: object) => boolean} prefersFile Logs the difference,
+ * and returns true where the file's version is chosen.
  * @property {(reason: string, record: object) => void} addNote `reason` is 'repeat', 'joined',
  * 'outsideTerm' or 'finishedNight'.
  */
@@ -107,28 +107,31 @@ const mergeActivities = (ledger, phoneActivities, fileActivities, log) => {
 
   const mergeNewActivity = fileActivity => {
     // Each of the phone's parks and perk uses accounts for one of the file's.
-    const twinIds = listContentKeys(fileActivity).map(
+    const duplicateIds = listContentKeys(fileActivity).map(
       key => retypedByKey.get(key)?.shift()?.id,
     );
-    const twin = mergedById.get(twinIds.find(Boolean));
-    if (!twin) {
+    const duplicate = mergedById.get(duplicateIds.find(Boolean));
+    if (!duplicate) {
       return fileActivity;
     }
-    if (!twinIds.every(Boolean)) {
+    if (!duplicateIds.every(Boolean)) {
       log.addNote('joined', fileActivity);
       return joinVisits(
-        twin,
+        duplicate,
         fileActivity,
         fileActivity.parkIds.filter(
-          (id, index) => !twinIds[index] && !twin.parkIds.includes(id),
+          (id, index) =>
+            !duplicateIds[index] && !duplicate.parkIds.includes(id),
         ),
       );
     }
-    if (haveSameItems(listContentKeys(twin), listContentKeys(fileActivity))) {
-      return resolveActivity(ledger, twin, fileActivity, log);
+    if (
+      haveSameItems(listContentKeys(duplicate), listContentKeys(fileActivity))
+    ) {
+      return resolveActivity(ledger, duplicate, fileActivity, log);
     }
     log.addNote('repeat', fileActivity);
-    return twin;
+    return duplicate;
   };
 
   fileActivities.forEach(fileActivity => {

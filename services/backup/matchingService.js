@@ -116,7 +116,7 @@ export const mergeHolders = (
 /** Gives the phone's pass the file's id and age, so that any later restore recognizes it. */
 export const adoptFilePassId = (ledgers, { phonePass, filePass }) => {
   const { [phonePass.id]: ledger, ...otherLedgers } = ledgers;
-  const repoint = records =>
+  const replacePassId = records =>
     records.map(record => ({ ...record, passId: filePass.id }));
   const nextTerm = findNextTerm(ledgers, phonePass.id);
   return {
@@ -125,9 +125,9 @@ export const adoptFilePassId = (ledgers, { phonePass, filePass }) => {
       : otherLedgers),
     [filePass.id]: {
       pass: { ...ledger.pass, id: filePass.id, createdAt: filePass.createdAt },
-      visits: repoint(ledger.visits),
-      redemptions: repoint(ledger.redemptions),
-      nights: repoint(ledger.nights),
+      visits: replacePassId(ledger.visits),
+      redemptions: replacePassId(ledger.redemptions),
+      nights: replacePassId(ledger.nights),
       stamps: ledger.stamps,
     },
   };

@@ -1,4 +1,3 @@
-// Home asks one thing at a time. This is the order.
 import { sumBy } from '../../utils/collections';
 import { formatDate } from '../../utils/dateFormats';
 import { formatCount } from '../../utils/text';
@@ -20,6 +19,7 @@ const describeBackupQuestion = hasFoundDeviceBackup => {
     : explanation;
 };
 
+/** In order of priority, because Home shows one at a time. One that does not apply is false. */
 const listPrompts = (
   context,
   { settings, damagedRecords },

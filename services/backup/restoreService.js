@@ -58,13 +58,13 @@ const canReplacePass = (ledgers, filePass) => {
 const mergeSharedLedger = (ledgers, fileLedger, log) => {
   const ledger = ledgers[fileLedger.pass.id];
   const { holderId, renewedFromId, createdAt } = ledger.pass;
-  const differs = PASS_CONTENT.some(
+  const isDifferent = PASS_CONTENT.some(
     field =>
       JSON.stringify(ledger.pass[field]) !==
       JSON.stringify(fileLedger.pass[field]),
   );
   const takesFile =
-    differs &&
+    isDifferent &&
     canReplacePass(ledgers, fileLedger.pass) &&
     log.prefersFile(ledger.pass, fileLedger.pass);
   const ownPerks = addMissingRecords(
@@ -108,8 +108,8 @@ const translateFileLedgers = (backup, phoneLedgers, holderIds) => {
   );
 };
 
-/** Returns whether a resort's day has activities from both sides. Any other day keeps its amounts. */
-const createMixedDayTest = (mergedLedgers, fileLedgers) => {
+/** Returns a predicate for the resort days that differ from the file. Any other day keeps the file's amounts. */
+const createMixedDayPredicate = (mergedLedgers, fileLedgers) => {
   const fileActivities = indexById(
     Object.values(fileLedgers).flatMap(listActivities),
   );
@@ -197,7 +197,7 @@ export const mergeBackup = (
             context.catalog,
             phoneLedgers,
             mergedLedgers,
-            createMixedDayTest(mergedLedgers, fileLedgers),
+            createMixedDayPredicate(mergedLedgers, fileLedgers),
           ),
       holders,
       plannedVisits: addMissingRecords(

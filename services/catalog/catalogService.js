@@ -84,11 +84,11 @@ export const coversPark = (catalog, tierId, parkId) =>
 
 /** False past the tier's published dates, and where a blockout that could not be read may apply. */
 export const areBlockoutsKnown = (catalog, tier, date) =>
-  date <= (tier.blockoutsKnownThrough ?? date) &&
+  (!tier.blockoutsKnownThrough || date <= tier.blockoutsKnownThrough) &&
   !catalog.unreadableBlockouts.some(
     blockout =>
-      (blockout.tierId ?? tier.id) === tier.id &&
-      (blockout.date ?? date) === date,
+      (!blockout.tierId || blockout.tierId === tier.id) &&
+      (!blockout.date || blockout.date === date),
   );
 
 export const areParksListed = (catalog, parkIds) =>

@@ -16,6 +16,15 @@ export const getTicketPrice = (catalog, parkIds) => {
   );
 };
 
+// A resort's fee is optional in the catalog. Its best parking perk is then the nearest figure.
+const getHighestParkingPerkValue = (catalog, resortId) =>
+  Math.max(
+    0,
+    ...Object.values(catalog.perks)
+      .filter(perk => perk.category === 'parking' && perk.resortId === resortId)
+      .map(perk => perk.defaultSavingCents),
+  );
+
 /** One day's parking without a pass. One fee serves all of a resort's parks, so the highest applies. */
 export const getParkingFee = (catalog, parkIds) =>
   Math.max(
@@ -28,13 +37,4 @@ export const getParkingFee = (catalog, parkIds) =>
         getHighestParkingPerkValue(catalog, park?.resortId)
       );
     }),
-  );
-
-// A resort's fee is optional in the catalog. Its best parking perk is then the nearest figure.
-const getHighestParkingPerkValue = (catalog, resortId) =>
-  Math.max(
-    0,
-    ...Object.values(catalog.perks)
-      .filter(perk => perk.category === 'parking' && perk.resortId === resortId)
-      .map(perk => perk.defaultSavingCents),
   );

@@ -68,9 +68,10 @@ export const applyOwnHouse = (context, fields) => {
     listSeasonHouses(context, house.eventId),
     house.id,
   );
-  const namesake = findHouseByName(otherHouses, house.name);
+  const duplicate = findHouseByName(otherHouses, house.name);
+  const isNewHouse = !findById(context.ownHouses, house.id);
   // Renaming to a catalog house's name joins the two.
-  if (namesake && (namesake.isOwn || !findById(context.ownHouses, house.id))) {
+  if (duplicate && (duplicate.isOwn || isNewHouse)) {
     throw new RuleError('That house is already on the list.');
   }
   if (

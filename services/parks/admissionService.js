@@ -67,7 +67,8 @@ export const getAdmission = (catalog, pass, parkId, date) => {
   }
   const note = tier.entryNote;
   const until = findMaxBy(blockouts, blockout => blockout.until)?.until;
-  if (until > (event?.open ?? '')) {
+  // A blockout that ends before the event opens does not delay its holder.
+  if (until && (!event?.open || until > event.open)) {
     return { status: 'delayed', until, note };
   }
   if (!areBlockoutsKnown(catalog, tier, date)) {

@@ -115,10 +115,16 @@ export const findBestDays = (context, criteria) => {
     if (confirmedDays.size === MAX_RESULT_COUNT) {
       break;
     }
-    const admissions = confirmedDays.has(date)
-      ? null
-      : listPartyAdmissions(context, criteria.holderIds, park.id, date);
-    if (admissions?.every(mayEnter)) {
+    if (confirmedDays.has(date)) {
+      continue;
+    }
+    const admissions = listPartyAdmissions(
+      context,
+      criteria.holderIds,
+      park.id,
+      date,
+    );
+    if (admissions.every(mayEnter)) {
       const days = admissions.some(({ status }) => status === 'unpublished')
         ? unconfirmedDays
         : confirmedDays;
@@ -142,7 +148,7 @@ export const listEquivalentParks = (
 ) => {
   const options = listOpenOptions(context, parkIds, [date]);
   const bestRank = getOptionRank(options.find(option => option.park === park));
-  const admitsAlike = parkId =>
+  const hasEquivalentAdmissions = parkId =>
     listPartyAdmissions(context, holderIds, parkId, date).every(
       (admission, index) =>
         getAdmissionRank(admission) >= getAdmissionRank(admissions[index]),
@@ -152,7 +158,7 @@ export const listEquivalentParks = (
       option =>
         option.park !== park &&
         getOptionRank(option) === bestRank &&
-        admitsAlike(option.park.id),
+        hasEquivalentAdmissions(option.park.id),
     )
     .map(option => option.park);
 };

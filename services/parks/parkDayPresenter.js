@@ -46,6 +46,7 @@ const listEarlyCloseBadges = ({ earlyClose, close }) =>
  * @property {object[]} badges
  * @property {object} [crowdBadge] The live word.
  * @property {string} [outlook]
+ * @property {boolean} isClosed
  */
 
 /** @returns {ParkDayRow} for `admissions`, or else for everyone who counts at the resort. */

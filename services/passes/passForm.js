@@ -148,11 +148,12 @@ const suggestHolderId = ({ ledgers, holders }, draftPass) => {
   if (holders.length === 0) {
     return FIRST_HOLDER.id;
   }
-  const busyIds = listPasses(ledgers)
+  const parallelHolderIds = listPasses(ledgers)
     .filter(pass => arePassesParallel(pass, draftPass))
     .map(pass => pass.holderId);
   return (
-    holders.find(holder => !busyIds.includes(holder.id))?.id ?? NEW_HOLDER_VALUE
+    holders.find(holder => !parallelHolderIds.includes(holder.id))?.id ??
+    NEW_HOLDER_VALUE
   );
 };
 

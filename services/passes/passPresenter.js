@@ -73,24 +73,35 @@ export const listResortOptions = ({ catalog }, { resortId }) =>
       label: catalog.resorts[id]?.name ?? 'Unlisted resort',
     }));
 
-/** Annual tiers, then event tiers: featured ones, coming seasons, past seasons. */
+const TIER_GROUP_ORDER = [
+  'annual',
+  'featuredEvent',
+  'comingEvent',
+  'pastEvent',
+];
+
 export const listTierOptions = (
   { catalog, today, isPro },
   { savedPass, previousTerm },
   values,
 ) => {
   const getSeasonEnd = tier => catalog.events[tier.eventId]?.dates.at(-1) ?? '';
-  const getGroupIndex = tier =>
-    [!tier.eventId, tier.featured, getSeasonEnd(tier) >= today, true].indexOf(
-      true,
-    );
+  const getGroup = tier => {
+    if (!tier.eventId) {
+      return 'annual';
+    }
+    if (tier.featured) {
+      return 'featuredEvent';
+    }
+    return getSeasonEnd(tier) >= today ? 'comingEvent' : 'pastEvent';
+  };
   const getPrice = tier => getTierPrice(tier, values.isResident);
   const tiers = listPurchasableTiers(catalog, values).filter(
     tier => !previousTerm || !tier.eventId,
   );
   const options = sortBy(
     tiers,
-    getGroupIndex,
+    tier => TIER_GROUP_ORDER.indexOf(getGroup(tier)),
     getSeasonEnd,
     getPrice,
     tier => tier.name,

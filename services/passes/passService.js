@@ -56,9 +56,7 @@ const assertRecordsWithinTerm = (ledger, pass) => {
   if (outsideUpgrade) {
     throw new RuleError(
       `The upgrade of ${formatDate(outsideUpgrade.date)} would fall outside these dates.`,
-      {
-        field: getField(outsideUpgrade),
-      },
+      { field: getField(outsideUpgrade) },
     );
   }
 };
@@ -83,17 +81,13 @@ const assertTermsInSequence = (ledgers, pass) => {
   if (previousFault) {
     throw new RuleError(
       `The previous term runs through ${formatDate(previousTerm.expiryDate)}. Start this one after it.`,
-      {
-        field: 'purchaseDate',
-      },
+      { field: 'purchaseDate' },
     );
   }
   if (nextFault) {
     throw new RuleError(
       `The next term starts ${formatDate(nextTerm.purchaseDate)}. End this one before it.`,
-      {
-        field: 'expiryDate',
-      },
+      { field: 'expiryDate' },
     );
   }
 };
@@ -111,9 +105,7 @@ const assertValidPass = (context, ledger, pass) => {
   if (pass.pricePaid < sumUpgradeCosts(pass.upgrades)) {
     throw new RuleError(
       `The price includes ${formatMoney(sumUpgradeCosts(pass.upgrades))} paid to upgrade, so it can’t be less.`,
-      {
-        field: 'pricePaid',
-      },
+      { field: 'pricePaid' },
     );
   }
   if (
@@ -162,9 +154,9 @@ export const applyPass = (
     .forEach(term => {
       ledgers = updatePass(ledgers, term.id, { holderId: pass.holderId });
     });
-  const { holders } = findById(context.holders, pass.holderId)
-    ? context
-    : applyHolder(context, { id: pass.holderId, name: holderName });
+  const holders = findById(context.holders, pass.holderId)
+    ? context.holders
+    : applyHolder(context, { id: pass.holderId, name: holderName }).holders;
   return removeUnusedHolders({
     ledgers,
     holders,

@@ -11,7 +11,7 @@ export const hasPro = ({ plan, proExpiresAt }, now) =>
 export const canAddPass = ({ ledgers, isPro }) =>
   isPro || !listPasses(ledgers).some(pass => pass.kind === 'annual');
 
-/** Every term with Pro. Otherwise those of the oldest annual pass, preferring one that has not expired. */
+/** With Pro, every term. Otherwise the terms of the oldest annual pass, preferring one that has not expired. */
 export const listWritablePasses = ({ ledgers, isPro, today }) => {
   if (isPro) {
     return listPasses(ledgers);

@@ -28,7 +28,7 @@ import { getPaybackPercent, getRecoveredCents } from './paybackService';
 
 const RECAP_OFFER_DAYS = 30;
 
-/** `pass` and every other term that lies mostly within it, or mostly holds it. */
+/** `pass`, and each term that overlaps it for more than half of the shorter of the two. */
 export const listHouseholdYearTerms = ({ ledgers, today }, pass) => {
   const getEndDate = term =>
     isOpenEnded(term) ? clampToTerm(term, today) : term.expiryDate;
@@ -61,7 +61,7 @@ const getLongestWeekStreak = dates => {
   return Math.max(0, ...streaksByMonday.values());
 };
 
-/** What the terms before these had recovered after as many days, or null unless each annual term has one. */
+/** What the previous terms had recovered after as many days. Null where none of `terms` is a renewal. */
 const summarizePreviousTerms = ({ ledgers, today }, terms) => {
   const renewals = terms.filter(term => term.renewedFromId);
   if (renewals.length === 0) {
@@ -90,19 +90,35 @@ const summarizePreviousTerms = ({ ledgers, today }, terms) => {
   };
 };
 
+/** { date, cents, parkIds } for each date that has a visit. `cents` includes that day's perk uses. */
+const listParkDays = ledgerList =>
+  listActivitiesByDate(ledgerList).flatMap(activities => {
+    const visits = activities.filter(activity => !isRedemption(activity));
+    return visits.length > 0
+      ? [
+          {
+            date: visits[0].date,
+            cents: sumSavings(activities),
+            parkIds: listVisitedParkIds(visits),
+          },
+        ]
+      : [];
+  });
+
+/** { parkId, dayCount } for each park, most visited first. */
+const countDaysByPark = days => {
+  const parkIds = days.flatMap(day => day.parkIds);
+  const counts = [...groupBy(parkIds, parkId => parkId)].map(
+    ([parkId, group]) => ({ parkId, dayCount: group.length }),
+  );
+  return sortBy(counts, ({ dayCount }) => -dayCount);
+};
+
 /** The figures of one term, or of a household's `terms` together. A day that people shared counts once. */
 export const computeRecap = (context, terms) => {
   const { catalog, ledgers, today } = context;
   const ledgerList = terms.map(term => ledgers[term.id]);
-  const days = listActivitiesByDate(ledgerList)
-    .filter(([activity]) => !isRedemption(activity))
-    .map(activities => ({
-      date: activities[0].date,
-      cents: sumSavings(activities),
-      parkIds: listVisitedParkIds(
-        activities.filter(activity => !isRedemption(activity)),
-      ),
-    }));
+  const days = listParkDays(ledgerList);
   const redemptions = ledgerList.flatMap(ledger => ledger.redemptions);
   const lostAllowances = ledgerList.flatMap(ledger =>
     listUnusedAllowances(catalog, ledger, {
@@ -110,15 +126,6 @@ export const computeRecap = (context, terms) => {
       endDate: addDays(today, -1),
     }),
   );
-  const parkDayCounts = [
-    ...groupBy(
-      days.flatMap(day => day.parkIds),
-      parkId => parkId,
-    ),
-  ].map(([parkId, group]) => ({
-    parkId,
-    dayCount: group.length,
-  }));
   const recoveredCents = sumBy(ledgerList, getRecoveredCents);
   const priceCents = sumBy(terms, term => getTermPrice(term, today));
   const lastDayDate = getLaterDate(today, days.at(-1)?.date ?? today);
@@ -134,7 +141,7 @@ export const computeRecap = (context, terms) => {
     priceCents,
     percent: getPaybackPercent(terms, recoveredCents, today),
     days,
-    parkDayCounts: sortBy(parkDayCounts, ({ dayCount }) => -dayCount),
+    parkDayCounts: countDaysByPark(days),
     bestDay: findMaxBy(days, day => day.cents),
     weekStreak: getLongestWeekStreak(days.map(day => day.date)),
     claimedPerks: {

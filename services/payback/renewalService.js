@@ -23,7 +23,7 @@ import { listParkingUses } from '../visits/parkingService';
 
 export const MIN_VISITS_FOR_VERDICT = 3;
 
-/** The term's park days. Of a term longer than a year, only those of its last twelve months. */
+/** The term's park days. Of a month-to-month term, only those of its last twelve months. */
 const listVisitDays = ({ catalog, ledgers, today }, ledger) => {
   const { pass, visits } = ledger;
   const startDate = isMonthly(pass)

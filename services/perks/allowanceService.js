@@ -107,7 +107,8 @@ const listUnusedPeriods = (catalog, ledger, perk, { startDate, endDate }) => {
   ) {
     const allowance = getPerkAllowance(catalog, ledger, perk, date);
     // An unlimited offer counts as one use, until it has been used.
-    const unusedCount = allowance.usesLeft ?? Number(allowance.usedCount === 0);
+    const unusedCount =
+      allowance.usesLeft ?? (allowance.usedCount === 0 ? 1 : 0);
     const isHeldAtEnd = listPassPerks(
       catalog,
       pass,

@@ -31,7 +31,7 @@ const describeUsesLeft = ({ usesLeft }) =>
   usesLeft === null ? 'Unlimited' : `${usesLeft} left`;
 
 const describeRefill = (perk, { usesLeft, refillDate, endDate }, today) => {
-  if (refillDate > today) {
+  if (refillDate && refillDate > today) {
     return `Refills ${formatDate(refillDate)}`;
   }
   if (endDate < today) {
@@ -80,9 +80,9 @@ export const listPerkRows = ({ catalog, today }, ledger) => {
   return sortBy(rows, row => !row.isMutable);
 };
 
-/** The user's own perks whose last day has passed. They stay within reach, to be edited or removed. */
+/** The user's own perks whose last day has passed. They stay listed, so that they can be edited or removed. */
 export const listEndedOwnPerks = (pass, today) =>
-  pass.ownPerks.filter(perk => !perk.retired && perk.validTo < today);
+  pass.ownPerks.filter(perk => !perk.retired && !isPerkOffered(perk, today));
 
 const describeSavingPrefill = (perk, { billCents, quantity, savingCents }) => {
   if (isBillDiscount(perk)) {

@@ -75,10 +75,11 @@ const SCHEMAS_BY_KIND = {
   plannedVisit: PlannedVisitSchema,
 };
 
-/** Returns `keepValid(kind, inputs, options)`, which adds each invalid input to `damagedRecords`. */
+/** Returns `filterValidRecords(kind, inputs, options)`, which adds each invalid input to `damagedRecords`. */
 const createRecordFilter = damagedRecords => {
   const getIdCheck = memoizeByKey(createUniquenessCheck);
   return (kind, inputs, { pass, isConsistent = () => true } = {}) => {
+    // Visits and perk uses share one id space, because activities are looked up by id alone.
     const isNewId = getIdCheck(kind === 'redemption' ? 'visit' : kind);
     const records = [];
     [].concat(inputs ?? []).forEach(input => {
@@ -93,8 +94,8 @@ const createRecordFilter = damagedRecords => {
   };
 };
 
-const checkLedger = (ledger, keepValid) => {
-  const [pass] = keepValid('pass', [ledger.pass], {
+const checkLedger = (ledger, filterValidRecords) => {
+  const [pass] = filterValidRecords('pass', [ledger.pass], {
     isConsistent: candidate =>
       hasOrderedDates(candidate) &&
       (candidate.kind === 'event') === Boolean(candidate.eventId),
@@ -104,16 +105,16 @@ const checkLedger = (ledger, keepValid) => {
   }
   const belongsToTerm = record =>
     record.passId === pass.id && isWithinTerm(pass, record.date);
-  const visits = keepValid('visit', ledger.visits, {
+  const visits = filterValidRecords('visit', ledger.visits, {
     pass,
     isConsistent: visit => belongsToTerm(visit) && getOtherSaving(visit) >= 0,
   });
-  const redemptions = keepValid('redemption', ledger.redemptions, {
+  const redemptions = filterValidRecords('redemption', ledger.redemptions, {
     pass,
     isConsistent: belongsToTerm,
   });
   const isNewKey = createUniquenessCheck();
-  const nights = keepValid('night', ledger.nights, {
+  const nights = filterValidRecords('night', ledger.nights, {
     pass,
     isConsistent: night =>
       belongsToTerm(night) &&
@@ -121,7 +122,7 @@ const checkLedger = (ledger, keepValid) => {
       isNewKey(night.date),
   });
   const nightsById = indexById(nights);
-  const stamps = keepValid('stamp', ledger.stamps, {
+  const stamps = filterValidRecords('stamp', ledger.stamps, {
     pass,
     isConsistent: stamp =>
       nightsById[stamp.nightId] && isNewKey(getStampKey(stamp)),
@@ -172,24 +173,24 @@ const addMissingHolders = (holders, ledgers) =>
  */
 export function* separateDamagedRecords(snapshot) {
   const damagedRecords = [];
-  const keepValid = createRecordFilter(damagedRecords);
+  const filterValidRecords = createRecordFilter(damagedRecords);
   const ledgerList = [];
   for (const ledger of snapshot.ledgers) {
-    ledgerList.push(checkLedger(ledger, keepValid));
+    ledgerList.push(checkLedger(ledger, filterValidRecords));
     yield;
   }
   const ledgers = unlinkInvalidRenewals(
     indexLedgers(ledgerList.filter(Boolean)),
   );
   const holders = addMissingHolders(
-    keepValid('holder', snapshot.holders),
+    filterValidRecords('holder', snapshot.holders),
     ledgers,
   );
   return {
     ledgers,
     holders,
-    ownHouses: keepValid('ownHouse', snapshot.ownHouses),
-    plannedVisits: keepValid('plannedVisit', snapshot.plannedVisits, {
+    ownHouses: filterValidRecords('ownHouse', snapshot.ownHouses),
+    plannedVisits: filterValidRecords('plannedVisit', snapshot.plannedVisits, {
       isConsistent: ({ holderIds }) =>
         holderIds.every(id => findById(holders, id)),
     }),

@@ -1,4 +1,4 @@
-import { sumBy } from '../../utils/collections';
+import { sumNumbers } from '../../utils/collections';
 import { groupDigits } from '../../utils/money';
 import { RuleError } from './ruleError';
 
@@ -20,7 +20,7 @@ const assertAtMost = (count, maxCount, subject, noun) => {
   }
 };
 
-/** Checks Records or a Snapshot. */
+/** Checks Records, or a Snapshot, whose lists may be missing. */
 export const assertWithinLimits = ({
   ledgers,
   holders,
@@ -29,27 +29,27 @@ export const assertWithinLimits = ({
 }) => {
   const counts = Object.values(ledgers).map(countLoggedRecords);
   assertAtMost(counts.length, MAX_PASS_COUNT, 'Gateworth', 'passes');
-  assertAtMost(holders?.length, MAX_PASS_COUNT, 'Gateworth', 'people');
+  assertAtMost(holders?.length ?? 0, MAX_PASS_COUNT, 'Gateworth', 'people');
   assertAtMost(
-    Math.max(...counts),
+    Math.max(0, ...counts),
     MAX_LOGGED_RECORDS_PER_PASS,
     'A pass',
     'entries',
   );
   assertAtMost(
-    sumBy(counts, Number),
+    sumNumbers(counts),
     MAX_LOGGED_RECORD_COUNT,
     'Gateworth',
     'entries in all',
   );
   assertAtMost(
-    plannedVisits?.length,
+    plannedVisits?.length ?? 0,
     MAX_PLANNED_VISIT_COUNT,
     'Gateworth',
     'planned days',
   );
   assertAtMost(
-    ownHouses?.length,
+    ownHouses?.length ?? 0,
     MAX_OWN_HOUSE_COUNT,
     'Gateworth',
     'houses of your own',

@@ -25,7 +25,7 @@ const MAX_PENDING_COUNT = 48;
 
 const PERK_LEAD_DAYS = 3;
 const PERK_HORIZON_DAYS = 366;
-const DAYTIME = '10:00';
+const REMINDER_TIME = '10:00';
 
 const listPerkReminders = context => {
   const allowances = listExpiringAllowances(context, PERK_HORIZON_DAYS);
@@ -33,7 +33,7 @@ const listPerkReminders = context => {
     listPerkExpiries(group).map(expiry => ({
       id: `${idPrefix}:${expiry.endDate}`,
       ...describePerkExpiry(expiry),
-      fireAt: toTimestamp(getFireDate(expiry.endDate), DAYTIME),
+      fireAt: toTimestamp(getFireDate(expiry.endDate), REMINDER_TIME),
     }));
   return [
     ...createReminders('perks', allowances, endDate =>
@@ -60,7 +60,7 @@ const listRenewalReminders = context => {
     ([expiryDate, group]) => ({
       id: `renewal:${expiryDate}`,
       ...describeRenewal(context, group),
-      fireAt: toTimestamp(getRenewalOfferDate(group[0]), DAYTIME),
+      fireAt: toTimestamp(getRenewalOfferDate(group[0]), REMINDER_TIME),
     }),
   );
 };
@@ -103,10 +103,10 @@ export const buildNotificationSchedule = context => {
     notifications.filter(({ fireAt }) => fireAt > now),
     ({ fireAt }) => fireAt,
   ).slice(0, MAX_PENDING_COUNT);
-  const isLogged = ({ id }) => deliveryLog.earlyCloseAlertTimes[id] <= now;
+  const hasAlerted = ({ id }) => deliveryLog.earlyCloseAlertTimes[id] <= now;
   const lateClosures = closures.filter(
     closure =>
-      !isLogged(closure) && closure.fireAt <= now && now < closure.endAt,
+      !hasAlerted(closure) && closure.fireAt <= now && now < closure.endAt,
   );
   return {
     pending,
@@ -122,7 +122,7 @@ export const buildNotificationSchedule = context => {
       closures
         .filter(
           closure =>
-            isLogged(closure) ||
+            hasAlerted(closure) ||
             lateClosures.includes(closure) ||
             findById(pending, closure.id),
         )

@@ -73,6 +73,7 @@ const getParkingInputs = (catalog, ledger, date) =>
     ]),
   ].join();
 
+/** Compares by identity, after skipping the common prefix: most saves only append. */
 const listChangedDates = (previousActivities, activities) => {
   if (previousActivities === activities) {
     return [];
@@ -83,9 +84,13 @@ const listChangedDates = (previousActivities, activities) => {
   const startIndex =
     firstChangedIndex < 0 ? previousActivities.length : firstChangedIndex;
   const removed = new Set(previousActivities.slice(startIndex));
-  const added = activities
-    .slice(startIndex)
-    .filter(activity => !removed.delete(activity));
+  const added = [];
+  activities.slice(startIndex).forEach(activity => {
+    const isUnchanged = removed.delete(activity);
+    if (!isUnchanged) {
+      added.push(activity);
+    }
+  });
   return [...removed, ...added].map(activity => activity.date);
 };
 
@@ -94,7 +99,7 @@ const hasFirstDayRule = (catalog, pass) =>
     listTierPerks(catalog, tierId).some(perk => perk.startsAfterFirstVisit),
   );
 
-/** The dates on which one pass's change needs its entry savings, or its resort's parking, worked out again. */
+/** The dates to revalue after one ledger's change: for its entry savings, and for its resort's parking. */
 const listStaleDates = (catalog, previous, next) => {
   const dates = listUnique([
     ...listChangedDates(previous.visits, next.visits),
@@ -136,7 +141,7 @@ const replaceActivities = (ledgers, activities) =>
   }, ledgers);
 
 /**
- * Returns `ledgers` with the amounts of each day whose parks or visits differ from
+ * Returns `ledgers` with new amounts on each day whose parks or visits differ from
  * `previousLedgers`. The optional `isRevalued(resortId, date)` limits those days.
  */
 export const revalueChangedDays = (

@@ -39,7 +39,7 @@ export const listHistoryItems = ledgerList => {
   return items.reverse();
 };
 
-/** Returns a test for activities whose note, parks or perk has `word`. Each name is searched once. */
+/** Returns a predicate for activities whose note, parks or perk has `word`. Each name is searched once. */
 const createWordMatcher = ({ catalog, ledgers }, word) => {
   const hasWord = memoizeByKey(text => normalizeName(text).includes(word));
   const isParkMatch = memoizeByKey(parkId =>

@@ -73,20 +73,15 @@ export const listVisitsLatestFirst = memoizeByObject(visits =>
 );
 
 /** The pass's last visits up to today, in any of its terms, latest first. */
-export const listRecentVisits = ({ ledgers, today }, pass) =>
-  listTerms(ledgers, pass).reduceRight(
-    (visits, term) =>
-      visits.length < RECENT_VISIT_COUNT
-        ? visits
-            .concat(
-              listVisitsLatestFirst(ledgers[term.id].visits).filter(
-                visit => visit.date <= today,
-              ),
-            )
-            .slice(0, RECENT_VISIT_COUNT)
-        : visits,
-    [],
-  );
+export const listRecentVisits = ({ ledgers, today }, pass) => {
+  const terms = listTerms(ledgers, pass);
+  let visits = [];
+  while (terms.length > 0 && visits.length < RECENT_VISIT_COUNT) {
+    const termVisits = listVisitsLatestFirst(ledgers[terms.pop().id].visits);
+    visits = visits.concat(termVisits.filter(visit => visit.date <= today));
+  }
+  return visits.slice(0, RECENT_VISIT_COUNT);
+};
 
 /** True where anyone in the group of the pass's last visit used parking. */
 export const wasParkingUsedLastVisit = (context, pass) => {
@@ -97,7 +92,7 @@ export const wasParkingUsedLastVisit = (context, pass) => {
   );
 };
 
-/** True where the holder of `pass` came on the last of `recentVisits` that they could have joined. */
+/** True where the holder of `pass` came on the latest of `recentVisits` that they could have joined. */
 export const isUsualCompanion = ({ catalog, ledgers }, recentVisits, pass) => {
   const hasJoined = visit =>
     listGroupVisits(ledgers, visit).some(

@@ -22,24 +22,25 @@ export const toggleParkOnDate = (parkIdsByDate, date, parkId) => {
   return nextIds.length > 0 ? { ...otherDays, [date]: nextIds } : otherDays;
 };
 
-/** The new dates of the lead's pass, and of those of the party that began on the same day. */
+/** @returns {TermChange[]} for the lead's pass, and for the party's passes that began on the same day. */
 const listTermChanges = (context, leadPass, { holderIds, parkIdsByDate }) => {
   const [startDate] = Object.keys(parkIdsByDate).sort();
-  return startDate < leadPass.purchaseDate
-    ? listPastVisitPasses(context, leadPass)
-        .filter(
-          pass =>
-            pass === leadPass ||
-            (holderIds.includes(pass.holderId) &&
-              !pass.renewedFromId &&
-              pass.purchaseDate === leadPass.purchaseDate),
-        )
-        .map(pass => ({
-          id: pass.id,
-          purchaseDate: startDate,
-          expiryDate: getMovedExpiryDate(context.catalog, pass, startDate),
-        }))
-    : [];
+  if (!startDate || startDate >= leadPass.purchaseDate) {
+    return [];
+  }
+  return listPastVisitPasses(context, leadPass)
+    .filter(
+      pass =>
+        pass === leadPass ||
+        (holderIds.includes(pass.holderId) &&
+          !pass.renewedFromId &&
+          pass.purchaseDate === leadPass.purchaseDate),
+    )
+    .map(pass => ({
+      id: pass.id,
+      purchaseDate: startDate,
+      expiryDate: getMovedExpiryDate(context.catalog, pass, startDate),
+    }));
 };
 
 /**

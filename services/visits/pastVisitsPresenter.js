@@ -19,6 +19,9 @@ import { getHolderName, isHousehold } from '../passes/holderService';
 import { listOnDate, listVisitedParkIds } from '../records/activityService';
 import { getActivityHolderId } from './groupService';
 
+// A one-year term that starts mid-month spans 13 calendar months.
+const INITIAL_MONTH_COUNT = 13;
+
 const getTickableRange = ({ ledgers, today }, pass) => ({
   // A renewal cannot start before the term that it follows has ended.
   firstDate: pass.renewedFromId
@@ -33,7 +36,8 @@ export const listPastMonths = (context, pass, earlierYearCount) => {
   const countMonthsFrom = date =>
     Math.max(countWholeMonths(getMonthStart(date), lastDate) + 1, 1);
   const monthCount = Math.min(
-    Math.min(countMonthsFrom(pass.purchaseDate), 13) + 12 * earlierYearCount,
+    Math.min(countMonthsFrom(pass.purchaseDate), INITIAL_MONTH_COUNT) +
+      12 * earlierYearCount,
     countMonthsFrom(firstDate),
   );
   return {

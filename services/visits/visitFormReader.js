@@ -1,5 +1,5 @@
 // Turns Log Visit's values into the records to save.
-import { haveSameItems, sumBy } from '../../utils/collections';
+import { haveSameItems, sumBy, sumNumbers } from '../../utils/collections';
 import {
   getPercentOf,
   parseMoney,
@@ -16,27 +16,49 @@ import {
 } from './visitForm';
 import { createVisit } from './visitService';
 
-const buildMemberVisit = (
-  member,
-  values,
-  { entryCents, otherCents, isNoteChanged, ...ids },
-) => {
-  const { pass, parkIds, savedVisit } = member;
-  const visit = savedVisit ?? createVisit({ ...ids, note: values.note });
+/** `fields` has the member's own values, with the `id` and `groupId` for a new visit. */
+const buildMemberVisit = ({ pass, parkIds, savedVisit }, fields) => {
+  const { id, groupId, date, entryCents, otherCents, parkingUsed, note } =
+    fields;
+  const visit = savedVisit ?? createVisit({ id, groupId });
   const hasSameParks =
     Boolean(savedVisit) && haveSameItems(savedVisit.parkIds, parkIds);
   return {
     ...visit,
     passId: pass.id,
-    date: values.date,
+    date,
     parkIds: hasSameParks ? savedVisit.parkIds : parkIds,
     entrySavingCents: entryCents ?? visit.entrySavingCents,
     entrySource: entryCents === undefined ? 'default' : 'typed',
     extraSavingCents: visit.parkingCents + otherCents,
-    parkingUsed: values.parkingUsed,
+    parkingUsed,
     typedParkingCents:
-      values.parkingUsed && hasSameParks ? visit.typedParkingCents : null,
-    note: isNoteChanged ? values.note : visit.note,
+      parkingUsed && hasSameParks ? visit.typedParkingCents : null,
+    note,
+  };
+};
+
+/**
+ * One member's parking mark and note. A version 1 group has each on one visit only, so a
+ * saved visit keeps its own until that field is edited or someone is taken off the day.
+ */
+const readSharedFields = (
+  { savedVisit },
+  values,
+  { savedVisits, isPartyKept },
+) => {
+  const { parkingUsed, note } = values;
+  if (!savedVisit) {
+    return { parkingUsed, note };
+  }
+  const savedNote = getSharedNote(savedVisits);
+  const wasParkingUsed = savedVisits.some(visit => visit.parkingUsed);
+  const hasOwnNote = savedVisit.note !== '' && savedVisit.note !== savedNote;
+  const keepsParking = isPartyKept && parkingUsed === wasParkingUsed;
+  const keepsNote = hasOwnNote || (isPartyKept && note === savedNote);
+  return {
+    parkingUsed: keepsParking ? savedVisit.parkingUsed : parkingUsed,
+    note: keepsNote ? savedVisit.note : note,
   };
 };
 
@@ -47,10 +69,10 @@ const splitOtherSaving = (members, totalCents) => {
   );
   const laterShares = savedShares.slice(1);
   const keptShares =
-    sumBy(laterShares, Number) <= totalCents
+    sumNumbers(laterShares) <= totalCents
       ? laterShares
       : laterShares.map(() => 0);
-  return [totalCents - sumBy(keptShares, Number), ...keptShares];
+  return [totalCents - sumNumbers(keptShares), ...keptShares];
 };
 
 const describePartyFault = (context, members, values) => {
@@ -114,8 +136,6 @@ export const readVisitForm = (context, savedVisits, values, createId) => {
   const otherShares = splitOtherSaving(members, otherSaving.cents ?? 0);
   const discounts = readDiscounts(context.catalog, members, values);
   const groupId = savedVisits[0]?.groupId ?? createId();
-  const savedNote = getSharedNote(savedVisits);
-  const wasParked = savedVisits.some(visit => visit.parkingUsed);
   const isPartyKept = savedVisits.every(visit =>
     members.some(member => member.savedVisit === visit),
   );
@@ -128,33 +148,21 @@ export const readVisitForm = (context, savedVisits, values, createId) => {
   };
 
   const visits = members.map((member, index) => {
-    const { pass, savedVisit } = member;
     const entryText = getMemberEntryText(values, member);
     const entrySaving = entryText === null ? {} : parseMoney(entryText);
-    errors[
+    const entryField =
       entryText === values.entrySaving
         ? 'entrySaving'
-        : `overrides.${pass.holderId}`
-    ] = entrySaving.error;
-    // In a version 1 group only one visit has the parking mark and the note.
-    const keepsOwnParking =
-      savedVisit && isPartyKept && values.parkingUsed === wasParked;
-    const hasOwnNote =
-      Boolean(savedVisit?.note) && savedVisit.note !== savedNote;
-    return buildMemberVisit(
-      member,
-      keepsOwnParking
-        ? { ...values, parkingUsed: savedVisit.parkingUsed }
-        : values,
-      {
-        id: createId(),
-        groupId,
-        entryCents: entrySaving.cents,
-        otherCents: otherShares[index],
-        isNoteChanged:
-          !hasOwnNote && (values.note !== savedNote || !isPartyKept),
-      },
-    );
+        : `overrides.${member.pass.holderId}`;
+    errors[entryField] = entrySaving.error;
+    return buildMemberVisit(member, {
+      id: createId(),
+      groupId,
+      date: values.date,
+      entryCents: entrySaving.cents,
+      otherCents: otherShares[index],
+      ...readSharedFields(member, values, { savedVisits, isPartyKept }),
+    });
   });
   return {
     errors,
