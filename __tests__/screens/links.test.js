@@ -1,9 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { getLinkState } from '../../navigation/linking';
 import { savePass } from '../../store/ledgerThunks';
 import { buildContext, buildPassFields } from '../support/builders';
-import { pressControl, renderApp, typeText } from '../support/renderApp';
+import {
+  flushUpdates,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../support/renderApp';
 import { CATALOG_RECORDS } from '../support/testCatalog';
 import { launchPhone, TestPhone } from '../support/testPhone';
 
@@ -58,7 +63,20 @@ test.each([
 test('a park link waits for the first catalog', async () => {
   const newPhone = new TestPhone({ deviceState: { isOffline: true } });
   await renderApp(newPhone, 'gateworth://park/castle');
-  newPhone.device.setState({ isOffline: false });
+  act(() => newPhone.device.setState({ isOffline: false }));
+  await flushUpdates();
+  expect(
+    screen.getByRole('heading', { name: 'Castle Park' }),
+  ).toBeOnTheScreen();
+});
+
+test('Retry loads the catalog that a park link waits for', async () => {
+  const newPhone = new TestPhone();
+  const answerRequest = jest
+    .spyOn(newPhone, 'answerRequest')
+    .mockRejectedValue(new Error('Network Error'));
+  await renderApp(newPhone, 'gateworth://park/castle');
+  answerRequest.mockRestore();
   await pressControl('Retry');
   expect(
     screen.getByRole('heading', { name: 'Castle Park' }),
