@@ -66,19 +66,32 @@ test.each([
   },
 );
 
-test('a screen that throws is reported and offers a way back', async () => {
+describe('a screen that throws', () => {
   const error = new Error('buildPaybackChart failed');
-  const spies = [
-    jest.spyOn(console, 'error').mockImplementation(() => {}),
-    jest.spyOn(chartPresenter, 'buildPaybackChart').mockImplementation(() => {
-      throw error;
-    }),
-  ];
-  await renderApp(phone, 'gateworth://pass/pass');
-  await pressControl('Back to Home');
-  spies.forEach(spy => spy.mockRestore());
-  expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
-  expect(phone.adapters.crashReports.captureError).toHaveBeenCalledWith(error);
+  let spies;
+
+  beforeEach(async () => {
+    spies = [
+      jest.spyOn(console, 'error').mockImplementation(() => {}),
+      jest.spyOn(chartPresenter, 'buildPaybackChart').mockImplementation(() => {
+        throw error;
+      }),
+    ];
+    await renderApp(phone, 'gateworth://pass/pass');
+  });
+
+  afterEach(() => spies.forEach(spy => spy.mockRestore()));
+
+  test('is reported', () => {
+    expect(phone.adapters.crashReports.captureError).toHaveBeenCalledWith(
+      error,
+    );
+  });
+
+  test('offers a way back to Home', async () => {
+    await pressControl('Back to Home');
+    expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+  });
 });
 
 test('the app refreshes when the connection returns', async () => {

@@ -50,14 +50,22 @@ test('a blockout date shows a warning', () => {
   ).toBeOnTheScreen();
 });
 
-test('an invalid amount is refused and the rest of the form is kept', async () => {
-  typeText('Note', 'Fireworks');
-  typeText('Entry saving', '12.345');
-  await pressControl('Save visit');
-  expect(
-    screen.getByText('Use at most two digits for the cents.'),
-  ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Fireworks');
+describe('an invalid amount', () => {
+  beforeEach(async () => {
+    typeText('Note', 'Fireworks');
+    typeText('Entry saving', '12.345');
+    await pressControl('Save visit');
+  });
+
+  test('is refused with its reason', () => {
+    expect(
+      screen.getByText('Use at most two digits for the cents.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('leaves the rest of the form as typed', () => {
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Fireworks');
+  });
 });
 
 test('leaving with typed text asks first', async () => {

@@ -44,15 +44,23 @@ test('a cancelled share shows no error', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-test('a failed share can be tried again', async () => {
-  phone.adapters.sharing.shareView.mockRejectedValueOnce(
-    new Error('capture failed'),
-  );
-  await finishNight();
-  await pressControl('Share');
-  expect(screen.getByText(/couldn’t be shared/)).toBeOnTheScreen();
-  await pressControl('Share');
-  expect(phone.adapters.sharing.shareView).toHaveBeenCalledTimes(2);
+describe('a failed share', () => {
+  beforeEach(async () => {
+    phone.adapters.sharing.shareView.mockRejectedValueOnce(
+      new Error('capture failed'),
+    );
+    await finishNight();
+    await pressControl('Share');
+  });
+
+  test('shows an error', () => {
+    expect(screen.getByText(/couldn’t be shared/)).toBeOnTheScreen();
+  });
+
+  test('can be tried again', async () => {
+    await pressControl('Share');
+    expect(phone.adapters.sharing.shareView).toHaveBeenCalledTimes(2);
+  });
 });
 
 test('deleting a night asks, then removes its visit too', async () => {

@@ -23,6 +23,8 @@ jest.useFakeTimers({ advanceTimers: true });
 let phone;
 
 const readCopy = () => phone.storage.values.get(DEVICE_BACKUP_KEY);
+const countCopiedVisits = () =>
+  readBackupText(readCopy()).ledgers.pass.visits.length;
 const waitForCopy = () => jest.advanceTimersByTimeAsync(2000);
 const addVisits = count =>
   phone.dispatch(logVisits(buildVisits(Array(count).fill(TODAY))));
@@ -84,11 +86,13 @@ describe('with Yes', () => {
     await waitForCopy();
   });
 
-  test('the copy follows a save, after the save has finished', async () => {
-    const countCopiedVisits = () =>
-      readBackupText(readCopy()).ledgers.pass.visits.length;
+  test('a save does not wait for the copy', async () => {
     await addVisits(1);
     expect(countCopiedVisits()).toBe(3);
+  });
+
+  test('the copy follows a save', async () => {
+    await addVisits(1);
     await waitForCopy();
     expect(countCopiedVisits()).toBe(4);
   });
@@ -104,6 +108,9 @@ describe('with Yes', () => {
 
   describe('a fresh install', () => {
     let copy;
+
+    const restoreCopy = async () =>
+      phone.dispatch(restoreBackup(await phone.dispatch(readDeviceBackup())));
 
     beforeEach(async () => {
       copy = readCopy();
@@ -129,22 +136,30 @@ describe('with Yes', () => {
       expect(getPrompt().message).toMatch(/Either answer discards the copy/);
     });
 
-    test('restores the visits, and keeps the answer', async () => {
-      await phone.dispatch(
-        restoreBackup(await phone.dispatch(readDeviceBackup())),
-      );
-      expect([
-        phone.getRecords().ledgers.pass.visits.length,
-        phone.getRecords().settings.deviceBackup,
-      ]).toEqual([3, 'on']);
+    test('restores the visits', async () => {
+      await restoreCopy();
+      expect(phone.getRecords().ledgers.pass.visits).toHaveLength(3);
+    });
+
+    test('keeps the answer after restoring', async () => {
+      await restoreCopy();
+      expect(phone.getRecords().settings.deviceBackup).toBe('on');
     });
   });
 
-  test('unreadable data can be replaced with the copy', async () => {
-    phone.storage.values.set('records:pass:pass', '{"broken');
-    await phone.launchApp();
-    expect(phone.select(selectHasFoundDeviceBackup)).toBe(true);
-    await phone.dispatch(recoverFromDeviceBackup());
-    expect(phone.getRecords().ledgers.pass.visits).toHaveLength(3);
+  describe('with unreadable data', () => {
+    beforeEach(async () => {
+      phone.storage.values.set('records:pass:pass', '{"broken');
+      await phone.launchApp();
+    });
+
+    test('the copy is found', () => {
+      expect(phone.select(selectHasFoundDeviceBackup)).toBe(true);
+    });
+
+    test('the copy can replace it', async () => {
+      await phone.dispatch(recoverFromDeviceBackup());
+      expect(phone.getRecords().ledgers.pass.visits).toHaveLength(3);
+    });
   });
 });

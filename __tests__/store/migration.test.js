@@ -240,17 +240,25 @@ describe('a stored visit with a missing field', () => {
     );
   });
 
-  test.each([
+  describe.each([
     ['backup', saveBackup()],
     ['raw data', exportRawData(saveTextFile)],
-  ])('is kept in the %s, which restores the rest', async (_name, thunk) => {
-    await phone.dispatch(thunk);
-    const backup = readBackupText(phone.getSavedText());
-    const newPhone = await launchPhone();
-    await newPhone.dispatch(restoreBackup(backup));
-    expect([
-      JSON.parse(backup.damagedRecords[0].json).date,
-      mapLedgers(newPhone, getRecoveredCents),
-    ]).toEqual(['2026-05-05', remainingTotals]);
+  ])('in the %s', (_name, thunk) => {
+    let backup;
+
+    beforeEach(async () => {
+      await phone.dispatch(thunk);
+      backup = readBackupText(phone.getSavedText());
+    });
+
+    test('is kept', () => {
+      expect(JSON.parse(backup.damagedRecords[0].json).date).toBe('2026-05-05');
+    });
+
+    test('does not prevent restoring the rest', async () => {
+      const newPhone = await launchPhone();
+      await newPhone.dispatch(restoreBackup(backup));
+      expect(mapLedgers(newPhone, getRecoveredCents)).toEqual(remainingTotals);
+    });
   });
 });

@@ -32,14 +32,18 @@ test('restoring without a purchase is refused', async () => {
   );
 });
 
-test('Pro ends after a year without a restart', async () => {
-  const phone = await launchPhone();
-  await phone.dispatch(purchasePro());
-  await phone.setClock('2027-10-01', '11:59');
-  expect(phone.select(selectIsPro)).toBe(true);
-  await phone.setClock('2027-10-01', '12:00');
-  expect(phone.select(selectIsPro)).toBe(false);
-});
+test.each([
+  ['11:59', true],
+  ['12:00', false],
+])(
+  'a year after a purchase at noon, at %s isPro is %s without a restart',
+  async (time, expected) => {
+    const phone = await launchPhone();
+    await phone.dispatch(purchasePro());
+    await phone.setClock('2027-10-01', time);
+    expect(phone.select(selectIsPro)).toBe(expected);
+  },
+);
 
 describe('a second pass after Pro lapses', () => {
   const visit = buildVisit({ passId: 'second' });

@@ -52,12 +52,14 @@ describe('the same pass, added again on a new phone', () => {
     }).logDay('retyped', { parkIds: ['epcot'], parkingUsed: true });
   });
 
-  test('becomes one pass with both sides’ visits', () => {
+  test('becomes one pass', () => {
     restoreOnto(phone, backup);
-    expect([Object.keys(phone.context.ledgers), phone.getTotal()]).toEqual([
-      ['Ann'],
-      175050,
-    ]);
+    expect(Object.keys(phone.context.ledgers)).toEqual(['Ann']);
+  });
+
+  test('has both sides’ visits', () => {
+    restoreOnto(phone, backup);
+    expect(phone.getTotal()).toBe(175050);
   });
 
   test('takes the backup’s price and dates', () => {

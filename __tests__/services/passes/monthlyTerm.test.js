@@ -95,14 +95,15 @@ test('it has no renewal reminder, also once stopped', () => {
   ).toEqual([]);
 });
 
-test('stopping it ends the payments with the month that is paid for', () => {
-  const expiryDate = getMonthlyStopDate(
-    household.getLedger('monthly').pass,
-    '2027-04-02',
+test('it stops at the end of the month that is paid for', () => {
+  expect(
+    getMonthlyStopDate(household.getLedger('monthly').pass, '2027-04-02'),
+  ).toBe('2027-04-19');
+});
+
+test('its price no longer grows once it has stopped', () => {
+  household.applyRule(applyPass, { id: 'monthly', expiryDate: '2027-04-19' });
+  expect(getTermPrice(household.getLedger('monthly').pass, '2028-01-01')).toBe(
+    12600,
   );
-  household.applyRule(applyPass, { id: 'monthly', expiryDate });
-  expect([
-    expiryDate,
-    getTermPrice(household.getLedger('monthly').pass, '2028-01-01'),
-  ]).toEqual(['2027-04-19', 12600]);
 });

@@ -43,12 +43,17 @@ test('the extra paid is prefilled with the difference', () => {
   ).toBe('640');
 });
 
-test('a change of tier looks like an upgrade only once the pass has visits', () => {
-  const looksLikeUpgrade = () =>
-    mayBeUpgrade(household.context, getPass(), 'disney-sorcerer');
-  expect(looksLikeUpgrade()).toBe(false);
+test('a change of tier is a correction while the pass has no visits', () => {
+  expect(mayBeUpgrade(household.context, getPass(), 'disney-sorcerer')).toBe(
+    false,
+  );
+});
+
+test('a change of tier may be an upgrade once the pass has visits', () => {
   household.logDay('Ann');
-  expect(looksLikeUpgrade()).toBe(true);
+  expect(mayBeUpgrade(household.context, getPass(), 'disney-sorcerer')).toBe(
+    true,
+  );
 });
 
 describe('after an upgrade', () => {

@@ -80,12 +80,16 @@ test('a Sunday and the Monday after it are two weeks in a row', () => {
   expect(computeRecap(context, [pass]).weekStreak).toBe(2);
 });
 
-test('the household’s year has the terms that run alongside, and counts a shared day once', () => {
+describe('the household’s year', () => {
   const terms = listHouseholdYearTerms(context, pass);
-  expect([
-    terms.map(({ id }) => id),
-    computeRecap(context, terms).days.length,
-  ]).toEqual([['Ann', 'Bo'], 3]);
+
+  test('has the terms that overlap the pass’s', () => {
+    expect(terms.map(({ id }) => id)).toEqual(['Ann', 'Bo']);
+  });
+
+  test('counts a shared day once', () => {
+    expect(computeRecap(context, terms).days).toHaveLength(3);
+  });
 });
 
 test('perks are claimed, or lost once their period has ended', () => {

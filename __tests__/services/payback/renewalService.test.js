@@ -15,7 +15,7 @@ import { TestHousehold } from '../../support/testHousehold';
 
 const JULY_DATES = listDates('2026-07-01', '2026-07-08');
 
-const adviseOn = (context, ledger) => {
+const buildAdvice = (context, ledger) => {
   const comparison = compareRenewalOptions(context, ledger);
   return { ...comparison, ...describeVerdict(context, ledger, comparison) };
 };
@@ -24,7 +24,7 @@ const compareVisits = (dates, visitFields, passFields, contextFields) => {
   const ledger = buildLedger(passFields, {
     visits: buildVisits(dates, visitFields),
   });
-  return adviseOn(buildContext([ledger], contextFields), ledger);
+  return buildAdvice(buildContext([ledger], contextFields), ledger);
 };
 
 test('a $900 tier beats a $500 tier that blocks three $169 days, by $107', () => {
@@ -53,7 +53,7 @@ test('four days with free parking at Busch Gardens cost only the pass', () => {
     household.logDay('Ann', { date, parkingUsed: true }),
   );
   expect(
-    adviseOn(household.context, household.getLedger('Ann')).winner,
+    buildAdvice(household.context, household.getLedger('Ann')).winner,
   ).toMatchObject({ tierId: 'busch-gardens-silver', totalCents: 25000 });
 });
 
@@ -104,7 +104,7 @@ test('a cheaper tier says on how many shared days it would leave the person out'
     }),
   );
   const ledger = household.getLedger('Bo');
-  const silver = adviseOn(household.context, ledger).options.find(
+  const silver = buildAdvice(household.context, ledger).options.find(
     ({ tierId }) => tierId === 'silver',
   );
   expect(

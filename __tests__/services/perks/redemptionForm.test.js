@@ -73,12 +73,12 @@ describe('guest tickets', () => {
       .addPass('Ann', 'seaworld-platinum')
       .logPerkUse('Ann', { perkId, quantity });
 
-  test('three in one use are $219, and leave 3 of 6', () => {
-    const household = logTickets(3);
-    expect([household.getTotal(), getUsesLabel(household, perkId)]).toEqual([
-      21900,
-      '3 left',
-    ]);
+  test('three in one use are $219', () => {
+    expect(logTickets(3).getTotal()).toBe(21900);
+  });
+
+  test('three in one use leave 3 of 6', () => {
+    expect(getUsesLabel(logTickets(3), perkId)).toBe('3 left');
   });
 
   test('more than are left are refused', () => {

@@ -20,7 +20,7 @@ beforeEach(() => {
 });
 
 test.each([
-  ['the dearest gate plus the hopper', ['magic-kingdom', 'epcot'], 27400],
+  ['the highest gate price plus the hopper', ['magic-kingdom', 'epcot'], 27400],
   ['both gates where that is less', ['magic-kingdom', 'typhoon-lagoon'], 26800],
 ])('two parks default to %s', (_name, parkIds, cents) => {
   expect(household.logDay('Ann', { parkIds }).getTotal()).toBe(cents);

@@ -27,6 +27,12 @@ const getWarning = fields =>
   describePlannedVisit(household.context, { ...PLANNED_VISIT, ...fields })
     .warning;
 
+const logPlan = () =>
+  household.applyRule(applyPlannedVisitLog, {
+    id: 'plan',
+    visits: buildPlannedVisits(household.context, PLANNED_VISIT, createId),
+  });
+
 beforeEach(() => {
   household = new TestHousehold()
     .addPass('Ann', 'disney-incredi-pass', { pricePaid: 30000 })
@@ -41,23 +47,15 @@ test('a planned day counts toward nothing', () => {
   });
 });
 
-test('logging it replaces it with everyone’s visits', () => {
-  household.applyRule(applyPlannedVisitLog, {
-    id: 'plan',
-    visits: buildPlannedVisits(household.context, PLANNED_VISIT, createId),
-  });
-  expect([household.getTotal(), household.context.plannedVisits]).toEqual([
-    37800,
-    [],
-  ]);
+test('logging it adds everyone’s visits', () => {
+  expect(logPlan().getTotal()).toBe(37800);
+});
+
+test('logging it ends the plan', () => {
+  expect(logPlan().context.plannedVisits).toEqual([]);
 });
 
 test('logging it twice makes no more visits', () => {
-  const logPlan = () =>
-    household.applyRule(applyPlannedVisitLog, {
-      id: 'plan',
-      visits: buildPlannedVisits(household.context, PLANNED_VISIT, createId),
-    });
   logPlan();
   expect(logPlan().getLedger('Ann').visits).toHaveLength(1);
 });
