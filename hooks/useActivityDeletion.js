@@ -6,6 +6,7 @@ import { findOwningNight } from '../services/records/ledgerService';
 import { listGroupActivities } from '../services/visits/groupService';
 import { formatActivityHolders } from '../services/visits/historyPresenter';
 import { listPlacements } from '../services/visits/undoService';
+import { formatPartySuffix } from '../services/visits/visitPresenter';
 import { FINISHED_NIGHT_MESSAGE } from '../services/visits/visitService';
 import { selectViewContext } from '../store/contexts';
 import { deleteActivities, undoDeletes } from '../store/ledgerThunks';
@@ -38,7 +39,7 @@ export const useActivityDeletion = () => {
       const deletions = [...(currentToast?.deletions ?? []), placements];
       const singleMessage = isRedemption(placements[0].activity)
         ? 'Perk use deleted'
-        : 'Visit deleted';
+        : `Visit deleted${formatPartySuffix(placements.map(({ activity }) => activity))}`;
       return {
         deletions,
         message:

@@ -22,8 +22,8 @@ export const useNightActions = (nights, openOptions) => {
     return {
       openOptions,
       stampHouse: houseId => runWithHaptic(stampHouse({ nightRefs, houseId })),
-      rateHouse: (houseId, rating, sharedRating) =>
-        runWithHaptic(rateHouse({ nightRefs, houseId, rating, sharedRating })),
+      rateHouse: (houseId, rating) =>
+        runWithHaptic(rateHouse({ nightRefs, houseId, rating })),
       countWalk: (houseId, step) =>
         runWithHaptic(countHouseWalk({ nightRefs, houseId, step })),
       unstampHouse: houseId => runAction(unstampHouse({ nightRefs, houseId })),

@@ -6,10 +6,9 @@ import {
   isOpenEnded,
   isRenewable,
 } from '../services/passes/termService';
+import { describeUpgradeStep } from '../services/passes/upgradePresenter';
 import { listUpgradeSteps } from '../services/passes/upgradeService';
 import { computePayback } from '../services/payback/paybackService';
-import { formatDate } from '../utils/dateFormats';
-import { formatMoney } from '../utils/money';
 import { useFileActions } from './useFileActions';
 import { usePassLedger } from './usePassLedger';
 
@@ -36,13 +35,10 @@ export const usePassActions = (passId, { onRename, onStopMonthly }) => {
     };
 
   const upgradeRows = listUpgradeSteps(pass).map(step => ({
-    ...createRow(
-      `Upgraded to ${step.tierName}`,
-      'trending-up-outline',
-      'UpgradePass',
-      { upgradeId: step.id },
-    ),
-    detail: `${formatDate(step.date)} · ${formatMoney(step.extraCents)} extra`,
+    ...describeUpgradeStep(step),
+    icon: 'trending-up-outline',
+    onPress: () =>
+      navigation.push('UpgradePass', { passId, upgradeId: step.id }),
   }));
 
   return {

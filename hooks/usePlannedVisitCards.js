@@ -5,6 +5,7 @@ import {
   buildPlannedVisits,
   listOpenPlannedVisits,
 } from '../services/visits/plannedVisitService';
+import { formatPartySuffix } from '../services/visits/visitPresenter';
 import { createRecordId, selectViewContext } from '../store/contexts';
 import {
   dropPlannedVisit,
@@ -17,7 +18,7 @@ import { useAdapters } from './useAdapters';
 import { useUndoToast } from './useUndoToast';
 
 /** PlannedVisitCard's props for each planned day, earliest first. */
-export const usePlannedVisitCards = (maxCount = Infinity) => {
+export const usePlannedVisitCards = () => {
   const navigation = useNavigation();
   const runAction = useAction();
   const showUndoToast = useUndoToast();
@@ -31,23 +32,21 @@ export const usePlannedVisitCards = (maxCount = Infinity) => {
       if (isWritten) {
         haptics.playImpact();
         showUndoToast(
-          'Visit saved',
+          `Visit saved${formatPartySuffix(visits)}`,
           undoPlannedVisitLog({ plannedVisit, visits }),
         );
       }
     });
   };
 
-  return listOpenPlannedVisits(context)
-    .slice(0, maxCount)
-    .map(plannedVisit => ({
-      description: describePlannedVisit(context, plannedVisit),
-      onOpen: () =>
-        navigation.navigate('PlanVisit', { plannedVisitId: plannedVisit.id }),
-      onLog: () => logDay(plannedVisit),
-      onDrop: () =>
-        runAction(dropPlannedVisit(plannedVisit.id), () =>
-          showUndoToast('Plan dropped', savePlannedVisit(plannedVisit)),
-        ),
-    }));
+  return listOpenPlannedVisits(context).map(plannedVisit => ({
+    description: describePlannedVisit(context, plannedVisit),
+    onOpen: () =>
+      navigation.navigate('PlanVisit', { plannedVisitId: plannedVisit.id }),
+    onLog: () => logDay(plannedVisit),
+    onDrop: () =>
+      runAction(dropPlannedVisit(plannedVisit.id), () =>
+        showUndoToast('Plan dropped', savePlannedVisit(plannedVisit)),
+      ),
+  }));
 };

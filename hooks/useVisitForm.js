@@ -114,7 +114,7 @@ export const useVisitForm = (liveContext, liveSavedVisits, request) => {
     memberFields,
     totalCents:
       sumSavings(visits) +
-      sumTypedSavings(context.catalog, includedMembers, values),
+      sumTypedSavings(context, savedVisits, includedMembers, values),
     parkingDetail,
     changeParks,
     changeLeadPass,

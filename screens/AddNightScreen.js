@@ -4,6 +4,7 @@ import CatalogPlaceholder from '../components/catalog/CatalogPlaceholder';
 import AppText from '../components/common/AppText';
 import ChipField from '../components/common/ChipField';
 import ConfirmDialog from '../components/common/ConfirmDialog';
+import DoubleTapGuard from '../components/common/DoubleTapGuard';
 import ListCard from '../components/common/ListCard';
 import ListRow from '../components/common/ListRow';
 import ScreenFrame from '../components/common/ScreenFrame';
@@ -25,7 +26,7 @@ import {
 } from '../services/passes/passPresenter';
 import { addNights } from '../store/ledgerThunks';
 import { selectLedgers } from '../store/selectors';
-import { colors, statusColors } from '../theme';
+import { colors, layout, statusColors } from '../theme';
 import { formatWeekdayDate } from '../utils/dateFormats';
 import { joinDetails } from '../utils/text';
 
@@ -106,53 +107,57 @@ const AddNightScreen = ({ navigation, route }) => {
     );
 
   return (
-    <ScreenFrame title="Add night" onBack={navigation.goBack}>
-      <ScrollBody>
-        <AppText variant="cardTitle" color={colors.halloween}>
-          {formatPassTitle(context, pass)}
-        </AppText>
-        <LockNotice
-          reason={lockReason}
-          onUpgrade={() => navigation.navigate('Paywall')}
-        />
-        {companions.length > 0 && (
-          <ChipField
-            label="Going together"
-            hint="They get the night too, unless their pass skips it."
-            options={listHolderOptions(companions)}
-            value={companionIds}
-            onChange={setCompanionIds}
+    <DoubleTapGuard style={layout.fill}>
+      <ScreenFrame title="Add night" onBack={navigation.goBack}>
+        <ScrollBody>
+          <AppText variant="cardTitle" color={colors.halloween}>
+            {formatPassTitle(context, pass)}
+          </AppText>
+          <LockNotice
+            reason={lockReason}
+            onUpgrade={() => navigation.navigate('Paywall')}
+          />
+          {companions.length > 0 && (
+            <ChipField
+              label="Going together"
+              hint="They get the night too, unless their pass skips it."
+              options={listHolderOptions(companions)}
+              value={companionIds}
+              onChange={setCompanionIds}
+            />
+          )}
+          {options.length === 0 && (
+            <CatalogPlaceholder status={catalogStatus} />
+          )}
+          {renderGroup(
+            null,
+            options.filter(option => option.isTonight),
+          )}
+          {renderGroup(
+            'Earlier nights',
+            options.filter(option => !option.isTonight && !option.isUpcoming),
+          )}
+          {renderGroup(
+            'Coming up',
+            options.filter(option => option.isUpcoming),
+          )}
+        </ScrollBody>
+        {unconfirmedOption && (
+          <ConfirmDialog
+            title={
+              unconfirmedOption.isSkipped
+                ? 'Your pass skips this night'
+                : 'This night is still to come'
+            }
+            message="If you add it, it counts toward your payback right away."
+            confirmLabel="Add anyway"
+            confirmVariant="halloween"
+            onConfirm={() => logNight(unconfirmedOption.date)}
+            onCancel={() => setUnconfirmedOption(null)}
           />
         )}
-        {options.length === 0 && <CatalogPlaceholder status={catalogStatus} />}
-        {renderGroup(
-          null,
-          options.filter(option => option.isTonight),
-        )}
-        {renderGroup(
-          'Earlier nights',
-          options.filter(option => !option.isTonight && !option.isUpcoming),
-        )}
-        {renderGroup(
-          'Coming up',
-          options.filter(option => option.isUpcoming),
-        )}
-      </ScrollBody>
-      {unconfirmedOption && (
-        <ConfirmDialog
-          title={
-            unconfirmedOption.isSkipped
-              ? 'Your pass skips this night'
-              : 'This night is still to come'
-          }
-          message="If you add it, it counts toward your payback right away."
-          confirmLabel="Add anyway"
-          confirmVariant="halloween"
-          onConfirm={() => logNight(unconfirmedOption.date)}
-          onCancel={() => setUnconfirmedOption(null)}
-        />
-      )}
-    </ScreenFrame>
+      </ScreenFrame>
+    </DoubleTapGuard>
   );
 };
 

@@ -15,7 +15,7 @@ import DayDialog from '../components/parks/DayDialog';
 import EventRow from '../components/parks/EventRow';
 import MonthCard from '../components/parks/MonthCard';
 import HolderFilter from '../components/passes/HolderFilter';
-import PlannedVisitCard from '../components/visits/PlannedVisitCard';
+import PlannedVisitList from '../components/visits/PlannedVisitList';
 import { getMonthStart } from '../functions/contract/calendarDates';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import { usePlannedVisitCards } from '../hooks/usePlannedVisitCards';
@@ -34,6 +34,7 @@ import {
   listHolderOptions,
 } from '../services/passes/passPresenter';
 import { selectCalendarContext } from '../store/passSelectors';
+import { selectNow } from '../store/selectors';
 import { findById } from '../utils/collections';
 import { formatMonth } from '../utils/dateFormats';
 import CatalogWaitScreen from './CatalogWaitScreen';
@@ -47,6 +48,8 @@ const CalendarScreen = ({ navigation }) => {
   const [chosenFilter, setChosenFilter] = useState(null);
   const [chosenHolderId, setChosenHolderId] = useState('');
   const [selectedDate, setSelectedDate] = useState(null);
+  // Only a day's dialog shows the live crowd word.
+  const now = useSelector(state => selectedDate && selectNow(state));
 
   const { catalog, holders, today } = context;
   const monthStart = chosenMonth ?? getMonthStart(today);
@@ -168,23 +171,22 @@ const CalendarScreen = ({ navigation }) => {
           icon="search"
           onPress={() => openScreen('FindDay')}
         />
-        {plannedVisitCards
-          .filter(
+        <PlannedVisitList
+          cards={plannedVisitCards.filter(
             ({ description }) =>
               getMonthStart(description.plannedVisit.date) === monthStart,
-          )
-          .map(card => (
-            <PlannedVisitCard
-              key={card.description.plannedVisit.id}
-              {...card}
-            />
-          ))}
+          )}
+        />
         <SectionTitle title="Events" detail={formatMonth(monthStart)} />
       </ListBody>
       {selectedDate && (
         <DayDialog
           date={selectedDate}
-          {...describeSelectedDay(context, { parkIds, holderId }, selectedDate)}
+          {...describeSelectedDay(
+            context,
+            { parkIds, holderId },
+            { date: selectedDate, now },
+          )}
           planLabel={selectedPlan ? 'Edit plan' : 'Plan this day'}
           onPlan={
             (selectedPlan || (holders.length > 0 && selectedDate >= today)) &&

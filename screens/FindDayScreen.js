@@ -31,7 +31,7 @@ import { listHolderOptions } from '../services/passes/passPresenter';
 import { createParkOption } from '../services/visits/visitPresenter';
 import { selectContextWithoutVisits } from '../store/passSelectors';
 import { colors, layout, sizes } from '../theme';
-import { formatWeekdayDate } from '../utils/dateFormats';
+import { formatNearbyDate } from '../utils/dateFormats';
 
 const WEEKDAY_OPTIONS = [
   { value: true, label: 'Weekends' },
@@ -58,7 +58,7 @@ const FindDayScreen = ({ navigation }) => {
     <Card color={index === 0 ? colors.greenPanel : colors.card}>
       <View style={[layout.wrap, styles.titleRow]}>
         <AppText variant="heading" role="heading" aria-level={2}>
-          {formatWeekdayDate(day.date)}
+          {formatNearbyDate(day.date, context.today)}
         </AppText>
         {holders.length > 0 && (
           <PillButton
@@ -92,7 +92,16 @@ const FindDayScreen = ({ navigation }) => {
               icon="calendar-clear-outline"
               title="No day works"
               message={explainNoDays(context, criteria).join(' ')}
-            />
+            >
+              {criteria.isWeekendOnly && (
+                <PillButton
+                  label="Try weekdays too"
+                  onPress={() =>
+                    setCriteria({ ...criteria, isWeekendOnly: false })
+                  }
+                />
+              )}
+            </EmptyState>
           ) : null
         }
         ListFooterComponent={
@@ -119,7 +128,10 @@ const FindDayScreen = ({ navigation }) => {
             <ChipField
               label="Who"
               options={listHolderOptions(holders)}
-              {...getFieldProps('holderIds')}
+              value={criteria.holderIds}
+              onChange={holderIds =>
+                holderIds.length > 0 && setCriteria({ ...criteria, holderIds })
+              }
             />
           )}
           <ParkField

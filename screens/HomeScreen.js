@@ -19,7 +19,7 @@ import CompactPassCard from '../components/payback/CompactPassCard';
 import HouseholdCard from '../components/payback/HouseholdCard';
 import PassCard from '../components/payback/PassCard';
 import TotalPill from '../components/payback/TotalPill';
-import PlannedVisitCard from '../components/visits/PlannedVisitCard';
+import PlannedVisitList from '../components/visits/PlannedVisitList';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import { useFileActions } from '../hooks/useFileActions';
 import { useHomePrompt } from '../hooks/useHomePrompt';
@@ -34,6 +34,7 @@ import {
 import { isRenewalDue } from '../services/passes/termService';
 import { listOnDate, sumSavings } from '../services/records/activityService';
 import { isWithinTerm } from '../services/records/termRuleService';
+import { listGroupRedemptions } from '../services/visits/groupService';
 import {
   describeActivities,
   getActivityRoute,
@@ -66,11 +67,18 @@ const HomeScreen = ({ navigation }) => {
   const catalogStatus = useCatalogStatus();
   const getLogButton = useLogButton();
   const homePrompt = useHomePrompt();
-  const [nextPlannedVisit] = usePlannedVisitCards(1);
+  const plannedVisitCards = usePlannedVisitCards();
   const { restoreBackup } = useFileActions();
   const scrollRef = useTabScrollRef();
 
   const { ledgers, today } = context;
+  // An unanswered past day must not hide the next one's warning.
+  const nextPlanCards = [true, false].flatMap(
+    isPast =>
+      plannedVisitCards.find(
+        ({ description }) => description.isPast === isPast,
+      ) ?? [],
+  );
   const isCompact = summaries.length >= MIN_COMPACT_PASS_COUNT;
   const totalCents = sumBy(summaries, ({ payback }) => payback.recoveredCents);
 
@@ -100,7 +108,9 @@ const HomeScreen = ({ navigation }) => {
           title="Today is logged"
           detail={joinDetails([
             describeActivities(context, visits).title,
-            formatMoney(sumSavings(visits)),
+            formatMoney(
+              sumSavings([...visits, ...listGroupRedemptions(ledgers, visits)]),
+            ),
           ])}
           onPress={() =>
             navigation.navigate(...getActivityRoute(ledgers, visits[0]))
@@ -186,7 +196,7 @@ const HomeScreen = ({ navigation }) => {
 
   const footer = (
     <>
-      {nextPlannedVisit && <PlannedVisitCard {...nextPlannedVisit} />}
+      <PlannedVisitList cards={nextPlanCards} />
       {parksToday.length > 0 && (
         <>
           <DayStrip

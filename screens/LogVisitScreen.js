@@ -19,24 +19,25 @@ import { useActivityDeletion } from '../hooks/useActivityDeletion';
 import { usePassLedger } from '../hooks/usePassLedger';
 import { useVisitForm } from '../hooks/useVisitForm';
 import { getParkNames } from '../services/catalog/catalogService';
-import { getHolderName } from '../services/passes/holderService';
-import { formatPassTitle } from '../services/passes/passPresenter';
+import {
+  formatPassTitle,
+  listHolderOptions,
+} from '../services/passes/passPresenter';
 import { getLockReason } from '../services/passes/subscriptionService';
 import { listVisitedParkIds } from '../services/records/activityService';
 import { findOwningNight } from '../services/records/ledgerService';
 import { MAX_NOTE_LENGTH } from '../services/records/recordSchemas';
+import { listDayDiscounts } from '../services/visits/discountService';
 import { getActivityHolderId } from '../services/visits/groupService';
 import {
   formatActivityHolders,
   getActivityRoute,
 } from '../services/visits/historyPresenter';
-import {
-  listDayDiscounts,
-  partitionGroupVisits,
-} from '../services/visits/visitForm';
+import { partitionGroupVisits } from '../services/visits/visitForm';
 import {
   describeDiscount,
   describeParty,
+  formatPartySuffix,
   listBlockoutWarnings,
   listParkOptions,
   listResortChoices,
@@ -79,7 +80,11 @@ const LogVisitScreen = ({ navigation, route }) => {
   const lockReason = getLockReason(context, leadPass);
   const resortOptions = savedVisit ? [] : listResortChoices(context, leadPass);
   const warnings = listBlockoutWarnings(context, includedMembers, values.date);
-  const discounts = listDayDiscounts(catalog, includedMembers, values.date);
+  const discounts = listDayDiscounts(
+    catalog,
+    includedMembers.map(({ pass }) => pass),
+    values.date,
+  );
   const lockedNames = formatActivityHolders(context, lockedVisits);
   const removedNightVisits = members
     .filter(
@@ -91,10 +96,7 @@ const LogVisitScreen = ({ navigation, route }) => {
 
   const leaveAfterSave = visits => {
     showToast({
-      message:
-        visits.length > 1
-          ? `Visit saved for ${visits.length} people`
-          : 'Visit saved',
+      message: `Visit saved${formatPartySuffix(visits)}`,
     });
     if (!savedVisit) {
       const leadVisit = visits.find(
@@ -167,7 +169,7 @@ const LogVisitScreen = ({ navigation, route }) => {
     >
       {lockedNames ? (
         <Notice
-          message={`Without Pro, this day stays as it is for ${lockedNames}.`}
+          message={`Without Pro, changes here leave out ${lockedNames}.`}
         />
       ) : null}
       {resortOptions.length > 1 && (
@@ -196,10 +198,11 @@ const LogVisitScreen = ({ navigation, route }) => {
         <ChipField
           label="Who went"
           hint={describeParty(context, members, values)}
-          options={members.map(({ pass }) => ({
-            value: pass.holderId,
-            label: getHolderName(context, pass.holderId),
-          }))}
+          options={listHolderOptions(
+            context.holders.filter(({ id }) =>
+              members.some(({ pass }) => pass.holderId === id),
+            ),
+          )}
           {...form.getFieldProps('holderIds')}
           value={values.holderIds}
         />

@@ -3,6 +3,7 @@ import AppText from '../components/common/AppText';
 import Card from '../components/common/Card';
 import ChipField from '../components/common/ChipField';
 import ConfirmDialog from '../components/common/ConfirmDialog';
+import DoubleTapGuard from '../components/common/DoubleTapGuard';
 import IconButton from '../components/common/IconButton';
 import ListRow from '../components/common/ListRow';
 import NameDialog from '../components/common/NameDialog';
@@ -40,6 +41,7 @@ import {
   saveOwnHouse,
   setNightState,
 } from '../store/ledgerThunks';
+import { layout } from '../theme';
 import { findById, listUnique } from '../utils/collections';
 import { formatWeekdayDate } from '../utils/dateFormats';
 import { formatMoney } from '../utils/money';
@@ -90,7 +92,7 @@ const NightDetailScreen = ({ navigation, route }) => {
       rating && {
         title: 'Clear rating',
         icon: 'skull-outline',
-        onPress: () => actions.rateHouse(houseId, null, rating),
+        onPress: () => actions.rateHouse(houseId, null),
       },
       walkCount > 0 && {
         title: 'Remove stamp',
@@ -125,119 +127,128 @@ const NightDetailScreen = ({ navigation, route }) => {
   );
 
   return (
-    <ScreenFrame
-      title={formatWeekdayDate(night.date)}
-      onBack={navigation.goBack}
-      headerActions={
-        (!isFinished || !isPro) && (
-          <IconButton
-            label="Delete night"
-            icon="trash-outline"
-            onPress={() => deletion.requestDelete(visit)}
+    <DoubleTapGuard style={layout.fill}>
+      <ScreenFrame
+        title={formatWeekdayDate(night.date)}
+        onBack={navigation.goBack}
+        headerActions={
+          (!isFinished || !isPro) && (
+            <IconButton
+              label="Delete night"
+              icon="trash-outline"
+              onPress={() => deletion.requestDelete(visit)}
+            />
+          )
+        }
+        footer={footer}
+      >
+        <ScrollBody>
+          <LockNotice
+            reason={
+              !isPro &&
+              'Changing a night needs Pro. Everything you logged is still here.'
+            }
+            onUpgrade={() => navigation.navigate('Paywall')}
           />
-        )
-      }
-      footer={footer}
-    >
-      <ScrollBody>
-        <LockNotice
-          reason={
-            !isPro &&
-            'Changing a night needs Pro. Everything you logged is still here.'
-          }
-          onUpgrade={() => navigation.navigate('Paywall')}
-        />
-        {isFinished && isPro && (
-          <Notice
-            message={FINISHED_NIGHT_MESSAGE}
-            action={{ label: 'Reopen', onPress: () => changeState('open') }}
-          />
-        )}
-        <ScareHeader
-          title={getEventName(catalog, night.eventId)}
-          detail={formatActivityHolders(context, nights)}
-          figures={listStampFigures(
-            'Houses walked',
-            summarizeStamps(rows.filter(row => row.walkCount > 0)),
+          {isFinished && isPro && (
+            <Notice
+              message={FINISHED_NIGHT_MESSAGE}
+              action={{ label: 'Reopen', onPress: () => changeState('open') }}
+            />
           )}
-        />
-        {groupNights.length > 1 && (
-          <ChipField
-            label={isEditable ? 'Stamp and rate for' : 'Show'}
-            options={[
-              { value: EVERYONE_VALUE, label: 'Everyone' },
-              ...groupNights.map(other => ({
-                value: other.id,
-                label: formatActivityHolders(context, [other]),
-              })),
-            ]}
-            value={chosenNight?.id ?? EVERYONE_VALUE}
-            onChange={setChosenNightId}
+          <ScareHeader
+            title={getEventName(catalog, night.eventId)}
+            detail={formatActivityHolders(context, nights)}
+            figures={listStampFigures(
+              'Houses walked',
+              summarizeStamps(rows.filter(row => row.walkCount > 0)),
+            )}
+          />
+          {groupNights.length > 1 && (
+            <ChipField
+              label={isEditable ? 'Stamp and rate for' : 'Show'}
+              options={[
+                { value: EVERYONE_VALUE, label: 'Everyone' },
+                ...groupNights.map(other => ({
+                  value: other.id,
+                  label: formatActivityHolders(context, [other]),
+                })),
+              ]}
+              value={chosenNight?.id ?? EVERYONE_VALUE}
+              onChange={setChosenNightId}
+            />
+          )}
+          {rows.length === 0 && (
+            <AppText>
+              No houses are listed for this event. Add each one once, and it
+              stays for the season.
+            </AppText>
+          )}
+          {rows.map(row => (
+            <HouseRow
+              key={row.houseId}
+              {...row}
+              ratingNames={RATING_NAMES}
+              actions={isEditable ? actions : undefined}
+            />
+          ))}
+          {isEditable && (
+            <PillButton
+              label="Add a house"
+              icon="add"
+              variant="secondary"
+              onPress={() => setNamedHouse({ id: createRecordId(), name: '' })}
+            />
+          )}
+          <Card>
+            <ListRow
+              icon="ticket-outline"
+              title={`This night saved ${formatMoney(sumSavings(listGroupVisits(ledgers, visit)))}`}
+              detail={
+                visit.note ||
+                (isEditable &&
+                  `Change the amount${isHousehold(context) ? ', who went' : ''} or the note`)
+              }
+              onPress={
+                isEditable &&
+                (() =>
+                  navigation.navigate('LogVisit', {
+                    passId,
+                    visitId: visit.id,
+                  }))
+              }
+            />
+          </Card>
+        </ScrollBody>
+        {optionsRow && (
+          <HouseOptionsDialog
+            houseName={optionsRow.name}
+            options={listHouseOptions(optionsRow)}
+            onClose={() => setOptionsHouseId(null)}
           />
         )}
-        {rows.length === 0 && (
-          <AppText>
-            No houses are listed for this event. Add each one once, and it stays
-            for the season.
-          </AppText>
-        )}
-        {rows.map(row => (
-          <HouseRow
-            key={row.houseId}
-            {...row}
-            ratingNames={RATING_NAMES}
-            actions={isEditable ? actions : undefined}
-          />
-        ))}
-        {isEditable && (
-          <PillButton
-            label="Add a house"
-            icon="add"
-            variant="secondary"
-            onPress={() => setNamedHouse({ id: createRecordId(), name: '' })}
-          />
-        )}
-        <Card>
-          <ListRow
-            icon="ticket-outline"
-            title={`This night saved ${formatMoney(sumSavings(listGroupVisits(ledgers, visit)))}`}
-            detail={
-              visit.note ||
-              (isEditable &&
-                `Change the amount${isHousehold(context) ? ', who went' : ''} or the note`)
+        {namedHouse && (
+          <NameDialog
+            title={namedHouse.name ? 'Rename house' : 'Add a house'}
+            label="House name"
+            initialText={namedHouse.name}
+            maxLength={MAX_TITLE_LENGTH}
+            saveLabel="Save house"
+            onSave={name =>
+              saveName(
+                saveOwnHouse({
+                  id: namedHouse.id,
+                  eventId: night.eventId,
+                  name,
+                }),
+              )
             }
-            onPress={
-              isEditable &&
-              (() =>
-                navigation.navigate('LogVisit', { passId, visitId: visit.id }))
-            }
+            onClose={() => setNamedHouse(null)}
           />
-        </Card>
-      </ScrollBody>
-      {optionsRow && (
-        <HouseOptionsDialog
-          houseName={optionsRow.name}
-          options={listHouseOptions(optionsRow)}
-          onClose={() => setOptionsHouseId(null)}
-        />
-      )}
-      {namedHouse && (
-        <NameDialog
-          title={namedHouse.name ? 'Rename house' : 'Add a house'}
-          label="House name"
-          initialText={namedHouse.name}
-          maxLength={MAX_TITLE_LENGTH}
-          saveLabel="Save house"
-          onSave={name =>
-            saveName(
-              saveOwnHouse({ id: namedHouse.id, eventId: night.eventId, name }),
-            )
-          }
-          onClose={() => setNamedHouse(null)}
-        />
-      )}
-      {deletion.prompt && <ConfirmDialog {...deletion.prompt} />}
-    </ScreenFrame>
+        )}
+        {deletion.prompt && <ConfirmDialog {...deletion.prompt} />}
+      </ScreenFrame>
+    </DoubleTapGuard>
   );
 };
 

@@ -26,6 +26,7 @@ import { describeSeason } from '../services/nights/nightPresenter';
 import { getSeasonEventId } from '../services/nights/seasonService';
 import { getHolderName } from '../services/passes/holderService';
 import { getMonthlyStopDate } from '../services/passes/passService';
+import { formatTerm } from '../services/passes/termService';
 import { buildPaybackChart } from '../services/payback/chartPresenter';
 import {
   listSavingSources,
@@ -220,7 +221,7 @@ const PassDetailScreen = ({ navigation, route }) => {
       {openDialog === 'delete' && (
         <ConfirmDialog
           title={`Delete ${summary.name}?`}
-          message="Everything logged on this pass goes with it. This can’t be undone."
+          message={`Everything logged for ${formatTerm(pass)} goes with it. This can’t be undone.`}
           confirmLabel="Delete"
           onConfirm={() => confirmDialog(deletePass(passId), 'Pass deleted')}
           onCancel={closeDialog}

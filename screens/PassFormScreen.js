@@ -202,7 +202,11 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
       {isMonthlyTerm ? (
         <MoneyField
           label="Monthly payment"
-          hint="The first is on the start date. Enter what you pay, with tax."
+          hint={
+            savedPass
+              ? 'This corrects past payments too. If the price has changed, use Upgrade pass.'
+              : 'The first is on the start date. Enter what you pay, with tax.'
+          }
           {...getFieldProps('monthlyPayment')}
         />
       ) : (

@@ -10,12 +10,14 @@ import ListRow from '../components/common/ListRow';
 import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
+import SectionTitle from '../components/common/SectionTitle';
 import ParkBar from '../components/payback/ParkBar';
 import PaybackRing from '../components/payback/PaybackRing';
 import YearGrid from '../components/payback/YearGrid';
 import { usePassLedger } from '../hooks/usePassLedger';
 import { isHousehold } from '../services/passes/holderService';
 import { formatPassTitle } from '../services/passes/passPresenter';
+import { formatTerm } from '../services/passes/termService';
 import {
   buildYearGrid,
   formatReturn,
@@ -104,7 +106,7 @@ const RecapScreen = ({ navigation, route }) => {
             <View style={layout.stack}>
               <Figure
                 variant="hero"
-                label={dayCount === 1 ? 'Park day' : 'Park days'}
+                label={`${recap.isSeason ? 'Night' : 'Park day'}${dayCount === 1 ? '' : 's'}`}
                 value={dayCount}
               />
               <Figure
@@ -143,6 +145,20 @@ const RecapScreen = ({ navigation, route }) => {
               <ListRow key={row.title} {...row} />
             ))}
           </ListCard>
+        )}
+        {isHouseholdYear && (
+          <>
+            <SectionTitle title="Terms counted" />
+            <ListCard>
+              {householdTerms.map(term => (
+                <ListRow
+                  key={term.id}
+                  title={formatPassTitle(context, term)}
+                  detail={formatTerm(term)}
+                />
+              ))}
+            </ListCard>
+          </>
         )}
       </ScrollBody>
     </ScreenFrame>

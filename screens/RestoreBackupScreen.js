@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
 import DifferenceCard from '../components/backup/DifferenceCard';
+import HolderMatcher from '../components/backup/HolderMatcher';
 import AppText from '../components/common/AppText';
 import ButtonRow from '../components/common/ButtonRow';
 import Card from '../components/common/Card';
@@ -17,6 +18,7 @@ import { useFileCommit } from '../hooks/useFileCommit';
 import { usePickedFile } from '../hooks/usePickedFile';
 import {
   describeDifference,
+  describeHolderMatches,
   describeRestore,
   formatDamagedRecords,
 } from '../services/backup/restorePresenter';
@@ -49,6 +51,14 @@ const RestoreBackupScreen = ({ navigation }) => {
   );
   const { matches, differences } = merge;
   const preview = describeRestore(context, merge);
+
+  const holderMatches = describeHolderMatches(context, backup, merge);
+
+  const chooseHolder = (fileId, phoneId) =>
+    setChoices({
+      ...choices,
+      holderIds: { ...choices.holderIds, [fileId]: phoneId },
+    });
 
   const chooseSide = (chosenDifferences, side) =>
     setChoices({
@@ -152,6 +162,9 @@ const RestoreBackupScreen = ({ navigation }) => {
               : 'This backup has nothing to add to this phone.'}
           </AppText>
         </Card>
+        {holderMatches && (
+          <HolderMatcher {...holderMatches} onChange={chooseHolder} />
+        )}
         {matches.length > 0 && <ListCard>{matches.map(renderMatch)}</ListCard>}
         {backup.damagedRecords.length > 0 && (
           <Notice

@@ -67,7 +67,18 @@ const SettingsScreen = ({ navigation }) => {
   const isPro = useSelector(selectIsPro);
   const notificationPermission = useSelector(selectNotificationPermission);
   const locationPermission = useSelector(selectLocationPermission);
+  const [isConfirmingReplace, setIsConfirmingReplace] = useState(false);
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
+
+  const changeDeviceBackup = isEnabled =>
+    hasFoundDeviceBackup
+      ? setIsConfirmingReplace(true)
+      : runAction(setDeviceBackupEnabled(isEnabled));
+
+  const confirmReplace = () => {
+    setIsConfirmingReplace(false);
+    runAction(setDeviceBackupEnabled(true));
+  };
 
   const confirmErase = () => {
     setIsConfirmingErase(false);
@@ -142,7 +153,7 @@ const SettingsScreen = ({ navigation }) => {
             label="Copy in the phone’s backup"
             detail="Goes into your own iCloud or Google backup, and along to a new phone"
             isOn={settings.deviceBackup === 'on'}
-            onChange={isEnabled => runAction(setDeviceBackupEnabled(isEnabled))}
+            onChange={changeDeviceBackup}
           />
           <FileActionRow
             icon="save-outline"
@@ -198,6 +209,15 @@ const SettingsScreen = ({ navigation }) => {
           Gateworth is independent, and not affiliated with any park or resort.
         </AppText>
       </ScrollBody>
+      {isConfirmingReplace && (
+        <ConfirmDialog
+          title="Replace the copy that came with this phone?"
+          message="You haven’t restored it, so its passes and visits would be lost."
+          confirmLabel="Replace"
+          onConfirm={confirmReplace}
+          onCancel={() => setIsConfirmingReplace(false)}
+        />
+      )}
       {isConfirmingErase && (
         <ConfirmDialog
           title="Erase all data?"

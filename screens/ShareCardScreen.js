@@ -3,15 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import ButtonRow from '../components/common/ButtonRow';
 import Card from '../components/common/Card';
+import DoubleTapGuard from '../components/common/DoubleTapGuard';
 import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
 import { SHARE_CARD_SIZE } from '../components/common/ShareCardFrame';
 import SwitchRow from '../components/common/SwitchRow';
-import {
-  DOUBLE_TAP_MS,
-  useHasElapsed,
-} from '../components/common/useHasElapsed';
 import NightShareCard from '../components/nights/NightShareCard';
 import PaybackShareCard from '../components/payback/PaybackShareCard';
 import { useAction } from '../hooks/useAction';
@@ -46,8 +43,6 @@ const ShareCardScreen = ({ navigation, route }) => {
   const [hasAmounts, setHasAmounts] = useState(true);
   const [hasNames, setHasNames] = useState(true);
   const [scale, setScale] = useState(0);
-  // The buttons appear under the finger that opened this screen.
-  const isTappable = useHasElapsed(DOUBLE_TAP_MS);
   const card = CARD_BUILDERS[kind](context, route.params, {
     hasAmounts,
     hasNames,
@@ -67,26 +62,26 @@ const ShareCardScreen = ({ navigation, route }) => {
   };
 
   const footer = (
-    <ButtonRow>
-      <PillButton
-        label="Done"
-        variant="secondary"
-        disabled={!isTappable}
-        onPress={() =>
-          kind === 'night'
-            ? navigation.popTo('PassDetail', { passId })
-            : navigation.goBack()
-        }
-      />
-      <PillButton
-        label="Share"
-        icon="share-outline"
-        variant={card.theme === 'halloween' ? 'halloween' : 'primary'}
-        disabled={!isTappable}
-        isBusy={isSharing}
-        onPress={shareCard}
-      />
-    </ButtonRow>
+    <DoubleTapGuard>
+      <ButtonRow>
+        <PillButton
+          label="Done"
+          variant="secondary"
+          onPress={() =>
+            kind === 'night'
+              ? navigation.popTo('PassDetail', { passId })
+              : navigation.goBack()
+          }
+        />
+        <PillButton
+          label="Share"
+          icon="share-outline"
+          variant={card.theme === 'halloween' ? 'halloween' : 'primary'}
+          isBusy={isSharing}
+          onPress={shareCard}
+        />
+      </ButtonRow>
+    </DoubleTapGuard>
   );
 
   return (

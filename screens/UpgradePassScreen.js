@@ -9,6 +9,7 @@ import { useAction } from '../hooks/useAction';
 import { useAdapters } from '../hooks/useAdapters';
 import { useForm } from '../hooks/useForm';
 import { usePassLedger } from '../hooks/usePassLedger';
+import { isMonthly } from '../services/passes/termService';
 import {
   createUpgradeValues,
   prefillUpgradeValues,
@@ -89,6 +90,13 @@ const UpgradePassScreen = ({ navigation, route }) => {
         hint={`Earlier days keep the parks, blockouts and perks of ${fromTierName}.`}
         {...form.getFieldProps('date')}
       />
+      {isMonthly(target.pass) && (
+        <MoneyField
+          label="New monthly payment"
+          hint="From that date on. Earlier payments stay as they were."
+          {...form.getFieldProps('monthlyPayment')}
+        />
+      )}
       <MoneyField
         label="Extra paid"
         hint="Added to the price that this pass has to earn back."

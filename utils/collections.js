@@ -21,6 +21,13 @@ export const upsertById = (records, changedRecord) =>
       )
     : [...records, changedRecord];
 
+/** Returns `records` itself where `otherRecords` has no new id. */
+export const addMissingById = (records, otherRecords) => {
+  const recordsById = indexById(records);
+  const missingRecords = otherRecords.filter(({ id }) => !recordsById[id]);
+  return missingRecords.length > 0 ? [...records, ...missingRecords] : records;
+};
+
 /** Returns a Map from each key to its items, in order of first appearance. */
 export const groupBy = (items, getKey) => {
   const groups = new Map();

@@ -61,6 +61,12 @@ export const formatDate = date => `${formatShortDate(date)}, ${getYear(date)}`;
 export const formatWeekdayDate = date =>
   `${formatShortWeekday(date)}, ${formatShortDate(date)}`;
 
+/** "Tue, Sep 1", with the year where it is not that of `today`. */
+export const formatNearbyDate = (date, today) =>
+  getYear(date) === getYear(today)
+    ? formatWeekdayDate(date)
+    : `${formatWeekdayDate(date)}, ${getYear(date)}`;
+
 /** "Tuesday, September 1, 2026" */
 export const formatLongDate = date =>
   `${WEEKDAY_NAMES[getWeekday(date)]}, ${getMonthName(date)} ${getDayOfMonth(date)}, ${getYear(date)}`;

@@ -17,6 +17,8 @@ const openSeason = async options => {
 const startTonight = async app => {
   await app.press('Add night');
   await app.press(/^Tonight/);
+  // Waits until the screen takes taps.
+  await app.findControl('Finish night').click({ trial: true });
 };
 
 const stampHouse = async (app, houseName) => {

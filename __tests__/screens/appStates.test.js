@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
+import { DEVICE_BACKUP_KEY } from '../../dev/fakes/fakeDeviceBackup';
 import { MINUTE_MS } from '../../functions/contract/calendarDates';
 import * as chartPresenter from '../../services/payback/chartPresenter';
 import { savePass } from '../../store/ledgerThunks';
@@ -134,4 +135,18 @@ test('raw data sent on Android, where the outcome is unknown, allows starting ov
   phone.adapters.sharing.shareFile.mockResolvedValue('unknown');
   await pressControl('Send raw data to another app');
   expect(screen.getByRole('button', { name: 'Start over' })).toBeOnTheScreen();
+});
+
+test('Settings asks before it replaces a copy that came with the phone', async () => {
+  phone.storage.values.set(DEVICE_BACKUP_KEY, 'unrestored');
+  await renderApp(phone);
+  await pressControl('Settings');
+  fireEvent(
+    screen.getByLabelText(/^Copy in the phone’s backup/),
+    'valueChange',
+    true,
+  );
+  await flushUpdates();
+  expect(screen.getByText(/^Replace the copy/)).toBeOnTheScreen();
+  expect(phone.storage.values.get(DEVICE_BACKUP_KEY)).toBe('unrestored');
 });

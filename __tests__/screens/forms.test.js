@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DOUBLE_TAP_MS } from '../../components/common/useHasElapsed';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { savePass } from '../../store/ledgerThunks';
 import { buildPassFields } from '../support/builders';
 import {
+  advancePastDoubleTap,
   flushUpdates,
   pressControl,
   renderApp,
@@ -148,7 +148,7 @@ test('trying a failed plan again saves the plan, not a visit', async () => {
 test('a tap outside a dialog closes it', async () => {
   typeText('Note', 'Fireworks');
   await pressControl('Back');
-  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_MS));
+  await advancePastDoubleTap();
   fireEvent.press(screen.getByTestId('dialog-backdrop'));
   await flushUpdates();
   expect(screen.queryByText('Discard your changes?')).toBeNull();

@@ -1,9 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
-import { DOUBLE_TAP_MS } from '../../components/common/useHasElapsed';
+import { screen } from '@testing-library/react-native';
 import { addNights, savePass } from '../../store/ledgerThunks';
 import { purchasePro } from '../../store/subscriptionThunks';
 import { buildPassFields, EVENT_PASS_FIELDS, TODAY } from '../support/builders';
-import { pressControl, renderApp } from '../support/renderApp';
+import {
+  advancePastDoubleTap,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 import { launchPhone } from '../support/testPhone';
 
 jest.useFakeTimers();
@@ -12,7 +15,7 @@ let phone;
 
 const finishNight = async () => {
   await pressControl('Finish night');
-  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_MS));
+  await advancePastDoubleTap();
 };
 
 beforeEach(async () => {
@@ -24,6 +27,7 @@ beforeEach(async () => {
   );
   await renderApp(phone);
   await pressControl('Continue tonight');
+  await advancePastDoubleTap();
 });
 
 test('a stamp redraws only its own row', async () => {
@@ -77,10 +81,20 @@ test('a night that the pass skips is added only after a question', async () => {
     phone.getRecords().ledgers[EVENT_PASS_FIELDS.id].nights.length;
   for (const label of ['Back', /^Fear Pass/, 'Add night', /Oct 3 .*skips/]) {
     await pressControl(label);
+    await advancePastDoubleTap();
   }
   expect(countNights()).toBe(1);
   await pressControl('Add anyway');
   expect(countNights()).toBe(2);
+});
+
+test('a double tap on Add night adds no night', async () => {
+  for (const label of ['Back', /^Fear Pass/, 'Add night', /Sep 25/]) {
+    await pressControl(label);
+  }
+  expect(phone.getRecords().ledgers[EVENT_PASS_FIELDS.id].nights).toHaveLength(
+    1,
+  );
 });
 
 test('a double tap on a rating keeps it', async () => {

@@ -11,7 +11,11 @@ import {
   EVENT_PASS_FIELDS,
   TODAY,
 } from '../support/builders';
-import { pressControl, renderApp } from '../support/renderApp';
+import {
+  advancePastDoubleTap,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 import { launchPhone } from '../support/testPhone';
 
 jest.useFakeTimers();
@@ -42,9 +46,26 @@ test('the calendar drops the mark once the day is logged as a night', async () =
   expect(await countPlannedCalendarDays()).toBe(0);
 });
 
-test('Find a day offers every park that it searches', async () => {
+test('with only an event pass, Find a day searches only its park', async () => {
   await renderApp(phone);
   await pressControl('Find a day');
   await pressControl(/^Where and how far ahead/);
-  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(4);
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(1);
+});
+
+test('a double tap on Drop it drops one plan', async () => {
+  await phone.dispatch(savePlannedVisit(buildPlannedVisit({ id: 'second' })));
+  await renderApp(phone);
+  await advancePastDoubleTap();
+  await pressControl('Drop it');
+  await pressControl('Drop it');
+  expect(phone.getRecords().plannedVisits).toHaveLength(1);
+});
+
+test('an unanswered past plan does not hide the next one', async () => {
+  await phone.dispatch(
+    savePlannedVisit(buildPlannedVisit({ id: 'past', date: '2026-09-25' })),
+  );
+  await renderApp(phone);
+  expect(screen.getByText('Today: Castle Park')).toBeOnTheScreen();
 });

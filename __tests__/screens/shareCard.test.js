@@ -6,7 +6,11 @@ import {
   buildPlannedVisit,
   EVENT_PASS_FIELDS,
 } from '../support/builders';
-import { pressControl, renderApp } from '../support/renderApp';
+import {
+  advancePastDoubleTap,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 import { launchPhone } from '../support/testPhone';
 
 jest.useFakeTimers();
@@ -17,6 +21,7 @@ const logPlannedDay = async passFields => {
   await phone.dispatch(savePass(buildPassFields(passFields)));
   await phone.dispatch(savePlannedVisit(buildPlannedVisit()));
   await renderApp(phone);
+  await advancePastDoubleTap();
   await pressControl('Log it');
 };
 

@@ -9,7 +9,7 @@ import {
   buildVisit,
 } from './builders';
 
-export const emptyPassesContext = buildContext(
+const emptyPassesContext = buildContext(
   [
     buildLedger({ nickname: '=Mom, "M"' }),
     buildLedger({ id: 'second', holderId: 'Zoe', nickname: 'Zoë' }),

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../../App';
+import { DOUBLE_TAP_MS } from '../../components/common/useHasElapsed';
 import { flushListeners } from './testPhone';
 
 const METRICS = {
@@ -49,3 +50,6 @@ export const pressControl = async (name, role = 'button') => {
 
 export const typeText = (label, text) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
+
+export const advancePastDoubleTap = () =>
+  act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_MS));

@@ -1,23 +1,26 @@
 import AppText from '../common/AppText';
 import ButtonRow from '../common/ButtonRow';
 import Card from '../common/Card';
+import DoubleTapGuard from '../common/DoubleTapGuard';
 import ListRow from '../common/ListRow';
 import PillButton from '../common/PillButton';
 
 /** A question or offer on Home. `buttons` are PillButton props, the main one last. */
-const PromptCard = ({ prompt: { icon, title, message }, buttons }) => (
+const PromptCard = ({ prompt: { id, icon, title, message }, buttons }) => (
   <Card>
     <ListRow icon={icon} title={title} />
     <AppText>{message}</AppText>
-    <ButtonRow>
-      {buttons.map((button, index) => (
-        <PillButton
-          key={button.label}
-          variant={index < buttons.length - 1 ? 'secondary' : 'primary'}
-          {...button}
-        />
-      ))}
-    </ButtonRow>
+    <DoubleTapGuard resetKey={id}>
+      <ButtonRow>
+        {buttons.map((button, index) => (
+          <PillButton
+            key={button.label}
+            variant={index < buttons.length - 1 ? 'secondary' : 'primary'}
+            {...button}
+          />
+        ))}
+      </ButtonRow>
+    </DoubleTapGuard>
   </Card>
 );
 

@@ -89,7 +89,7 @@ const HouseRow = ({
           houseName={name}
           rating={rating}
           ratingNames={ratingNames}
-          onChange={newRating => actions.rateHouse(houseId, newRating, rating)}
+          onChange={newRating => actions.rateHouse(houseId, newRating)}
         />
         <View style={styles.sideSlot}>
           {walkCount > 0 && (

@@ -33,7 +33,16 @@ const ParkDaySummary = ({ row, title, isOnLight }) => {
             </View>
           )}
         </View>
-        <AppText color={detailColor}>{hours}</AppText>
+        {row.isClosed ? (
+          <BadgeList
+            badges={[
+              { label: hours, tone: 'warning', icon: 'lock-closed-outline' },
+            ]}
+            isOnLight={isOnLight}
+          />
+        ) : (
+          <AppText color={detailColor}>{hours}</AppText>
+        )}
         {details.map(text => (
           <AppText key={text} variant="caption" color={detailColor}>
             {text}

@@ -9,14 +9,14 @@ import SmallRing from './SmallRing';
 
 /** A pass on a Home that has three or more. `onOpen(passId)` must be stable. */
 const CompactPassCard = ({
-  summary: { pass, name, payback, breakEven, attentionLabel },
+  summary: { pass, name, payback, projection, breakEven, attentionLabel },
   onOpen,
 }) => {
   const amounts = joinDetails([
     `${formatMoney(payback.recoveredCents)} of ${formatMoney(payback.priceCents)}`,
     `${formatMoney(payback.costPerVisitCents)} a visit`,
   ]);
-  const outcome = `${breakEven.label}: ${breakEven.value}`;
+  const outcome = `${breakEven.label}: ${breakEven.value}${projection.status === 'afterExpiry' ? ', after it expires' : ''}`;
   return (
     <Card
       color={pass.kind === 'event' ? colors.halloweenPanel : colors.card}

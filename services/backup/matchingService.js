@@ -12,9 +12,14 @@ import {
 const listUnsharedPasses = (ledgers, otherLedgers) =>
   listPasses(ledgers).filter(pass => !otherLedgers[pass.id]);
 
-/** A Map from the backup's holder ids to the phone's: by a shared pass, then by name, then by id. */
-const matchHolders = ({ ledgers, holders }, backup) => {
-  const phoneIds = new Map();
+/**
+ * A Map from the backup's holder ids to the phone's: by a shared pass, by the user's choice in
+ * `chosenIds`, by name, and then by id.
+ */
+export const matchHolders = ({ ledgers, holders }, backup, chosenIds = {}) => {
+  const phoneIds = new Map(
+    Object.entries(chosenIds).filter(([, phoneId]) => phoneId),
+  );
   listPasses(backup.ledgers)
     .filter(pass => ledgers[pass.id])
     .forEach(pass =>
@@ -24,16 +29,14 @@ const matchHolders = ({ ledgers, holders }, backup) => {
     holder => findHolderByName(holders, holder.name),
     holder => findById(holders, holder.id),
   ].forEach(findMatch =>
-    backup.holders.forEach(holder => {
-      const match = findMatch(holder);
-      if (
-        match &&
-        !phoneIds.has(holder.id) &&
-        ![...phoneIds.values()].includes(match.id)
-      ) {
-        phoneIds.set(holder.id, match.id);
-      }
-    }),
+    backup.holders
+      .filter(holder => !phoneIds.has(holder.id) && !(holder.id in chosenIds))
+      .forEach(holder => {
+        const match = findMatch(holder);
+        if (match && ![...phoneIds.values()].includes(match.id)) {
+          phoneIds.set(holder.id, match.id);
+        }
+      }),
   );
   return phoneIds;
 };
@@ -46,9 +49,8 @@ const isSameTerm = (phoneLedger, filePass) =>
   listActivitiesOutsideTerm(phoneLedger, filePass).length === 0;
 
 /** { phonePass, filePass } for each term that both sides hold under different ids. */
-export const listPassMatches = (context, backup) => {
+export const listPassMatches = (context, backup, phoneHolderIds) => {
   const { ledgers, holders } = context;
-  const phoneHolderIds = matchHolders(context, backup);
   const isSamePerson = (phonePass, filePass) =>
     phoneHolderIds.get(filePass.holderId) === phonePass.holderId;
   const isUnnamedPerson = (phonePass, filePass) =>
@@ -82,9 +84,9 @@ export const listPassMatches = (context, backup) => {
 export const mergeHolders = (
   context,
   backup,
-  { joinedMatches, separatedMatches },
+  { phoneHolderIds, joinedMatches, separatedMatches },
 ) => {
-  const holderIds = matchHolders(context, backup);
+  const holderIds = new Map(phoneHolderIds);
   separatedMatches.forEach(({ filePass }) =>
     holderIds.delete(filePass.holderId),
   );

@@ -1,4 +1,5 @@
 import {
+  findById,
   groupBy,
   listUnique,
   subtractItems,
@@ -7,7 +8,8 @@ import {
 import { formatDate, formatDateList } from '../../utils/dateFormats';
 import { formatMoney, groupDigits } from '../../utils/money';
 import { formatList, joinDetails } from '../../utils/text';
-import { formatPassTitle } from '../passes/passPresenter';
+import { isHousehold } from '../passes/holderService';
+import { formatPassTitle, listHolderOptions } from '../passes/passPresenter';
 import { listWritablePasses } from '../passes/subscriptionService';
 import { formatTerm, isMonthly } from '../passes/termService';
 import { listPasses } from '../records/ledgerService';
@@ -128,6 +130,38 @@ export const describeRestore = (context, { records, notes }) => {
       listUnique(
         lockedPasses.map(pass => formatPassTitle(mergedContext, pass)),
       ),
+    ),
+  };
+};
+
+/** HolderMatcher's props, or null where shared passes already tell who is who, or each side has one person. */
+export const describeHolderMatches = (
+  { holders, ledgers },
+  backup,
+  { holderIds },
+) => {
+  const knownIds = listPasses(backup.ledgers)
+    .filter(pass => ledgers[pass.id])
+    .map(pass => pass.holderId);
+  const rows = backup.holders
+    .filter(({ id }) => !knownIds.includes(id))
+    .map(({ id, name }) => ({
+      fileId: id,
+      name,
+      phoneId: findById(holders, holderIds.get(id))?.id ?? '',
+    }));
+  if (
+    rows.length === 0 ||
+    holders.length === 0 ||
+    !(isHousehold({ holders }) || isHousehold(backup))
+  ) {
+    return null;
+  }
+  return {
+    rows,
+    options: listHolderOptions(holders),
+    isInitiallyOpen: holders.some(
+      ({ id }) => ![...holderIds.values()].includes(id),
     ),
   };
 };

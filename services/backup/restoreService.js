@@ -1,94 +1,35 @@
-import { indexById, listUnique, subtractItems } from '../../utils/collections';
+import {
+  addMissingById,
+  indexById,
+  listUnique,
+  subtractItems,
+} from '../../utils/collections';
 import { removeUnusedHolders } from '../passes/holderService';
-import { findNextTerm } from '../passes/termService';
 import { getActivitySaving, listActivities } from '../records/activityService';
 import { indexLedgers } from '../records/ledgerService';
 import { countLoggedRecords } from '../records/limitService';
-import { PassSchema } from '../records/recordSchemas';
-import { validateRecord } from '../records/ruleError';
-import {
-  findRenewalFault,
-  listActivitiesOutsideTerm,
-} from '../records/termRuleService';
 import { revalueChangedDays } from '../visits/dayValueService';
-import { mergeLedger } from './ledgerMergeService';
 import {
   adoptFilePassId,
   listPassMatches,
+  matchHolders,
   mergeHolders,
 } from './matchingService';
+import { mergeSharedLedger } from './passMergeService';
 import { addFileTerms } from './termLinkService';
-
-const PASS_CONTENT = [
-  'tierId',
-  'nickname',
-  'pricePaid',
-  'monthlyCents',
-  'purchaseDate',
-  'expiryDate',
-  'upgrades',
-];
 
 /**
  * @typedef {object} RestoreChoices
  * @property {string[]} separatedPassIds The file's passes to keep apart from their match.
  * @property {Object<string, 'phone' | 'file'>} sides By the id of a record that differs.
+ * @property {Object<string, string>} holderIds The phone's holder id, or '' for none, by the file's.
  */
 
 /** @type {RestoreChoices} */
-export const DEFAULT_RESTORE_CHOICES = { separatedPassIds: [], sides: {} };
-
-const addMissingRecords = (records, otherRecords) => {
-  const recordsById = indexById(records);
-  const missingRecords = otherRecords.filter(({ id }) => !recordsById[id]);
-  return missingRecords.length > 0 ? [...records, ...missingRecords] : records;
-};
-
-const canReplacePass = (ledgers, filePass) => {
-  const ledger = ledgers[filePass.id];
-  const previousTerm = ledgers[ledger.pass.renewedFromId]?.pass;
-  const nextTerm = findNextTerm(ledgers, filePass.id);
-  return (
-    listActivitiesOutsideTerm(ledger, filePass).length === 0 &&
-    !(previousTerm && findRenewalFault(previousTerm, filePass)) &&
-    !(nextTerm && findRenewalFault(filePass, nextTerm))
-  );
-};
-
-const mergeSharedLedger = (ledgers, fileLedger, log) => {
-  const ledger = ledgers[fileLedger.pass.id];
-  const { holderId, renewedFromId, createdAt } = ledger.pass;
-  const isDifferent = PASS_CONTENT.some(
-    field =>
-      JSON.stringify(ledger.pass[field]) !==
-      JSON.stringify(fileLedger.pass[field]),
-  );
-  const takesFile =
-    isDifferent &&
-    canReplacePass(ledgers, fileLedger.pass) &&
-    log.prefersFile(ledger.pass, fileLedger.pass);
-  const ownPerks = addMissingRecords(
-    ledger.pass.ownPerks,
-    fileLedger.pass.ownPerks,
-  );
-  const pass = {
-    ...(takesFile ? fileLedger.pass : ledger.pass),
-    holderId,
-    renewedFromId,
-    createdAt,
-    ownPerks,
-  };
-  const isPassChanged = takesFile || ownPerks !== ledger.pass.ownPerks;
-  return {
-    ...ledgers,
-    [pass.id]: mergeLedger(
-      isPassChanged
-        ? { ...ledger, pass: validateRecord(PassSchema, pass) }
-        : ledger,
-      fileLedger,
-      log,
-    ),
-  };
+export const DEFAULT_RESTORE_CHOICES = {
+  separatedPassIds: [],
+  sides: {},
+  holderIds: {},
 };
 
 /** The file's ledgers with the phone's holder ids, and without activities that the phone has moved to another term. */
@@ -133,21 +74,23 @@ const createMixedDayPredicate = (mergedLedgers, fileLedgers) => {
 };
 
 /**
- * Merges a backup into the phone's records, removing none. Returns the merged `records`, the pass
- * `matches` and the `joinedMatches` among them, the `differences` ({ phoneRecord, fileRecord, side })
- * and the `notes` ({ reason, record }).
+ * Merges a backup into the phone's records, removing none. Returns the merged `records`, their
+ * `holderIds` by the file's, the pass `matches` and the `joinedMatches` among them, the
+ * `differences` ({ phoneRecord, fileRecord, side }) and the `notes` ({ reason, record }).
  */
 export const mergeBackup = (
   context,
   backup,
   choices = DEFAULT_RESTORE_CHOICES,
 ) => {
-  const matches = listPassMatches(context, backup);
+  const phoneHolderIds = matchHolders(context, backup, choices.holderIds);
+  const matches = listPassMatches(context, backup, phoneHolderIds);
   const separatedMatches = matches.filter(({ filePass }) =>
     choices.separatedPassIds.includes(filePass.id),
   );
   const joinedMatches = subtractItems(matches, separatedMatches);
   const { holders, holderIds } = mergeHolders(context, backup, {
+    phoneHolderIds,
     joinedMatches,
     separatedMatches,
   });
@@ -158,13 +101,7 @@ export const mergeBackup = (
   const notes = [];
   const log = {
     addNote: (reason, record) => notes.push({ reason, record }),
-    prefersFile: (phoneRecord, fileRecord) => {
-      // A pass that was added again has guessed details, and the file has the original ones.
-      const defaultSide = joinedMatches.some(
-        ({ filePass }) => filePass.id === fileRecord.id,
-      )
-        ? 'file'
-        : 'phone';
+    prefersFile: (phoneRecord, fileRecord, defaultSide = 'phone') => {
       const side = choices.sides[fileRecord.id] ?? defaultSide;
       differences.push({ phoneRecord, fileRecord, side });
       return side === 'file';
@@ -173,7 +110,13 @@ export const mergeBackup = (
   const sharedLedgers = Object.values(fileLedgers)
     .filter(({ pass }) => phoneLedgers[pass.id])
     .reduce(
-      (ledgers, fileLedger) => mergeSharedLedger(ledgers, fileLedger, log),
+      (ledgers, fileLedger) =>
+        mergeSharedLedger(ledgers, fileLedger, {
+          isRetyped: joinedMatches.some(
+            ({ filePass }) => filePass.id === fileLedger.pass.id,
+          ),
+          log,
+        }),
       phoneLedgers,
     );
   const mergedLedgers = addFileTerms(
@@ -200,14 +143,11 @@ export const mergeBackup = (
             createMixedDayPredicate(mergedLedgers, fileLedgers),
           ),
       holders,
-      plannedVisits: addMissingRecords(
-        context.plannedVisits,
-        filePlannedVisits,
-      ),
+      plannedVisits: addMissingById(context.plannedVisits, filePlannedVisits),
     }),
-    ownHouses: addMissingRecords(context.ownHouses, backup.ownHouses),
+    ownHouses: addMissingById(context.ownHouses, backup.ownHouses),
   };
-  return { records, matches, joinedMatches, differences, notes };
+  return { records, holderIds, matches, joinedMatches, differences, notes };
 };
 
 /** A joined pass takes the file's id, and stays celebrated under it. */

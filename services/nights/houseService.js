@@ -3,10 +3,12 @@ import {
   groupBy,
   listUnique,
   removeById,
+  sumBy,
   upsertById,
 } from '../../utils/collections';
 import { toNameKey } from '../../utils/text';
 import { resolveActiveRecords } from '../catalog/catalogService';
+import { indexLedgers } from '../records/ledgerService';
 import { OwnHouseSchema } from '../records/recordSchemas';
 import { RuleError, validateRecord } from '../records/ruleError';
 
@@ -60,6 +62,21 @@ export const assertNightsWritable = ({ isPro }) => {
   }
 };
 
+/** Leaves each night one stamp for the houses of `houseIds`, with all of their walks. */
+const mergeHouseStamps = (ledger, houseIds) => {
+  const groups = groupBy(ledger.stamps, stamp =>
+    houseIds.includes(stamp.houseId) ? stamp.nightId : stamp,
+  );
+  if (groups.size === ledger.stamps.length) {
+    return ledger;
+  }
+  const stamps = [...groups.values()].map(group => ({
+    ...(group.find(stamp => stamp.rating) ?? group[0]),
+    walkCount: sumBy(group, stamp => stamp.walkCount),
+  }));
+  return { ...ledger, stamps };
+};
+
 /** Adds or renames one of the user's own houses. */
 export const applyOwnHouse = (context, fields) => {
   assertNightsWritable(context);
@@ -81,7 +98,16 @@ export const applyOwnHouse = (context, fields) => {
       `A season holds at most ${MAX_OWN_HOUSES_PER_SEASON} houses of your own.`,
     );
   }
-  return { ownHouses: upsertById(context.ownHouses, house) };
+  return {
+    ownHouses: upsertById(context.ownHouses, house),
+    ...(duplicate && {
+      ledgers: indexLedgers(
+        Object.values(context.ledgers).map(ledger =>
+          mergeHouseStamps(ledger, [house.id, ...duplicate.houseIds]),
+        ),
+      ),
+    }),
+  };
 };
 
 export const isHouseStamped = (ledgers, houseId) =>

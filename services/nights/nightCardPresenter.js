@@ -4,7 +4,7 @@ import { formatDateRange, formatLongDate } from '../../utils/dateFormats';
 import { formatMoney, groupDigits } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
 import { getEventName } from '../catalog/catalogService';
-import { formatHolderNames } from '../passes/passPresenter';
+import { formatCardName } from '../passes/passPresenter';
 import { getCostPerVisit } from '../passes/termService';
 import { listHouseStamps, listSeasonHouses } from './houseService';
 import { formatRating } from './nightPresenter';
@@ -35,7 +35,7 @@ export const buildNightCard = (context, { passId, nightId }, { hasNames }) => {
     season.nights.filter(({ date }) => date <= night.date),
     ({ tally }) => tally,
   );
-  const names = formatHolderNames(context, [ledger.pass.holderId]);
+  const names = formatCardName(context, ledger.pass);
   return {
     theme: 'halloween',
     fileName: `night-${night.date}`,
@@ -68,7 +68,7 @@ export const buildSeasonCard = (
 ) => {
   const ledger = context.ledgers[passId];
   const season = summarizeSeason(context, ledger);
-  const names = formatHolderNames(context, [ledger.pass.holderId]);
+  const names = formatCardName(context, ledger.pass);
   return {
     theme: 'halloween',
     fileName: `season-${season.nights[0].date}`,

@@ -44,7 +44,15 @@ export const describeStamp = ({ rating, walkCount }) =>
     walkCount > 1 && formatCount(walkCount, 'walk'),
   ]);
 
-/** One row a house, for the people whose `nights` these are. Its rating and walks are the first person's. */
+const combineStamps = stamps =>
+  stamps.length === 0
+    ? undefined
+    : {
+        rating: (stamps.find(stamp => !stamp.isOwnRating) ?? stamps[0]).rating,
+        walkCount: Math.max(...stamps.map(stamp => stamp.walkCount)),
+      };
+
+/** One row a house, for the people whose `nights` these are. It has their shared rating and their most walks. */
 export const listHouseRows = (context, nights) => {
   const { ledgers } = context;
   const nightStamps = nights.flatMap(night => listNightStamps(ledgers, night));
@@ -55,7 +63,7 @@ export const listHouseRows = (context, nights) => {
   return listSeasonHouses(context, nights[0].eventId, nightStamps).map(
     house => {
       const stamps = listHouseStamps(house, nightStamps);
-      const [stamp] = stamps;
+      const stamp = combineStamps(stamps);
       const isStamped =
         new Set(stamps.map(({ nightId }) => nightId)).size === nights.length;
       const isNewThisSeason =

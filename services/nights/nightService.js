@@ -83,15 +83,21 @@ export const applyNightState = (context, { nightRefs, state }) => {
   }));
 };
 
+const findHouseStamp = (context, { passId, nightId }, houseId) => {
+  const { nights, stamps } = requireLedger(context.ledgers, passId);
+  const house = listSeasonHouses(context, findById(nights, nightId)?.eventId, [
+    { houseId },
+  ]).find(({ houseIds }) => houseIds.includes(houseId));
+  return listHouseStamps(house, stamps).find(
+    stamp => stamp.nightId === nightId,
+  );
+};
+
 /** `getStamp(savedStamp, newStamp)` returns each night's stamp of the house, or undefined for none. */
 const changeStamps = (context, { nightRefs, houseId }, getStamp) =>
   changeNights(context, nightRefs, ({ stamps }, night) => {
     assertNightOpen(night);
-    const nightStamps = stamps.filter(stamp => stamp.nightId === night.id);
-    const house = listSeasonHouses(context, night.eventId, [{ houseId }]).find(
-      ({ houseIds }) => houseIds.includes(houseId),
-    );
-    const [savedStamp] = listHouseStamps(house, nightStamps);
+    const savedStamp = findHouseStamp(context, toNightRef(night), houseId);
     const stamp = getStamp(savedStamp, {
       id: context.createId(),
       nightId: night.id,
@@ -118,23 +124,22 @@ export const applyStamp = (context, target) =>
     (savedStamp, newStamp) => savedStamp ?? newStamp,
   );
 
-/**
- * Rates the house, stamping it where needed. Among several people, one whose rating differs
- * from `sharedRating` has rated for themselves, and keeps theirs.
- */
-export const applyRating = (
-  context,
-  { rating, sharedRating = null, ...target },
-) =>
-  changeStamps(context, target, (savedStamp, newStamp) => {
+/** Rates the house, stamping it where needed. A group's rating replaces people's own only where all have one. */
+export const applyRating = (context, { rating, ...target }) => {
+  const isForEveryone = target.nightRefs.length > 1;
+  const keepsOwnRatings =
+    isForEveryone &&
+    !target.nightRefs.every(
+      nightRef =>
+        findHouseStamp(context, nightRef, target.houseId)?.isOwnRating,
+    );
+  return changeStamps(context, target, (savedStamp, newStamp) => {
     const stamp = savedStamp ?? newStamp;
-    const isOwnRating =
-      target.nightRefs.length > 1 &&
-      ![null, sharedRating].includes(stamp.rating);
-    return isOwnRating || stamp.rating === rating
+    return (keepsOwnRatings && stamp.isOwnRating) || stamp.rating === rating
       ? savedStamp
-      : { ...stamp, rating };
+      : { ...stamp, rating, isOwnRating: !isForEveryone && rating !== null };
   });
+};
 
 /** `step` is 1 for another walk and -1 to take one back. */
 export const applyWalk = (context, { step, ...target }) =>

@@ -48,12 +48,13 @@ export const listAdmissionBadges = (admissions, { isNamed } = {}) => {
       getAdmissionLabel,
     ),
   ];
+  const hasNames = groups.length > 1 || isNamed;
   return groups.map(([label, group]) => ({
     ...STATUS_BADGES[group[0].status],
-    label:
-      groups.length > 1 || isNamed
-        ? `${formatList(group.map(({ holder }) => holder.name))}: ${label}`
-        : label,
+    hasNames,
+    label: hasNames
+      ? `${formatList(group.map(({ holder }) => holder.name))}: ${label}`
+      : label,
   }));
 };
 

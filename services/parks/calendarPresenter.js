@@ -10,6 +10,7 @@ import { describeEvent } from './eventPresenter';
 import { listEventsOnDate } from './eventService';
 import {
   describeParkDay,
+  describeParkNow,
   formatOutlook,
   groupRowsByResort,
 } from './parkDayPresenter';
@@ -103,7 +104,10 @@ const listBlockoutTags = (context, days) => {
       day.isFullyBlocked ? [] : day.blockedHolders,
     ),
   );
-  return holders.map(holder =>
+  const hasShortenedTag = Object.values(days).some(day =>
+    getBlockoutTag(context, day)?.endsWith('+'),
+  );
+  const tags = holders.map(holder =>
     isHousehold(context)
       ? {
           tag: getInitials(context.holders, holder),
@@ -111,6 +115,7 @@ const listBlockoutTags = (context, days) => {
         }
       : { tag: '½', label: 'Partly blocked' },
   );
+  return hasShortenedTag ? [...tags, { tag: '+', label: 'Others too' }] : tags;
 };
 
 /** What MonthCard and the list of events show. `holderId` is '' for everyone. */
@@ -138,18 +143,21 @@ export const describeCalendarMonth = (
 };
 
 /** The `groups` and `events` that DayDialog shows. */
-export const describeSelectedDay = (context, { parkIds, holderId }, date) => {
+export const describeSelectedDay = (
+  context,
+  { parkIds, holderId },
+  { date, now },
+) => {
   const { catalog } = context;
-  const rows = parkIds.map(parkId =>
-    describeParkDay(
-      context,
-      catalog.parks[parkId],
-      date,
-      holderId
-        ? listPartyAdmissions(context, [holderId], parkId, date)
-        : undefined,
-    ),
-  );
+  const rows = parkIds.map(parkId => {
+    const park = catalog.parks[parkId];
+    const admissions = holderId
+      ? listPartyAdmissions(context, [holderId], parkId, date)
+      : undefined;
+    return date === context.today
+      ? describeParkNow(context, park, now, admissions)
+      : describeParkDay(context, park, date, admissions);
+  });
   return {
     groups: groupRowsByResort(catalog, rows),
     events: listEventsOnDate(catalog, parkIds, date).map(event =>

@@ -15,6 +15,7 @@ import {
   listParks,
   resolveActiveRecords,
 } from '../catalog/catalogService';
+import { listCurrentTerms } from '../passes/termService';
 import { listPasses } from '../records/ledgerService';
 import {
   getAdmissionRank,
@@ -39,28 +40,32 @@ const OUTLOOK_ORDER = ['quiet', 'normal', undefined, 'packed'];
  * @property {number} dayCount How far ahead to look, from tomorrow.
  */
 
-const listUnexpiredAnnualPasses = ({ ledgers, today }) =>
-  listPasses(ledgers).filter(
-    pass => pass.kind === 'annual' && pass.expiryDate >= today,
+/** The unexpired annual passes or, without any, the passes on Home. */
+const listSearchedPasses = context => {
+  const annualPasses = listPasses(context.ledgers).filter(
+    pass => pass.kind === 'annual' && pass.expiryDate >= context.today,
   );
-
-/** The user's parks or, without an annual pass, all parks. */
-export const listSearchableParks = context => {
-  const heldParks = listHeldParks(context);
-  return heldParks.length > 0 && listUnexpiredAnnualPasses(context).length > 0
-    ? heldParks
-    : listParks(context.catalog);
+  return annualPasses.length > 0 ? annualPasses : listCurrentTerms(context);
 };
 
-/** @returns {DayCriteria} for everyone with an annual pass, at their theme parks, on the coming weekends. */
-export const createDayCriteria = context => {
-  const { catalog } = context;
-  const passes = listUnexpiredAnnualPasses(context);
-  const parks = listParks(catalog).filter(
+const listCoveredParks = (catalog, passes) =>
+  listParks(catalog).filter(
     park =>
       passes.length === 0 ||
       passes.some(pass => coversPark(catalog, pass.tierId, park.id)),
   );
+
+/** The user's parks or, without a pass, all parks. */
+export const listSearchableParks = context =>
+  listUnique([
+    ...listCoveredParks(context.catalog, listSearchedPasses(context)),
+    ...listHeldParks(context),
+  ]);
+
+/** @returns {DayCriteria} for everyone with an annual pass, at their theme parks, on the coming weekends. */
+export const createDayCriteria = context => {
+  const passes = listSearchedPasses(context);
+  const parks = listCoveredParks(context.catalog, passes);
   const themeParks = parks.filter(park => !park.isWaterPark);
   return {
     holderIds: listUnique(passes.map(pass => pass.holderId)),

@@ -1,3 +1,4 @@
+import { addDays } from '../../functions/contract/calendarDates';
 import { getFreshCrowd } from '../../functions/contract/parkDays';
 import { groupBy, listUnique } from '../../utils/collections';
 import { formatHours, formatTime } from '../../utils/dateFormats';
@@ -5,7 +6,11 @@ import { formatList } from '../../utils/text';
 import { listAdmissionBadges } from './admissionPresenter';
 import { listPersonAdmissions } from './admissionService';
 import { listEventsOnDate } from './eventService';
-import { findOvernightDay, resolveParkDay } from './parkDayService';
+import {
+  findOvernightDay,
+  getClosingTimestamp,
+  resolveParkDay,
+} from './parkDayService';
 
 const CROWD_LABELS = { quiet: 'Quiet', normal: 'Normal', packed: 'Packed' };
 
@@ -81,9 +86,28 @@ export const describeParkDay = (
   };
 };
 
+const listOvernightEventDetails = ({ catalog, today }, park, now) => {
+  const date = addDays(today, -1);
+  return listEventsOnDate(catalog, [park.id], date)
+    .filter(
+      event =>
+        event.open &&
+        event.close &&
+        now < getClosingTimestamp({ ...event, date }),
+    )
+    .map(event => `${event.name}: on now, until ${formatTime(event.close)}`);
+};
+
 /** As describeParkDay for today, with the live word or, where that is unavailable, the outlook. */
-export const describeParkNow = (context, park, now) => {
-  const row = describeParkDay(context, park, context.today);
+export const describeParkNow = (context, park, now, admissions) => {
+  const dayRow = describeParkDay(context, park, context.today, admissions);
+  const row = {
+    ...dayRow,
+    details: [
+      ...listOvernightEventDetails(context, park, now),
+      ...dayRow.details,
+    ],
+  };
   const overnightDay = findOvernightDay(context, park, now);
   const liveDay =
     overnightDay ?? resolveParkDay(context.parkDays, park, context.today);
@@ -106,12 +130,12 @@ export const describeParkNow = (context, park, now) => {
   return { ...row, hours, crowdBadge, outlook: undefined };
 };
 
-/** Moves the badges that every open row has to `sharedBadges`. A blockout stays on its park's row. */
+/** Moves the badges that every open row has to `sharedBadges`. Everyone's blockout stays on its park's row. */
 const extractSharedBadges = rows => {
   const openRows = rows.filter(row => !row.isClosed);
-  const isShared = ({ label, tone }) =>
+  const isShared = ({ label, tone, hasNames }) =>
     openRows.length > 1 &&
-    tone !== 'error' &&
+    (tone !== 'error' || hasNames) &&
     openRows.every(row => row.badges.some(badge => badge.label === label));
   return {
     sharedBadges: openRows[0]?.badges.filter(isShared) ?? [],

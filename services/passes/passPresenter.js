@@ -7,6 +7,7 @@ import {
   listPurchasableTiers,
   listResorts,
 } from '../catalog/catalogService';
+import { FIRST_HOLDER } from '../records/defaultRecords';
 import { getPassName } from '../records/ledgerService';
 import { getHolderName, isHousehold } from './holderService';
 import { isWritable } from './subscriptionService';
@@ -39,6 +40,18 @@ export const formatHolderNames = (context, holderIds) =>
           .map(({ name }) => name),
       )
     : '';
+
+/** The holder's name for a shared card. It is '' for the user's default name, and with one person. */
+export const formatCardName = (context, { holderId }) => {
+  const name = formatHolderNames(context, [holderId]);
+  return name === FIRST_HOLDER.name ? '' : name;
+};
+
+/** A name as a sentence's object: "you" for the user's default name. */
+export const formatHolderObject = (context, holderId) => {
+  const name = getHolderName(context, holderId);
+  return name === FIRST_HOLDER.name ? 'you' : name;
+};
 
 export const listHolderOptions = holders =>
   holders.map(({ id, name }) => ({ value: id, label: name }));

@@ -13,6 +13,7 @@ import {
   memoizeByObject,
   sortBy,
   subtractItems,
+  sumNumbers,
 } from '../../utils/collections';
 import { formatDate, formatDateRange } from '../../utils/dateFormats';
 import { listPasses } from '../records/ledgerService';
@@ -72,7 +73,7 @@ export const getMovedExpiryDate = (catalog, pass, purchaseDate) => {
 };
 
 /** The payments of a month-to-month term up to `today`. The first is on its first day. */
-export const countPayments = (pass, today) =>
+const countPayments = (pass, today) =>
   Math.max(
     countWholeMonths(
       pass.purchaseDate,
@@ -84,10 +85,20 @@ export const countPayments = (pass, today) =>
 export const getNextPaymentDate = (pass, today) =>
   addMonths(pass.purchaseDate, countPayments(pass, today));
 
+/** The cents of each payment up to `today`. An upgrade changes those from its date on. */
+export const listPayments = (pass, today) =>
+  Array.from({ length: countPayments(pass, today) }, (_, index) => {
+    const date = addMonths(pass.purchaseDate, index);
+    return (
+      pass.upgrades.find(upgrade => upgrade.date > date)?.fromMonthlyCents ??
+      pass.monthlyCents
+    );
+  });
+
 /** All that the term has cost by `today`. */
 export const getTermPrice = (pass, today) =>
   isMonthly(pass)
-    ? pass.pricePaid + pass.monthlyCents * countPayments(pass, today)
+    ? pass.pricePaid + sumNumbers(listPayments(pass, today))
     : pass.pricePaid;
 
 export const getCostPerVisit = ({ pass, visits }, today) =>

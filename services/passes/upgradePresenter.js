@@ -1,8 +1,10 @@
 import { sortBy } from '../../utils/collections';
+import { formatDate } from '../../utils/dateFormats';
 import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { getTierPrice, listPurchasableTiers } from '../catalog/catalogService';
 import { includeTierOption } from './passPresenter';
+import { isMonthly } from './termService';
 import { getFromTierId, getPriceDifference } from './upgradeService';
 
 /** The resort's other annual tiers by price, with those that cost more than the current one first. */
@@ -10,7 +12,10 @@ export const listUpgradeOptions = ({ catalog }, target) => {
   const { pass, savedStep } = target;
   const getDifference = tier => getPriceDifference(catalog, target, tier);
   const tiers = listPurchasableTiers(catalog, pass).filter(
-    tier => !tier.eventId && tier.id !== getFromTierId(pass, savedStep),
+    // A monthly payment can change on the same tier.
+    tier =>
+      !tier.eventId &&
+      (isMonthly(pass) || tier.id !== getFromTierId(pass, savedStep)),
   );
   const options = sortBy(
     tiers,
@@ -25,3 +30,16 @@ export const listUpgradeOptions = ({ catalog }, target) => {
   }));
   return savedStep ? includeTierOption(options, savedStep) : options;
 };
+
+/** The { title, detail } of a step from listUpgradeSteps. */
+export const describeUpgradeStep = step => ({
+  title:
+    step.tierId === step.fromTierId
+      ? 'Price changed'
+      : `Upgraded to ${step.tierName}`,
+  detail: joinDetails([
+    formatDate(step.date),
+    step.monthlyCents !== null && `${formatMoney(step.monthlyCents)} a month`,
+    step.extraCents > 0 && `${formatMoney(step.extraCents)} extra`,
+  ]),
+});

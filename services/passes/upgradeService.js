@@ -6,12 +6,18 @@ import { RuleError, validateRecord } from '../records/ruleError';
 import { applyPass, sumUpgradeCosts } from './passService';
 import { assertWithinTerm } from './termService';
 
-/** The pass's upgrades, each with the `tierId` and `tierName` that it leads to. */
-export const listUpgradeSteps = ({ upgrades, tierId, tierName }) =>
+/** The pass's upgrades, each with the `tierId`, `tierName` and `monthlyCents` that it leads to. */
+export const listUpgradeSteps = ({
+  upgrades,
+  tierId,
+  tierName,
+  monthlyCents,
+}) =>
   upgrades.map((upgrade, index) => ({
     ...upgrade,
     tierId: upgrades[index + 1]?.fromTierId ?? tierId,
     tierName: upgrades[index + 1]?.fromTierName ?? tierName,
+    monthlyCents: upgrades[index + 1]?.fromMonthlyCents ?? monthlyCents,
   }));
 
 /** The tier that `savedStep`, or else a new upgrade, starts from. */
@@ -30,7 +36,11 @@ const replaceUpgradeSteps = (context, pass, steps) => {
   const [firstUpgrade] = pass.upgrades;
   const tiers = [
     firstUpgrade
-      ? { tierId: firstUpgrade.fromTierId, tierName: firstUpgrade.fromTierName }
+      ? {
+          tierId: firstUpgrade.fromTierId,
+          tierName: firstUpgrade.fromTierName,
+          monthlyCents: firstUpgrade.fromMonthlyCents,
+        }
       : pass,
     ...steps,
   ];
@@ -39,6 +49,7 @@ const replaceUpgradeSteps = (context, pass, steps) => {
       ...step,
       fromTierId: tiers[index].tierId,
       fromTierName: tiers[index].tierName,
+      fromMonthlyCents: tiers[index].monthlyCents,
     }),
   );
   return applyPass(context, {
@@ -46,6 +57,7 @@ const replaceUpgradeSteps = (context, pass, steps) => {
     upgrades,
     tierId: tiers.at(-1).tierId,
     tierName: tiers.at(-1).tierName,
+    monthlyCents: tiers.at(-1).monthlyCents ?? pass.monthlyCents,
     pricePaid:
       pass.pricePaid -
       sumUpgradeCosts(pass.upgrades) +
@@ -53,7 +65,7 @@ const replaceUpgradeSteps = (context, pass, steps) => {
   });
 };
 
-/** Adds or corrects an upgrade. `step` is { id, date, tierId, tierName, extraCents }. */
+/** Adds or corrects an upgrade. `step` is { id, date, tierId, tierName, extraCents, monthlyCents? }. */
 export const applyUpgrade = (context, { passId, ...step }) => {
   const { pass } = requireLedger(context.ledgers, passId);
   assertWithinTerm(pass, step.date);

@@ -2,7 +2,12 @@ import { formatDate, formatDateRange } from '../../utils/dateFormats';
 import { formatMoney, groupDigits } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
 import { isHousehold } from '../passes/holderService';
-import { formatHolderNames, formatPassTitle } from '../passes/passPresenter';
+import {
+  formatCardName,
+  formatHolderNames,
+  formatPassTitle,
+} from '../passes/passPresenter';
+import { getPassName } from '../records/ledgerService';
 import { computePayback } from './paybackService';
 import { buildYearGrid, formatReturn, listParkBars } from './recapPresenter';
 import { computeRecap, listHouseholdYearTerms } from './recapService';
@@ -23,8 +28,13 @@ const TOP_PARK_COUNT = 4;
  * @property {{ value: string, label: string }[]} figures
  */
 
+const formatNamedTitle = (context, pass) =>
+  formatCardName(context, pass)
+    ? formatPassTitle(context, pass)
+    : getPassName(pass);
+
 const getCardTitle = (context, pass, hasNames) =>
-  hasNames ? formatPassTitle(context, pass) : pass.tierName;
+  hasNames ? formatNamedTitle(context, pass) : pass.tierName;
 
 const createDayFigure = (count, noun) => ({
   value: groupDigits(count),
@@ -45,7 +55,7 @@ export const buildPaidBackCard = (
   return {
     theme: 'payback',
     fileName: `paid-back-${payback.breakEvenDate}`,
-    offersNames: formatPassTitle(context, pass) !== pass.tierName,
+    offersNames: formatNamedTitle(context, pass) !== pass.tierName,
     offersAmounts: true,
     headline: 'Paid back',
     subheadline:
@@ -100,11 +110,11 @@ export const buildRecapCard = (
     fileName: `recap-${recap.endDate}`,
     offersNames: isHouseholdYear
       ? Boolean(names)
-      : formatPassTitle(context, pass) !== pass.tierName,
+      : formatNamedTitle(context, pass) !== pass.tierName,
     offersAmounts: true,
     headline: hasAmounts
       ? formatMoney(recap.recoveredCents)
-      : formatCount(recap.days.length, 'day'),
+      : formatCount(recap.days.length, recap.isSeason ? 'night' : 'day'),
     subheadline: hasAmounts
       ? `back on ${formatMoney(recap.priceCents)} paid`
       : 'at the parks',
@@ -118,7 +128,7 @@ export const buildRecapCard = (
     grid: buildYearGrid(catalog, recap),
     parks: listParkBars(catalog, recap).slice(0, TOP_PARK_COUNT),
     figures: [
-      createDayFigure(recap.days.length, 'park day'),
+      createDayFigure(recap.days.length, recap.isSeason ? 'night' : 'park day'),
       {
         value: formatReturn(recap.percent),
         label: recap.percent >= 100 ? 'the price' : 'paid back',

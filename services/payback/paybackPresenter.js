@@ -1,4 +1,4 @@
-import { sortBy, sumBy } from '../../utils/collections';
+import { sortBy, sumBy, sumNumbers } from '../../utils/collections';
 import { formatDate, formatMonth } from '../../utils/dateFormats';
 import { formatMoney } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
@@ -7,7 +7,7 @@ import {
   describeTermStatus,
   formatPassTitle,
 } from '../passes/passPresenter';
-import { countPayments, getNextPaymentDate } from '../passes/termService';
+import { getNextPaymentDate, listPayments } from '../passes/termService';
 import { findPerk } from '../perks/perkService';
 import { getOtherSaving } from '../records/activityService';
 import { computePayback, projectPayback } from './paybackService';
@@ -26,7 +26,11 @@ const describeMonthlyTerm = (pass, today) => {
     nextDate <= pass.expiryDate
       ? ` The next is on ${formatDate(nextDate)}.`
       : '';
-  return `${formatCount(countPayments(pass, today), 'payment')} of ${formatMoney(pass.monthlyCents)} made.${nextPayment}`;
+  const payments = listPayments(pass, today);
+  const count = formatCount(payments.length, 'payment');
+  return payments.every(cents => cents === pass.monthlyCents)
+    ? `${count} of ${formatMoney(pass.monthlyCents)} made.${nextPayment}`
+    : `${count} made, ${formatMoney(sumNumbers(payments))} in all.${nextPayment}`;
 };
 
 const describeProgress = ({ pass, payback, projection }, today) => {

@@ -18,7 +18,7 @@ import {
 } from '../records/activityService';
 import {
   listOpenPlannedVisits,
-  listPlannedPasses,
+  listOpenShares,
 } from '../visits/plannedVisitService';
 
 const MIN_VISITS_FOR_PROJECTION = 2;
@@ -153,7 +153,7 @@ export const findPaybackPlannedVisit = (context, pass, { remainingCents }) => {
   }
   let plannedCents = 0;
   return listOpenPlannedVisits(context).find(plannedVisit => {
-    const share = listPlannedPasses(context, plannedVisit).find(
+    const share = listOpenShares(context, plannedVisit).find(
       planned => planned.pass.id === pass.id,
     );
     if (share) {

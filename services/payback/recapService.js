@@ -14,7 +14,12 @@ import {
   sortBy,
   sumBy,
 } from '../../utils/collections';
-import { clampToTerm, getTermPrice, isOpenEnded } from '../passes/termService';
+import {
+  clampToTerm,
+  getTermOnDate,
+  getTermPrice,
+  isOpenEnded,
+} from '../passes/termService';
 import { listUnusedAllowances } from '../perks/allowanceService';
 import {
   isRedemption,
@@ -23,12 +28,16 @@ import {
   sumSavings,
 } from '../records/activityService';
 import { listPasses } from '../records/ledgerService';
+import { isWithinTerm } from '../records/termRuleService';
 import { listActivitiesByDate } from '../visits/historyService';
 import { getPaybackPercent, getRecoveredCents } from './paybackService';
 
 const RECAP_OFFER_DAYS = 30;
 
-/** `pass`, and each term that overlaps it for more than half of the shorter of the two. */
+/**
+ * `pass` and the terms of the household's other passes for its year. While it runs, those are the
+ * running ones, as on Home. Any other term must lie mostly within `pass`, or mostly hold it.
+ */
 export const listHouseholdYearTerms = ({ ledgers, today }, pass) => {
   const getEndDate = term =>
     isOpenEnded(term) ? clampToTerm(term, today) : term.expiryDate;
@@ -36,6 +45,13 @@ export const listHouseholdYearTerms = ({ ledgers, today }, pass) => {
     countDaysBetween(startDate, endDate) + 1;
   const getLength = term => countDays(term.purchaseDate, getEndDate(term));
   return listPasses(ledgers).filter(term => {
+    const currentTerm = getTermOnDate(ledgers, term, today);
+    if (isWithinTerm(pass, today) && isWithinTerm(currentTerm, today)) {
+      return (
+        term === currentTerm ||
+        (term.purchaseDate >= pass.purchaseDate && term.expiryDate < today)
+      );
+    }
     const sharedDayCount = countDays(
       getLaterDate(term.purchaseDate, pass.purchaseDate),
       getEarlierDate(getEndDate(term), getEndDate(pass)),
@@ -136,6 +152,7 @@ export const computeRecap = (context, terms) => {
         isOpenEnded(term) ? clampToTerm(term, lastDayDate) : term.expiryDate,
       )
       .reduce(getLaterDate),
+    isSeason: terms.every(term => term.kind === 'event'),
     isRunning: terms.some(term => term.expiryDate >= today),
     recoveredCents,
     priceCents,

@@ -1,7 +1,7 @@
 import { formatDate, formatDateList } from '../../utils/dateFormats';
 import { formatMoney } from '../../utils/money';
 import { formatCount, formatList } from '../../utils/text';
-import { getHolderName } from '../passes/holderService';
+import { formatHolderObject } from '../passes/passPresenter';
 import { getRenewalOfferDate, isOpenEnded } from '../passes/termService';
 import { MIN_VISITS_FOR_VERDICT } from './renewalService';
 
@@ -73,7 +73,7 @@ export const describeRenewalOption = (context, pass, option, winner) => ({
       tone: 'warning',
     },
     option.missedSharedDayCount > 0 && {
-      label: `Leaves ${getHolderName(context, pass.holderId)} out on ${formatCount(option.missedSharedDayCount, 'shared day')}`,
+      label: `Leaves ${formatHolderObject(context, pass.holderId)} out on ${formatCount(option.missedSharedDayCount, 'shared day')}`,
       tone: 'error',
     },
   ].filter(Boolean),

@@ -85,6 +85,7 @@ export const readRedemptionForm = (
     billCents: bill.cents ?? null,
     typedSavingCents: saving.cents ?? null,
     note,
+    visitGroupId: savedRedemption?.visitGroupId,
   };
   return {
     errors: {

@@ -49,6 +49,8 @@ export const UpgradeSchema = v.object({
   fromTierId: IdSchema,
   fromTierName: createTextSchema(120),
   extraCents: CentsSchema,
+  // The payment before the upgrade, on a month-to-month term.
+  fromMonthlyCents: v.nullish(CentsSchema),
 });
 
 /** It has a catalog perk's fields, so the same rules apply to both. */
@@ -124,6 +126,8 @@ export const RedemptionSchema = v.object({
   // Differs from savingCents only for parking that is counted elsewhere that day.
   typedSavingCents: v.nullable(CentsSchema),
   note: NoteSchema,
+  // Set on a bill that was typed on a day's form.
+  visitGroupId: v.optional(IdSchema),
 });
 
 export const NightSchema = v.object({
@@ -143,6 +147,8 @@ export const StampSchema = v.object({
   stampedAt: TimestampSchema,
   walkCount: CountSchema,
   rating: v.nullable(createIntegerSchema(1, 5, 'Choose a rating from 1 to 5.')),
+  // Set where one person of a group rated for themselves.
+  isOwnRating: v.optional(v.boolean()),
 });
 
 export const OwnHouseSchema = v.object({

@@ -8,8 +8,8 @@ import { listPasses } from '../records/ledgerService';
 const ALERT_TIME = '08:00';
 
 /**
- * @typedef {object} Closure An early close, or the first day of an unusual closure, at a park that an
- * annual pass gets into that day.
+ * @typedef {object} Closure An early close, or the first or the last two days of an unusual closure, at a
+ * park that an annual pass gets into that day.
  * @property {string} id Changes with the closing time, so that a moved close alerts again.
  * @property {object} parkDay
  * @property {number} fireAt
@@ -23,10 +23,15 @@ const getAlertEnd = ({ catalog, parkDays }, parkDay) => {
   const park = catalog.parks[parkDay.parkId];
   const usualDay = park && buildParkDay(park, parkDay.date);
   // A park that is shut for months must not alert every morning.
-  const wasClosedBefore =
-    findSchedule(parkDays, parkDay.parkId, addDays(parkDay.date, -1))?.closed ??
-    true;
-  return usualDay && !usualDay.closed && !wasClosedBefore
+  const isNearOpenDay = [-1, 1, 2].some(offset => {
+    const schedule = findSchedule(
+      parkDays,
+      parkDay.parkId,
+      addDays(parkDay.date, offset),
+    );
+    return schedule && !schedule.closed;
+  });
+  return usualDay && !usualDay.closed && isNearOpenDay
     ? getClosingTimestamp(usualDay)
     : null;
 };

@@ -78,7 +78,7 @@ export const createVisitReceipt = (context, visit, recoveredCents) => {
   return {
     id: RECEIPT_ID_PREFIX + pass.id,
     title: `Logged: ${getParkNames(catalog, listVisitedParkIds(visits))}, ${formatMoney(sumSavings(visits))}`,
-    body: `${names && `For ${names}. `}${formatPassTitle(context, pass)} has recovered ${formatMoney(recoveredCents)} of ${formatMoney(getTermPrice(pass, today))}.`,
+    body: `${visits.length > 1 ? `For ${names}. ` : ''}${formatPassTitle(context, pass)} has recovered ${formatMoney(recoveredCents)} of ${formatMoney(getTermPrice(pass, today))}.`,
     link:
       pass.kind === 'event'
         ? createLink('pass', pass.id, 'visit', visit.date)

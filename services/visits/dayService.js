@@ -1,31 +1,31 @@
-import { subtractItems } from '../../utils/collections';
+import { findById } from '../../utils/collections';
 import { putRedemption } from '../perks/redemptionService';
-import { isPlannedVisitLogged } from './plannedVisitService';
-import { putVisits } from './visitService';
+import { listOpenPlannedVisits } from './plannedVisitService';
+import { putVisits, removeActivities } from './visitService';
 
 /**
- * Saves a day's form: its `visits` in place of `savedVisits`, and its discounts as `redemptions`.
- * A planned day that this logs is no longer planned.
+ * Saves a day's form: its `visits` in place of `savedVisits`, and its discounts' `redemptions` in
+ * place of `savedRedemptions`. A planned day that everyone has now logged is no longer planned.
  */
 export const applyDay = (
   context,
-  { visits, savedVisits, redemptions = [] },
+  { visits, savedVisits, redemptions = [], savedRedemptions = [] },
 ) => {
+  const withoutDropped = removeActivities(
+    context,
+    savedRedemptions.filter(({ id }) => !findById(redemptions, id)),
+  );
   const ledgers = redemptions.reduce(
     (current, redemption) =>
-      putRedemption({ ...context, ledgers: current }, redemption),
-    putVisits(context, visits, savedVisits),
+      putRedemption(
+        { ...context, ledgers: current },
+        redemption,
+        findById(savedRedemptions, redemption.id),
+      ),
+    putVisits({ ...context, ...withoutDropped }, visits, savedVisits),
   );
-  const loggedPlannedVisits = context.plannedVisits.filter(plannedVisit =>
-    isPlannedVisitLogged(ledgers, plannedVisit),
-  );
-  return loggedPlannedVisits.length > 0
-    ? {
-        ledgers,
-        plannedVisits: subtractItems(
-          context.plannedVisits,
-          loggedPlannedVisits,
-        ),
-      }
+  const plannedVisits = listOpenPlannedVisits({ ...context, ledgers });
+  return plannedVisits.length < context.plannedVisits.length
+    ? { ledgers, plannedVisits }
     : { ledgers };
 };

@@ -15,6 +15,19 @@ export const listGroupVisits = (ledgers, { groupId, date }) =>
 export const getActivityHolderId = (ledgers, activity) =>
   ledgers[activity.passId].pass.holderId;
 
-/** `activity` with the rest of its group, which are shown, deleted and undone as one. */
-export const listGroupActivities = (ledgers, activity) =>
-  isRedemption(activity) ? [activity] : listGroupVisits(ledgers, activity);
+/** The redemptions that were saved with `visits`, from the day's form. */
+export const listGroupRedemptions = (ledgers, visits) =>
+  visits.flatMap(({ passId, date, groupId }) =>
+    listOnDate(ledgers[passId].redemptions, date).filter(
+      use => use.visitGroupId === groupId,
+    ),
+  );
+
+/** `activity` with the rest of its day, which are deleted and undone as one. */
+export const listGroupActivities = (ledgers, activity) => {
+  if (isRedemption(activity)) {
+    return [activity];
+  }
+  const visits = listGroupVisits(ledgers, activity);
+  return [...visits, ...listGroupRedemptions(ledgers, visits)];
+};

@@ -58,6 +58,7 @@ const createWordMatcher = ({ catalog, ledgers }, word) => {
     }
     return (
       activity.parkIds.some(isParkMatch) ||
+      (activity.parkingUsed && word === 'parking') ||
       (pass.eventId && hasWord(getEventName(catalog, pass.eventId)))
     );
   };

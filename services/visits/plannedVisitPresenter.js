@@ -1,6 +1,6 @@
 import { isValidDate } from '../../functions/contract/calendarDates';
-import { groupBy, listUnique } from '../../utils/collections';
-import { formatTime, formatWeekdayDate } from '../../utils/dateFormats';
+import { groupBy, listUnique, subtractItems } from '../../utils/collections';
+import { formatNearbyDate, formatTime } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
 import {
   getParkNames,
@@ -15,6 +15,7 @@ import {
 } from '../parks/admissionService';
 import { resolveParkDay } from '../parks/parkDayService';
 import { formatHolderNames } from '../passes/passPresenter';
+import { listWritablePasses } from '../passes/subscriptionService';
 import { createParkOption } from './visitPresenter';
 
 /** The user's parks, or all parks where they have none, and any others in `chosenParkIds`. */
@@ -82,6 +83,17 @@ const needsReservation = (context, { date, parkIds, holderIds }) =>
     ),
   );
 
+const describeLockedHolders = (context, holderIds) => {
+  const names = formatHolderNames(
+    context,
+    subtractItems(
+      holderIds,
+      listWritablePasses(context).map(pass => pass.holderId),
+    ),
+  );
+  return names && `Without Pro, it can’t be logged for ${names}.`;
+};
+
 export const describePlannedVisit = (context, plannedVisit) => {
   const { catalog, today } = context;
   const { date, parkIds, holderIds, hasReservation, note } = plannedVisit;
@@ -92,16 +104,20 @@ export const describePlannedVisit = (context, plannedVisit) => {
   return {
     plannedVisit,
     park: catalog.parks[parkIds[0]],
-    title: `${date === today ? 'Today' : formatWeekdayDate(date)}: ${getParkNames(catalog, parkIds)}`,
+    title: `${date === today ? 'Today' : formatNearbyDate(date, today)}: ${getParkNames(catalog, parkIds)}`,
     detail: joinDetails([
       isPast ? 'Did you go?' : 'Planned',
       formatHolderNames(context, holderIds),
       !isPast && reservationLabel,
       note,
     ]),
-    warning: isPast
-      ? ''
-      : listPlannedVisitWarnings(context, plannedVisit).join(' '),
+    warning: [
+      ...listPlannedVisitWarnings(context, plannedVisit),
+      describeLockedHolders(context, holderIds),
+    ]
+      .filter(Boolean)
+      .join(' '),
+    isPast,
     isDue: date <= today,
   };
 };

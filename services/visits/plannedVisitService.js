@@ -1,15 +1,17 @@
 import {
   findById,
   groupBy,
+  listUnique,
   removeById,
   sortBy,
   upsertById,
 } from '../../utils/collections';
 import { listWritablePasses } from '../passes/subscriptionService';
-import { listPasses } from '../records/ledgerService';
+import { findOwningNight, requireLedger } from '../records/ledgerService';
 import { PlannedVisitSchema } from '../records/recordSchemas';
 import { RuleError, validateRecord } from '../records/ruleError';
 import {
+  countEnterableParks,
   findBestPass,
   listCoveredParkIds,
   listUnloggedParkIds,
@@ -31,25 +33,8 @@ export const removePlannedVisit = ({ plannedVisits }, id) => ({
   plannedVisits: removeById(plannedVisits, id),
 });
 
-export const isPlannedVisitLogged = (ledgers, { date, holderIds, parkIds }) =>
-  listPasses(ledgers).some(
-    pass =>
-      holderIds.includes(pass.holderId) &&
-      listUnloggedParkIds(ledgers[pass.id], { date, parkIds }).length <
-        parkIds.length,
-  );
-
-/** The planned days that have not been logged by other means, earliest first. */
-export const listOpenPlannedVisits = ({ ledgers, plannedVisits }) =>
-  sortBy(
-    plannedVisits.filter(
-      plannedVisit => !isPlannedVisitLogged(ledgers, plannedVisit),
-    ),
-    ({ date }) => date,
-  );
-
 /** For each person and resort, the pass that would log the day, with the parks that it covers. */
-export const listPlannedPasses = (context, { date, holderIds, parkIds }) => {
+const listPlannedShares = (context, { date, holderIds, parkIds }) => {
   const { catalog } = context;
   const writablePasses = sortBy(
     listWritablePasses(context),
@@ -71,11 +56,67 @@ export const listPlannedPasses = (context, { date, holderIds, parkIds }) => {
   );
 };
 
-/** The planned day as visits: one group a resort, with parking as on the last visit there. */
+/** Those who get in or, where nobody does, everyone. */
+const omitBlockedShares = (catalog, shares, date) => {
+  const admittedShares = shares.filter(
+    ({ pass, parkIds }) =>
+      countEnterableParks(catalog, pass, { date, parkIds }) > 0,
+  );
+  return admittedShares.length > 0 ? admittedShares : shares;
+};
+
+const isShareLogged = (ledgers, { pass, parkIds }, date) =>
+  listUnloggedParkIds(ledgers[pass.id], { date, parkIds }).length <
+  parkIds.length;
+
+/** The planned day's shares, as { pass, parkIds }, of which no park has been logged. */
+export const listOpenShares = (context, plannedVisit) =>
+  listPlannedShares(context, plannedVisit).filter(
+    share => !isShareLogged(context.ledgers, share, plannedVisit.date),
+  );
+
+/** The planned days that someone has yet to log, earliest first. */
+export const listOpenPlannedVisits = context =>
+  sortBy(
+    context.plannedVisits.filter(
+      plannedVisit =>
+        listOpenShares(context, plannedVisit).length > 0 ||
+        listPlannedShares(context, plannedVisit).length === 0,
+    ),
+    ({ date }) => date,
+  );
+
+/** The unlogged part of a day planned at the resort of `pass`, as { parkIds, holderIds, note }, or undefined. */
+export const findPlannedDay = (context, pass, date) =>
+  context.plannedVisits
+    .filter(plannedVisit => plannedVisit.date === date)
+    .map(plannedVisit => {
+      const shares = omitBlockedShares(
+        context.catalog,
+        listOpenShares(context, plannedVisit).filter(
+          share =>
+            share.pass.resortId === pass.resortId &&
+            share.pass.kind === pass.kind,
+        ),
+        date,
+      );
+      return {
+        parkIds: listUnique(shares.flatMap(share => share.parkIds)),
+        holderIds: shares.map(share => share.pass.holderId),
+        note: plannedVisit.note,
+      };
+    })
+    .find(({ holderIds }) => holderIds.length > 0);
+
+/** The planned day's open shares as visits: one group a resort, with parking as on the last visit there. */
 export const buildPlannedVisits = (context, plannedVisit, createId) => {
   const { date, note } = plannedVisit;
   const parties = groupBy(
-    listPlannedPasses(context, plannedVisit),
+    omitBlockedShares(
+      context.catalog,
+      listOpenShares(context, plannedVisit),
+      date,
+    ),
     ({ pass }) => pass.eventId ?? pass.resortId,
   );
   return [...parties.values()].flatMap(party => {
@@ -111,7 +152,23 @@ export const applyPlannedVisitLog = (context, { id, visits }) => {
   };
 };
 
-export const revertPlannedVisitLog = (context, { plannedVisit, visits }) => ({
-  ...removeActivities(context, visits),
-  ...applyPlannedVisit(context, plannedVisit),
-});
+const hasStamps = (ledger, visitId) => {
+  const night = findOwningNight(ledger, visitId);
+  return ledger.stamps.some(stamp => stamp.nightId === night?.id);
+};
+
+export const revertPlannedVisitLog = (context, { plannedVisit, visits }) => {
+  if (
+    visits.some(({ id, passId }) =>
+      hasStamps(requireLedger(context.ledgers, passId), id),
+    )
+  ) {
+    throw new RuleError(
+      'This night has house stamps now. To remove it, open it and delete it.',
+    );
+  }
+  return {
+    ...removeActivities(context, visits),
+    ...applyPlannedVisit(context, plannedVisit),
+  };
+};

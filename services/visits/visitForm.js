@@ -1,8 +1,6 @@
 // In a form's values, null means "not typed": the field shows its prefill.
 import { isValidDate } from '../../functions/contract/calendarDates';
 import {
-  findMaxBy,
-  groupBy,
   listUnique,
   sortBy,
   subtractItems,
@@ -16,8 +14,8 @@ import {
   getTermOnDate,
   getTierIdOnDate,
 } from '../passes/termService';
-import { isBillDiscount, listOfferedPerks } from '../perks/perkService';
 import { getOtherSaving, listVisitedParkIds } from '../records/activityService';
+import { listSavedBills } from './discountService';
 import { getActivityHolderId, listGroupVisits } from './groupService';
 import {
   listCoveredParkIds,
@@ -26,6 +24,7 @@ import {
   listUsualHolderIds,
   wasParkingUsedLastVisit,
 } from './partyService';
+import { findPlannedDay } from './plannedVisitService';
 
 /**
  * @typedef {object} VisitValues
@@ -47,7 +46,7 @@ const getTypedEntryText = visit =>
 export const getSharedNote = visits =>
   visits.find(visit => visit.note)?.note ?? '';
 
-/** @returns {VisitValues} of the usual day. `request` is { passId, date?, parkIds? }. */
+/** @returns {VisitValues} of the planned day, or else of the usual one. `request` is { passId, date?, parkIds? }. */
 export const createVisitValues = (context, request) => {
   const { catalog, ledgers, today } = context;
   const requestedDate = isValidDate(request.date) ? request.date : null;
@@ -66,6 +65,9 @@ export const createVisitValues = (context, request) => {
   const requestedIds = (request.parkIds ?? []).filter(
     id => catalog.parks[id]?.resortId === pass.resortId,
   );
+  const plannedDay = findPlannedDay(context, pass, date);
+  const isAsPlanned =
+    plannedDay && subtractItems(requestedIds, plannedDay.parkIds).length === 0;
   return {
     passId: pass.id,
     date,
@@ -77,6 +79,7 @@ export const createVisitValues = (context, request) => {
     otherSaving: '',
     bills: {},
     note: '',
+    ...(isAsPlanned && plannedDay),
   };
 };
 
@@ -123,7 +126,11 @@ export const createSavedVisitValues = ({ catalog, ledgers }, savedVisits) => {
     overrides,
     parkingUsed: savedVisits.some(visit => visit.parkingUsed),
     otherSaving: otherCents === 0 ? '' : formatAmount(otherCents),
-    bills: {},
+    bills: Object.fromEntries(
+      listSavedBills({ catalog, ledgers }, savedVisits).map(
+        ({ kind, redemption }) => [kind, formatAmount(redemption.billCents)],
+      ),
+    ),
     note: getSharedNote(savedVisits),
   };
 };
@@ -210,19 +217,4 @@ export const getMemberEntryText = (values, { pass }) => {
   const { entrySaving = values.entrySaving } =
     values.overrides[pass.holderId] ?? {};
   return entrySaving;
-};
-
-/** The best dining, shopping and own discounts among `members`, each as { pass, perk }. */
-export const listDayDiscounts = (catalog, members, date) => {
-  const discounts = members.flatMap(({ pass }) =>
-    listOfferedPerks(catalog, pass, date)
-      .filter(isBillDiscount)
-      .map(perk => ({ pass, perk })),
-  );
-  const getKind = ({ perk }) =>
-    ['dining', 'merch'].includes(perk.category) ? perk.category : perk.id;
-  return [...groupBy(discounts, getKind)].map(([kind, group]) => ({
-    kind,
-    ...findMaxBy(group, ({ perk }) => perk.percentOff),
-  }));
 };

@@ -1,5 +1,10 @@
 // Turns Log Visit's values into the records to save.
-import { haveSameItems, sumBy, sumNumbers } from '../../utils/collections';
+import {
+  findById,
+  haveSameItems,
+  sumBy,
+  sumNumbers,
+} from '../../utils/collections';
 import {
   getPercentOf,
   parseMoney,
@@ -8,12 +13,8 @@ import {
 import { getHolderName, isHousehold } from '../passes/holderService';
 import { getOtherSaving } from '../records/activityService';
 import { isWithinTerm } from '../records/termRuleService';
-import {
-  getMemberEntryText,
-  getSharedNote,
-  listDayDiscounts,
-  listMembers,
-} from './visitForm';
+import { listDayDiscounts, listSavedBills } from './discountService';
+import { getMemberEntryText, getSharedNote, listMembers } from './visitForm';
 import { createVisit } from './visitService';
 
 /** `fields` has the member's own values, with the `id` and `groupId` for a new visit. */
@@ -95,32 +96,57 @@ const describePartyFault = (context, members, values) => {
     : undefined;
 };
 
-const readDiscounts = (catalog, members, values) =>
-  listDayDiscounts(catalog, members, values.date)
-    .filter(({ kind }) => values.bills[kind]?.trim())
-    .map(({ kind, pass, perk }) => {
-      const { cents = 0, error } = parseMoney(values.bills[kind]);
+/** A saved redemption keeps its amount while its bill and date are unchanged and its pass is on the day. */
+const buildBillRedemption = (
+  { pass, perk, savedRedemption },
+  { passes, date, billCents },
+) => {
+  if (
+    savedRedemption?.billCents === billCents &&
+    savedRedemption.date === date &&
+    findById(passes, savedRedemption.passId)
+  ) {
+    return savedRedemption;
+  }
+  return {
+    id: savedRedemption?.id,
+    passId: pass.id,
+    perkId: perk.id,
+    date,
+    quantity: 1,
+    billCents,
+    savingCents: getPercentOf(billCents, perk.percentOff),
+    typedSavingCents: null,
+    note: savedRedemption?.note ?? '',
+  };
+};
+
+const readDiscounts = (context, savedVisits, members, { bills, date }) => {
+  const passes = members.map(({ pass }) => pass);
+  const savedBills = listSavedBills(context, savedVisits);
+  return listDayDiscounts(context.catalog, passes, date)
+    .filter(({ kind }) => bills[kind]?.trim())
+    .map(({ kind, ...discount }) => {
+      const { cents = 0, error } = parseMoney(bills[kind]);
+      const savedRedemption = savedBills.find(
+        bill => bill.kind === kind,
+      )?.redemption;
       return {
         kind,
         error,
-        redemption: {
-          passId: pass.id,
-          perkId: perk.id,
-          date: values.date,
-          quantity: 1,
-          billCents: cents,
-          savingCents: getPercentOf(cents, perk.percentOff),
-          typedSavingCents: null,
-          note: '',
-        },
+        redemption: buildBillRedemption(
+          { ...discount, savedRedemption },
+          { passes, date, billCents: cents },
+        ),
       };
     });
+};
 
 /** The cents of the other saving and the discounts. An amount that cannot be read counts as 0. */
-export const sumTypedSavings = (catalog, members, values) =>
+export const sumTypedSavings = (context, savedVisits, members, values) =>
   (parseOptionalMoney(values.otherSaving).cents ?? 0) +
   sumBy(
-    readDiscounts(catalog, members, values),
+    readDiscounts(context, savedVisits, members, values),
     ({ redemption }) => redemption.savingCents,
   );
 
@@ -134,7 +160,7 @@ export const readVisitForm = (context, savedVisits, values, createId) => {
   );
   const otherSaving = parseOptionalMoney(values.otherSaving);
   const otherShares = splitOtherSaving(members, otherSaving.cents ?? 0);
-  const discounts = readDiscounts(context.catalog, members, values);
+  const discounts = readDiscounts(context, savedVisits, members, values);
   const groupId = savedVisits[0]?.groupId ?? createId();
   const isPartyKept = savedVisits.every(visit =>
     members.some(member => member.savedVisit === visit),
@@ -170,9 +196,13 @@ export const readVisitForm = (context, savedVisits, values, createId) => {
       visits,
       savedVisits,
       redemptions: discounts.map(({ redemption }) => ({
-        id: createId(),
         ...redemption,
+        id: redemption.id ?? createId(),
+        visitGroupId: groupId,
       })),
+      savedRedemptions: listSavedBills(context, savedVisits).map(
+        ({ redemption }) => redemption,
+      ),
     },
   };
 };

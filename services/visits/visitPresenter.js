@@ -12,8 +12,7 @@ import {
 } from '../catalog/catalogService';
 import { getParkingFee } from '../catalog/priceService';
 import { describeRestriction } from '../parks/admissionPresenter';
-import { getHolderName } from '../passes/holderService';
-import { formatHolderNames } from '../passes/passPresenter';
+import { formatHolderNames, formatHolderObject } from '../passes/passPresenter';
 import { getTierIdOnDate } from '../passes/termService';
 import { getTierParkingSaving } from '../perks/parkingPerkService';
 import { listVisitedParkIds } from '../records/activityService';
@@ -104,7 +103,7 @@ const describeParking = (context, visits) => {
   if (parkedVisit) {
     const recipient =
       visits.length > 1
-        ? ` for ${getHolderName(context, getActivityHolderId(ledgers, parkedVisit))}`
+        ? ` for ${formatHolderObject(context, getActivityHolderId(ledgers, parkedVisit))}`
         : '';
     return `Adds ${formatMoney(parkedVisit.parkingCents)}${recipient}`;
   }
@@ -165,4 +164,12 @@ export const describeDiscount = ({ kind, perk }, billText = '') => {
       ? `${perk.percentOff}% off saves ${formatMoney(getPercentOf(cents, perk.percentOff))}`
       : `Before your ${perk.percentOff}% off`,
   };
+};
+
+/** " for 4 people", or '' for one. */
+export const formatPartySuffix = visits => {
+  const count = visits.filter(
+    visit => visit.groupId === visits[0].groupId,
+  ).length;
+  return count > 1 ? ` for ${count} people` : '';
 };

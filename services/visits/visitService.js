@@ -47,10 +47,14 @@ const assertParksCovered = (catalog, pass, visit, savedVisit) => {
   if (visit.parkIds.length === 0 && listTierParks(catalog, tierId).length > 0) {
     throw new RuleError('Choose at least one park.', { field: 'parkIds' });
   }
+  // A saved park stays after the catalog drops it from the tier.
+  const keptParkIds =
+    savedVisit && getTierIdOnDate(pass, savedVisit.date) === tierId
+      ? savedVisit.parkIds
+      : [];
   const uncoveredParkId = visit.parkIds.find(
     parkId =>
-      !coversPark(catalog, tierId, parkId) &&
-      !savedVisit?.parkIds.includes(parkId),
+      !coversPark(catalog, tierId, parkId) && !keptParkIds.includes(parkId),
   );
   if (uncoveredParkId) {
     throw new RuleError(
@@ -60,8 +64,8 @@ const assertParksCovered = (catalog, pass, visit, savedVisit) => {
   }
 };
 
-/** The rules for one visit, typed or imported. Returns it normalized. */
-export const validateVisit = (catalog, pass, fields, savedVisit) => {
+/** The rules for one visit. Returns it normalized. */
+const validateVisit = (catalog, pass, fields, savedVisit) => {
   const visit = validateRecord(VisitSchema, fields);
   assertWithinTerm(pass, visit.date);
   assertParksCovered(catalog, pass, visit, savedVisit);

@@ -70,6 +70,11 @@ describe('the same pass, added again on a new phone', () => {
     });
   });
 
+  test('loses no visit where the phone’s price is kept', () => {
+    restoreOnto(phone, backup, { sides: { Ann: 'phone' } });
+    expect(phone.getTotal()).toBe(175050);
+  });
+
   test('is shown as a match', () => {
     expect(restoreOnto(phone, backup).matches).toMatchObject([
       { phonePass: { id: 'retyped' }, filePass: { id: 'Ann' } },

@@ -166,11 +166,24 @@ describe('two people together', () => {
     expect(listRatings()).toEqual([4, 4]);
   });
 
-  test('keep a rating of their own when the shared one changes', () => {
-    changeNight(applyRating, { rating: 4 }, ['Ann', 'Bo']);
-    changeNight(applyRating, { rating: 1 }, ['Bo']);
-    changeNight(applyRating, { rating: 5, sharedRating: 4 }, ['Ann', 'Bo']);
-    expect(listRatings()).toEqual([5, 1]);
+  test.each([
+    ['Ann', [1, 5]],
+    ['Bo', [5, 1]],
+  ])(
+    'keep %s’s own rating when the shared one changes',
+    (passId, expectedRatings) => {
+      changeNight(applyRating, { rating: 4 }, ['Ann', 'Bo']);
+      changeNight(applyRating, { rating: 1 }, [passId]);
+      changeNight(applyRating, { rating: 5 }, ['Ann', 'Bo']);
+      expect(listRatings()).toEqual(expectedRatings);
+    },
+  );
+
+  test('can share a rating again after both have rated for themselves', () => {
+    changeNight(applyRating, { rating: 1 }, ['Ann']);
+    changeNight(applyRating, { rating: 2 }, ['Bo']);
+    changeNight(applyRating, { rating: 5 }, ['Ann', 'Bo']);
+    expect(listRatings()).toEqual([5, 5]);
   });
 
   test('are offered together the next night', () => {
@@ -205,6 +218,13 @@ describe('a house of the user’s own', () => {
     expect(getSeason().rankedHouses).toMatchObject([
       { name: 'The Vault', tally: 1 },
     ]);
+  });
+
+  test('shares one stamp with the catalog house that it is renamed to', () => {
+    changeNight(applyStamp);
+    changeNight(applyStamp, { houseId: 'own' });
+    saveHouse('own', 'The Crypt');
+    expect(getSeason()).toMatchObject({ tally: 1, walkCount: 2 });
   });
 
   test('can be removed while unstamped', () => {

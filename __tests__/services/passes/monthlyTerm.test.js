@@ -13,6 +13,10 @@ import {
   getTermPrice,
   listCurrentTerms,
 } from '../../../services/passes/termService';
+import {
+  applyUpgrade,
+  removeUpgrade,
+} from '../../../services/passes/upgradeService';
 import { getPerkAllowance } from '../../../services/perks/allowanceService';
 import { buildNotificationSchedule } from '../../../services/reminders/scheduleService';
 import { starterCatalog } from '../../support/starterCatalog';
@@ -106,4 +110,30 @@ test('its price no longer grows once it has stopped', () => {
   expect(getTermPrice(household.getLedger('monthly').pass, '2028-01-01')).toBe(
     12600,
   );
+});
+
+describe('a payment of $55 from April 20', () => {
+  const getPrice = () =>
+    getTermPrice(household.getLedger('monthly').pass, '2027-04-20');
+
+  beforeEach(() => {
+    household.applyRule(applyUpgrade, {
+      passId: 'monthly',
+      id: 'rise',
+      date: '2027-04-20',
+      tierId: 'seaworld-platinum',
+      tierName: 'Platinum',
+      extraCents: 0,
+      monthlyCents: 5500,
+    });
+  });
+
+  test('leaves the three earlier payments at $42', () => {
+    expect(getPrice()).toBe(18100);
+  });
+
+  test('goes back to $42 when removed', () => {
+    household.applyRule(removeUpgrade, { passId: 'monthly', id: 'rise' });
+    expect(getPrice()).toBe(16800);
+  });
 });

@@ -87,6 +87,26 @@ describe('the household’s year', () => {
     expect(terms.map(({ id }) => id)).toEqual(['Ann', 'Bo']);
   });
 
+  test('has the running term of a pass that was renewed late in it', () => {
+    const family = new TestHousehold({ today: '2027-05-01' })
+      .addPass('Ann', 'disney-incredi-pass')
+      .addPass('Bo', 'disney-sorcerer', {
+        purchaseDate: '2026-03-01',
+        expiryDate: '2027-02-28',
+      })
+      .addPass('Bo', 'disney-sorcerer', {
+        id: 'next',
+        renewedFromId: 'Bo',
+        purchaseDate: '2027-03-01',
+        expiryDate: '2028-02-29',
+      });
+    expect(
+      listHouseholdYearTerms(family.context, family.getLedger('Ann').pass).map(
+        ({ id }) => id,
+      ),
+    ).toEqual(['Ann', 'next']);
+  });
+
   test('counts a shared day once', () => {
     expect(computeRecap(context, terms).days).toHaveLength(3);
   });

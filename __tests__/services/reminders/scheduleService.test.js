@@ -8,7 +8,7 @@ import {
   buildLedger,
   buildRedemption,
 } from '../../support/builders';
-import { CATALOG_RECORDS } from '../../support/testCatalog';
+import { catalog, CATALOG_RECORDS } from '../../support/testCatalog';
 
 const listPending = (...contextArguments) =>
   buildNotificationSchedule(buildContext(...contextArguments)).pending;
@@ -108,6 +108,19 @@ test('an early close has no alert on a day when every pass is blocked', () => {
     parkDays: buildEarlyCloses(['2026-07-04']),
   });
   expect(filterById(pending, 'early-close')).toEqual([]);
+});
+
+test('the second day of a short closure has an alert', () => {
+  const { castle } = catalog.parks;
+  const parkDays = [
+    buildParkDay(castle, '2026-10-01', { closed: true }),
+    buildParkDay(castle, '2026-10-02', { closed: true }),
+    buildParkDay(castle, '2026-10-03'),
+  ];
+  const pending = listPending([buildLedger()], {
+    parkDays: { index: indexParkDays(parkDays) },
+  });
+  expect(filterById(pending, 'early-close')).toHaveLength(1);
 });
 
 test('a park that stays shut has no daily alert', () => {

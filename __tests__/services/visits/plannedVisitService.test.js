@@ -2,12 +2,15 @@ import { buildParkDay } from '../../../functions/contract/parkDays';
 import { indexParkDays } from '../../../services/parks/parkDayService';
 import { removePass } from '../../../services/passes/passService';
 import { findPaybackPlannedVisit } from '../../../services/payback/paybackService';
+import { applyUsualDay } from '../../../services/reminders/usualDayService';
 import { describePlannedVisit } from '../../../services/visits/plannedVisitPresenter';
 import {
   applyPlannedVisit,
   applyPlannedVisitLog,
   buildPlannedVisits,
+  listOpenPlannedVisits,
 } from '../../../services/visits/plannedVisitService';
+import { createVisitValues } from '../../../services/visits/visitForm';
 import { createId } from '../../support/builders';
 import { starterCatalog } from '../../support/starterCatalog';
 import { TestHousehold } from '../../support/testHousehold';
@@ -62,8 +65,11 @@ test('logging it twice makes no more visits', () => {
 
 test('logging the same day in Log Visit ends the plan', () => {
   expect(
-    household.logDay('Ann', { date: '2027-01-12', parkIds: ['epcot'] }).context
-      .plannedVisits,
+    household.logDay('Ann', {
+      date: '2027-01-12',
+      parkIds: ['epcot'],
+      holderIds: ['Ann', 'Bo'],
+    }).context.plannedVisits,
   ).toEqual([]);
 });
 
@@ -105,4 +111,71 @@ test('a person whose last pass is deleted leaves the plan', () => {
   expect(
     household.applyRule(removePass, 'Bo').context.plannedVisits[0].holderIds,
   ).toEqual(['Ann']);
+});
+
+test('Log Visit starts from the plan on its date', () => {
+  household.applyRule(applyPlannedVisit, {
+    ...PLANNED_VISIT,
+    note: 'Dinner at 6',
+  });
+  expect(
+    createVisitValues(household.context, { passId: 'Ann', date: '2027-01-12' }),
+  ).toMatchObject({
+    parkIds: ['epcot'],
+    holderIds: ['Ann', 'Bo'],
+    note: 'Dinner at 6',
+  });
+});
+
+test('the reminder’s Log it logs the plan', () => {
+  expect(
+    household
+      .applyRule(applyUsualDay, {
+        passId: 'Ann',
+        date: '2027-01-12',
+        parkId: 'epcot',
+      })
+      .getTotal(),
+  ).toBe(37800);
+});
+
+describe('logged by one of its people', () => {
+  beforeEach(() => {
+    household.logDay('Bo', {
+      date: '2027-01-12',
+      parkIds: ['epcot'],
+      holderIds: ['Bo'],
+    });
+  });
+
+  test('it stays planned', () => {
+    expect(listOpenPlannedVisits(household.context)).toHaveLength(1);
+  });
+
+  test('logging it adds only the others', () => {
+    expect(logPlan().getLedger('Bo').visits).toHaveLength(1);
+  });
+});
+
+test('logging it leaves out a person who is blocked', () => {
+  const visits = buildPlannedVisits(
+    household.context,
+    { ...PLANNED_VISIT, date: '2027-01-16' },
+    createId,
+  );
+  expect(visits.map(({ passId }) => passId)).toEqual(['Ann']);
+});
+
+test('a read-only pass is named in the warning', () => {
+  household.changeContext({ isPro: false });
+  expect(getWarning()).toBe('Without Pro, it can’t be logged for Bo.');
+});
+
+test('a plan in another year shows its year', () => {
+  expect(
+    describePlannedVisit(household.context, {
+      ...PLANNED_VISIT,
+      date: '2028-01-02',
+    }).title,
+  ).toBe('Sun, Jan 2, 2028: EPCOT');
 });
