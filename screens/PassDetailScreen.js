@@ -87,11 +87,11 @@ const PassDetailScreen = ({ navigation, route }) => {
   const perkRows = listPerkRows(context, ledger);
   const paybackPlan = findPaybackPlannedVisit(context, pass, summary.payback);
 
-  // A new visit scrolls the ring back into view.
+  // A new visit or price scrolls the ring back into view.
   const scrollRef = useRef(null);
   useEffect(() => {
     scrollRef.current.scrollTo({ y: 0, animated: false });
-  }, [ledger.visits.length, passId, pass.pricePaid]);
+  }, [ledger.visits.length, passId, summary.payback.priceCents]);
 
   const openScreen = (screenName, params) =>
     navigation.navigate(screenName, { passId, ...params });

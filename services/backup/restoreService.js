@@ -3,12 +3,18 @@ import {
   indexById,
   listUnique,
   subtractItems,
+  sumBy,
 } from '../../utils/collections';
 import { removeUnusedHolders } from '../passes/holderService';
-import { getActivitySaving, listActivities } from '../records/activityService';
+import {
+  getActivitySaving,
+  getOtherSaving,
+  listActivities,
+} from '../records/activityService';
 import { indexLedgers } from '../records/ledgerService';
 import { countLoggedRecords } from '../records/limitService';
 import { revalueChangedDays } from '../visits/dayValueService';
+import { listGroupVisits } from '../visits/groupService';
 import {
   adoptFilePassId,
   listPassMatches,
@@ -32,10 +38,22 @@ export const DEFAULT_RESTORE_CHOICES = {
   holderIds: {},
 };
 
+/** Taking someone off a day gives their other saving to the rest, so their restored `visit` must not repeat it. */
+const omitReassignedSaving = (visit, phoneLedgers, fileLedgers) => {
+  const sumOtherSavings = ledgers =>
+    sumBy(listGroupVisits(ledgers, visit), getOtherSaving);
+  return sumOtherSavings(phoneLedgers) >= sumOtherSavings(fileLedgers)
+    ? { ...visit, extraSavingCents: visit.parkingCents }
+    : visit;
+};
+
 /** The file's ledgers with the phone's holder ids, and without activities that the phone has moved to another term. */
 const translateFileLedgers = (backup, phoneLedgers, holderIds) => {
   const phoneActivities = indexById(
     Object.values(phoneLedgers).flatMap(listActivities),
+  );
+  const phoneGroupIds = new Set(
+    Object.values(phoneActivities).map(({ groupId }) => groupId),
   );
   const isUnmoved = ({ id, passId }) =>
     (phoneActivities[id]?.passId ?? passId) === passId;
@@ -43,7 +61,13 @@ const translateFileLedgers = (backup, phoneLedgers, holderIds) => {
     Object.values(backup.ledgers).map(ledger => ({
       ...ledger,
       pass: { ...ledger.pass, holderId: holderIds.get(ledger.pass.holderId) },
-      visits: ledger.visits.filter(isUnmoved),
+      visits: ledger.visits
+        .filter(isUnmoved)
+        .map(visit =>
+          phoneGroupIds.has(visit.groupId) && !phoneActivities[visit.id]
+            ? omitReassignedSaving(visit, phoneLedgers, backup.ledgers)
+            : visit,
+        ),
       redemptions: ledger.redemptions.filter(isUnmoved),
     })),
   );

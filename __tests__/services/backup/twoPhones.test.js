@@ -78,3 +78,13 @@ test('an own perk that both phones added and used counts once', () => {
   );
   expect(restoreOnto(phone, otherPhone).getTotal()).toBe(2500);
 });
+
+test('an other saving counts once after its holder is taken off the day and restored', () => {
+  const otherPhone = createPhone()
+    .addPass('Bo', 'seaworld-silver')
+    .logDay('Ann', { holderIds: ['Ann', 'Bo'], otherSaving: '4.20' });
+  const phone = new TestHousehold()
+    .changeContext(otherPhone.context)
+    .editDay(otherPhone.getVisit('Ann'), { holderIds: ['Bo'] });
+  expect(restoreOnto(phone, otherPhone).getTotal()).toBe(otherPhone.getTotal());
+});
