@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
+import ChipGroup from '../../components/common/ChipGroup';
 import Field from '../../components/common/Field';
 import MonthGrid from '../../components/common/MonthGrid';
 import { getMonthStart } from '../../functions/contract/calendarDates';
@@ -17,7 +18,6 @@ import {
   listWeekdayDates,
   paintDates,
 } from '../services/paintService';
-import ChipGroup from './ChipGroup';
 import PaintDay from './PaintDay';
 
 const TOOL_HINTS = {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import ButtonRow from '../../components/common/ButtonRow';
+import ChipGroup from '../../components/common/ChipGroup';
 import Dialog from '../../components/common/Dialog';
 import PillButton from '../../components/common/PillButton';
 import { parseTime } from '../../functions/contract/timeParser';
@@ -9,7 +10,6 @@ import {
   listEarlyCloseTimes,
   validateEarlyClose,
 } from '../services/todayService';
-import ChipGroup from './ChipGroup';
 import TimeField from './TimeField';
 
 /** `onSelect(time)` returns a message where it refuses the time. */

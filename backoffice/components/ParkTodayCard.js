@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import Badge from '../../components/common/Badge';
 import Card from '../../components/common/Card';
+import ChipGroup from '../../components/common/ChipGroup';
 import LinkButton from '../../components/common/LinkButton';
 import { layout, spacing } from '../../theme';
 import { describeHours } from '../services/recordLabels';
 import { CROWD_LABELS } from '../services/todayService';
-import ChipGroup from './ChipGroup';
 
 const CROWD_OPTIONS = Object.entries(CROWD_LABELS).map(([value, label]) => ({
   value,

@@ -1,5 +1,6 @@
 import AppText from '../../components/common/AppText';
 import CheckboxGroup from '../../components/common/CheckboxGroup';
+import ChipGroup from '../../components/common/ChipGroup';
 import DateField from '../../components/common/DateField';
 import Field from '../../components/common/Field';
 import MoneyField from '../../components/common/MoneyField';
@@ -8,7 +9,6 @@ import SwitchRow from '../../components/common/SwitchRow';
 import TextField from '../../components/common/TextField';
 import { chooseInitialDate } from '../services/paintService';
 import BrowserDateInput from './BrowserDateInput';
-import ChipGroup from './ChipGroup';
 import DatePainter from './DatePainter';
 import NumberGroupField from './NumberGroupField';
 import TimeField from './TimeField';
