@@ -11,7 +11,7 @@ const getUsualHours = (park, date) =>
 
 /**
  * Builds a ParkDay, without its crowd word, from the park's usual hours and an
- * editor's `exception` ({ closed?, open?, close? }).
+ * editor's `exception` ({ closed?, open?, close?, scheduledClose? }).
  */
 export const buildParkDay = (park, date, exception = {}) => {
   const usualHours = getUsualHours(park, date);
@@ -21,6 +21,10 @@ export const buildParkDay = (park, date, exception = {}) => {
     return { parkId: park.id, date, closed: true, earlyClose: false };
   }
   const reference = usualHours ?? { open, close };
+  const expectedClosingMinutes = Math.max(
+    toClosingMinutes(reference.open, reference.close),
+    toClosingMinutes(open, exception.scheduledClose ?? close),
+  );
   return {
     parkId: park.id,
     date,
@@ -28,9 +32,7 @@ export const buildParkDay = (park, date, exception = {}) => {
     open,
     close,
     usualClose: reference.close,
-    earlyClose:
-      toClosingMinutes(open, close) <
-      toClosingMinutes(reference.open, reference.close),
+    earlyClose: toClosingMinutes(open, close) < expectedClosingMinutes,
   };
 };
 

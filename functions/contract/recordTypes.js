@@ -32,6 +32,8 @@ export const HoursExceptionSchema = v.pipe(
     closed: v.optional(v.boolean()),
     open: v.optional(TimeSchema),
     close: v.optional(TimeSchema),
+    // The day's own close before an early close replaced it.
+    scheduledClose: v.optional(TimeSchema),
   }),
   v.transform(exception => ({
     id: getHoursExceptionId(exception),

@@ -33,6 +33,12 @@ describe('buildParkDay', () => {
       { earlyClose: false },
     ],
     [
+      'marks a close that cuts short the scheduled one',
+      FRIDAY,
+      { close: '21:00', scheduledClose: '00:00' },
+      { close: '21:00', usualClose: '21:00', earlyClose: true },
+    ],
+    [
       'closes for an exception',
       FRIDAY,
       { closed: true },
