@@ -1,4 +1,5 @@
 import * as functionsLogger from 'firebase-functions/logger';
+import { createChangeLogRepository } from './repositories/changeLogRepository.js';
 import { createCrowdRepository } from './repositories/crowdRepository.js';
 import { createInstallRepository } from './repositories/installRepository.js';
 import { createKeyRepository } from './repositories/keyRepository.js';
@@ -7,6 +8,7 @@ import { createRecordRepository } from './repositories/recordRepository.js';
 import { createWaitRepository } from './repositories/waitRepository.js';
 import { createBaselineService } from './services/baselineService.js';
 import { createCatalogService } from './services/catalogService.js';
+import { createChangeLogService } from './services/changeLogService.js';
 import { createEditorService } from './services/editorService.js';
 import { createInstallService } from './services/installService.js';
 import { createKeyService } from './services/keyService.js';
@@ -21,13 +23,15 @@ export const createBackend = (
   clock = Date,
   logger = functionsLogger,
 ) => {
+  const changeLogRepository = createChangeLogRepository(firestore);
   const crowdRepository = createCrowdRepository(firestore);
   const repositories = {
+    changeLogRepository,
     crowdRepository,
     installRepository: createInstallRepository(firestore),
     keyRepository: createKeyRepository(firestore),
     partitionRepository,
-    recordRepository: createRecordRepository(firestore),
+    recordRepository: createRecordRepository(firestore, changeLogRepository),
     waitRepository: createWaitRepository(firestore, crowdRepository),
   };
   const catalogService = createCatalogService({
@@ -48,6 +52,7 @@ export const createBackend = (
     ...repositories,
     catalogService,
     publishingService,
+    changeLogService: createChangeLogService(dependencies),
     editorService: createEditorService(dependencies),
     installService: createInstallService(dependencies),
     keyService: createKeyService(dependencies),

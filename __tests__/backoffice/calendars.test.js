@@ -48,7 +48,7 @@ describe('painting', () => {
 });
 
 describe('copying to next season', () => {
-  const event = STORED_INDEX.events.get('horror-nights-2026');
+  const event = STORED_INDEX.events.get('horror-nights-2027');
   const changes = parseChanges({
     changes: buildSeasonCopy(STORED_INDEX, event, 'abc'),
   });
@@ -60,14 +60,14 @@ describe('copying to next season', () => {
 
   it('makes a provisional event without houses', () => {
     expect(copy).toMatchObject({
-      name: 'Halloween Horror Nights 2027',
+      name: 'Halloween Horror Nights 2028',
       provisional: true,
       houseIds: [],
     });
   });
 
   it('keeps each date’s weekday', () => {
-    expect(copy.dates[0]).toBe('2027-08-27');
+    expect(copy.dates[0]).toBe('2028-08-25');
     expect(copy.dates.map(getWeekday)).toEqual(event.dates.map(getWeekday));
   });
 
@@ -75,7 +75,7 @@ describe('copying to next season', () => {
     expect(tiers).toMatchObject(
       Array(4).fill({
         eventId: copy.id,
-        name: expect.stringMatching(/ 2027$/),
+        name: expect.stringMatching(/ 2028$/),
       }),
     );
   });
@@ -89,6 +89,11 @@ describe('copying to next season', () => {
   });
 
   it('finds a season that already exists', () => {
-    expect(findNextSeason(STORED_INDEX, event).id).toBe('horror-nights-2027');
+    expect(
+      findNextSeason(
+        STORED_INDEX,
+        STORED_INDEX.events.get('horror-nights-2026'),
+      ),
+    ).toBe(event);
   });
 });

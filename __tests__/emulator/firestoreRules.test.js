@@ -8,6 +8,8 @@ import { createProjectId } from './support/testServer';
 const COLLECTIONS = [
   ...RECORD_TYPES,
   'snapshots',
+  'hoursMonths',
+  'changeLog',
   'crowdWords',
   'crowdHistory',
   'editorKeys',

@@ -5,11 +5,15 @@ import {
 import { createChange } from '../support/storedRecords';
 import { startKeyedServer, stopKeyedServers } from './support/keyedServer';
 
+// beforeAll adds the id of a change to a Disney record.
+const undoBody = {};
+
 const WRITE_ROUTES = [
   [
     'backoffice/api/changes',
     { changes: [createChange('parks', 'epcot', { name: 'Renamed' })] },
   ],
+  ['backoffice/api/undo', undoBody],
   ['backoffice/api/crowdWord', { parkId: 'epcot', crowd: 'packed' }],
   [
     'waitTimes',
@@ -20,7 +24,12 @@ const WRITE_ROUTES = [
     },
   ],
 ];
-const ROUTES = [['backoffice/api/workspace', undefined], ...WRITE_ROUTES];
+const ROUTES = [
+  ['backoffice/api/workspace', undefined],
+  ['backoffice/api/pastHours', undefined],
+  ['backoffice/api/recentChanges', undefined],
+  ...WRITE_ROUTES,
+];
 
 let server;
 let keys;
@@ -35,6 +44,12 @@ beforeAll(async () => {
     feed: await server.issueKey('feed', 'disney'),
   };
   await server.backend.keyService.revokeKey(keys.revoked.id);
+  const { editorService, changeLogService } = server.backend;
+  await editorService.saveChanges(keys.owner, {
+    changes: [createChange('resorts', 'disney', { hopCents: 1 })],
+  });
+  const { changes } = await changeLogService.listRecentChanges(keys.owner, {});
+  undoBody.changeId = changes[0].id;
 });
 
 afterAll(stopKeyedServers);
@@ -115,21 +130,35 @@ it('returns only the records of the key’s resorts', async () => {
   });
 });
 
-it.each(['editorKeys', 'installs', 'snapshots', 'crowdHistory'])(
-  'cannot write to %s',
-  async type => {
-    const { status } = await server.sendRequest(
-      'backoffice/api/changes',
-      keys.owner,
-      {
-        changes: [
-          { type, record: { id: 'x', resortId: 'disney' }, baseVersion: 0 },
-        ],
-      },
-    );
-    expect(status).toBe(400);
-  },
-);
+it.each([
+  ['pastHours', 'hoursExceptions'],
+  ['recentChanges', 'changes'],
+])('%s returns nothing of another resort', async (route, listName) => {
+  const readList = async key =>
+    (await server.sendRequest(`backoffice/api/${route}`, key)).body[listName];
+  expect(await readList(keys.owner)).not.toEqual([]);
+  expect(await readList(keys.otherResort)).toEqual([]);
+});
+
+it.each([
+  'editorKeys',
+  'installs',
+  'snapshots',
+  'hoursMonths',
+  'changeLog',
+  'crowdHistory',
+])('cannot write to %s', async type => {
+  const { status } = await server.sendRequest(
+    'backoffice/api/changes',
+    keys.owner,
+    {
+      changes: [
+        { type, record: { id: 'x', resortId: 'disney' }, baseVersion: 0 },
+      ],
+    },
+  );
+  expect(status).toBe(400);
+});
 
 it.each(['editorKeys', 'installs'])('has no route to %s', async collection => {
   expect(

@@ -58,6 +58,10 @@ it.each([
     mutateOneField({ parkId: 'epcot', crowd: 'quiet' }),
   ],
   [
+    'backoffice/api/undo',
+    mutateOneField({ changeId: 'missing', skipChanged: true }),
+  ],
+  [
     'waitTimes',
     mutateOneField({
       parkId: 'epcot',
@@ -106,6 +110,9 @@ it.each([
   '%',
   '%00',
   'api/%E0%A4%A',
+  'api/recentChanges?before=a/b',
+  'api/recentChanges?before=a&before=b',
+  'api/workspace?hours=none',
   'backoffice/missing.js',
   'x'.repeat(5000),
 ])('refuses malformed path %#', route =>

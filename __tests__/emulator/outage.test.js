@@ -38,8 +38,6 @@ beforeAll(async () => {
   await firestore.doc('snapshots/catalog').get();
 });
 
-afterEach(() => clientSockets.forEach(socket => socket.resume()));
-
 afterAll(async () => {
   await firestore.terminate();
   clientSockets.forEach(socket => socket.destroy());
@@ -59,6 +57,12 @@ describe.each([
     logger = { error: jest.fn(), warn: jest.fn() };
     const backend = createBackend(firestore, { now: () => now }, logger);
     url = `http://${await startListening(createHandler(backend))}`;
+  });
+
+  afterEach(async () => {
+    clientSockets.forEach(socket => socket.resume());
+    // Lets the delayed reads finish before the client is terminated.
+    await fetch(url);
   });
 
   it('serves its last good copy and logs the fault', async () => {

@@ -12,7 +12,7 @@ const saveHouses = (...houses) =>
   publishingService.saveRecords('Ana', () => ({ houses }));
 
 const readPublishedHouses = async () =>
-  (await recordRepository.readSnapshot('catalog')).records.houses;
+  (await recordRepository.readCatalogSnapshot()).records.houses;
 
 beforeEach(async () => {
   firestore = connectToEmptyDatabase();
@@ -55,9 +55,9 @@ describe('saveRecords', () => {
       },
     ],
   ])('keeps the catalog snapshot for %s', async (_description, changes) => {
-    const expectedSnapshot = await recordRepository.readSnapshot('catalog');
+    const expectedSnapshot = await recordRepository.readCatalogSnapshot();
     await publishingService.saveRecords('Ana', () => changes);
-    expect(await recordRepository.readSnapshot('catalog')).toEqual(
+    expect(await recordRepository.readCatalogSnapshot()).toEqual(
       expectedSnapshot,
     );
   });
@@ -69,14 +69,14 @@ describe('saveRecords', () => {
     expect(await readPublishedHouses()).toHaveLength(1);
   });
 
-  it('reads only the two snapshots', async () => {
+  it('reads only the catalog snapshot and the hours index', async () => {
     const getSpy = jest.spyOn(Transaction.prototype, 'get');
     const getAllSpy = jest.spyOn(Transaction.prototype, 'getAll');
     await saveHouses(createHouse('second'));
     expect(getSpy).not.toHaveBeenCalled();
     expect(getAllSpy.mock.calls.flat().map(({ path }) => path)).toEqual([
       'snapshots/catalog',
-      'snapshots/hours',
+      'snapshots/hoursIndex',
     ]);
   });
 

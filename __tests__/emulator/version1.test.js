@@ -8,11 +8,15 @@ import { TEST_EDITOR_KEY } from '../../dev/sampleData/testKeys.mjs';
 import { DAY_MS, HOUR_MS } from '../../functions/contract/calendarDates';
 import { buildCatalogResponse } from '../../functions/contract/catalogResponse';
 import { indexRecords } from '../../functions/contract/editingRules';
+import { RECORD_TYPES } from '../../functions/contract/recordTypes';
 import { createBackend } from '../../functions/createBackend';
+import { CACHE_TTL_MS } from '../../functions/services/cacheService';
+import { removeAuditFields } from '../../functions/services/comparisonService';
 import {
   buildStarterRecords,
   STARTER_AUTHOR,
 } from '../../functions/starter-catalog';
+import { indexById } from '../../utils/collections';
 import {
   CatalogResponseSchema,
   ParkDaysResponseSchema,
@@ -42,6 +46,7 @@ it.each([
 
 describe('a database that version 1 wrote', () => {
   let now;
+  let firestore;
   let backend;
   let key;
 
@@ -68,7 +73,7 @@ describe('a database that version 1 wrote', () => {
 
   beforeEach(async () => {
     now = Date.parse(replies.catalog.serverTime);
-    const firestore = connectToEmptyDatabase();
+    firestore = connectToEmptyDatabase();
     const batch = firestore.batch();
     Object.entries(documents).forEach(([documentPath, data]) =>
       batch.set(firestore.doc(documentPath), data),
@@ -128,5 +133,98 @@ describe('a database that version 1 wrote', () => {
     );
     expect(parks.get('animal-kingdom').gatePriceCents).toBe(17500);
     expect(hoursExceptions.get('magic-kingdom_2026-12-01').close).toBe('17:00');
+  });
+
+  describe('in the back office', () => {
+    const YEAR_QUERY = { date: '2026-03-01', days: '366' };
+
+    const readRecords = async () =>
+      (await backend.editorService.getWorkspace(key)).records;
+
+    const saveRecords = (type, records) =>
+      backend.editorService.saveChanges(key, {
+        changes: records.map(record => ({
+          type,
+          record,
+          baseVersion: record.version,
+        })),
+      });
+
+    const undoLatestChange = async () => {
+      const { changes } = await backend.changeLogService.listRecentChanges(
+        key,
+        {},
+      );
+      await backend.changeLogService.undoChange(key, {
+        changeId: changes[0].id,
+      });
+    };
+
+    beforeEach(async () => {
+      key = await backend.keyService.issueKey({
+        name: 'Editor',
+        role: 'editor',
+        resortIds: replies.catalog.resorts.map(({ id }) => id),
+      });
+    });
+
+    it.each(RECORD_TYPES)('lists every document of %s', async type => {
+      const expectedRecords = Object.entries(documents)
+        .filter(([documentPath]) => documentPath.startsWith(`${type}/`))
+        .map(([, data]) => data);
+      expect(indexById((await readRecords())[type])).toEqual(
+        indexById(expectedRecords),
+      );
+    });
+
+    it('keeps every day’s hours when the first save splits them by month', async () => {
+      const expectedParkDays = await readParkDays(YEAR_QUERY);
+      const [resort] = (await readRecords()).resorts;
+      await saveRecords('resorts', [{ ...resort, hopCents: 1 }]);
+      await firestore.doc('snapshots/hours').delete();
+      now += CACHE_TTL_MS + 1;
+      expect(await readParkDays(YEAR_QUERY)).toEqual(expectedParkDays);
+    });
+
+    it('is republished unchanged', async () => {
+      const expectedIndex = indexRecords(await readRecords());
+      await backend.publishingService.republishRecords();
+      expect(indexRecords(await readRecords())).toEqual(expectedIndex);
+    });
+
+    describe.each([
+      ['resorts', { hopCents: 1 }],
+      ['parks', { gatePriceCents: 1 }],
+      ['tiers', { listPriceCents: 1 }],
+      ['perks', { defaultSavingCents: 1 }],
+      ['blockoutCalendars', { blockouts: [] }],
+      ['events', { nightPriceCents: 1 }],
+      ['houses', { retired: true }],
+      ['hoursExceptions', { open: '08:15', close: '16:15' }],
+    ])('after all %s are edited', (type, fields) => {
+      let originalRecords;
+
+      beforeEach(async () => {
+        originalRecords = (await readRecords())[type];
+        await saveRecords(
+          type,
+          originalRecords.map(record => ({ ...record, ...fields })),
+        );
+      });
+
+      it('has the edit in each', async () => {
+        expect((await readRecords())[type]).toMatchObject(
+          originalRecords.map(() => fields),
+        );
+      });
+
+      it('has each as it was after Undo', async () => {
+        await undoLatestChange();
+        const records = (await readRecords())[type];
+        expect(indexById(records.map(removeAuditFields))).toEqual(
+          indexById(originalRecords.map(removeAuditFields)),
+        );
+      });
+    });
   });
 });

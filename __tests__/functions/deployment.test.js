@@ -1,5 +1,5 @@
 // What a real deploy needs and the emulators do not check.
-import { fieldOverrides } from '../../firestore.indexes.json';
+import { fieldOverrides, indexes } from '../../firestore.indexes.json';
 import functionsLockfile from '../../functions/package-lock.json';
 import functionsManifest from '../../functions/package.json';
 import rootLockfile from '../../package-lock.json';
@@ -35,5 +35,25 @@ it('indexes no field of hoursExceptions', () => {
     collectionGroup: 'hoursExceptions',
     fieldPath: '*',
     indexes: [],
+  });
+});
+
+it('has a TTL policy that deletes expired change log entries', () => {
+  expect(fieldOverrides).toContainEqual({
+    collectionGroup: 'changeLog',
+    fieldPath: 'expiresAt',
+    ttl: true,
+    indexes: [],
+  });
+});
+
+it('has the composite index that lists a resort’s changes', () => {
+  expect(indexes).toContainEqual({
+    collectionGroup: 'changeLog',
+    queryScope: 'COLLECTION',
+    fields: [
+      { fieldPath: 'resortIds', arrayConfig: 'CONTAINS' },
+      { fieldPath: 'id', order: 'DESCENDING' },
+    ],
   });
 });

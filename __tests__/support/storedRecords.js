@@ -44,3 +44,14 @@ export const createWorkspace = ({
   today: getParkDate(Date.parse(time)),
   ...overrides,
 });
+
+/** A change that adds a park day. */
+export const createHoursChange = (
+  parkId,
+  date,
+  hours = { close: '17:00' },
+) => ({
+  type: 'hoursExceptions',
+  record: { parkId, date, ...hours },
+  baseVersion: 0,
+});

@@ -5,6 +5,7 @@ import { buildParkDay } from './parkDays.js';
 import { createRecordSet, RECORD_SCHEMAS } from './recordTypes.js';
 
 export const MAX_CHANGE_COUNT = 5000;
+export const CHANGE_RETENTION_DAYS = 30;
 const MAX_HOUSE_COUNT = 30;
 const LATEST_OVERNIGHT_CLOSE = '04:00';
 

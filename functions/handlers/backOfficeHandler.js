@@ -9,8 +9,7 @@ import {
   requireKey,
 } from './keyHandler.js';
 import { limitRequestRate } from './limitHandler.js';
-import { sendPayload } from './payloadHandler.js';
-import { createPayload } from '../services/payloadService.js';
+import { createReadHandler } from './payloadHandler.js';
 
 const CONTENT_SECURITY_POLICY = {
   useDefaults: false,
@@ -28,27 +27,26 @@ const CONTENT_SECURITY_POLICY = {
   },
 };
 
-const createApiRouter = ({ keyService, editorService }) =>
-  express
+const createApiRouter = ({ keyService, editorService, changeLogService }) => {
+  const router = express
     .Router()
     .use(
       limitRequestRate(KEYED_REQUESTS_PER_MINUTE),
       requireKey(keyService, ['editor']),
-    )
-    .all('/workspace', requireMethod('GET'), async (request, response) => {
-      const workspace = await editorService.getWorkspace(response.locals.key);
-      sendPayload(request, response, createPayload(workspace));
-    })
-    .all(
-      '/changes',
-      requireMethod('POST'),
-      createWriteHandlers(editorService.saveChanges),
-    )
-    .all(
-      '/crowdWord',
-      requireMethod('POST'),
-      createWriteHandlers(editorService.setCrowdWord),
     );
+  const addReadRoute = (route, read) =>
+    router.all(route, requireMethod('GET'), createReadHandler(read));
+  const addWriteRoute = (route, write) =>
+    router.all(route, requireMethod('POST'), createWriteHandlers(write));
+
+  addReadRoute('/workspace', editorService.getWorkspace);
+  addReadRoute('/pastHours', editorService.getPastHours);
+  addReadRoute('/recentChanges', changeLogService.listRecentChanges);
+  addWriteRoute('/changes', editorService.saveChanges);
+  addWriteRoute('/undo', changeLogService.undoChange);
+  addWriteRoute('/crowdWord', editorService.setCrowdWord);
+  return router;
+};
 
 const rejectUnknownPath = () => {
   throw new ApiError(404, 'not_found', 'No route or file has this path.');

@@ -3,6 +3,7 @@ import {
   createRecordSet,
   RECORD_TYPES,
 } from '../contract/recordTypes.js';
+import { createHoursSnapshotRepository } from './hoursSnapshotRepository.js';
 import {
   assertFitsDocument,
   compressJson,
@@ -10,31 +11,36 @@ import {
   TRANSACTION_OPTIONS,
 } from './sharedDocuments.js';
 
-// Hours are published apart, so that a daily change keeps the catalog's ETag.
-const SNAPSHOT_TYPES = {
-  catalog: CATALOG_RECORD_TYPES,
-  hours: ['hoursExceptions'],
-};
-const SNAPSHOT_NAMES = Object.keys(SNAPSHOT_TYPES);
-
-const decodeRecords = document =>
+const decodeCatalog = document =>
   document.exists
     ? decompressJson(document.get('gzippedRecords'))
-    : createRecordSet(() => [], SNAPSHOT_TYPES[document.id]);
-
-const mergeSnapshots = documents =>
-  Object.assign({}, ...documents.map(decodeRecords));
+    : createRecordSet(() => [], CATALOG_RECORD_TYPES);
 
 /**
  * Stores one document per record, and snapshots that hold a gzipped copy of all
  * of them. Both are written in one transaction, so they never disagree.
  */
-export const createRecordRepository = firestore => {
-  const getSnapshotRef = name => firestore.collection('snapshots').doc(name);
+export const createRecordRepository = (firestore, changeLogRepository) => {
+  const catalogRef = firestore.doc('snapshots/catalog');
+  // Hours are published apart, so that a daily change keeps the catalog's ETag.
+  const hoursSnapshots = createHoursSnapshotRepository(firestore);
 
-  // Reading the snapshots in a transaction serializes all writers.
-  const lockSnapshots = transaction =>
-    transaction.getAll(...SNAPSHOT_NAMES.map(getSnapshotRef));
+  // Where `reader` is a transaction, this serializes all writers.
+  const readSnapshots = async (reader, hoursDates) => {
+    const [catalog, hoursIndex] = await reader.getAll(
+      catalogRef,
+      hoursSnapshots.indexRef,
+    );
+    const hoursExceptions = await hoursSnapshots.readExceptions(
+      reader,
+      hoursIndex,
+      hoursDates,
+    );
+    return {
+      hoursIndex,
+      records: { ...decodeCatalog(catalog), hoursExceptions },
+    };
+  };
 
   const writeDocuments = (transaction, records) => {
     for (const type of RECORD_TYPES) {
@@ -44,50 +50,64 @@ export const createRecordRepository = firestore => {
     }
   };
 
-  const writeSnapshot = (transaction, name, records, publishedAt) => {
-    const snapshotRecords = createRecordSet(
-      type => records[type],
-      SNAPSHOT_TYPES[name],
+  const writeCatalog = (transaction, records, publishedAt) => {
+    const gzippedRecords = compressJson(
+      createRecordSet(type => records[type], CATALOG_RECORD_TYPES),
     );
-    const gzippedRecords = compressJson(snapshotRecords);
-    assertFitsDocument([gzippedRecords], `The ${name} snapshot`);
-    transaction.set(getSnapshotRef(name), { publishedAt, gzippedRecords });
+    assertFitsDocument([gzippedRecords], 'The catalog snapshot');
+    transaction.set(catalogRef, { publishedAt, gzippedRecords });
   };
 
   return {
-    /** Reads 'catalog' or 'hours' in one read. Returns null if never published. */
-    async readSnapshot(name) {
-      const document = await getSnapshotRef(name).get();
+    /** Returns { publishedAt, records } in one read, or null if never published. */
+    async readCatalogSnapshot() {
+      const document = await catalogRef.get();
       if (!document.exists) {
         return null;
       }
       return {
         publishedAt: document.get('publishedAt'),
-        records: decodeRecords(document),
+        records: decodeCatalog(document),
       };
     },
 
-    /** Returns every record, in two reads. */
-    async readRecords() {
-      return mergeSnapshots(
-        await firestore.getAll(...SNAPSHOT_NAMES.map(getSnapshotRef)),
+    /** Costs one read, and one for each month that changed since the last call. */
+    async readHoursExceptions() {
+      return hoursSnapshots.readExceptions(
+        firestore,
+        await hoursSnapshots.indexRef.get(),
       );
     },
 
+    /** Returns every record. Costs one read more than readHoursExceptions. */
+    async readRecords() {
+      return (await readSnapshots(firestore)).records;
+    },
+
     /**
-     * Calls `update(currentRecords)`, again on contention, and stores and returns
-     * its { records, changedRecords, publishedAt }. Costs two reads an attempt.
+     * Calls `update(currentRecords)`, again on contention, and stores and returns its
+     * { records, changedRecords, publishedAt, logEntry? }. With `hoursDates`, `update`
+     * can read and change only the hours exceptions of those dates.
      */
-    updateRecords(update) {
+    updateRecords(update, hoursDates) {
       return firestore.runTransaction(async transaction => {
-        const documents = await lockSnapshots(transaction);
-        const result = update(mergeSnapshots(documents));
-        const { records, changedRecords, publishedAt } = result;
+        const current = await readSnapshots(transaction, hoursDates);
+        const result = update(current.records);
+        const { records, changedRecords, publishedAt, logEntry } = result;
         writeDocuments(transaction, changedRecords);
-        for (const [name, types] of Object.entries(SNAPSHOT_TYPES)) {
-          if (types.some(type => changedRecords[type].length > 0)) {
-            writeSnapshot(transaction, name, records, publishedAt);
-          }
+        if (
+          CATALOG_RECORD_TYPES.some(type => changedRecords[type].length > 0)
+        ) {
+          writeCatalog(transaction, records, publishedAt);
+        }
+        hoursSnapshots.updateExceptions(
+          transaction,
+          current.hoursIndex,
+          records.hoursExceptions,
+          changedRecords.hoursExceptions.map(({ date }) => date),
+        );
+        if (logEntry) {
+          changeLogRepository.addEntry(transaction, logEntry);
         }
         return result;
       }, TRANSACTION_OPTIONS);
@@ -99,7 +119,7 @@ export const createRecordRepository = firestore => {
      */
     rebuildSnapshots(rebuild) {
       return firestore.runTransaction(async transaction => {
-        const snapshots = await lockSnapshots(transaction);
+        const published = await readSnapshots(transaction);
         const documents = {};
         for (const type of RECORD_TYPES) {
           const { docs } = await transaction.get(firestore.collection(type));
@@ -109,13 +129,16 @@ export const createRecordRepository = firestore => {
           }));
         }
         const { records, changedRecords, publishedAt } = rebuild(
-          mergeSnapshots(snapshots),
+          published.records,
           documents,
         );
         writeDocuments(transaction, changedRecords);
-        for (const name of SNAPSHOT_NAMES) {
-          writeSnapshot(transaction, name, records, publishedAt);
-        }
+        writeCatalog(transaction, records, publishedAt);
+        hoursSnapshots.replaceExceptions(
+          transaction,
+          published.hoursIndex,
+          records.hoursExceptions,
+        );
         return records;
       }, TRANSACTION_OPTIONS);
     },

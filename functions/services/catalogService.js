@@ -5,7 +5,7 @@ import { createPayload } from './payloadService.js';
 
 export const createCatalogService = ({ recordRepository, clock, logger }) => {
   const readPublishedCatalog = async () => {
-    const snapshot = await recordRepository.readSnapshot('catalog');
+    const snapshot = await recordRepository.readCatalogSnapshot();
     if (!snapshot) {
       return null;
     }

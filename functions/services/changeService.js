@@ -9,6 +9,7 @@ import {
   PARENT_REFERENCES,
   safeParseCatalogRecord,
 } from '../contract/editingRules.js';
+import { findPlausibilityErrors } from '../contract/plausibilityRules.js';
 import {
   CATALOG_RECORD_TYPES,
   createRecordSet,
@@ -74,7 +75,7 @@ export const parseChanges = body => {
 };
 
 /** The record's resort before and after `change`, where each is known. */
-const listResortIds = ({ type, record }, storedIndex, nextIndex) => {
+export const listResortIds = ({ type, record }, storedIndex, nextIndex) => {
   const storedRecord = storedIndex[type].get(record.id);
   const resortIds = [
     storedRecord && getResortId(storedIndex, type, storedRecord),
@@ -126,18 +127,31 @@ const assertMoveBreaksNoReference = (changes, storedIndex, nextIndex) => {
   }
 };
 
-/** The changes that make `houseIds` list exactly its houses, for each event of `resortIds`. */
+const assertChangesPlausible = (changes, indexes) =>
+  changes.forEach(({ type, record }, changeIndex) => {
+    const fieldErrors = findPlausibilityErrors(indexes, type, record);
+    if (fieldErrors) {
+      throw createRecordError(changeIndex, fieldErrors);
+    }
+  });
+
+/** The ids of exactly the event's `houses`, with those that it already lists first. */
+export const listHouseIds = (event, houses) => {
+  const ownIds = houses
+    .filter(({ eventId }) => eventId === event.id)
+    .map(({ id }) => id);
+  const keptIds = event.houseIds.filter(id => ownIds.includes(id));
+  return [...new Set([...keptIds, ...ownIds])];
+};
+
+/** The changes that bring `houseIds` up to date, for each event of `resortIds`. */
 const listHouseListChanges = (index, resortIds) => {
   const houses = [...index.houses.values()];
   const events = [...index.events.values()].filter(({ resortId }) =>
     resortIds.includes(resortId),
   );
   return events.flatMap(event => {
-    const ownIds = houses
-      .filter(({ eventId }) => eventId === event.id)
-      .map(({ id }) => id);
-    const keptIds = event.houseIds.filter(id => ownIds.includes(id));
-    const houseIds = [...new Set([...keptIds, ...ownIds])];
+    const houseIds = listHouseIds(event, houses);
     return isDeepStrictEqual(houseIds, event.houseIds)
       ? []
       : [{ type: 'events', record: { ...event, houseIds } }];
@@ -168,6 +182,7 @@ export const approveChanges = (key, changes, storedRecords) => {
     storedIndex,
     indexRecords(storedRecords, allChanges),
   );
+  assertChangesPlausible(changes, { storedIndex, nextIndex });
   const changedIndex = indexRecords(
     createRecordSet(() => []),
     allChanges,

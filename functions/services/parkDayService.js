@@ -95,12 +95,11 @@ export const createParkDayService = ({
   logger,
 }) => {
   const readConditions = async () => {
-    const [hoursSnapshot, crowdWords, crowdHistory] = await Promise.all([
-      recordRepository.readSnapshot('hours'),
+    const [exceptions, crowdWords, crowdHistory] = await Promise.all([
+      recordRepository.readHoursExceptions(),
       crowdRepository.readCrowdWords(),
       crowdRepository.readCrowdHistory(),
     ]);
-    const exceptions = hoursSnapshot?.records.hoursExceptions ?? [];
     return {
       crowdWords,
       crowdHistory,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import * as v from 'valibot';
 import {
@@ -5,7 +6,9 @@ import {
   mergeRecordSets,
   RECORD_SCHEMAS,
 } from '../contract/recordTypes.js';
+import { listDifferentFields } from './comparisonService.js';
 import { parseInput } from './inputService.js';
+import { buildLogEntry } from './logEntryService.js';
 import { buildRepublication } from './republishingService.js';
 import { listSeedDifferences } from './seedingService.js';
 
@@ -29,23 +32,30 @@ const isUnchanged = (type, storedRecord, record) =>
   storedRecord !== undefined &&
   isDeepStrictEqual(v.parse(RECORD_SCHEMAS[type], storedRecord), record);
 
-const applyChanges = (currentRecords, changes, { changedBy, changedAt }) => {
+// An event keeps its version when only its houses change, so that an open form stays valid.
+const addAuditFields = (record, storedRecord, { changedBy, changedAt }) =>
+  storedRecord &&
+  isDeepStrictEqual(listDifferentFields(storedRecord, record), ['houseIds'])
+    ? { ...storedRecord, houseIds: record.houseIds }
+    : {
+        ...record,
+        version: (storedRecord?.version ?? 0) + 1,
+        changedBy,
+        changedAt,
+      };
+
+const applyChanges = (currentRecords, changes, audit) => {
   const changedRecords = createRecordSet(type => {
     const storedById = indexById(currentRecords[type]);
     return changes[type]
       .map(toStorableRecord)
       .filter(record => !isUnchanged(type, storedById.get(record.id), record))
-      .map(record => ({
-        ...record,
-        version: (storedById.get(record.id)?.version ?? 0) + 1,
-        changedBy,
-        changedAt,
-      }));
+      .map(record => addAuditFields(record, storedById.get(record.id), audit));
   });
   const records = createRecordSet(type => [
     ...indexById([...currentRecords[type], ...changedRecords[type]]).values(),
   ]);
-  return { records, changedRecords, publishedAt: changedAt };
+  return { records, changedRecords, publishedAt: audit.changedAt };
 };
 
 /**
@@ -58,18 +68,34 @@ export const createPublishingService = ({ recordRepository, clock }) => {
    * `buildChanges(currentRecords)` returns. `buildChanges` runs inside the
    * transaction: it must be pure, and may throw to refuse the save. Returns the
    * records that changed, each with `version`, `changedBy` and `changedAt`.
+   * `hoursDates` limits the save to the hours exceptions of those dates. With a
+   * `logKind`, the save is added to the change log.
    */
-  const saveRecords = async (changedBy, buildChanges) => {
+  const saveRecords = async (
+    changedBy,
+    buildChanges,
+    { hoursDates, logKind } = {},
+  ) => {
+    const idSuffix = randomUUID();
+    const buildUpdate = currentRecords => {
+      const audit = {
+        changedBy,
+        changedAt: new Date(clock.now()).toISOString(),
+      };
+      const changes = parseRecordSet(buildChanges(currentRecords));
+      const update = applyChanges(currentRecords, changes, audit);
+      const logEntry =
+        logKind &&
+        buildLogEntry(currentRecords, update, {
+          ...audit,
+          kind: logKind,
+          idSuffix,
+        });
+      return { ...update, logEntry };
+    };
     const { changedRecords } = await recordRepository.updateRecords(
-      currentRecords =>
-        applyChanges(
-          currentRecords,
-          parseRecordSet(buildChanges(currentRecords)),
-          {
-            changedBy,
-            changedAt: new Date(clock.now()).toISOString(),
-          },
-        ),
+      buildUpdate,
+      hoursDates,
     );
     return changedRecords;
   };

@@ -1,8 +1,9 @@
 // Decides what seeding changes. Pure, as it runs inside a transaction.
-import { isDeepStrictEqual } from 'node:util';
 import * as v from 'valibot';
 import { indexRecords } from '../contract/editingRules.js';
 import { RECORD_SCHEMAS, RECORD_TYPES } from '../contract/recordTypes.js';
+import { listHouseIds } from './changeService.js';
+import { listDifferentFields } from './comparisonService.js';
 
 /**
  * @typedef {object} SeedDifference A seed record that is not stored as it is.
@@ -13,11 +14,18 @@ import { RECORD_SCHEMAS, RECORD_TYPES } from '../contract/recordTypes.js';
  * @property {string} [changedBy] The author of the stored record.
  */
 
-// Forms save an unset flag as false, which the seed omits.
-const listDifferentFields = (first, second) =>
-  Object.keys({ ...first, ...second }).filter(
-    field => !isDeepStrictEqual(first[field] ?? false, second[field] ?? false),
-  );
+// Saving a house does not count as editing its event, which must keep listing it.
+const includeStoredHouses = (seedRecords, storedIndex) => {
+  const houses = [
+    ...storedIndex.houses.values(),
+    ...seedRecords.houses.filter(({ id }) => !storedIndex.houses.has(id)),
+  ];
+  const events = seedRecords.events.map(event => ({
+    ...event,
+    houseIds: listHouseIds(event, houses),
+  }));
+  return { ...seedRecords, events };
+};
 
 /**
  * Compares parsed `seedRecords` with the stored ones. A stored record is updated
@@ -26,8 +34,9 @@ const listDifferentFields = (first, second) =>
  */
 export const listSeedDifferences = (storedRecords, seedRecords, seedAuthor) => {
   const storedIndex = indexRecords(storedRecords);
+  const records = includeStoredHouses(seedRecords, storedIndex);
   return RECORD_TYPES.flatMap(type =>
-    seedRecords[type].flatMap(record => {
+    records[type].flatMap(record => {
       const storedRecord = storedIndex[type].get(record.id);
       if (!storedRecord) {
         return [{ outcome: 'added', type, record }];

@@ -33,8 +33,8 @@ export const startKeyedServer = async (clock = Date) => {
   httpServers.push(httpServer);
   await once(httpServer, 'listening');
 
-  /** Sends a GET, or a POST where there is a `body`. Returns { status, body }. */
-  const sendRequest = async (route, key, body) => {
+  /** Sends a GET, or a POST where there is a `body`. Returns { status, headers, body }. */
+  const sendRequest = async (route, key, body, requestHeaders) => {
     const response = await fetch(
       `http://127.0.0.1:${httpServer.address().port}/${route}`,
       {
@@ -42,11 +42,17 @@ export const startKeyedServer = async (clock = Date) => {
         headers: {
           'Content-Type': 'application/json',
           ...(key && { Authorization: `Bearer ${key.secret}` }),
+          ...requestHeaders,
         },
         body: JSON.stringify(body),
       },
     );
-    return { status: response.status, body: await response.json() };
+    const { status, headers } = response;
+    return {
+      status,
+      headers,
+      body: status === 304 ? null : await response.json(),
+    };
   };
 
   const issueKey = (role, ...resortIds) =>

@@ -12,7 +12,8 @@ const START_TIME = '2026-10-01T01:30:00.000Z';
 
 let now;
 let records;
-let readSnapshot;
+let readCatalogSnapshot;
+let readHoursExceptions;
 let readCrowdWords;
 let readCrowdHistory;
 let catalogService;
@@ -21,11 +22,15 @@ let parkDayService;
 beforeEach(() => {
   now = Date.parse(START_TIME);
   records = buildStarterRecords();
-  readSnapshot = jest.fn(async () => ({ publishedAt: START_TIME, records }));
+  readCatalogSnapshot = jest.fn(async () => ({
+    publishedAt: START_TIME,
+    records,
+  }));
+  readHoursExceptions = jest.fn(async () => records.hoursExceptions);
   readCrowdWords = jest.fn(async () => ({}));
   readCrowdHistory = jest.fn(async () => ({ dailyRatios: {}, revision: 0 }));
   const dependencies = {
-    recordRepository: { readSnapshot },
+    recordRepository: { readCatalogSnapshot, readHoursExceptions },
     crowdRepository: { readCrowdWords, readCrowdHistory },
     clock: { now: () => now },
     logger: { error: jest.fn() },
@@ -39,14 +44,14 @@ describe('catalogService', () => {
     await Promise.all(
       Array.from({ length: 50 }, catalogService.getPublishedCatalog),
     );
-    expect(readSnapshot).toHaveBeenCalledTimes(1);
+    expect(readCatalogSnapshot).toHaveBeenCalledTimes(1);
   });
 
   it('does not read again within 30 seconds', async () => {
     await catalogService.getPublishedCatalog();
     now += CACHE_TTL_MS;
     await catalogService.getPublishedCatalog();
-    expect(readSnapshot).toHaveBeenCalledTimes(1);
+    expect(readCatalogSnapshot).toHaveBeenCalledTimes(1);
   });
 
   it('serves a change, with a new ETag, after 30 seconds', async () => {
@@ -66,7 +71,7 @@ describe('catalogService', () => {
   });
 
   it('recovers from a failed read on the next request', async () => {
-    readSnapshot.mockRejectedValueOnce(new Error('unavailable'));
+    readCatalogSnapshot.mockRejectedValueOnce(new Error('unavailable'));
     await expect(catalogService.getPublishedCatalog()).rejects.toMatchObject({
       status: 503,
     });
@@ -76,7 +81,7 @@ describe('catalogService', () => {
   });
 
   it('fails with 503 before the first publication', async () => {
-    readSnapshot.mockResolvedValue(null);
+    readCatalogSnapshot.mockResolvedValue(null);
     await expect(catalogService.getPublishedCatalog()).rejects.toMatchObject({
       status: 503,
       code: 'catalog_not_published',
@@ -175,9 +180,10 @@ describe('parkDayService', () => {
     expect(await getParkDays()).toMatchObject([{ closed: true }]);
   });
 
-  it('makes four reads whatever dates are requested', async () => {
+  it('loads each source once whatever dates are requested', async () => {
     await requestDistinctDates(300);
-    expect(readSnapshot).toHaveBeenCalledTimes(2);
+    expect(readCatalogSnapshot).toHaveBeenCalledTimes(1);
+    expect(readHoursExceptions).toHaveBeenCalledTimes(1);
     expect(readCrowdWords).toHaveBeenCalledTimes(1);
     expect(readCrowdHistory).toHaveBeenCalledTimes(1);
   });

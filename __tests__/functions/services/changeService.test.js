@@ -4,6 +4,7 @@ import {
   approveChanges,
   parseChanges,
 } from '../../../functions/services/changeService';
+import { upsertById } from '../../../utils/collections';
 import {
   ALL_RESORT_IDS,
   createChange,
@@ -162,4 +163,63 @@ it('does not update the house list of another resort’s event', () => {
     { ...STORED_RECORDS, houses: [...STORED_RECORDS.houses, unlistedHouse] },
   );
   expect(events).toEqual([]);
+});
+
+describe.each([
+  [
+    'one house name twice',
+    'name',
+    createChange('houses', HOUSE_ID, { name: 'hellraiser!' }),
+  ],
+  [
+    'one season twice',
+    'name',
+    createChange('events', 'brick-or-treat-2026', {
+      name: 'Brick-or-Treat 2027',
+      dates: ['2027-10-01'],
+    }),
+  ],
+  [
+    'an event pass for another park',
+    'parkIds',
+    createChange('tiers', 'rush-of-fear-2027', { parkIds: ['volcano-bay'] }),
+  ],
+  [
+    'an event outside its passes’ park',
+    'parkIds',
+    createChange('events', 'horror-nights-2027', { parkIds: ['volcano-bay'] }),
+  ],
+  [
+    'a blockout that ends before the park opens',
+    'blockouts',
+    createChange('blockoutCalendars', 'disney-pirate', {
+      blockouts: [{ date: '2027-07-01', until: '04:00' }],
+    }),
+  ],
+])('%s', (_description, field, change) => {
+  it(`is refused at ${field}`, () => {
+    expect(() => approveAsOwnerOf(ALL_RESORT_IDS, change)).toThrow(
+      matchError({
+        status: 422,
+        details: {
+          changeIndex: 0,
+          fieldErrors: { [field]: expect.any(String) },
+        },
+      }),
+    );
+  });
+
+  it('stays editable where it is already stored', () => {
+    const { type, record } = change;
+    const storedRecords = {
+      ...STORED_RECORDS,
+      [type]: upsertById(STORED_RECORDS[type], record),
+    };
+    const approvedRecords = approveChanges(
+      { resortIds: ALL_RESORT_IDS },
+      parseChanges({ changes: [change] }),
+      storedRecords,
+    );
+    expect(approvedRecords[type]).toMatchObject([{ id: record.id }]);
+  });
 });
