@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from '../components/common/ErrorBoundary';
@@ -23,9 +24,11 @@ const BackOfficeApp = () => {
       >
         {isRestoring && <LoadingState message="Loading the catalog…" />}
         {connection && (
-          <ToastHost>
-            <WorkspaceRoot connection={connection} onSignOut={signOut} />
-          </ToastHost>
+          <QueryClientProvider client={connection.queryClient}>
+            <ToastHost>
+              <WorkspaceRoot connection={connection} onSignOut={signOut} />
+            </ToastHost>
+          </QueryClientProvider>
         )}
         {!isRestoring && !connection && <SignInScreen {...signInProps} />}
       </ErrorBoundary>

@@ -43,6 +43,16 @@ it('refuses an editor’s save from before the direct edit', async () => {
   expect(status).toBe(409);
 });
 
+it('withdraws a month’s only park day once its document is deleted', async () => {
+  const expectedRecords = await readRecords();
+  await server.backend.publishingService.saveRecords('Ana', () => ({
+    hoursExceptions: [{ parkId: 'epcot', date: '2031-07-04', closed: true }],
+  }));
+  await server.firestore.doc('hoursExceptions/epcot_2031-07-04').delete();
+  await republishRecords();
+  expect(await readRecords()).toEqual(expectedRecords);
+});
+
 it('fills in the default of an omitted field', async () => {
   await editDocument('parks/epcot', { aliases: FieldValue.delete() });
   await republishRecords();

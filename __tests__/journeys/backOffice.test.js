@@ -14,6 +14,7 @@ const { openSignIn, openBackOffice } = setUpBackOffice();
 test('the app shows a new perk, a painted blockout and an early close', async () => {
   const perkTitle = 'Free <b>minifigure</b>';
   const office = await openBackOffice();
+  await office.setServerTime('11:00');
   await office.openTile('Perks');
   await office.press('Add perk');
   await office.fillFields({ Title: perkTitle, 'Usual saving': '6.50' });
@@ -117,7 +118,7 @@ describe('Today', () => {
     await office.pressInGroup(PARK_NAME, 'Close all day');
     await office.press('Close park');
     await office.pressInGroup(PARK_NAME, 'Reopen');
-    expect(await office.readText(/^Peppa.*PM$/)).toBe(
+    expect(await office.readText(/^Peppa.*: .*PM$/)).toBe(
       `${PARK_NAME}: 9:00 AM – 5:00 PM`,
     );
   });

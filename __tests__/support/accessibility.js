@@ -5,7 +5,7 @@ const CONTROL_SELECTOR =
   'button, input:not([role=switch]), select, textarea, [role=button], [role=checkbox], [role=radio], [role=tab]';
 
 /** Serious axe-core violations and undersized controls on the page, outside the preview's panel. */
-export const listAccessibilityFaults = async page => {
+export const listAccessibilityFaults = async (page, minControlSize = 44) => {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() =>
     window.axe.run({ exclude: ['#controls'] }),
@@ -14,17 +14,20 @@ export const listAccessibilityFaults = async page => {
     .locator('body > :not(#controls)')
     .locator(CONTROL_SELECTOR)
     .filter({ visible: true })
-    .evaluateAll(controls =>
-      controls
-        .filter(
-          control => Math.min(control.offsetWidth, control.offsetHeight) < 44,
-        )
-        .map(control => control.outerHTML),
+    .evaluateAll(
+      (controls, minSize) =>
+        controls
+          .filter(
+            control =>
+              Math.min(control.offsetWidth, control.offsetHeight) < minSize,
+          )
+          .map(control => control.outerHTML),
+      minControlSize,
     );
   return [
     ...violations
       .filter(({ impact }) => ['serious', 'critical'].includes(impact))
       .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-    ...smallControls.map(html => `under 44 points: ${html}`),
+    ...smallControls.map(html => `under ${minControlSize} points: ${html}`),
   ].map(fault => fault.slice(0, 300));
 };

@@ -1,13 +1,21 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { getParkDate, toTimestamp } from '../../functions/contract/parkTime.js';
 import { AppDriver } from './appDriver.mjs';
 
 const REQUEST_DELAY_MS = 2000;
 
 /** Operates the back office as an editor would. */
 export class BackOfficeDriver extends AppDriver {
-  static async open(browser, { pathSuffix = '', ...contextOptions } = {}) {
+  static async open(
+    browser,
+    {
+      serverUrl = process.env.GATEWORTH_SERVER_URL,
+      pathSuffix = '',
+      ...contextOptions
+    } = {},
+  ) {
     const { page } = await AppDriver.open(browser, {
-      path: `${process.env.GATEWORTH_SERVER_URL}/backoffice${pathSuffix}`,
+      path: `${serverUrl}/backoffice${pathSuffix}`,
       ...contextOptions,
     });
     return new BackOfficeDriver(page);
@@ -62,6 +70,18 @@ export class BackOfficeDriver extends AppDriver {
       },
       { times: 1 },
     );
+  }
+
+  /** Reloads the page with the server's clock at `time` today. */
+  async setServerTime(time) {
+    await this.page.route('**/api/workspace?*', async route => {
+      const { 'if-none-match': etag, ...headers } = route.request().headers();
+      const workspace = await (await route.fetch({ headers })).json();
+      const today = getParkDate(Date.parse(workspace.serverTime));
+      const serverTime = new Date(toTimestamp(today, time)).toISOString();
+      await route.fulfill({ json: { ...workspace, serverTime } });
+    });
+    await this.restart();
   }
 
   pressInGroup(groupName, name, role = 'button') {

@@ -1,20 +1,18 @@
 import { useState } from 'react';
-import ButtonRow from '../../components/common/ButtonRow';
 import CheckboxGroup from '../../components/common/CheckboxGroup';
 import Dialog from '../../components/common/Dialog';
-import PillButton from '../../components/common/PillButton';
 import { parseRule } from '../services/blockoutService';
+import DialogButtons from './DialogButtons';
 import TimeField from './TimeField';
 
 /** Defines a blockout of only some of the tier's `parks`, or of part of the day. */
 const BlockoutRuleDialog = ({ parks, onAdd, onClose }) => {
-  const tierParkIds = parks.map(({ id }) => id);
-  const [parkIds, setParkIds] = useState(tierParkIds);
+  const [parkIds, setParkIds] = useState(parks.map(({ id }) => id));
   const [untilText, setUntilText] = useState('');
   const [errors, setErrors] = useState({});
 
   const addRule = () => {
-    const { ruleKey, fieldErrors } = parseRule(tierParkIds, parkIds, untilText);
+    const { ruleKey, fieldErrors } = parseRule(parks, parkIds, untilText);
     if (fieldErrors) {
       setErrors(fieldErrors);
     } else {
@@ -23,10 +21,7 @@ const BlockoutRuleDialog = ({ parks, onAdd, onClose }) => {
   };
 
   const footer = (
-    <ButtonRow>
-      <PillButton label="Cancel" variant="secondary" onPress={onClose} />
-      <PillButton label="Paint" onPress={addRule} />
-    </ButtonRow>
+    <DialogButtons label="Paint" onConfirm={addRule} onCancel={onClose} />
   );
   return (
     <Dialog title="Partial blockout" footer={footer} onClose={onClose}>

@@ -1,23 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
-import Card from '../../components/common/Card';
+import ChipField from '../../components/common/ChipField';
 import ChipGroup from '../../components/common/ChipGroup';
 import Field from '../../components/common/Field';
-import MonthGrid from '../../components/common/MonthGrid';
-import { getMonthStart } from '../../functions/contract/calendarDates';
-import { colors, sizes, spacing } from '../../theme';
+import LinkButton from '../../components/common/LinkButton';
+import { colors, layout, sizes, spacing } from '../../theme';
 import {
   formatDateRange,
   formatShortDate,
   WEEKDAY_NAMES,
 } from '../../utils/dateFormats';
 import { formatCount, joinDetails } from '../../utils/text';
-import {
-  listRangeDates,
-  listWeekdayDates,
-  paintDates,
-} from '../services/paintService';
+import { useIsDesktop } from '../hooks/useIsDesktop';
+import { listRangeDates, listWeekdayDates } from '../services/paintService';
+import PaintCalendar from './PaintCalendar';
 import PaintDay from './PaintDay';
 
 const TOOL_HINTS = {
@@ -30,7 +27,6 @@ const TOOL_OPTIONS = Object.keys(TOOL_HINTS).map(tool => ({
   value: tool,
   label: tool,
 }));
-const WEEKDAYS_LABEL = 'Weekdays in the range';
 const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((name, value) => ({
   value,
   label: name.slice(0, 3),
@@ -46,98 +42,120 @@ const summarizeDates = dates => {
       ]);
 };
 
-/** A calendar on which `value`, a list of dates, is painted by day, range or weekday. */
+/**
+ * A calendar on which `value`, a list of dates, is painted by day, range or weekday, through
+ * `onPaint(dates, isPainted)`. `onInputError` gets a message while a range has one end, then null.
+ */
 const DatePainter = ({
   value,
   today,
-  initialDate,
+  focusDates,
   color = colors.sage,
+  error,
   getNote,
-  onChange,
+  onPaint,
+  onInputError,
 }) => {
-  const [monthStart, setMonthStart] = useState(getMonthStart(initialDate));
+  const isDesktop = useIsDesktop();
   const [tool, setTool] = useState('Day');
   const [weekdays, setWeekdays] = useState(
     WEEKDAY_OPTIONS.map(option => option.value),
   );
   const [rangeStart, setRangeStart] = useState(null);
 
+  const changeRangeStart = date => {
+    setRangeStart(date);
+    onInputError(
+      date &&
+        `The range from ${formatShortDate(date)} has no last day. Choose one, or cancel the range.`,
+    );
+  };
+
   const toggleDates = (dates, firstDate) =>
-    onChange(paintDates(value, dates, !value.includes(firstDate)));
+    onPaint(dates, !value.includes(firstDate));
 
   const selectDate = date => {
     if (tool !== 'Range') {
       toggleDates(tool === 'Day' ? [date] : listWeekdayDates(date), date);
     } else if (rangeStart) {
       toggleDates(listRangeDates(rangeStart, date, weekdays), rangeStart);
-      setRangeStart(null);
+      changeRangeStart(null);
     } else {
-      setRangeStart(date);
+      changeRangeStart(date);
     }
   };
 
   const selectTool = newTool => {
     setTool(newTool);
-    setRangeStart(null);
+    changeRangeStart(null);
   };
 
   return (
     <View style={styles.painter}>
-      <ChipGroup
-        label="Paint by"
-        options={TOOL_OPTIONS}
-        value={tool}
-        onChange={selectTool}
-      />
-      {tool === 'Range' && (
-        <Field label={WEEKDAYS_LABEL}>
+      <Field error={error}>
+        <View style={layout.wrap}>
           <ChipGroup
-            label={WEEKDAYS_LABEL}
-            options={WEEKDAY_OPTIONS}
-            value={weekdays}
-            onChange={setWeekdays}
+            label="Paint by"
+            options={TOOL_OPTIONS}
+            value={tool}
+            onChange={selectTool}
           />
-        </Field>
-      )}
-      <Card style={styles.calendar}>
-        <MonthGrid
-          monthStart={monthStart}
-          onMonthChange={setMonthStart}
-          renderDay={date => (
-            <PaintDay
-              date={date}
-              color={color}
-              note={getNote?.(date)}
-              isPainted={value.includes(date)}
-              isRangeStart={date === rangeStart}
-              isToday={date === today}
-              onPress={() => selectDate(date)}
-            />
-          )}
+          <View style={[layout.row, styles.instruction]}>
+            <AppText variant="caption" aria-live="polite" style={layout.fill}>
+              {rangeStart
+                ? `${value.includes(rangeStart) ? 'Clearing' : 'Painting'} from ${formatShortDate(rangeStart)}. Now choose the last day, in any month.`
+                : TOOL_HINTS[tool]}
+            </AppText>
+            {rangeStart && (
+              <LinkButton
+                label="Cancel range"
+                onPress={() => changeRangeStart(null)}
+              />
+            )}
+          </View>
+        </View>
+      </Field>
+      {tool === 'Range' && (
+        <ChipField
+          label="Weekdays in the range"
+          options={WEEKDAY_OPTIONS}
+          value={weekdays}
+          onChange={setWeekdays}
         />
+      )}
+      <PaintCalendar
+        focusDates={focusDates}
+        today={today}
+        showsYear={isDesktop}
+        renderDay={date => (
+          <PaintDay
+            date={date}
+            color={color}
+            note={getNote?.(date)}
+            isCompact={isDesktop}
+            isPainted={value.includes(date)}
+            isRangeStart={date === rangeStart}
+            isToday={date === today}
+            onPress={() => selectDate(date)}
+          />
+        )}
+      >
         <AppText variant="caption" aria-live="polite" isCentered>
           {summarizeDates(value)}
         </AppText>
-      </Card>
-      <AppText variant="caption" aria-live="polite">
-        {rangeStart
-          ? `${value.includes(rangeStart) ? 'Clearing' : 'Painting'} from ${formatShortDate(rangeStart)}. Now choose the last day, in any month.`
-          : TOOL_HINTS[tool]}
-      </AppText>
+      </PaintCalendar>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   painter: { gap: spacing.small },
-  // On a narrow screen the card extends into the gutters, so that each day stays 44 points wide.
-  calendar: {
-    width: '100%',
-    minWidth: 7 * sizes.touchTarget,
-    alignSelf: 'center',
-    gap: spacing.small,
-    paddingHorizontal: 0,
-    paddingTop: spacing.tiny,
+  // As tall as Cancel range, so that the calendar stays still between a range's two ends.
+  instruction: {
+    minHeight: sizes.touchTarget,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 280,
   },
 });
 

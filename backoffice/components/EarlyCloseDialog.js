@@ -1,48 +1,84 @@
 import { useState } from 'react';
-import ButtonRow from '../../components/common/ButtonRow';
 import ChipGroup from '../../components/common/ChipGroup';
 import Dialog from '../../components/common/Dialog';
-import PillButton from '../../components/common/PillButton';
-import { parseTime } from '../../functions/contract/timeParser';
 import { formatTime } from '../../utils/dateFormats';
-import { TIME_MESSAGE } from '../services/fieldKinds';
 import {
+  buildEarlyCloseFields,
+  buildPastQuestion,
+  getLatestClose,
+  hasClosePassed,
   listEarlyCloseTimes,
   validateEarlyClose,
-} from '../services/todayService';
+} from '../services/earlyCloseService';
+import { readTypedTime } from '../services/fieldKinds';
+import DialogButtons from './DialogButtons';
+import QuestionDialog from './QuestionDialog';
 import TimeField from './TimeField';
 
-/** `onSelect(time)` returns a message where it refuses the time. */
-const EarlyCloseDialog = ({ park, parkDay, onSelect, onClose }) => {
+/** `status` comes from listParkStatuses. `onSave(fields)` returns a message where it refuses them. */
+const EarlyCloseDialog = ({
+  status: { park, parkDay, exception },
+  now,
+  onSave,
+  onClose,
+}) => {
   const [text, setText] = useState('');
   const [error, setError] = useState(null);
-  const selectTime = time =>
-    setError(
-      time
-        ? (validateEarlyClose(parkDay, time) ?? onSelect(time))
-        : TIME_MESSAGE,
-    );
-  const submitText = () => selectTime(parseTime(text));
-  const footer = (
-    <ButtonRow>
-      <PillButton label="Cancel" variant="secondary" onPress={onClose} />
-      <PillButton label="Save time" onPress={submitText} />
-    </ButtonRow>
-  );
-  return (
+  const [pastDay, setPastDay] = useState(null);
+  const { open } = parkDay;
+  const latestClose = getLatestClose(parkDay, exception?.scheduledClose);
+
+  const saveClose = close => {
+    setPastDay(null);
+    setError(onSave(buildEarlyCloseFields(open, close, exception)));
+  };
+
+  const selectClose = close => {
+    const message = validateEarlyClose(open, latestClose, close);
+    if (message) {
+      setError(message);
+    } else if (hasClosePassed({ ...parkDay, close }, now)) {
+      setPastDay({ ...parkDay, close });
+    } else {
+      saveClose(close);
+    }
+  };
+
+  const submitText = () => {
+    const result = readTypedTime(text);
+    if (result.error) {
+      setError(result.error);
+    } else {
+      selectClose(result.time);
+    }
+  };
+
+  return pastDay ? (
+    <QuestionDialog
+      question={buildPastQuestion(pastDay, parkDay.date)}
+      onAnswer={() => saveClose(pastDay.close)}
+      onCancel={() => setPastDay(null)}
+    />
+  ) : (
     <Dialog
-      footer={footer}
       title={`When does ${park.name} close?`}
+      footer={
+        <DialogButtons
+          label="Save time"
+          onConfirm={submitText}
+          onCancel={onClose}
+        />
+      }
       onClose={onClose}
     >
       <ChipGroup
         label="Closing time"
-        options={listEarlyCloseTimes(parkDay).map(time => ({
+        options={listEarlyCloseTimes(open, latestClose).map(time => ({
           value: time,
           label: formatTime(time),
         }))}
         value={parkDay.close}
-        onChange={selectTime}
+        onChange={selectClose}
       />
       <TimeField
         label="Another time"

@@ -4,11 +4,12 @@ import Touchable from '../../components/common/Touchable';
 import { colors, radii } from '../../theme';
 import { formatLongDate, getDayOfMonth } from '../../utils/dateFormats';
 
-/** A `note` shows as a dot, and is spoken after the date. */
+/** A `note` shows as a dot, and is spoken after the date. `isCompact` is for use with a mouse. */
 const PaintDay = ({
   date,
   color,
   note,
+  isCompact,
   isPainted,
   isRangeStart,
   isToday,
@@ -21,20 +22,28 @@ const PaintDay = ({
       label={[formatLongDate(date), note].filter(Boolean).join('. ')}
       aria-checked={isPainted}
       onPress={onPress}
+      style={isCompact && styles.compactTarget}
     >
       <View
         style={[
           styles.cell,
+          isCompact && styles.compactCell,
           isPainted && { backgroundColor: color },
           isToday && styles.today,
           isRangeStart && styles.rangeStart,
         ]}
       >
-        <AppText variant="label" color={textColor}>
+        <AppText variant={isCompact ? 'caption' : 'label'} color={textColor}>
           {getDayOfMonth(date)}
         </AppText>
         {note ? (
-          <View style={[styles.dot, { backgroundColor: textColor }]} />
+          <View
+            style={[
+              styles.dot,
+              isCompact && styles.compactDot,
+              { backgroundColor: textColor },
+            ]}
+          />
         ) : null}
       </View>
     </Touchable>
@@ -49,6 +58,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.small,
   },
+  compactTarget: { minWidth: 24, minHeight: 28 },
+  compactCell: { margin: 1, borderRadius: radii.small / 2 },
+  compactDot: { bottom: 1, width: 4, height: 4 },
   today: { borderWidth: 2, borderColor: colors.sage },
   rangeStart: {
     borderWidth: 2,

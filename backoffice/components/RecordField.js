@@ -7,7 +7,7 @@ import MoneyField from '../../components/common/MoneyField';
 import SelectField from '../../components/common/SelectField';
 import SwitchRow from '../../components/common/SwitchRow';
 import TextField from '../../components/common/TextField';
-import { chooseInitialDate } from '../services/paintService';
+import { paintDates } from '../services/paintService';
 import BrowserDateInput from './BrowserDateInput';
 import DatePainter from './DatePainter';
 import NumberGroupField from './NumberGroupField';
@@ -22,6 +22,7 @@ const RecordField = ({
   errors,
   today,
   onChange,
+  onInputError,
   onSubmit,
 }) => {
   const { name, kind, label, hint, emptyLabel, partLabels } = field;
@@ -81,12 +82,16 @@ const RecordField = ({
       );
     case 'dates':
       return (
-        <Field {...props}>
+        <Field label={label}>
           <DatePainter
             value={value}
             today={today}
-            initialDate={chooseInitialDate(value, today)}
-            onChange={onChange}
+            focusDates={value}
+            error={error}
+            onPaint={(dates, isPainted) =>
+              onChange(paintDates(value, dates, isPainted))
+            }
+            onInputError={onInputError}
           />
         </Field>
       );

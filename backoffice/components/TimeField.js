@@ -1,10 +1,10 @@
 import TextField from '../../components/common/TextField';
-import { parseTime } from '../../functions/contract/timeParser';
 import { formatTime } from '../../utils/dateFormats';
+import { readTypedTime } from '../services/fieldKinds';
 
-/** Shows how shorthand such as "5" or "17:00" is being read. */
+/** Shows how shorthand such as "5p" or "17:00" is being read. */
 const TimeField = ({ hint, ...fieldProps }) => {
-  const time = parseTime(fieldProps.value);
+  const { time } = readTypedTime(fieldProps.value);
   const isShorthand = time && formatTime(time) !== fieldProps.value;
   return (
     <TextField

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useSubmission } from '../../utils/useSubmission';
+import { runWithInputBlocked } from '../navigation/inputBlocker';
 import { useWorkspace } from './useWorkspace';
 
 const preventUnload = event => event.preventDefault();
@@ -22,25 +23,39 @@ export const useCatalogSubmission = isDirty => {
     return () => window.removeEventListener('beforeunload', preventUnload);
   }, [isDirty]);
 
-  /** Shows `fieldErrors` if there are any; otherwise saves `changes` and goes back. */
-  const submit = ({ changes, fieldErrors, successMessage = 'Saved' }) => {
+  /**
+   * Shows `fieldErrors` if there are any; otherwise runs `save`, then `onSaved`.
+   * `save` resolves {} or useSubmission's { refusal }, or rejects with a RequestError.
+   */
+  const runSubmission = ({
+    fieldErrors,
+    save,
+    successMessage = 'Saved',
+    onSaved = navigation.goBack,
+  }) => {
     // An earlier form's "Saved" must not appear to be this one's outcome.
     showToast(null);
     return submitForm({
       fieldErrors,
       save: () =>
-        saveChanges(changes).then(
-          result => ({ result }),
-          failure => ({ refusal: { errors: failure.fieldErrors, failure } }),
-        ),
+        runWithInputBlocked(save).catch(failure => ({
+          refusal: { errors: failure.fieldErrors, failure },
+        })),
       onSaved: () => {
         showToast({ message: successMessage });
         if (navigation.isFocused()) {
-          navigation.goBack();
+          onSaved();
         }
       },
     });
   };
 
-  return { ...submission, submit };
+  /** As runSubmission, for a save of `changes`. */
+  const submit = ({ changes, ...options }) =>
+    runSubmission({
+      ...options,
+      save: () => saveChanges(changes).then(() => ({})),
+    });
+
+  return { ...submission, runSubmission, submit };
 };

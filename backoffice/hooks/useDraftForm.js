@@ -1,60 +1,109 @@
 import { useState } from 'react';
 import {
-  describeConflict,
-  listChangedFields,
-  rebaseValues,
+  changeDraftValues,
+  createDraft,
+  prepareSave,
+  resolveClash,
 } from '../services/draftService';
+import { areEqual } from '../services/formValueService';
 import { useCatalogSubmission } from './useCatalogSubmission';
 import { useWorkspace } from './useWorkspace';
 
 /**
- * A form over the catalog as it was when the form opened, `baseIndex`. After a version
- * conflict it is rebased: typed values stay, the others become the newer ones, and the
- * failure lists what changed, by `describeField(name, newerValue)`.
+ * The state of a form with the FormModel `model`, for the record `recordId` or a new one.
+ * `hasOtherEdits` tells of unsaved input outside the form's values.
  */
-export const useDraftForm = ({ createValues, describeField }) => {
-  const { index } = useWorkspace();
-  const [base, setBase] = useState(() => ({
-    index,
-    values: createValues(index),
-  }));
-  const [values, setValues] = useState(base.values);
-  const [conflict, setConflict] = useState(null);
-  const isDirty = listChangedFields(base.values, values).length > 0;
-  const submission = useCatalogSubmission(isDirty);
+export const useDraftForm = (model, recordId, hasOtherEdits = false) => {
+  const workspace = useWorkspace();
+  const { index } = workspace;
+  const [draft, setDraft] = useState(() => createDraft(model, index, recordId));
+  const [inputErrors, setInputErrors] = useState({});
+  const [pendingSave, setPendingSave] = useState(null);
+  const isDirty =
+    hasOtherEdits ||
+    Object.values(inputErrors).some(Boolean) ||
+    !areEqual(draft.baseValues, draft.values);
+  const { runSubmission, ...submission } = useCatalogSubmission(isDirty);
 
-  const isConflict = submission.failure?.code === 'version_conflict';
-  if (isConflict && conflict?.cause !== submission.failure) {
-    const latestValues = createValues(index);
-    const descriptions = listChangedFields(base.values, latestValues).map(
-      name => describeField(name, latestValues[name]),
-    );
-    setConflict({
-      cause: submission.failure,
-      message: describeConflict(descriptions, submission.failure.changedBy),
-    });
-    setValues(rebaseValues(base.values, values, latestValues));
-    setBase({ index, values: latestValues });
+  // An untouched form follows what others save.
+  if (
+    !isDirty &&
+    draft.baseIndex !== index &&
+    draft.recordId &&
+    model.findRecord(index, draft)
+  ) {
+    setDraft(createDraft(model, index, draft.recordId));
   }
 
-  const changeValues = changes => {
-    setValues(current => ({ ...current, ...changes }));
-    submission.clearErrors(Object.keys(changes));
+  const attemptSave = async options => {
+    const latestWorkspace = { ...workspace, index: workspace.getLatestIndex() };
+    const outcome = prepareSave(model, latestWorkspace, draft, options.answers);
+    const { changes, fieldErrors, message, question } = outcome;
+    if (changes) {
+      const submitted = { id: changes[0].record.id, values: draft.values };
+      setDraft({ ...draft, submitted });
+      await workspace.saveChanges(changes);
+      return {};
+    }
+    setDraft(outcome.draft ?? draft);
+    setPendingSave(question ? { question, options } : null);
+    return {
+      refusal: { errors: fieldErrors, failure: message && { message } },
+    };
+  };
+
+  /** `options` are { onSaved?, answers? }. A refusal of outdated records is retried once. */
+  const save = (options = {}) =>
+    runSubmission({
+      fieldErrors: inputErrors,
+      onSaved: options.onSaved,
+      save: () =>
+        attemptSave(options).catch(failure =>
+          failure.mayBeOutdated
+            ? attemptSave(options)
+            : Promise.reject(failure),
+        ),
+    });
+
+  const answerQuestion = answer => {
+    const { question, options } = pendingSave;
+    setPendingSave(null);
+    save({
+      ...options,
+      answers: { ...options.answers, [question.id]: answer },
+    });
   };
 
   // An error in a related record has no field to appear under.
-  const [, message] =
+  const shownFields = ['clashes', ...model.errorFields];
+  const [, otherMessage] =
     Object.entries(submission.errors).find(
-      ([path]) => !(path.split('.')[0] in values),
+      ([path]) => !shownFields.includes(path.split('.')[0]),
     ) ?? [];
-  const failure = submission.failure ?? (message && { message });
 
   return {
     ...submission,
-    failure: isConflict ? conflict : failure,
-    baseIndex: base.index,
-    values,
+    ...draft,
+    failure: submission.failure ?? (otherMessage && { message: otherMessage }),
     isDirty,
-    changeValues,
+    save,
+    questionPrompt: pendingSave && {
+      question: pendingSave.question,
+      onAnswer: answerQuestion,
+      onCancel: () => setPendingSave(null),
+    },
+    changeValues: changedValues => {
+      setDraft(current => changeDraftValues(current, changedValues));
+      submission.clearErrors(['clashes', ...Object.keys(changedValues)]);
+    },
+    /** While a field has a `message`, saving is refused with it. */
+    changeInputError: (name, message) => {
+      setInputErrors(current => ({ ...current, [name]: message }));
+      submission.clearErrors([name]);
+    },
+    chooseClashOption: (clash, option) => {
+      setDraft(resolveClash(draft, clash, option));
+      submission.clearErrors(['clashes']);
+    },
   };
 };

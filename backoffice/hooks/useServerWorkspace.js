@@ -1,89 +1,120 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  notifyManager,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { indexRecords } from '../../functions/contract/editingRules';
 import { getParkDate } from '../../functions/contract/parkTime';
 import { mergeRecordSets } from '../../functions/contract/recordTypes';
 import { areChangesStored } from '../services/changeService';
 
-const REFRESH_INTERVAL_MS = 60 * 1000;
+// indexRecords keeps the last record of each id.
+const buildIndex = (records, pastExceptions) =>
+  indexRecords(mergeRecordSets([{ hoursExceptions: pastExceptions }, records]));
 
-/** Holds the editor's records and crowd words, keeps them current and saves changes to them. */
-export const useServerWorkspace = ({ repository, initialWorkspace }) => {
-  const [workspace, setWorkspace] = useState(initialWorkspace);
-  const [refreshError, setRefreshError] = useState(null);
-  // Incremented by each save and refresh, so that an older response is discarded.
-  const generation = useRef(0);
+// Cache updates reach components a task later. A screen opened by a save needs them first.
+const waitForObservers = () =>
+  new Promise(resolve => notifyManager.schedule(resolve));
 
-  /** Returns the fetched workspace, or null where the request fails. */
-  const refresh = useCallback(async () => {
-    generation.current += 1;
-    const requestGeneration = generation.current;
-    try {
-      const latestWorkspace = await repository.fetchWorkspace();
-      if (generation.current === requestGeneration) {
-        setWorkspace(latestWorkspace);
-      }
-      setRefreshError(null);
-      return latestWorkspace;
-    } catch (error) {
-      setRefreshError(error.message);
-      return null;
-    }
-  }, [repository]);
+/**
+ * The editor's records and crowd words, and the saves that change them.
+ * `index` has park days before yesterday only once usePastHours has loaded them.
+ */
+export const useServerWorkspace = ({ repository, queries }) => {
+  const queryClient = useQueryClient();
+  const workspaceKey = queries.workspace.queryKey;
+  const pastHoursKey = queries.pastHours.queryKey;
+  const { data: workspace, error, refetch } = useQuery(queries.workspace);
+  const { data: pastHours } = useQuery({
+    ...queries.pastHours,
+    enabled: false,
+  });
+  const { editor, crowdWords, records, serverTime } = workspace;
+  const index = useMemo(
+    () => buildIndex(records, pastHours),
+    [records, pastHours],
+  );
+  const now = Date.parse(serverTime);
+  const today = getParkDate(now);
 
-  useEffect(() => {
-    const refreshIfVisible = () => document.hidden || refresh();
-    const timer = setInterval(refreshIfVisible, REFRESH_INTERVAL_MS);
-    document.addEventListener('visibilitychange', refreshIfVisible);
-    return () => {
-      clearInterval(timer);
-      document.removeEventListener('visibilitychange', refreshIfVisible);
-    };
-  }, [refresh]);
+  /** As `index`, including responses that have not rendered yet. */
+  const getLatestIndex = () =>
+    buildIndex(
+      queryClient.getQueryData(workspaceKey).records,
+      queryClient.getQueryData(pastHoursKey),
+    );
 
-  const applySave = getSavedFields => {
-    generation.current += 1;
-    setWorkspace(current => ({ ...current, ...getSavedFields(current) }));
+  const applySavedData = async saved => {
+    // A response already on its way may predate the save.
+    await queryClient.cancelQueries();
+    queryClient.setQueryData(workspaceKey, current => ({
+      ...current,
+      records: mergeRecordSets([current.records, saved.records ?? {}]),
+      crowdWords: { ...current.crowdWords, ...saved.crowdWords },
+    }));
+    const savedPastHours = (saved.records?.hoursExceptions ?? []).filter(
+      ({ date }) => date < today,
+    );
+    queryClient.setQueryData(pastHoursKey, current =>
+      current?.concat(savedPastHours),
+    );
+    queryClient.invalidateQueries();
+    await waitForObservers();
   };
 
+  const changesMutation = useMutation({
+    mutationFn: repository.saveChanges,
+    onSuccess: applySavedData,
+  });
+  const undoMutation = useMutation({
+    mutationFn: repository.undoChange,
+    onSuccess: applySavedData,
+    onError: () => queryClient.invalidateQueries(),
+  });
+  const crowdWordMutation = useMutation({
+    mutationFn: repository.saveCrowdWord,
+    onSuccess: applySavedData,
+  });
+
+  const refetchRecords = async changes => {
+    await Promise.all([
+      refetch(),
+      changes.some(({ record }) => record.date < today) &&
+        queryClient.prefetchQuery(queries.pastHours),
+    ]);
+    await waitForObservers();
+  };
+
+  /** After a failure that `mayBeOutdated`, getLatestIndex has the records that caused it. */
   const saveChanges = async changes => {
     try {
-      const { records } = await repository.saveChanges(changes);
-      // indexRecords keeps the last record of each id.
-      applySave(current => ({
-        records: mergeRecordSets([current.records, records]),
-      }));
-    } catch (error) {
-      const latestWorkspace =
-        error.code === 'version_conflict' ? await refresh() : null;
+      await changesMutation.mutateAsync(changes);
+    } catch (failure) {
+      if (!failure.mayBeOutdated) {
+        throw failure;
+      }
+      await refetchRecords(changes);
       // A retry after a lost response conflicts with its own first attempt.
-      const isAlreadySaved =
-        latestWorkspace &&
-        areChangesStored(indexRecords(latestWorkspace.records), changes);
-      if (!isAlreadySaved) {
-        throw error;
+      if (!areChangesStored(getLatestIndex(), changes)) {
+        throw failure;
       }
     }
   };
 
-  const saveCrowdWord = async (parkId, crowd) => {
-    const { crowdWords } = await repository.saveCrowdWord(parkId, crowd);
-    applySave(current => ({
-      crowdWords: { ...current.crowdWords, ...crowdWords },
-    }));
-  };
-
-  const { editor, crowdWords, records, serverTime } = workspace;
-  const index = useMemo(() => indexRecords(records), [records]);
-  const now = Date.parse(serverTime);
   return {
     editor,
     crowdWords,
     index,
     now,
-    today: getParkDate(now),
-    refreshError,
-    refresh,
+    today,
+    queries,
+    refreshError: error?.message,
+    refresh: refetch,
+    getLatestIndex,
     saveChanges,
-    saveCrowdWord,
+    undoChange: undoMutation.mutateAsync,
+    saveCrowdWord: crowdWordMutation.mutateAsync,
   };
 };

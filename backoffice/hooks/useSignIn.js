@@ -1,10 +1,14 @@
 import { useCallback, useEffect, useState } from 'react';
+import {
+  createEditorQueries,
+  createQueryClient,
+} from '../repositories/editorQueries';
 import { createEditorRepository } from '../repositories/editorRepository';
 
 // In sessionStorage, so the key survives a reload but not the tab.
 const STORAGE_KEY = 'gateworth-editor-key';
 
-/** `connection` is { repository, initialWorkspace } once the server has accepted a key. */
+/** `connection` is { repository, queries, queryClient } once the server has accepted a key. */
 export const useSignIn = () => {
   const [storedKey] = useState(() => sessionStorage.getItem(STORAGE_KEY));
   const [state, setState] = useState({ isRestoring: Boolean(storedKey) });
@@ -12,9 +16,12 @@ export const useSignIn = () => {
   const connect = useCallback(async key => {
     try {
       const repository = createEditorRepository(key);
-      const initialWorkspace = await repository.fetchWorkspace();
+      const queries = createEditorQueries(repository);
+      // A client for each key, so that no editor sees another's cached records.
+      const queryClient = createQueryClient();
+      await queryClient.fetchQuery(queries.workspace);
       sessionStorage.setItem(STORAGE_KEY, key);
-      setState({ connection: { repository, initialWorkspace } });
+      setState({ connection: { repository, queries, queryClient } });
     } catch (error) {
       setState({ error: error.message });
     }

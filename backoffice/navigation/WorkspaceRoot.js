@@ -11,16 +11,20 @@ import { WorkspaceContext } from '../context/WorkspaceContext';
 import { useServerWorkspace } from '../hooks/useServerWorkspace';
 import AttentionScreen from '../screens/AttentionScreen';
 import HoursImportScreen from '../screens/HoursImportScreen';
+import RecentChangesScreen from '../screens/RecentChangesScreen';
 import RecordListScreen from '../screens/RecordListScreen';
 import TilesScreen from '../screens/TilesScreen';
 import TodayScreen from '../screens/TodayScreen';
 import { linking } from './linking';
+import PastHoursLoader from './PastHoursLoader';
 import RecordRoute from './RecordRoute';
 
 const Stack = createNativeStackNavigator();
 
-const ScreenLayout = ({ children }) => (
-  <ToastScope isFocused={useIsFocused()}>{children}</ToastScope>
+const ScreenLayout = ({ route, children }) => (
+  <ToastScope isFocused={useIsFocused()}>
+    <PastHoursLoader route={route}>{children}</PastHoursLoader>
+  </ToastScope>
 );
 
 const renderScreenLayout = props => <ScreenLayout {...props} />;
@@ -43,6 +47,10 @@ const WorkspaceRoot = ({ connection, onSignOut }) => {
             <Stack.Screen name="Tiles" component={TilesScreen} />
             <Stack.Screen name="Today" component={TodayScreen} />
             <Stack.Screen name="Attention" component={AttentionScreen} />
+            <Stack.Screen
+              name="RecentChanges"
+              component={RecentChangesScreen}
+            />
             <Stack.Screen name="RecordList" component={RecordListScreen} />
             <Stack.Screen name="Record" component={RecordRoute} />
             <Stack.Screen name="HoursImport" component={HoursImportScreen} />

@@ -9,6 +9,7 @@ const listLinkedRoutes = (name, params) => {
   switch (name) {
     case 'Today':
     case 'Attention':
+    case 'RecentChanges':
       return [{ name }];
     case 'HoursImport':
       return [buildListRoute('hoursExceptions'), { name }];

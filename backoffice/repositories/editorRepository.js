@@ -9,15 +9,16 @@ const MESSAGES_BY_CODE = {
   role_not_allowed: 'That key can only post wait times.',
   resort_not_owned: 'Your key doesn’t cover that resort.',
   version_conflict: 'Someone else changed this first. Check it and try again.',
+  unknown_change: 'That change is too old to undo.',
   rate_limited: 'Too many requests. Wait a minute and try again.',
   body_too_large: 'That is too much to save at once.',
   storage_full: 'The catalog is full. Tell whoever runs the server.',
 };
 
-/** `message` is in the user's words. `code`, `fieldErrors` and `changedBy` are the server's, if it sent any. */
+/** `message` is in the user's words. `code`, `fieldErrors` and other `details` are the server's, if it sent any. */
 class RequestError extends Error {
   constructor(cause) {
-    const { code, fieldErrors, changedBy } = cause.response?.data?.error ?? {};
+    const { code, fieldErrors, ...details } = cause.response?.data?.error ?? {};
     const fallbackMessage = cause.response
       ? 'The server had a problem. Try again.'
       : 'Can’t reach the server. Check your connection and try again.';
@@ -29,7 +30,9 @@ class RequestError extends Error {
     );
     this.code = code;
     this.fieldErrors = fieldErrors;
-    this.changedBy = changedBy;
+    this.details = details;
+    // The page checks a save first, so these usually mean that its records are out of date.
+    this.mayBeOutdated = ['version_conflict', 'invalid_record'].includes(code);
   }
 }
 
@@ -40,17 +43,44 @@ export const createEditorRepository = key => {
     timeout: TIMEOUT_MS,
     // Encoded so that a mistyped key is still a valid header value.
     headers: { Authorization: `Bearer ${encodeURIComponent(key)}` },
+    validateStatus: status => status === 200 || status === 304,
   });
-  client.interceptors.response.use(
-    response => response.data,
-    error => Promise.reject(new RequestError(error)),
+  client.interceptors.response.use(null, error =>
+    Promise.reject(new RequestError(error)),
   );
+
+  // The browser's cache cannot revalidate these, as they are sent with no-store.
+  const lastResponses = new Map();
+  const fetchBody = async (url, signal) => {
+    const lastResponse = lastResponses.get(url);
+    const response = await client.get(url, {
+      signal,
+      headers: { 'If-None-Match': lastResponse?.headers.etag },
+    });
+    if (response.status === 304) {
+      const serverTime = new Date(response.headers.date).toISOString();
+      return { ...lastResponse.data, serverTime };
+    }
+    lastResponses.set(url, response);
+    return response.data;
+  };
+  const postBody = async (url, body) => (await client.post(url, body)).data;
+
   // Crowd words have no version, so only their order makes the last choice win.
   const crowdWordQueue = createTaskQueue();
   return {
-    fetchWorkspace: () => client.get('workspace'),
-    saveChanges: changes => client.post('changes', { changes }),
-    saveCrowdWord: (parkId, crowd) =>
-      crowdWordQueue.enqueue(() => client.post('crowdWord', { parkId, crowd })),
+    fetchWorkspace: signal => fetchBody('workspace?hours=current', signal),
+    fetchPastHours: async signal =>
+      (await fetchBody('pastHours', signal)).hoursExceptions,
+    fetchRecentChanges: (before, signal) =>
+      fetchBody(
+        before ? `recentChanges?before=${before}` : 'recentChanges',
+        signal,
+      ),
+    saveChanges: changes => postBody('changes', { changes }),
+    undoChange: ({ changeId, skipChanged }) =>
+      postBody('undo', { changeId, skipChanged }),
+    saveCrowdWord: ({ parkId, crowd }) =>
+      crowdWordQueue.enqueue(() => postBody('crowdWord', { parkId, crowd })),
   };
 };

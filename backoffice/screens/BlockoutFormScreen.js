@@ -1,35 +1,42 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import DateField from '../../components/common/DateField';
 import Field from '../../components/common/Field';
 import FormFrame from '../../components/common/FormFrame';
 import LinkButton from '../../components/common/LinkButton';
 import SelectField from '../../components/common/SelectField';
-import { statusColors } from '../../theme';
+import { layout, spacing, statusColors } from '../../theme';
 import { listUnique } from '../../utils/collections';
 import BlockoutRuleDialog from '../components/BlockoutRuleDialog';
 import BrowserDateInput from '../components/BrowserDateInput';
+import ClashList from '../components/ClashList';
 import DatePainter from '../components/DatePainter';
 import LastChange from '../components/LastChange';
+import OtherTiersField from '../components/OtherTiersField';
 import { useDraftForm } from '../hooks/useDraftForm';
 import { useWorkspace } from '../hooks/useWorkspace';
 import {
-  buildBlockoutChanges,
+  addStrokes,
+  createBlockoutFormModel,
+  describeRepeatedEdits,
+  listRelatedTiers,
+} from '../services/blockoutFormService';
+import {
   chooseInitialRuleKey,
-  createBlockoutValues,
   describeRule,
+  KNOWN_THROUGH_FIELD,
 } from '../services/blockoutService';
-import { chooseInitialDate } from '../services/paintService';
-
-const DATES_LABEL = 'Blocked days';
-const KNOWN_THROUGH_LABEL = 'Blockouts known through';
+import { paintDates } from '../services/paintService';
 
 const BlockoutFormScreen = ({ navigation, tierId }) => {
   const { today } = useWorkspace();
-  const form = useDraftForm({
-    createValues: index => createBlockoutValues(index, tierId),
-    describeField: name =>
-      name === 'blockoutsKnownThrough' ? KNOWN_THROUGH_LABEL : DATES_LABEL,
-  });
+  const [strokes, setStrokes] = useState([]);
+  const [otherTierIds, setOtherTierIds] = useState([]);
+  const form = useDraftForm(
+    createBlockoutFormModel({ strokes, otherTierIds }),
+    tierId,
+    strokes.length > 0 && otherTierIds.length > 0,
+  );
   const { baseIndex, values, errors, changeValues } = form;
   const { blockoutsKnownThrough, ...datesByRule } = values;
   const [ruleKey, setRuleKey] = useState(() =>
@@ -38,6 +45,18 @@ const BlockoutFormScreen = ({ navigation, tierId }) => {
   const [isAddingRule, setIsAddingRule] = useState(false);
   const tier = baseIndex.tiers.get(tierId);
   const ruleKeys = listUnique([...Object.keys(datesByRule), ruleKey]);
+  const dates = datesByRule[ruleKey] ?? [];
+
+  const paintBlockouts = (targetDates, isPainted) => {
+    changeValues({ [ruleKey]: paintDates(dates, targetDates, isPainted) });
+    setStrokes(
+      addStrokes(
+        strokes,
+        { ruleKey, dates: targetDates, isPainted },
+        form.baseValues[ruleKey] ?? [],
+      ),
+    );
+  };
 
   const describeOtherRules = date =>
     ruleKeys
@@ -54,49 +73,62 @@ const BlockoutFormScreen = ({ navigation, tierId }) => {
     <FormFrame
       title={`${tier.name} blockouts`}
       form={form}
-      saveLabel="Save blockouts"
-      onSave={() =>
-        form.submit(buildBlockoutChanges(baseIndex, tierId, values))
+      saveLabel={
+        otherTierIds.length > 0
+          ? `Save blockouts for ${otherTierIds.length + 1} tiers`
+          : 'Save blockouts'
       }
+      onSave={form.save}
       onBack={navigation.goBack}
     >
       <LastChange record={baseIndex.blockoutCalendars.get(tierId)} />
-      <SelectField
-        label="What is blocked"
-        options={ruleKeys.map(key => ({
-          value: key,
-          label: describeRule(baseIndex, key),
-        }))}
-        value={ruleKey}
-        onChange={setRuleKey}
+      <ClashList form={form} />
+      <OtherTiersField
+        tiers={listRelatedTiers(baseIndex, tier)}
+        value={otherTierIds}
+        describeEffect={id =>
+          describeRepeatedEdits(baseIndex, form, strokes, id)
+        }
+        onChange={setOtherTierIds}
       />
-      <LinkButton
-        label="Block only some parks or hours"
-        onPress={() => setIsAddingRule(true)}
-      />
+      <View style={[layout.wrap, styles.rule]}>
+        <View style={styles.ruleSelect}>
+          <SelectField
+            label="What is blocked"
+            options={ruleKeys.map(key => ({
+              value: key,
+              label: describeRule(baseIndex, key),
+            }))}
+            value={ruleKey}
+            onChange={setRuleKey}
+          />
+        </View>
+        <LinkButton
+          label="Block only some parks or hours"
+          onPress={() => setIsAddingRule(true)}
+        />
+      </View>
       <Field
-        label={DATES_LABEL}
+        label="Blocked days"
         hint={
           ruleKeys.length > 1 &&
           'A dot marks a day with another kind of blockout.'
         }
-        error={errors.blockouts}
       >
         <DatePainter
-          value={datesByRule[ruleKey] ?? []}
+          value={dates}
           today={today}
-          initialDate={chooseInitialDate(
-            baseIndex.events.get(tier.eventId)?.dates ?? [],
-            today,
-          )}
+          focusDates={baseIndex.events.get(tier.eventId)?.dates ?? []}
           color={statusColors.error.onDark}
+          error={errors.blockouts}
           getNote={describeOtherRules}
-          onChange={dates => changeValues({ [ruleKey]: dates })}
+          onPaint={paintBlockouts}
+          onInputError={message => form.changeInputError('blockouts', message)}
         />
       </Field>
       <DateField
         DateInput={BrowserDateInput}
-        label={KNOWN_THROUGH_LABEL}
+        label={KNOWN_THROUGH_FIELD.label}
         hint="After this day the app says “Blockouts not published yet”. Leave blank if the list is complete."
         value={blockoutsKnownThrough}
         error={errors.blockoutsKnownThrough}
@@ -112,5 +144,10 @@ const BlockoutFormScreen = ({ navigation, tierId }) => {
     </FormFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  rule: { alignItems: 'flex-end', columnGap: spacing.gutter, rowGap: 0 },
+  ruleSelect: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+});
 
 export default BlockoutFormScreen;

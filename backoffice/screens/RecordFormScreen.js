@@ -1,98 +1,100 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import AppText from '../../components/common/AppText';
 import ButtonRow from '../../components/common/ButtonRow';
 import FormFrame from '../../components/common/FormFrame';
 import Notice from '../../components/common/Notice';
 import PillButton from '../../components/common/PillButton';
+import ClashList from '../components/ClashList';
 import ConfirmButton from '../components/ConfirmButton';
 import LastChange from '../components/LastChange';
+import QuestionDialog from '../components/QuestionDialog';
 import RecordField from '../components/RecordField';
 import { useDraftForm } from '../hooks/useDraftForm';
-import { useSaveAction } from '../hooks/useSaveAction';
+import { useSeasonCopy } from '../hooks/useSeasonCopy';
 import { useWorkspace } from '../hooks/useWorkspace';
+import { isFieldShown } from '../services/formValueService';
 import { RECORD_FIELDS } from '../services/recordFields';
 import {
-  buildFormChanges,
-  createFormValues,
-  describeField,
-  describeRemoval,
+  createRecordFormModel,
+  findLastHouseEventId,
   listOptions,
   selectResort,
 } from '../services/recordFormService';
 import { getRecordName, RECORD_LABELS } from '../services/recordLabels';
-import { buildSeasonCopy, findNextSeason } from '../services/seasonCopyService';
+import { findUnusedResortId, isRetired } from '../services/recordListService';
+import { describeRemoval } from '../services/removalService';
+import { findNextSeason } from '../services/seasonCopyService';
 
 const ID_SUFFIX_LENGTH = 8;
 
 /** Edits the record `id` of `type`, or adds one. `eventId` preselects a new house's event. */
 const RecordFormScreen = ({ navigation, type, id, eventId }) => {
   const workspace = useWorkspace();
-  const runSave = useSaveAction();
-  // Both outlive a failed save, which may have been stored, so a retry cannot add a duplicate.
-  const [submittedId, setSubmittedId] = useState(null);
-  const [idSuffix] = useState(() =>
-    crypto.randomUUID().slice(0, ID_SUFFIX_LENGTH),
-  );
-  const form = useDraftForm({
-    createValues: index => createFormValues(index, type, id, { eventId }),
-    describeField: (name, value) => describeField(type, name, value),
-  });
-  const { baseIndex, values, errors, isDirty } = form;
+  const [newRecordOptions] = useState(() => ({
+    idSuffix: crypto.randomUUID().slice(0, ID_SUFFIX_LENGTH),
+    ...(type === 'resorts' && { newId: findUnusedResortId(workspace) }),
+    ...(type === 'houses' && {
+      defaults: { eventId: eventId ?? findLastHouseEventId(workspace) },
+    }),
+  }));
+  const form = useDraftForm(createRecordFormModel(type, newRecordOptions), id);
+  const copySeason = useSeasonCopy(newRecordOptions.idSuffix);
+  const { recordId, baseIndex, values, errors, isDirty } = form;
   const baseWorkspace = { ...workspace, index: baseIndex };
   const { noun } = RECORD_LABELS[type];
-  const record = baseIndex[type].get(id);
-  const removal = record && describeRemoval(type, record);
+  const record = baseIndex[type].get(recordId);
+  const removal = record && describeRemoval(baseIndex, type, record);
   const isEvent = Boolean(record) && type === 'events';
   const nextSeason = isEvent && findNextSeason(workspace.index, record);
   const fields = RECORD_FIELDS[type].filter(
-    ({ isFixed, isHidden }) => !(record && isFixed) && !isHidden?.(values),
+    field => !(record && field.isFixed) && isFieldShown(field, values),
   );
+
+  // Adding a record that someone else added first turns into editing theirs.
+  useEffect(() => {
+    if (recordId !== id) {
+      navigation.setParams({ id: recordId });
+    }
+  }, [navigation, recordId, id]);
 
   const changeField = (name, value) =>
     form.changeValues(
       name === 'resortId' ? selectResort(type, value) : { [name]: value },
     );
 
-  const saveRecord = () => {
-    const result = buildFormChanges(
-      baseWorkspace,
-      { type, id, idSuffix, submittedId },
-      values,
-    );
-    if (result.changes) {
-      setSubmittedId(result.changes[0].record.id);
-    }
-    form.submit(result);
-  };
+  const saveRecord = () => form.save();
 
-  const openEvent = event =>
-    navigation.replace('Record', { type, id: event.id });
-
-  const copySeason = async () => {
-    const changes = buildSeasonCopy(workspace.index, record, idSuffix);
-    const isSaved = await runSave(
-      workspace.saveChanges(changes),
-      'Copied to next season',
-    );
-    if (isSaved && navigation.isFocused()) {
-      openEvent(changes[0].record);
-    }
-  };
+  const saveAndAddHouse = () =>
+    form.save({
+      onSaved: () =>
+        navigation.replace('Record', { type, eventId: values.eventId }),
+    });
 
   return (
     <FormFrame
       title={record ? getRecordName(baseIndex, type, record) : `Add ${noun}`}
       form={form}
       saveLabel={`Save ${noun}`}
+      primaryButton={
+        type === 'houses' &&
+        !record && (
+          <PillButton
+            label="Save and add another"
+            disabled={form.isSaving}
+            onPress={saveAndAddHouse}
+          />
+        )
+      }
       onSave={saveRecord}
       onBack={navigation.goBack}
     >
       <LastChange record={record} />
-      {record?.retired && (
+      {record && isRetired(baseIndex, type, record) && (
         <Notice
-          message={`This ${noun} is retired, so the app no longer offers it.`}
+          message={`This ${record.retired ? noun : 'tier’s event'} is retired, so the app no longer offers it.`}
         />
       )}
+      <ClashList form={form} />
       {fields.map(field => (
         <RecordField
           key={field.name}
@@ -102,6 +104,7 @@ const RecordFormScreen = ({ navigation, type, id, eventId }) => {
           errors={errors}
           today={workspace.today}
           onChange={value => changeField(field.name, value)}
+          onInputError={message => form.changeInputError(field.name, message)}
           onSubmit={saveRecord}
         />
       ))}
@@ -112,7 +115,9 @@ const RecordFormScreen = ({ navigation, type, id, eventId }) => {
               label="Open next season"
               variant="secondary"
               disabled={isDirty}
-              onPress={() => openEvent(nextSeason)}
+              onPress={() =>
+                navigation.replace('Record', { type, id: nextSeason.id })
+              }
             />
           )}
           {isEvent && !nextSeason && (
@@ -120,7 +125,7 @@ const RecordFormScreen = ({ navigation, type, id, eventId }) => {
               label="Copy to next season"
               message="The event, its tiers and their blockouts are copied to the same weekdays next year, marked “Dates to be confirmed”. Houses aren’t copied."
               disabled={isDirty}
-              onConfirm={copySeason}
+              onConfirm={() => copySeason(record)}
             />
           )}
           <ConfirmButton
@@ -137,6 +142,7 @@ const RecordFormScreen = ({ navigation, type, id, eventId }) => {
           Available once your changes are saved.
         </AppText>
       )}
+      {form.questionPrompt && <QuestionDialog {...form.questionPrompt} />}
     </FormFrame>
   );
 };

@@ -1,16 +1,20 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
+import ButtonRow from '../../components/common/ButtonRow';
 import EmptyState from '../../components/common/EmptyState';
 import ListBody from '../../components/common/ListBody';
 import PillButton from '../../components/common/PillButton';
 import ScreenFrame from '../../components/common/ScreenFrame';
+import QueryStatus from '../components/QueryStatus';
 import RecordRow from '../components/RecordRow';
 import RefreshNotice from '../components/RefreshNotice';
 import SearchBar from '../components/SearchBar';
+import { usePastHours } from '../hooks/usePastHours';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { RECORD_LABELS } from '../services/recordLabels';
 import {
   canAddRecord,
   listRows,
+  searchParkDayRows,
   searchRows,
 } from '../services/recordListService';
 
@@ -24,10 +28,23 @@ const RecordListScreen = ({ navigation, route }) => {
     () => listRows({ index, today }, type),
     [index, today, type],
   );
+  const [showsPast, setShowsPast] = useState(false);
+  const searchText = useDeferredValue(query.trim());
+  const isParkDays = type === 'hoursExceptions';
+  const needsPastHours = isParkDays && (showsPast || searchText !== '');
+  const pastHours = usePastHours(needsPastHours);
+  const shownRows = useMemo(() => {
+    if (!isParkDays) {
+      return searchRows(rows, searchText);
+    }
+    return searchText === ''
+      ? rows.filter(({ isPast }) => isPast === showsPast)
+      : searchParkDayRows(rows, searchText);
+  }, [rows, showsPast, isParkDays, searchText]);
   const canAdd = canAddRecord(workspace, type);
 
   const emptyState =
-    rows.length > 0 ? (
+    searchText !== '' ? (
       <EmptyState
         icon="search-outline"
         title="No matches"
@@ -36,7 +53,11 @@ const RecordListScreen = ({ navigation, route }) => {
     ) : (
       <EmptyState
         icon={icon}
-        title={`No ${title.toLowerCase()} yet`}
+        title={
+          isParkDays
+            ? `No ${showsPast ? 'past' : 'upcoming'} park days`
+            : `No ${title.toLowerCase()} yet`
+        }
         message={
           canAdd
             ? `Use the + button to add the first ${noun}.`
@@ -48,7 +69,7 @@ const RecordListScreen = ({ navigation, route }) => {
   return (
     <ScreenFrame title={title} onBack={navigation.goBack}>
       <ListBody
-        data={searchRows(rows, query)}
+        data={shownRows}
         keyExtractor={({ record }) => record.id}
         renderItem={({ item }) => (
           <RecordRow
@@ -58,7 +79,9 @@ const RecordListScreen = ({ navigation, route }) => {
             }
           />
         )}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={
+          needsPastHours && !pastHours.data ? null : emptyState
+        }
       >
         <RefreshNotice workspace={workspace} />
         <SearchBar
@@ -70,13 +93,24 @@ const RecordListScreen = ({ navigation, route }) => {
             canAdd ? () => navigation.navigate('Record', { type }) : undefined
           }
         />
-        {type === 'hoursExceptions' && (
-          <PillButton
-            label="Import hours"
-            icon="cloud-upload-outline"
-            variant="secondary"
-            onPress={() => navigation.navigate('HoursImport')}
-          />
+        {isParkDays && (
+          <ButtonRow>
+            <PillButton
+              label="Import hours"
+              icon="cloud-upload-outline"
+              variant="secondary"
+              onPress={() => navigation.navigate('HoursImport')}
+            />
+            <PillButton
+              label={showsPast ? 'Upcoming days' : 'Past days'}
+              variant="secondary"
+              disabled={searchText !== ''}
+              onPress={() => setShowsPast(!showsPast)}
+            />
+          </ButtonRow>
+        )}
+        {needsPastHours && (
+          <QueryStatus query={pastHours} loadingMessage="Loading past days…" />
         )}
       </ListBody>
     </ScreenFrame>

@@ -14,9 +14,20 @@ import { listAttentionSections } from '../services/attentionService';
 import { RECORD_LABELS } from '../services/recordLabels';
 import { listRecords } from '../services/recordListService';
 
+// Past park days are loaded only on request, so they are not counted.
+const describeCount = ({ index, today }, type) => {
+  const records = listRecords(index, type);
+  return type === 'hoursExceptions'
+    ? formatCount(
+        records.filter(({ date }) => date >= today).length,
+        'upcoming day',
+      )
+    : formatCount(records.length, RECORD_LABELS[type].noun);
+};
+
 const TilesScreen = ({ navigation }) => {
   const workspace = useWorkspace();
-  const { editor, index, today, signOut } = workspace;
+  const { editor, today, signOut } = workspace;
   const attentionCount = sumBy(
     listAttentionSections(workspace),
     ({ items }) => items.length,
@@ -52,17 +63,24 @@ const TilesScreen = ({ navigation }) => {
             color={colors.greenPanel}
             onPress={() => navigation.navigate('Attention')}
           />
-          {Object.entries(RECORD_LABELS).map(
-            ([type, { title, noun, icon }]) => (
-              <Tile
-                key={type}
-                title={title}
-                detail={formatCount(listRecords(index, type).length, noun)}
-                icon={icon}
-                onPress={() => navigation.navigate('RecordList', { type })}
-              />
-            ),
-          )}
+          <Tile
+            title="Recent changes"
+            detail="Review or undo a save"
+            icon="arrow-undo-outline"
+            color={colors.greenPanel}
+            onPress={() => navigation.navigate('RecentChanges')}
+          />
+        </View>
+        <View style={styles.grid}>
+          {Object.entries(RECORD_LABELS).map(([type, { title, icon }]) => (
+            <Tile
+              key={type}
+              title={title}
+              detail={describeCount(workspace, type)}
+              icon={icon}
+              onPress={() => navigation.navigate('RecordList', { type })}
+            />
+          ))}
         </View>
         <AppText variant="caption" isCentered>
           Signed in as {editor.name}. What you save is published within a

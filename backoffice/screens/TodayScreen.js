@@ -1,16 +1,17 @@
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import AppText from '../../components/common/AppText';
 import ConfirmDialog from '../../components/common/ConfirmDialog';
 import EmptyState from '../../components/common/EmptyState';
 import ScreenFrame from '../../components/common/ScreenFrame';
 import ScrollBody from '../../components/common/ScrollBody';
-import SectionTitle from '../../components/common/SectionTitle';
 import { buildParkDay } from '../../functions/contract/parkDays';
 import { groupBy } from '../../utils/collections';
 import { formatWeekdayDate } from '../../utils/dateFormats';
 import EarlyCloseDialog from '../components/EarlyCloseDialog';
-import ParkTodayCard from '../components/ParkTodayCard';
+import ParkTodayRow from '../components/ParkTodayRow';
 import RefreshNotice from '../components/RefreshNotice';
+import ResortSection from '../components/ResortSection';
+import { useIsDesktop } from '../hooks/useIsDesktop';
 import { useSaveAction } from '../hooks/useSaveAction';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { describeHours } from '../services/recordLabels';
@@ -23,17 +24,19 @@ import {
 const TodayScreen = ({ navigation }) => {
   const workspace = useWorkspace();
   const { index, today, saveChanges, saveCrowdWord } = workspace;
+  const isDesktop = useIsDesktop();
   const runSave = useSaveAction();
   const [dialog, setDialog] = useState(null);
   const closeDialog = () => setDialog(null);
-  const statusesByResort = groupBy(
-    listParkStatuses(workspace),
-    ({ park }) => park.resortId,
+  const allStatuses = listParkStatuses(workspace);
+  const dialogStatus = allStatuses.find(
+    ({ park }) => park.id === dialog?.parkId,
   );
+  const statusesByResort = groupBy(allStatuses, ({ park }) => park.resortId);
 
   const changeCrowd = (park, crowd) =>
     runSave(
-      saveCrowdWord(park.id, crowd),
+      saveCrowdWord({ parkId: park.id, crowd }),
       `${park.name}: ${CROWD_LABELS[crowd] ?? 'word cleared'}`,
     );
 
@@ -81,37 +84,43 @@ const TodayScreen = ({ navigation }) => {
           </AppText>
         )}
         {[...statusesByResort].map(([resortId, statuses]) => (
-          <Fragment key={resortId}>
-            <SectionTitle title={index.resorts.get(resortId).name} />
+          <ResortSection
+            key={resortId}
+            resort={index.resorts.get(resortId)}
+            isWide={isDesktop}
+          >
             {statuses.map(status => (
-              <ParkTodayCard
+              <ParkTodayRow
                 key={status.park.id}
                 status={status}
+                isWide={isDesktop}
                 onCrowdChange={crowd => changeCrowd(status.park, crowd)}
                 onHoursChange={fields => restoreHours(status.park, fields)}
                 onCloseEarly={() =>
-                  setDialog({ ...status, kind: 'earlyClose' })
+                  setDialog({ parkId: status.park.id, kind: 'earlyClose' })
                 }
-                onCloseAllDay={() => setDialog({ ...status, kind: 'closure' })}
+                onCloseAllDay={() =>
+                  setDialog({ parkId: status.park.id, kind: 'closure' })
+                }
               />
             ))}
-          </Fragment>
+          </ResortSection>
         ))}
       </ScrollBody>
-      {dialog?.kind === 'earlyClose' && (
+      {dialogStatus && dialog.kind === 'earlyClose' && (
         <EarlyCloseDialog
-          park={dialog.park}
-          parkDay={dialog.parkDay}
-          onSelect={close => changeHours(dialog.park, { close })}
+          status={dialogStatus}
+          now={workspace.now}
+          onSave={fields => changeHours(dialogStatus.park, fields)}
           onClose={closeDialog}
         />
       )}
-      {dialog?.kind === 'closure' && (
+      {dialogStatus && dialog.kind === 'closure' && (
         <ConfirmDialog
-          title={`Close ${dialog.park.name} today?`}
+          title={`Close ${dialogStatus.park.name} today?`}
           message="Passholders will see it as closed all day."
           confirmLabel="Close park"
-          onConfirm={() => changeHours(dialog.park, { closed: true })}
+          onConfirm={() => changeHours(dialogStatus.park, { closed: true })}
           onCancel={closeDialog}
         />
       )}

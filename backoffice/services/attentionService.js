@@ -1,6 +1,7 @@
 import { addDays, compareDates } from '../../functions/contract/calendarDates';
 import { formatDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
+import { isRetired } from './recordListService';
 import { listParkStatuses } from './todayService';
 
 const NOTICE_DAYS = 60;
@@ -9,7 +10,8 @@ const listActive = recordsById =>
   [...recordsById.values()].filter(({ retired }) => !retired);
 
 const listExpiringBlockouts = ({ index, today }) =>
-  listActive(index.tiers)
+  [...index.tiers.values()]
+    .filter(tier => !isRetired(index, 'tiers', tier))
     .filter(({ eventId, blockoutsKnownThrough }) => {
       const lastDate = index.events.get(eventId)?.dates.at(-1);
       const needsMoreDates =

@@ -1,36 +1,43 @@
 // A tier's blockouts are edited as one list of dates for each rule, { parkIds?, until? }.
 // The form's values are `blockoutsKnownThrough` and those lists, under their rule keys.
-import {
-  compareDates,
-  isValidDate,
-} from '../../functions/contract/calendarDates';
-import { parseTime } from '../../functions/contract/timeParser';
+import { checkBlockoutEnd } from '../../functions/contract/plausibilityRules';
 import { groupBy } from '../../utils/collections';
 import { formatTime } from '../../utils/dateFormats';
 import { formatList } from '../../utils/text';
-import { buildChange, validateChanges } from './changeService';
-import { DATE_MESSAGE, TIME_MESSAGE } from './fieldKinds';
+import { readTypedTime } from './fieldKinds';
+
+export const KNOWN_THROUGH_FIELD = {
+  name: 'blockoutsKnownThrough',
+  kind: 'date',
+  label: 'Blockouts known through',
+};
 
 const getRuleKey = ({ parkIds, until }) =>
   JSON.stringify({ parkIds: parkIds && [...parkIds].sort(), until });
 
 const ALL_DAY_RULE_KEY = getRuleKey({});
 
-/** Returns { ruleKey } or { fieldErrors }. A rule for all of the tier's parks names none. */
-export const parseRule = (tierParkIds, parkIds, untilText) => {
-  const until = untilText.trim() === '' ? undefined : parseTime(untilText);
+/** A rule for all of the tier's parks names none. */
+export const buildRuleKey = (tierParkIds, parkIds, until) =>
+  getRuleKey({
+    parkIds: parkIds.length < tierParkIds.length ? parkIds : undefined,
+    until,
+  });
+
+/** Returns { ruleKey } or { fieldErrors } for those of `tierParks` that `parkIds` lists. */
+export const parseRule = (tierParks, parkIds, untilText) => {
   if (parkIds.length === 0) {
     return { fieldErrors: { parkIds: 'Choose at least one park.' } };
   }
-  if (until === null) {
-    return { fieldErrors: { until: TIME_MESSAGE } };
+  const { time: until, error } =
+    untilText.trim() === '' ? {} : readTypedTime(untilText);
+  const blockedParks = tierParks.filter(({ id }) => parkIds.includes(id));
+  const untilError = until ? checkBlockoutEnd(blockedParks, until) : error;
+  if (untilError) {
+    return { fieldErrors: { until: untilError } };
   }
-  return {
-    ruleKey: getRuleKey({
-      parkIds: parkIds.length < tierParkIds.length ? parkIds : undefined,
-      until,
-    }),
-  };
+  const tierParkIds = tierParks.map(({ id }) => id);
+  return { ruleKey: buildRuleKey(tierParkIds, parkIds, until) };
 };
 
 export const getBlockoutCalendar = (index, tierId) =>
@@ -39,60 +46,41 @@ export const getBlockoutCalendar = (index, tierId) =>
 export const describeRule = (index, ruleKey) => {
   const { parkIds, until } = JSON.parse(ruleKey);
   const parks = parkIds
-    ? formatList(parkIds.map(id => index.parks.get(id).name))
+    ? formatList(parkIds.map(id => index.parks.get(id)?.name ?? 'another park'))
     : 'all parks';
   // The hours come first, as a narrow picker truncates the end.
   return `${until ? `Until ${formatTime(until)}` : 'All day'}, ${parks}`;
 };
 
-export const createBlockoutValues = (index, tierId) => {
-  const blockoutsByRule = groupBy(
-    getBlockoutCalendar(index, tierId).blockouts,
-    getRuleKey,
+export const groupDatesByRule = blockouts =>
+  Object.fromEntries(
+    [...groupBy(blockouts, getRuleKey)].map(([ruleKey, ruleBlockouts]) => [
+      ruleKey,
+      ruleBlockouts.map(({ date }) => date).sort(),
+    ]),
   );
-  return {
-    blockoutsKnownThrough: index.tiers.get(tierId).blockoutsKnownThrough ?? '',
-    [ALL_DAY_RULE_KEY]: [],
-    ...Object.fromEntries(
-      [...blockoutsByRule].map(([ruleKey, blockouts]) => [
-        ruleKey,
-        blockouts.map(({ date }) => date).sort(),
-      ]),
-    ),
-  };
-};
+
+export const createBlockoutValues = (index, tierId) => ({
+  blockoutsKnownThrough: index.tiers.get(tierId).blockoutsKnownThrough ?? '',
+  [ALL_DAY_RULE_KEY]: [],
+  ...groupDatesByRule(getBlockoutCalendar(index, tierId).blockouts),
+});
+
+/** The fields of a blockout form's values, in the form of RECORD_FIELDS. */
+export const listBlockoutFields = (
+  index,
+  { blockoutsKnownThrough, ...datesByRule },
+) => [
+  ...Object.keys(datesByRule).map(ruleKey => ({
+    name: ruleKey,
+    kind: 'dates',
+    label: describeRule(index, ruleKey),
+  })),
+  KNOWN_THROUGH_FIELD,
+];
 
 /** The rule that the form opens on: the one with the most dates. */
 export const chooseInitialRuleKey = datesByRule =>
   Object.keys(datesByRule).sort(
     (first, second) => datesByRule[second].length - datesByRule[first].length,
   )[0];
-
-/** Returns { changes } or { fieldErrors }. */
-export const buildBlockoutChanges = (
-  index,
-  tierId,
-  { blockoutsKnownThrough, ...datesByRule },
-) => {
-  if (blockoutsKnownThrough && !isValidDate(blockoutsKnownThrough)) {
-    return { fieldErrors: { blockoutsKnownThrough: DATE_MESSAGE } };
-  }
-  const tier = index.tiers.get(tierId);
-  const blockouts = Object.entries(datesByRule)
-    .flatMap(([ruleKey, dates]) =>
-      dates.map(date => ({ date, ...JSON.parse(ruleKey) })),
-    )
-    .sort((first, second) => compareDates(first.date, second.date));
-  const changes = [
-    buildChange('blockoutCalendars', getBlockoutCalendar(index, tierId), {
-      blockouts,
-    }),
-  ];
-  const knownThrough = blockoutsKnownThrough || undefined;
-  if (knownThrough !== tier.blockoutsKnownThrough) {
-    changes.push(
-      buildChange('tiers', tier, { blockoutsKnownThrough: knownThrough }),
-    );
-  }
-  return validateChanges(index, changes);
-};

@@ -3,6 +3,7 @@ import {
   indexRecords,
   safeParseCatalogRecord,
 } from '../../functions/contract/editingRules';
+import { findPlausibilityErrors } from '../../functions/contract/plausibilityRules';
 import { createRecordSet } from '../../functions/contract/recordTypes';
 
 const MAX_SLUG_LENGTH = 60;
@@ -26,10 +27,12 @@ export const areChangesStored = (index, changes) =>
     const { record } = safeParseCatalogRecord(type, input);
     const { record: storedRecord } = safeParseCatalogRecord(
       type,
-      index[type].get(record.id),
+      index[type].get(record?.id),
     );
     // Parsing strips the version fields and puts keys in the schema's order.
-    return JSON.stringify(record) === JSON.stringify(storedRecord);
+    return (
+      Boolean(record) && JSON.stringify(record) === JSON.stringify(storedRecord)
+    );
   });
 
 /** Applies the server's rules. Returns { changes }, or the first invalid one's { fieldErrors }. */
@@ -41,7 +44,10 @@ export const validateChanges = (index, changes) => {
       type,
       input,
     );
-    const fieldErrors = schemaErrors ?? findRuleErrors(nextIndex, type, record);
+    const fieldErrors =
+      schemaErrors ??
+      findRuleErrors(nextIndex, type, record) ??
+      findPlausibilityErrors({ storedIndex: index, nextIndex }, type, record);
     if (fieldErrors) {
       return { fieldErrors };
     }

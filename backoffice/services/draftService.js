@@ -1,44 +1,181 @@
-import { listUnique } from '../../utils/collections';
-import { formatList } from '../../utils/text';
+// Decides what saving a form does, given what others have saved since it opened.
+import { formatCount } from '../../utils/text';
+import {
+  describeContent,
+  describeDifferences,
+  describePath,
+} from './fieldPresenter';
+import {
+  areEqual,
+  getAtPath,
+  readFormValues,
+  setAtPath,
+  toFormValues,
+} from './formValueService';
+import { mergeContent } from './mergeService';
 
-export const listChangedFields = (baseValues, values) =>
-  listUnique([...Object.keys(baseValues), ...Object.keys(values)]).filter(
-    field =>
-      JSON.stringify(baseValues[field]) !== JSON.stringify(values[field]),
+const MAX_LISTED_DIFFERENCES = 2;
+const CLASH_ERRORS = { clashes: 'Choose which to keep.' };
+
+/**
+ * @typedef {object} FormModel How one kind of form reads and saves its records.
+ * @property {string[]} errorFields The fields under which the form can show an error.
+ * @property {function} createValues (index, recordId) to the form's values.
+ * @property {function} listFields (index, values) to the fields of those values.
+ * @property {function} findRecord (index, draft) to the stored record that the draft would replace, if any.
+ * @property {function} buildChanges (workspace, draft, answers) to { changes }, { fieldErrors } or { question }.
+ */
+
+/**
+ * @typedef {object} Clash Something to which two editors gave different values.
+ * @property {string} label
+ * @property {string[][]} paths
+ * @property {{ label: string, values: object }[]} options Mine, then theirs.
+ * @property {boolean} isResolved
+ */
+
+/**
+ * @typedef {object} Draft A form's state.
+ * @property {string} [recordId] Omitted while the record is new.
+ * @property {object} baseIndex The records that `baseValues` were read from.
+ * @property {object} baseValues
+ * @property {object} values
+ * @property {Clash[]} clashes
+ * @property {{ id: string, values: object }} [submitted] The last save sent, which may be stored even if it failed.
+ */
+
+/** @returns {Draft} */
+export const createDraft = (model, index, recordId) => {
+  const values = model.createValues(index, recordId);
+  return {
+    recordId,
+    baseIndex: index,
+    baseValues: values,
+    values,
+    clashes: [],
+  };
+};
+
+const matchAtPaths = (paths, first, second) =>
+  paths.every(path =>
+    areEqual(getAtPath(first, path), getAtPath(second, path)),
   );
 
-const isStringList = value =>
-  Array.isArray(value) && value.every(item => typeof item === 'string');
+/** Typing over a clashing value resolves its clash. */
+export const changeDraftValues = (draft, changedValues) => {
+  const values = { ...draft.values, ...changedValues };
+  const clashes = draft.clashes.map(clash =>
+    matchAtPaths(clash.paths, draft.values, values)
+      ? clash
+      : { ...clash, isResolved: true },
+  );
+  return { ...draft, values, clashes };
+};
 
-const rebaseList = (baseItems, typedItems, latestItems) =>
-  listUnique([
-    ...latestItems.filter(
-      item => typedItems.includes(item) || !baseItems.includes(item),
-    ),
-    ...typedItems.filter(item => !baseItems.includes(item)),
-  ]);
-
-/** Applies the edits from `baseValues` to `typedValues` onto `latestValues`. Lists of ids or dates merge by item. */
-export const rebaseValues = (baseValues, typedValues, latestValues) => ({
-  ...latestValues,
-  ...Object.fromEntries(
-    listChangedFields(baseValues, typedValues).map(field => [
-      field,
-      isStringList(typedValues[field])
-        ? rebaseList(
-            baseValues[field] ?? [],
-            typedValues[field],
-            latestValues[field] ?? [],
-          )
-        : typedValues[field],
-    ]),
+export const resolveClash = (draft, clash, option) => ({
+  ...draft,
+  values: clash.paths.reduce(
+    (values, path) => setAtPath(values, path, getAtPath(option.values, path)),
+    draft.values,
+  ),
+  clashes: draft.clashes.map(other =>
+    other === clash ? { ...clash, isResolved: true } : other,
   ),
 });
 
-export const describeConflict = (
-  fieldDescriptions,
-  changedBy = 'someone else',
-) => {
-  const fields = formatList(listUnique(fieldDescriptions)) || 'this';
-  return `Not saved: ${changedBy} changed ${fields} first. Your typing is kept on top of that version. Check it and save again.`;
+export const findChosenOption = ({ paths, options, isResolved }, values) =>
+  options.find(
+    option => isResolved && matchAtPaths(paths, option.values, values),
+  );
+
+const describeConflict = ({ author, isNew, differences, hasClashes }) => {
+  const opening = `Not saved: ${author} ${isNew ? 'already added this, so you are now editing theirs' : 'changed this first'}.`;
+  if (hasClashes) {
+    return `${opening} Choose what to keep and save again.`;
+  }
+  const omittedCount = differences.length - MAX_LISTED_DIFFERENCES;
+  const sentences = [
+    ...differences.slice(0, MAX_LISTED_DIFFERENCES),
+    ...(omittedCount > 0
+      ? [`And ${formatCount(omittedCount, 'more change')}`]
+      : []),
+    'Your changes are kept too. Check and save again.',
+  ];
+  return `${opening} ${sentences.join('. ')}`;
+};
+
+/** Returns { draft, message, fieldErrors? } on top of `record`, or null if saving would overwrite nobody's edit. */
+const rebaseDraft = (model, index, draft, record) => {
+  const latest = createDraft(model, index, record.id);
+  const fields = model.listFields(index, { ...draft.values, ...latest.values });
+  const readContent = values => readFormValues(fields, values).content;
+  const [base, mine, theirs] = [
+    draft.baseValues,
+    draft.values,
+    latest.values,
+  ].map(readContent);
+  const listDifferences = content =>
+    describeDifferences(index, fields, content, theirs);
+  const submitted = readContent(draft.submitted?.values ?? draft.values);
+  if (
+    [base, mine, submitted].some(
+      content => listDifferences(content).length === 0,
+    )
+  ) {
+    return null;
+  }
+
+  const { content, clashPaths } = mergeContent(fields, { base, mine, theirs });
+  const isNew = !draft.recordId;
+  // A perk's tiers can change without the perk itself being saved.
+  const author =
+    isNew ||
+    record.changedAt !== model.findRecord(draft.baseIndex, draft).changedAt
+      ? record.changedBy
+      : 'Someone else';
+  const buildOption = (owner, ownContent, paths) => ({
+    label: `${owner}: ${describeContent(index, fields, ownContent, paths)}`,
+    values: toFormValues(fields, ownContent),
+  });
+  const clashes = clashPaths.map(paths => ({
+    label: describePath(fields, paths[0]),
+    paths,
+    options: [
+      buildOption('Yours', mine, paths),
+      buildOption(author, theirs, paths),
+    ],
+    isResolved: false,
+  }));
+  const hasClashes = clashes.length > 0;
+  const differences = describeDifferences(index, fields, mine, content);
+  return {
+    draft: { ...latest, values: toFormValues(fields, content), clashes },
+    message: describeConflict({ author, isNew, differences, hasClashes }),
+    ...(hasClashes && { fieldErrors: CLASH_ERRORS }),
+  };
+};
+
+/**
+ * Returns the model's { changes }, { fieldErrors } or { question } against `workspace.index`,
+ * or the result of rebaseDraft where someone else has changed one of the form's fields.
+ */
+export const prepareSave = (model, workspace, draft, answers = {}) => {
+  if (draft.clashes.some(({ isResolved }) => !isResolved)) {
+    return { fieldErrors: CLASH_ERRORS };
+  }
+  const record = model.findRecord(workspace.index, draft);
+  if (draft.recordId && !record) {
+    return {
+      message: 'This has moved to a resort that your key doesn’t cover.',
+    };
+  }
+  const result = model.buildChanges(
+    workspace,
+    { ...draft, recordId: record?.id },
+    answers,
+  );
+  if (result.fieldErrors || !record) {
+    return result;
+  }
+  return rebaseDraft(model, workspace.index, draft, record) ?? result;
 };

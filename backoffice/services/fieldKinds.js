@@ -1,17 +1,31 @@
 // For each kind of field: `toInput(value, field)` turns a stored value into form input, and
 // `fromInput(input, reportError)` turns it back. `reportError` takes a message and, for
 // a part of the field, its sub-path. Blank input is undefined; the schema decides if it may be.
+// Edits to a kind that `isSet` merge item by item.
 import { isValidDate } from '../../functions/contract/calendarDates';
 import { parseTime } from '../../functions/contract/timeParser';
 import { formatTime, WEEKDAY_NAMES } from '../../utils/dateFormats';
 import { formatAmount, parseMoney } from '../../utils/money';
 
-export const TIME_MESSAGE = 'Enter a time such as 9:30 PM.';
 export const DATE_MESSAGE =
   'Enter a real date, with its month, day and full year.';
 /** A date input's value while it is partly typed or does not exist, such as February 30. */
 export const INCOMPLETE_DATE = 'incomplete';
 const DEFAULT_HOURS = { open: '09:00', close: '18:00' };
+
+// An hour from 1 to 12, without AM, PM or a 24-hour clock's leading zero.
+const AMBIGUOUS_TIME_PATTERN = /^([1-9]|1[0-2])([:.h]?[0-5]\d(:\d\d)?)?$/;
+
+/** Returns { time }, or { error } where `input` is no time or could be two. */
+export const readTypedTime = input => {
+  if (AMBIGUOUS_TIME_PATTERN.test(input.replace(/\s/g, ''))) {
+    return { error: 'Add AM or PM.' };
+  }
+  const parsedTime = parseTime(input);
+  return parsedTime
+    ? { time: parsedTime }
+    : { error: 'Enter a time such as 9:30 PM.' };
+};
 
 const createTextKind = (format, parse) => ({
   toInput: value =>
@@ -31,16 +45,20 @@ const money = createTextKind(formatAmount, (input, reportError) => {
   return error ? reportError(error) : cents;
 });
 
-const time = createTextKind(
-  formatTime,
-  (input, reportError) => parseTime(input) ?? reportError(TIME_MESSAGE),
-);
+const time = createTextKind(formatTime, (input, reportError) => {
+  const result = readTypedTime(input);
+  return result.error ? reportError(result.error) : result.time;
+});
 
 const date = createTextKind(String, (input, reportError) =>
   isValidDate(input) ? input : reportError(DATE_MESSAGE),
 );
 
-const list = { toInput: (items = []) => items, fromInput: items => items };
+const list = {
+  isSet: true,
+  toInput: (items = []) => items,
+  fromInput: (items = []) => items,
+};
 
 const numberGroup = {
   toInput: (value, { partLabels }) =>
@@ -107,6 +125,7 @@ export const FIELD_KINDS = {
   dates: list,
   flag: { toInput: Boolean, fromInput: Boolean },
   names: {
+    isSet: true,
     toInput: (names = []) => names.join(', '),
     fromInput: input =>
       input

@@ -1,4 +1,5 @@
 import {
+  addMonths,
   getEarlierDate,
   getLaterDate,
   getMonthEnd,
@@ -29,3 +30,12 @@ export const listWeekdayDates = date =>
 /** Where a calendar of sorted `dates` opens: the next of them, else the last, else today. */
 export const chooseInitialDate = (dates, today) =>
   dates.find(date => date >= today) ?? dates.at(-1) ?? today;
+
+/** Where twelve months of sorted `dates` begin: at the first, unless the initial date would then be hidden. */
+export const chooseYearStart = (dates, today) => {
+  const firstMonth = getMonthStart(dates[0] ?? today);
+  const initialDate = chooseInitialDate(dates, today);
+  return initialDate < addMonths(firstMonth, 12)
+    ? firstMonth
+    : getMonthStart(initialDate);
+};

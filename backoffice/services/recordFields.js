@@ -1,5 +1,6 @@
 // Each record's fields, in form order. `kind` is a key of FIELD_KINDS. `options` is a fixed
 // list; `source` is the record type to choose from. `isFixed` fields are set only when adding.
+// A field with `shownWhen` exists only while the field of that `name` has that `value`.
 import { eventKindStyles } from '../../theme';
 import { MONTH_NAMES, WEEKDAY_NAMES } from '../../utils/dateFormats';
 
@@ -42,7 +43,7 @@ const GEOFENCE_LABELS = {
 };
 const SPECIAL_HOURS = {
   hint: 'Leave blank for the usual time.',
-  isHidden: ({ closed }) => closed,
+  shownWhen: { name: 'closed', value: false },
 };
 
 export const RECORD_FIELDS = {
@@ -129,7 +130,7 @@ export const RECORD_FIELDS = {
       'flag',
       'Starts after the first visit',
       {
-        isHidden: ({ category }) => category !== 'parking',
+        shownWhen: { name: 'category', value: 'parking' },
       },
     ),
     defineField('usesPerPeriod', 'number', 'Number of uses', {

@@ -1,31 +1,38 @@
+import { getParkDate } from '../../functions/contract/parkTime';
 import { getHoursExceptionId } from '../../functions/contract/recordTypes';
-import { toggleItem } from '../../utils/collections';
+import { findMaxBy, toggleItem } from '../../utils/collections';
 import { buildChange, buildRecordId, validateChanges } from './changeService';
+import { completeHoursChange } from './earlyCloseService';
+import { completeEventChange } from './eventNightService';
 import { FIELD_KINDS } from './fieldKinds';
+import { readFormValues, toFormValues } from './formValueService';
 import { RECORD_FIELDS } from './recordFields';
 import { getRecordName, RECORD_LABELS } from './recordLabels';
-import { findUnusedResortId, hasSpecialHours } from './recordListService';
+import { hasSpecialHours } from './recordListService';
 
 const listTiersWithPerk = (index, perkId) =>
   [...index.tiers.values()].filter(({ perkIds }) => perkIds.includes(perkId));
 
 /** The form's values for the record `id`, or for a new record that starts with `defaults`. */
-export const createFormValues = (index, type, id, defaults) => {
+const createFormValues = (index, type, id, defaults) => {
   const onlyResortId =
     index.resorts.size === 1 ? [...index.resorts.keys()][0] : undefined;
   const record = {
     ...(index[type].get(id) ?? { resortId: onlyResortId, ...defaults }),
     tierIds: listTiersWithPerk(index, id).map(tier => tier.id),
   };
-  return Object.fromEntries(
-    RECORD_FIELDS[type].map(field => [
-      field.name,
-      FIELD_KINDS[field.kind].toInput(
-        record[field.name] ?? field.defaultValue,
-        field,
-      ),
-    ]),
+  return toFormValues(RECORD_FIELDS[type], record);
+};
+
+/** The event of the last house that the editor added today, if any. */
+export const findLastHouseEventId = ({ index, editor, today }) => {
+  const addedHouses = [...index.houses.values()].filter(
+    ({ version, changedBy, changedAt }) =>
+      version === 1 &&
+      changedBy === editor.name &&
+      getParkDate(Date.parse(changedAt)) === today,
   );
+  return findMaxBy(addedHouses, ({ changedAt }) => changedAt)?.eventId;
 };
 
 /** The values that choosing `resortId` sets: choices among the previous resort's records are cleared. */
@@ -72,34 +79,6 @@ export const listOptions = (
   });
 };
 
-const readFields = (type, values) => {
-  const inputErrors = {};
-  const entries = RECORD_FIELDS[type].map(({ name, kind, isHidden }) => {
-    const reportError = (message, ...subPath) => {
-      inputErrors[[name, ...subPath].join('.')] = message;
-    };
-    return [
-      name,
-      isHidden?.(values)
-        ? undefined
-        : FIELD_KINDS[kind].fromInput(values[name], reportError),
-    ];
-  });
-  return { fields: Object.fromEntries(entries), inputErrors };
-};
-
-const chooseNewId = (workspace, type, fields, { idSuffix, submittedId }) => {
-  if (type === 'hoursExceptions') {
-    return getHoursExceptionId(fields);
-  }
-  if (submittedId) {
-    return submittedId;
-  }
-  return type === 'resorts'
-    ? findUnusedResortId(workspace)
-    : buildRecordId(fields.name ?? fields.title ?? '', idSuffix);
-};
-
 const listTierChanges = (index, perkId, tierIds) =>
   [...index.tiers.values()]
     .filter(tier => tier.perkIds.includes(perkId) !== tierIds.includes(tier.id))
@@ -109,88 +88,67 @@ const listTierChanges = (index, perkId, tierIds) =>
       }),
     );
 
-/**
- * Turns the form's `values` into { changes }, the form's own record first, or { fieldErrors }.
- * Without `id` the record is new, and keeps the `submittedId` of an earlier attempt.
- */
-export const buildFormChanges = (
-  workspace,
-  { type, id, ...idOptions },
-  values,
-) => {
-  const { index } = workspace;
-  const {
-    fields: { tierIds, ...fields },
-    inputErrors,
-  } = readFields(type, values);
-  const recordId = id ?? chooseNewId(workspace, type, fields, idOptions);
-  const storedRecord = index[type].get(recordId);
-  if (
-    !id &&
-    type === 'hoursExceptions' &&
-    storedRecord &&
-    hasSpecialHours(storedRecord)
-  ) {
-    return {
-      fieldErrors: {
-        date: 'That day already has its own hours. Open it from the list.',
-      },
-    };
+const chooseNewId = (type, content, { idSuffix, fixedId }) => {
+  if (type === 'hoursExceptions') {
+    return getHoursExceptionId(content);
   }
+  return (
+    fixedId ?? buildRecordId(content.name ?? content.title ?? '', idSuffix)
+  );
+};
+
+/** Returns { changes }, the form's own record first, or { fieldErrors }. */
+const buildFormChanges = (index, type, { recordId, values }, idOptions) => {
+  const {
+    content: { tierIds, ...content },
+    inputErrors,
+  } = readFormValues(RECORD_FIELDS[type], values);
+  const id = recordId ?? chooseNewId(type, content, idOptions);
+  const storedRecord = index[type].get(id);
   // The server fills in houseIds as houses are saved.
   const derivedFields =
     type === 'events' && !storedRecord ? { houseIds: [] } : {};
   const result = validateChanges(index, [
-    buildChange(type, storedRecord, {
-      ...fields,
-      ...derivedFields,
-      id: recordId,
-    }),
-    ...(tierIds ? listTierChanges(index, recordId, tierIds) : []),
+    buildChange(type, storedRecord, { ...content, ...derivedFields, id }),
+    ...(tierIds ? listTierChanges(index, id, tierIds) : []),
   ]);
   return Object.keys(inputErrors).length > 0
     ? { fieldErrors: { ...result.fieldErrors, ...inputErrors } }
     : result;
 };
 
-/** The wording and the change that take `record` out of the app, or bring it back. */
-export const describeRemoval = (type, record) => {
-  const { noun } = RECORD_LABELS[type];
-  const buildChanges = fields => [buildChange(type, record, fields)];
-  if (type === 'hoursExceptions') {
-    return {
-      label: 'Use usual hours',
-      message: 'This day’s own hours will be removed.',
-      successMessage: 'Back to the usual hours',
-      changes: buildChanges({
-        closed: undefined,
-        open: undefined,
-        close: undefined,
-      }),
-    };
-  }
-  return record.retired
-    ? {
-        label: `Restore ${noun}`,
-        message: 'The app will offer it again.',
-        successMessage: 'Restored',
-        changes: buildChanges({ retired: undefined }),
-      }
-    : {
-        label: `Retire ${noun}`,
-        message:
-          'The app will stop offering it. Passes and history that use it keep its name, and you can restore it.',
-        successMessage: 'Retired',
-        changes: buildChanges({ retired: true }),
-      };
+// Each may ask a question before its record is saved.
+const CHANGE_COMPLETERS = {
+  events: completeEventChange,
+  hoursExceptions: completeHoursChange,
 };
 
-/** A field's label, with its `input` where that is typed text. */
-export const describeField = (type, fieldName, input) => {
-  const { label, kind } = RECORD_FIELDS[type].find(
-    ({ name }) => name === fieldName,
-  );
-  return ['text', 'money', 'number', 'time'].includes(kind)
-    ? `${label} (to “${input}”)`
-    : label;
-};
+/**
+ * A new record starts with `defaults`. Its id is `newId`, or its name and `idSuffix`,
+ * and stays that of its first submission, so that a retry cannot add a duplicate.
+ * @returns {import('./draftService').FormModel}
+ */
+export const createRecordFormModel = (type, { defaults, newId, idSuffix }) => ({
+  errorFields: RECORD_FIELDS[type].map(({ name }) => name),
+  createValues: (index, id) => createFormValues(index, type, id, defaults),
+  listFields: () => RECORD_FIELDS[type],
+
+  findRecord(index, { recordId, submitted, values }) {
+    if (recordId || type !== 'hoursExceptions') {
+      return index[type].get(recordId ?? submitted?.id ?? newId);
+    }
+    const exception = index.hoursExceptions.get(getHoursExceptionId(values));
+    return exception && hasSpecialHours(exception) ? exception : undefined;
+  },
+
+  buildChanges(workspace, draft, answers) {
+    const result = buildFormChanges(workspace.index, type, draft, {
+      idSuffix,
+      fixedId: draft.submitted?.id ?? newId,
+    });
+    const completeChange = CHANGE_COMPLETERS[type];
+    return result.changes && completeChange
+      ? completeChange(workspace, result.changes[0], answers)
+      : result;
+  },
+});

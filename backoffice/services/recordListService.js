@@ -1,9 +1,11 @@
 import { compareDates } from '../../functions/contract/calendarDates';
 import { normalizeName } from '../../functions/contract/csvTable';
 import { getResortId } from '../../functions/contract/editingRules';
-import { listUnique } from '../../utils/collections';
+import { listUnique, memoizeByKey } from '../../utils/collections';
+import { formatLongDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
 import { getBlockoutCalendar } from './blockoutService';
+import { parseDateQuery } from './dateQueryService';
 import { getRecordName, RECORD_LABELS } from './recordLabels';
 
 /** A resort that the editor's key owns but that has not been added yet. */
@@ -18,19 +20,34 @@ export const canAddRecord = (workspace, type) =>
 export const hasSpecialHours = ({ closed, open, close }) =>
   Boolean(closed || open || close);
 
+/** An event's passes are retired while it is, and a calendar while its tier is. */
+export const isRetired = (index, type, record) => {
+  if (type === 'blockoutCalendars') {
+    return isRetired(index, 'tiers', index.tiers.get(record.id));
+  }
+  return Boolean(
+    record.retired ||
+    (type === 'tiers' && index.events.get(record.eventId)?.retired),
+  );
+};
+
 /** Every tier has a blockout calendar, stored or not. A park day with its usual hours is left out. */
 export const listRecords = (index, type) => {
   if (type === 'blockoutCalendars') {
-    return [...index.tiers.values()].map(({ id, retired }) => ({
-      ...getBlockoutCalendar(index, id),
-      retired,
-    }));
+    return [...index.tiers.values()].map(({ id }) =>
+      getBlockoutCalendar(index, id),
+    );
   }
   const records = [...index[type].values()];
   return type === 'hoursExceptions' ? records.filter(hasSpecialHours) : records;
 };
 
-const splitWords = text => text.split(/[\s-]+/).map(normalizeName);
+const splitWords = text => text.split(/[\s-]+/);
+
+const listOtherNames = (index, type, record) =>
+  type === 'hoursExceptions'
+    ? [formatLongDate(record.date), ...index.parks.get(record.parkId).aliases]
+    : (record.aliases ?? []);
 
 // Upcoming rows run forwards in time, and past rows backwards.
 const compareRows = (first, second) =>
@@ -42,6 +59,8 @@ export const listRows = (workspace, type) => {
   const { index, today } = workspace;
   const { describe, getLastDate } = RECORD_LABELS[type];
   const showsResort = type !== 'resorts' && index.resorts.size > 1;
+  // Years of park days share a few hundred words.
+  const normalizeWord = memoizeByKey(normalizeName);
   const buildRow = record => {
     const resortId = getResortId(index, type, record);
     const name = getRecordName(index, type, record);
@@ -56,10 +75,10 @@ export const listRows = (workspace, type) => {
       detail,
       lastDate,
       isPast: lastDate < today,
-      isRetired: Boolean(record.retired),
+      isRetired: isRetired(index, type, record),
       searchWords: splitWords(
-        [name, detail, ...(record.aliases ?? [])].join(' '),
-      ),
+        [name, detail, ...listOtherNames(index, type, record)].join(' '),
+      ).map(normalizeWord),
     };
   };
   return listRecords(index, type).map(buildRow).sort(compareRows);
@@ -67,7 +86,7 @@ export const listRows = (workspace, type) => {
 
 /** Keeps the rows in which each word of `query` starts a word. Names that contain all of `query` come first. */
 export const searchRows = (rows, query) => {
-  const queryWords = splitWords(query);
+  const queryWords = splitWords(query).map(normalizeName);
   const matches = rows.filter(({ searchWords }) =>
     queryWords.every(queryWord =>
       searchWords.some(word => word.startsWith(queryWord)),
@@ -76,4 +95,13 @@ export const searchRows = (rows, query) => {
   const isNameMatch = ({ name }) =>
     normalizeName(name).includes(queryWords.join(''));
   return listUnique([...matches.filter(isNameMatch), ...matches]);
+};
+
+/** As searchRows, where a date in `query` must be the row's own. */
+export const searchParkDayRows = (rows, query) => {
+  const { matchesDate, otherText } = parseDateQuery(query);
+  return searchRows(
+    rows.filter(({ record }) => matchesDate(record.date)),
+    otherText,
+  );
 };

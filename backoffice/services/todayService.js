@@ -7,9 +7,8 @@ import {
   getFreshCrowd,
   isOpenAt,
 } from '../../functions/contract/parkDays';
-import { toClosingMinutes, toMinutes } from '../../functions/contract/parkTime';
 import { getHoursExceptionId } from '../../functions/contract/recordTypes';
-import { formatAge, formatTime } from '../../utils/dateFormats';
+import { formatAge } from '../../utils/dateFormats';
 import { buildChange, validateChanges } from './changeService';
 
 export const CROWD_LABELS = {
@@ -48,6 +47,7 @@ export const listParkStatuses = ({ index, crowdWords, now, today }) =>
       return {
         park,
         parkDay,
+        exception,
         crowd,
         isOpenNow: isOpenAt(getParkDay(index, park.id, date), time),
         isEditorWord: Boolean(crowd && word.changedBy),
@@ -57,24 +57,6 @@ export const listParkStatuses = ({ index, crowdWords, now, today }) =>
         wordDetail: describeWord(word, now),
       };
     });
-
-/** The whole hours, as `HH:MM`, after `open` and before `usualClose`. */
-export const listEarlyCloseTimes = ({ open, usualClose }) => {
-  const firstHour = Math.floor(toMinutes(open) / 60) + 1;
-  const endHour = Math.ceil(toClosingMinutes(open, usualClose) / 60);
-  return Array.from(
-    { length: endHour - firstHour },
-    (_, offset) => `${String((firstHour + offset) % 24).padStart(2, '0')}:00`,
-  );
-};
-
-/** Returns a message unless `time` is before the day's current or usual close. Catches "4" typed for 4:00 PM. */
-export const validateEarlyClose = ({ open, close, usualClose }, time) =>
-  [close, usualClose].some(
-    limit => toClosingMinutes(open, time) < toClosingMinutes(open, limit),
-  )
-    ? null
-    : `Enter a time between ${formatTime(open)} and ${formatTime(usualClose)}. Check AM and PM.`;
 
 /** Sets `fields` on the park's hours today. Returns { changes } or { fieldErrors }. */
 export const buildTodayChanges = ({ index, today }, parkId, fields) =>

@@ -32,21 +32,19 @@ export const startKeyedServer = async (clock = Date) => {
     .listen(0, '127.0.0.1');
   httpServers.push(httpServer);
   await once(httpServer, 'listening');
+  const serverUrl = `http://127.0.0.1:${httpServer.address().port}`;
 
   /** Sends a GET, or a POST where there is a `body`. Returns { status, headers, body }. */
   const sendRequest = async (route, key, body, requestHeaders) => {
-    const response = await fetch(
-      `http://127.0.0.1:${httpServer.address().port}/${route}`,
-      {
-        method: body ? 'POST' : 'GET',
-        headers: {
-          'Content-Type': 'application/json',
-          ...(key && { Authorization: `Bearer ${key.secret}` }),
-          ...requestHeaders,
-        },
-        body: JSON.stringify(body),
+    const response = await fetch(`${serverUrl}/${route}`, {
+      method: body ? 'POST' : 'GET',
+      headers: {
+        'Content-Type': 'application/json',
+        ...(key && { Authorization: `Bearer ${key.secret}` }),
+        ...requestHeaders,
       },
-    );
+      body: JSON.stringify(body),
+    });
     const { status, headers } = response;
     return {
       status,
@@ -62,7 +60,7 @@ export const startKeyedServer = async (clock = Date) => {
       resortIds,
     });
 
-  return { firestore, backend, sendRequest, issueKey };
+  return { serverUrl, firestore, backend, sendRequest, issueKey };
 };
 
 export const stopKeyedServers = async () => {
