@@ -28,6 +28,19 @@ describe('the painter', () => {
     expect(await office.findControl(/, 2027$/, 'checkbox').count()).toBe(365);
   });
 
+  test('paints with the keyboard', async () => {
+    await office.openRecord('Blockouts', 'pirate');
+    await office.findControl('Next year').focus();
+    for (const key of ['Tab', 'Tab', 'ArrowDown', 'ArrowRight', 'Enter']) {
+      await office.page.keyboard.press(key);
+    }
+    expect(
+      await office
+        .findControl('Tuesday, February 9, 2027', 'checkbox')
+        .isChecked(),
+    ).toBe(true);
+  });
+
   test('paints a range on two tiers', async () => {
     await office.openRecord('Blockouts', 'pirate');
     await office.press('Range', 'radio');

@@ -13,6 +13,7 @@ import {
 } from '../../utils/dateFormats';
 import { formatCount, joinDetails } from '../../utils/text';
 import { useIsDesktop } from '../hooks/useIsDesktop';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { listRangeDates, listWeekdayDates } from '../services/paintService';
 import PaintCalendar from './PaintCalendar';
 import PaintDay from './PaintDay';
@@ -74,7 +75,8 @@ const DatePainter = ({
   const toggleDates = (dates, firstDate) =>
     onPaint(dates, !value.includes(firstDate));
 
-  const selectDate = date => {
+  // Stable, so that typing in the form does not render a year of days again.
+  const selectDate = useStableCallback(date => {
     if (tool !== 'Range') {
       toggleDates(tool === 'Day' ? [date] : listWeekdayDates(date), date);
     } else if (rangeStart) {
@@ -83,7 +85,7 @@ const DatePainter = ({
     } else {
       changeRangeStart(date);
     }
-  };
+  });
 
   const selectTool = newTool => {
     setTool(newTool);
@@ -132,11 +134,11 @@ const DatePainter = ({
             date={date}
             color={color}
             note={getNote?.(date)}
-            isCompact={isDesktop}
+            isInYear={isDesktop}
             isPainted={value.includes(date)}
             isRangeStart={date === rangeStart}
             isToday={date === today}
-            onPress={() => selectDate(date)}
+            onSelect={selectDate}
           />
         )}
       >

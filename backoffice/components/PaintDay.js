@@ -1,19 +1,23 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import Touchable from '../../components/common/Touchable';
 import { colors, radii } from '../../theme';
 import { formatLongDate, getDayOfMonth } from '../../utils/dateFormats';
 
-/** A `note` shows as a dot, and is spoken after the date. `isCompact` is for use with a mouse. */
+/**
+ * A `note` shows as a dot, and is spoken after the date. A day that `isInYear` is sized
+ * for a mouse, and Tab reaches only each month's first.
+ */
 const PaintDay = ({
   date,
   color,
   note,
-  isCompact,
+  isInYear,
   isPainted,
   isRangeStart,
   isToday,
-  onPress,
+  onSelect,
 }) => {
   const textColor = isPainted ? colors.ink : colors.text;
   return (
@@ -21,26 +25,27 @@ const PaintDay = ({
       role="checkbox"
       label={[formatLongDate(date), note].filter(Boolean).join('. ')}
       aria-checked={isPainted}
-      onPress={onPress}
-      style={isCompact && styles.compactTarget}
+      tabIndex={isInYear && getDayOfMonth(date) > 1 ? -1 : 0}
+      onPress={() => onSelect(date)}
+      style={isInYear && styles.compactTarget}
     >
       <View
         style={[
           styles.cell,
-          isCompact && styles.compactCell,
+          isInYear && styles.compactCell,
           isPainted && { backgroundColor: color },
           isToday && styles.today,
           isRangeStart && styles.rangeStart,
         ]}
       >
-        <AppText variant={isCompact ? 'caption' : 'label'} color={textColor}>
+        <AppText variant={isInYear ? 'caption' : 'label'} color={textColor}>
           {getDayOfMonth(date)}
         </AppText>
         {note ? (
           <View
             style={[
               styles.dot,
-              isCompact && styles.compactDot,
+              isInYear && styles.compactDot,
               { backgroundColor: textColor },
             ]}
           />
@@ -76,4 +81,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default PaintDay;
+export default memo(PaintDay);

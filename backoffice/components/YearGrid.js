@@ -11,13 +11,28 @@ import { colors, layout, spacing } from '../../theme';
 import { formatMonth } from '../../utils/dateFormats';
 
 const SIX_COLUMN_MIN_WIDTH = 1240;
+const DAY_STEPS_BY_KEY = {
+  ArrowLeft: -1,
+  ArrowRight: 1,
+  ArrowUp: -7,
+  ArrowDown: 7,
+};
+
+const moveFocus = event => {
+  const step = DAY_STEPS_BY_KEY[event.key];
+  if (step) {
+    event.preventDefault();
+    const days = [...event.currentTarget.querySelectorAll('[role=checkbox]')];
+    days[days.indexOf(event.target) + step]?.focus();
+  }
+};
 
 const listMonths = firstMonth =>
   Array.from({ length: 12 }, (_, offset) =>
     addMonths(firstMonth, offset),
   ).filter(isValidDate);
 
-/** Twelve months from `firstMonth`. `renderDay(date)` renders each cell. */
+/** Twelve months from `firstMonth`. `renderDay(date)` renders each cell, and the arrow keys move among them. */
 const YearGrid = ({ firstMonth, renderDay, onFirstMonthChange }) => {
   const columnCount =
     useWindowDimensions().width >= SIX_COLUMN_MIN_WIDTH ? 6 : 4;
@@ -49,7 +64,7 @@ const YearGrid = ({ firstMonth, renderDay, onFirstMonthChange }) => {
         </AppText>
         {renderYearButton('Next year', 'chevron-forward', 1)}
       </View>
-      <View style={styles.months}>
+      <View style={styles.months} onKeyDown={moveFocus}>
         {months.map(monthStart => (
           <View key={monthStart} style={[styles.month, monthStyle]}>
             <AppText
