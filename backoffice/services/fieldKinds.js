@@ -3,7 +3,10 @@
 // a part of the field, its sub-path. Blank input is undefined; the schema decides if it may be.
 // Edits to a kind that `isSet` merge item by item.
 import { isValidDate } from '../../functions/contract/calendarDates';
-import { parseTime } from '../../functions/contract/timeParser';
+import {
+  parseAmbiguousTime,
+  parseTime,
+} from '../../functions/contract/timeParser';
 import { formatTime, WEEKDAY_NAMES } from '../../utils/dateFormats';
 import { formatAmount, parseMoney } from '../../utils/money';
 
@@ -13,12 +16,10 @@ export const DATE_MESSAGE =
 export const INCOMPLETE_DATE = 'incomplete';
 const DEFAULT_HOURS = { open: '09:00', close: '18:00' };
 
-// An hour from 1 to 12, without AM, PM or a 24-hour clock's leading zero.
-const AMBIGUOUS_TIME_PATTERN = /^([1-9]|1[0-2])([:.h]?[0-5]\d(:\d\d)?)?$/;
-
 /** Returns { time }, or { error } where `input` is no time or could be two. */
 export const readTypedTime = input => {
-  if (AMBIGUOUS_TIME_PATTERN.test(input.replace(/\s/g, ''))) {
+  // A typed leading zero means 24-hour time.
+  if (parseAmbiguousTime(input) && !input.trim().startsWith('0')) {
     return { error: 'Add AM or PM.' };
   }
   const parsedTime = parseTime(input);
