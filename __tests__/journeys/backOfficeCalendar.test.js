@@ -1,6 +1,6 @@
 // Painting and park hours, on a desktop at 2 PM on January 8, 2027.
-import { getAdmission } from '../../services/parks/admissionService';
 import { indexCatalog } from '../../services/catalog/catalogService';
+import { getAdmission } from '../../services/parks/admissionService';
 import { setUpBackOffice } from '../support/backOfficeJourney';
 import { buildPass } from '../support/builders';
 
