@@ -5,9 +5,7 @@ import CatalogNote from '../components/catalog/CatalogNote';
 import AppText from '../components/common/AppText';
 import BadgeList from '../components/common/BadgeList';
 import ButtonRow from '../components/common/ButtonRow';
-import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
-import Illustration from '../components/common/Illustration';
 import ListBody from '../components/common/ListBody';
 import ListCard from '../components/common/ListCard';
 import ListRow from '../components/common/ListRow';
@@ -15,6 +13,8 @@ import Notice from '../components/common/Notice';
 import PillButton from '../components/common/PillButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import DayStrip from '../components/parks/DayStrip';
+import NoPassesState from '../components/passes/NoPassesState';
+import RenewalButtons from '../components/passes/RenewalButtons';
 import CompactPassCard from '../components/payback/CompactPassCard';
 import HouseholdCard from '../components/payback/HouseholdCard';
 import PassCard from '../components/payback/PassCard';
@@ -24,6 +24,7 @@ import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import { useFileActions } from '../hooks/useFileActions';
 import { useHomePrompt } from '../hooks/useHomePrompt';
 import { useLogButton } from '../hooks/useLogButton';
+import { useLoggedTodayRow } from '../hooks/useLoggedTodayRow';
 import { usePlannedVisitCards } from '../hooks/usePlannedVisitCards';
 import { useTabScrollRef } from '../hooks/useTabScrollRef';
 import { listBlockoutBadges } from '../services/parks/admissionPresenter';
@@ -32,13 +33,7 @@ import {
   getLockReason,
 } from '../services/passes/subscriptionService';
 import { isRenewalDue } from '../services/passes/termService';
-import { listOnDate, sumSavings } from '../services/records/activityService';
 import { isWithinTerm } from '../services/records/termRuleService';
-import { listGroupRedemptions } from '../services/visits/groupService';
-import {
-  describeActivities,
-  getActivityRoute,
-} from '../services/visits/historyPresenter';
 import { listHouseholdLogPasses } from '../services/visits/partyService';
 import { selectViewContext } from '../store/contexts';
 import {
@@ -52,8 +47,7 @@ import {
 } from '../store/passSelectors';
 import { statusColors } from '../theme';
 import { sumBy } from '../utils/collections';
-import { formatMoney } from '../utils/money';
-import { formatCount, joinDetails } from '../utils/text';
+import { formatCount } from '../utils/text';
 
 const MIN_COMPACT_PASS_COUNT = 3;
 
@@ -66,6 +60,7 @@ const HomeScreen = ({ navigation }) => {
   const parksTomorrow = useSelector(selectTomorrowOnceClosed);
   const catalogStatus = useCatalogStatus();
   const getLogButton = useLogButton();
+  const getLoggedTodayRow = useLoggedTodayRow();
   const homePrompt = useHomePrompt();
   const plannedVisitCards = usePlannedVisitCards();
   const { restoreBackup } = useFileActions();
@@ -98,26 +93,8 @@ const HomeScreen = ({ navigation }) => {
     navigation.navigate(canAddPass(context) ? 'PassForm' : 'Paywall');
 
   const renderLoggedToday = passes => {
-    const visits = passes
-      .filter(pass => pass.kind === 'annual')
-      .flatMap(pass => listOnDate(ledgers[pass.id].visits, today));
-    return (
-      visits.length > 0 && (
-        <ListRow
-          icon="checkmark-circle"
-          title="Today is logged"
-          detail={joinDetails([
-            describeActivities(context, visits).title,
-            formatMoney(
-              sumSavings([...visits, ...listGroupRedemptions(ledgers, visits)]),
-            ),
-          ])}
-          onPress={() =>
-            navigation.navigate(...getActivityRoute(ledgers, visits[0]))
-          }
-        />
-      )
-    );
+    const row = getLoggedTodayRow(passes);
+    return row && <ListRow {...row} />;
   };
 
   const renderActions = pass => {
@@ -134,18 +111,7 @@ const HomeScreen = ({ navigation }) => {
           <PillButton {...getLogButton(pass)} />
         )}
         {isRenewalDue(ledgers, pass, today) && (
-          <ButtonRow>
-            <PillButton
-              label="Renew"
-              variant="secondary"
-              onPress={() => openRenewal('annual')}
-            />
-            <PillButton
-              label="Continue monthly"
-              variant="secondary"
-              onPress={() => openRenewal('monthly')}
-            />
-          </ButtonRow>
+          <RenewalButtons onRenew={openRenewal} />
         )}
       </>
     );
@@ -173,25 +139,6 @@ const HomeScreen = ({ navigation }) => {
         onPress={() => navigation.navigate('Settings')}
       />
     </>
-  );
-
-  const emptyState = (
-    <EmptyState
-      artwork={<Illustration scene="payback" size={160} />}
-      title="Has your pass paid for itself?"
-      message="Add it, log your park days and watch the cost per visit fall."
-    >
-      <PillButton
-        label={pastPassCount > 0 ? 'Add pass' : 'Add your first pass'}
-        icon="add"
-        onPress={addPass}
-      />
-      <PillButton
-        label="Restore backup"
-        variant="secondary"
-        {...restoreBackup}
-      />
-    </EmptyState>
   );
 
   const footer = (
@@ -258,7 +205,13 @@ const HomeScreen = ({ navigation }) => {
         isRefreshing={catalogStatus.isPulling}
         onRefresh={catalogStatus.refresh}
         renderItem={isCompact ? renderCompactPass : renderPass}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={
+          <NoPassesState
+            hasPastPasses={pastPassCount > 0}
+            onAddPass={addPass}
+            restoreAction={restoreBackup}
+          />
+        }
         ListFooterComponent={footer}
       >
         {!catalogStatus.hasCatalog && catalogStatus.hasFailed && (

@@ -5,14 +5,12 @@ import ChipField from '../components/common/ChipField';
 import ChipGroup from '../components/common/ChipGroup';
 import ConfirmDialog from '../components/common/ConfirmDialog';
 import DateField from '../components/common/DateField';
-import Disclosure from '../components/common/Disclosure';
 import MoneyField from '../components/common/MoneyField';
 import Notice from '../components/common/Notice';
 import PillButton from '../components/common/PillButton';
 import ActivityFormFrame from '../components/visits/ActivityFormFrame';
 import DayTotal from '../components/visits/DayTotal';
-import EntrySavingField from '../components/visits/EntrySavingField';
-import MemberFields from '../components/visits/MemberFields';
+import EntrySavingSection from '../components/visits/EntrySavingSection';
 import NoteField from '../components/visits/NoteField';
 import { useActivityDateField } from '../hooks/useActivityDateField';
 import { useActivityDeletion } from '../hooks/useActivityDeletion';
@@ -64,15 +62,8 @@ const LogVisitScreen = ({ navigation, route }) => {
     date,
     parkIds: [visitedParkId],
   });
-  const {
-    form,
-    context,
-    values,
-    members,
-    includedMembers,
-    memberFields,
-    sameDayVisit,
-  } = visitForm;
+  const { form, context, values, members, includedMembers, sameDayVisit } =
+    visitForm;
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
   const { catalog, ledgers } = context;
@@ -229,23 +220,10 @@ const LogVisitScreen = ({ navigation, route }) => {
         isChecked={values.parkingUsed}
         onChange={parkingUsed => form.changeValues({ parkingUsed })}
       />
-      <EntrySavingField
-        label="Entry saving"
-        hint={`What admission would have cost${memberFields.length > 1 ? ' each person' : ''} without a pass.`}
-        {...visitForm.entrySavingField}
+      <EntrySavingSection
+        fieldProps={visitForm.entrySavingField}
+        memberFields={visitForm.memberFields}
       />
-      {memberFields.length > 1 && (
-        <Disclosure
-          label="Different for one person"
-          isForcedOpen={memberFields.some(
-            ({ entrySaving }) => entrySaving.error,
-          )}
-        >
-          {memberFields.map(fields => (
-            <MemberFields key={fields.name} {...fields} />
-          ))}
-        </Disclosure>
-      )}
       {discounts.map(discount => (
         <MoneyField
           key={discount.kind}

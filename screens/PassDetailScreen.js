@@ -21,12 +21,11 @@ import { useAction } from '../hooks/useAction';
 import { useCatalogStatus } from '../hooks/useCatalogStatus';
 import { useNameSaver } from '../hooks/useNameSaver';
 import { usePassActions } from '../hooks/usePassActions';
+import { usePassConfirmations } from '../hooks/usePassConfirmations';
 import { usePassLedger } from '../hooks/usePassLedger';
 import { describeSeason } from '../services/nights/nightPresenter';
 import { getSeasonEventId } from '../services/nights/seasonService';
 import { getHolderName } from '../services/passes/holderService';
-import { getMonthlyStopDate } from '../services/passes/passService';
-import { formatTerm } from '../services/passes/termService';
 import { buildPaybackChart } from '../services/payback/chartPresenter';
 import {
   listSavingSources,
@@ -44,17 +43,11 @@ import {
 } from '../services/visits/historyPresenter';
 import { listVisitsLatestFirst } from '../services/visits/partyService';
 import { shouldOfferPastVisits } from '../services/visits/pastVisitsService';
-import {
-  deletePass,
-  renameHolder,
-  savePass,
-  setPerkMuted,
-} from '../store/ledgerThunks';
+import { renameHolder, setPerkMuted } from '../store/ledgerThunks';
 import { requestNotifications } from '../store/permissionThunks';
 import { selectNotificationPermission } from '../store/selectors';
 import { spacing } from '../theme';
-import { formatDate, formatWeekdayDate } from '../utils/dateFormats';
-import { useToast } from '../utils/useToast';
+import { formatWeekdayDate } from '../utils/dateFormats';
 
 const LATEST_VISIT_COUNT = 3;
 
@@ -71,12 +64,13 @@ const PassDetailScreen = ({ navigation, route }) => {
   const { passId } = route.params;
   const runAction = useAction();
   const saveName = useNameSaver();
-  const showToast = useToast();
   const catalogStatus = useCatalogStatus();
   const notificationPermission = useSelector(selectNotificationPermission);
   const { context, ledger, pass, lockReason } = usePassLedger(passId);
   // 'delete', 'stop', 'rename' or null
   const [openDialog, setOpenDialog] = useState(null);
+  const closeDialog = () => setOpenDialog(null);
+  const confirmation = usePassConfirmations(passId, closeDialog)[openDialog];
   const actions = usePassActions(passId, {
     onRename: () => setOpenDialog('rename'),
     onStopMonthly: () => setOpenDialog('stop'),
@@ -98,11 +92,6 @@ const PassDetailScreen = ({ navigation, route }) => {
   const openPaywall = () => navigation.navigate('Paywall');
   const openEditor = (screenName, params) =>
     lockReason ? openPaywall() : openScreen(screenName, params);
-  const closeDialog = () => setOpenDialog(null);
-  const confirmDialog = (thunk, message) => {
-    closeDialog();
-    runAction(thunk, () => showToast({ message }));
-  };
 
   const latestItems = listVisitsLatestFirst(ledger.visits)
     .slice(0, LATEST_VISIT_COUNT)
@@ -218,32 +207,7 @@ const PassDetailScreen = ({ navigation, route }) => {
           onPress={() => setOpenDialog('delete')}
         />
       </ScrollBody>
-      {openDialog === 'delete' && (
-        <ConfirmDialog
-          title={`Delete ${summary.name}?`}
-          message={`Everything logged for ${formatTerm(pass)} goes with it. This can’t be undone.`}
-          confirmLabel="Delete"
-          onConfirm={() => confirmDialog(deletePass(passId), 'Pass deleted')}
-          onCancel={closeDialog}
-        />
-      )}
-      {openDialog === 'stop' && (
-        <ConfirmDialog
-          title="Stop counting payments?"
-          message={`This term then ends on ${formatDate(getMonthlyStopDate(pass, today))}. You can change that day in Edit pass. To stop paying, cancel with the resort.`}
-          confirmLabel="Stop"
-          onConfirm={() =>
-            confirmDialog(
-              savePass({
-                id: passId,
-                expiryDate: getMonthlyStopDate(pass, today),
-              }),
-              'Monthly term stopped',
-            )
-          }
-          onCancel={closeDialog}
-        />
-      )}
+      {confirmation && <ConfirmDialog {...confirmation} />}
       {openDialog === 'rename' && (
         <NameDialog
           title="Rename"
