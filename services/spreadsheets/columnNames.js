@@ -58,14 +58,14 @@ export const COLUMN_NAMES = {
     'Parked',
     'Free parking',
     'Drove',
+    'Parking cost',
+    'Parking fee',
   ],
   parkingSaving: [
     'Parking saving',
     'Parking savings',
     'Parking saved',
     'Parking value',
-    'Parking cost',
-    'Parking fee',
   ],
   otherSaving: [
     'Other saving',

@@ -15,6 +15,8 @@ import { isHistoryExport } from './exportService';
 
 const SAMPLE_ROW_COUNT = 100;
 const MIN_RISING_ROW_COUNT = 6;
+// Most park days are worth more than this, and most discounts less.
+const MIN_TOTAL_CENTS = 10000;
 const PART_ROLES = [
   'ticket',
   'saving',
@@ -28,8 +30,9 @@ const ROLE_PATTERNS = [
   {
     role: null,
     pattern:
-      /total|running|cumulative|sofar|todate|ytd|^net|average|percent|rate$|code/,
+      /total|running|cumulative|sofar|todate|ytd|^net|average|avg|percent|rate$|code/,
   },
+  { role: null, pattern: /(before|after|with|without)discount|discounted/ },
   {
     role: 'park',
     pattern: /^(park\d|(first|second|third|1st|2nd|3rd|other)park|hoppedto)$/,
@@ -38,8 +41,9 @@ const ROLE_PATTERNS = [
   {
     role: 'ticket',
     pattern:
-      /^(day|1day|oneday)?(ticket|gate|admission|entry)(price|value|cost|fee|savings?)$/,
+      /^(day|1day|oneday)?(ticket|gate|admission|entry)s?(price|value|cost|fee|savings?|saved)+$/,
   },
+  { role: 'ticket', pattern: /^(savings?|saved)on(tickets?|admission|entry)$/ },
   { role: 'otherSaving', pattern: /saving|saved|discount/ },
 ];
 
@@ -84,12 +88,20 @@ const isDateText = text => {
   return Boolean(monthFirst ?? dayFirst);
 };
 
-// "Entry #" and "Discount %" would otherwise match the headers of amounts.
-const isCountOrRate = (header, texts) =>
-  /%|#\s*$|^#/.test(header) ||
-  (['entry', 'ticket'].includes(normalizeHeader(header)) &&
+// "Entry #", "Discount %" and a number of "People" would otherwise get a role by their headers.
+const isCountOrRate = (header, texts) => {
+  const name = normalizeHeader(header);
+  const isUsualText = pattern =>
+    isTrueOfMost(texts, text => pattern.test(text));
+  const isRowCounter =
+    ['entry', 'ticket'].includes(name) &&
     texts[0] === '1' &&
-    /^[12]$/.test(texts[1] ?? '1'));
+    /^[12]$/.test(texts[1] ?? '1');
+  const isPeopleCount = name === 'people' && isUsualText(/^\d+$/);
+  // A workbook stores 10% as 0.1.
+  const isRate = name.includes('discount') && isUsualText(/%$|^0\.\d*[1-9]$/);
+  return /%|#\s*$|^#/.test(header) || isRowCounter || isPeopleCount || isRate;
+};
 
 const findPatternRole = (header, texts) => {
   const role = ROLE_PATTERNS.find(({ pattern }) =>
@@ -152,9 +164,22 @@ const compareWithParts = (columns, column, rows) => {
     .filter(({ cents }) => cents > 0);
 };
 
+/** "Daily savings" is headed like "Food savings", so only its amounts show that it covers the whole visit. */
+const findLargeOtherSaving = (columns, rows) =>
+  columns
+    .filter(column => column.role === 'otherSaving')
+    .find(column => {
+      const largeAmounts = compareWithParts(columns, column, rows).filter(
+        ({ cents, partsCents }) =>
+          cents >= Math.max(partsCents, MIN_TOTAL_CENTS),
+      );
+      return largeAmounts.length > rows.length / 2;
+    });
+
 /** "Savings" is the entry saving by itself. Beside other amounts it may be their sum, or one more. */
 const resolveSavingColumn = (columns, rows) => {
-  const saving = findByRole(columns, 'saving');
+  const largeSaving = findLargeOtherSaving(columns, rows);
+  const saving = largeSaving ?? findByRole(columns, 'saving');
   const ticket = findByRole(columns, 'ticket');
   if (!saving) {
     const isLoneValue =
@@ -173,21 +198,24 @@ const resolveSavingColumn = (columns, rows) => {
       role: hasTotal ? null : 'total',
     });
   }
-  if (!ticket) {
+  if (!ticket && !largeSaving) {
     return columns;
   }
-  const isLarger = isTrueOfMost(
-    amounts,
-    ({ cents, partsCents }) => cents >= partsCents,
-  );
+  const isLarger =
+    saving === largeSaving ||
+    isTrueOfMost(amounts, ({ cents, partsCents }) => cents >= partsCents);
   return changeColumn(columns, saving.index, {
     role: isLarger && !hasTotal ? 'total' : 'otherSaving',
     mayBeTotal: !hasTotal && amounts.length > 0,
   });
 };
 
-const isRunningTotal = amounts => {
-  const hasParts = amounts.some(({ partsCents }) => partsCents > 0);
+const isRunningTotal = allAmounts => {
+  const hasParts = allAmounts.some(({ partsCents }) => partsCents > 0);
+  // A row without an entry saving, such as a day's second park, need not raise the total.
+  const amounts = hasParts
+    ? allAmounts.filter(({ partsCents }) => partsCents > 0)
+    : allAmounts;
   const isRising = list =>
     list
       .slice(1)
@@ -209,7 +237,7 @@ const ignoreRunningTotal = (columns, rows) => {
     isRunningTotal(
       compareWithParts(entryColumn ? [entryColumn] : [], total, rows),
     )
-    ? changeColumn(columns, total.index, { role: null })
+    ? changeColumn(columns, total.index, { role: null, mayBeTotal: false })
     : columns;
 };
 
@@ -229,7 +257,15 @@ export const inferColumns = (headers, allRows) => {
     decimalMark: inferDecimalMark(listTexts(rows, column.index)),
   }));
   // An export's total is only a sum, and is out of date once the user edits an amount.
-  return isHistoryExport(headers)
-    ? changeColumn(columns, findByRole(columns, 'total')?.index, { role: null })
-    : resolveSavingColumn(ignoreRunningTotal(columns, rows), rows);
+  if (isHistoryExport(headers)) {
+    return changeColumn(columns, findByRole(columns, 'total')?.index, {
+      role: null,
+    });
+  }
+  const resolvedColumns = resolveSavingColumn(
+    ignoreRunningTotal(columns, rows),
+    rows,
+  );
+  // Savings that were resolved as the total can be a running total too.
+  return ignoreRunningTotal(resolvedColumns, rows);
 };

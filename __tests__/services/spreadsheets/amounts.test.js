@@ -17,6 +17,16 @@ test.each([
   ['Saving,Food savings,Merch savings', '100,12.60,7', 11960],
   ['Saving,Discount %,Discount code', '100,20,1234', 10000],
   ['Ticket price,Gate price', '150,160', 15000],
+  ['Ticket price,Parking,Daily savings', '150,30,180', 18000],
+  ['Ticket price,Savings,Amount saved', '150,20,170', 17000],
+  ['Estimated savings', '219', 21900],
+  ['Snack savings', '3', 19200],
+  ['Admission saved,Parking saved', '150,30', 18000],
+  ['Saved on tickets,Saved on food', '150,8', 15800],
+  ['Ticket price,Avg savings', '150,90', 15000],
+  ['Ticket price,Food before discount,Discounted price', '150,80,72', 15000],
+  ['Ticket price,Discount', '150,10%', 15000],
+  ['Ticket price,Discount', '150,0.1', 15000],
   ['Saving,Parking', '100,30', 13000],
   ['Saving', '"$1,099.00"', 109900],
 ])('%s as %s is %i cents', async (headers, cells, expectedCents) => {
@@ -30,6 +40,23 @@ test('savings beside a ticket price are a question unless they are the exact sum
     buildCsv('Ticket price,Savings', '180,12.60'),
   );
   expect(columns[3]).toMatchObject({ role: 'otherSaving', mayBeTotal: true });
+});
+
+test('named savings as large as a ticket are a question', async () => {
+  const { columns } = await readTable(
+    buildCsv('Ticket price,Hotel savings', '180,200'),
+  );
+  expect(columns[3].mayBeTotal).toBe(true);
+});
+
+test('an occasional large discount is not a total', async () => {
+  const text = buildCsv(
+    'Ticket price,Hotel savings',
+    '100,300',
+    '100,',
+    '100,',
+  );
+  expect((await previewFile(text)).totalCents).toBe(60000);
 });
 
 test('a column has one meaning for all of its rows', async () => {
@@ -47,14 +74,14 @@ test('rows without a date do not decide a column’s meaning', async () => {
   expect((await previewFile(text)).totalCents).toBe(19260);
 });
 
-test('a running total is ignored', async () => {
-  expect(
-    (
-      await previewFile(
-        buildCsv('Saving,Total', '100,100', '120,220', '90,310'),
-      )
-    ).totalCents,
-  ).toBe(31000);
+test.each([
+  ['Saving,Total', ['100,100', '120,220', '90,310']],
+  ['Ticket price,Saved', ['100,100', '120,220', '90,310']],
+  ['Ticket price,Total', ['100,100', '0,100', '120,220', '90,310']],
+])('a running total is ignored in %s as %j', async (headers, rows) => {
+  expect((await previewFile(buildCsv(headers, ...rows))).totalCents).toBe(
+    31000,
+  );
 });
 
 test.each(['Entry #', 'Entry'])(
@@ -164,16 +191,19 @@ test('parking counts once on a day with two rows', async () => {
   });
 });
 
-test('a parking fee saves nothing on a tier without parking', async () => {
-  const { context } = new TestHousehold().addPass(
-    'Me',
-    'universal-2-park-seasonal',
-    TERM_2026,
-  );
-  expect(
-    await previewFile('Date,Park,Parking\n2026-03-04,IOA,35', { context }),
-  ).toMatchObject({
-    activities: [{ parkingUsed: true, parkingCents: 0 }],
-    changedRows: [{ kind: 'reducedParking' }],
-  });
-});
+test.each(['Parking', 'Parking cost', 'Parking fee'])(
+  'a fee under %s saves nothing on a tier without parking',
+  async header => {
+    const { context } = new TestHousehold().addPass(
+      'Me',
+      'universal-2-park-seasonal',
+      TERM_2026,
+    );
+    expect(
+      await previewFile(`Date,Park,${header}\n2026-03-04,IOA,35`, { context }),
+    ).toMatchObject({
+      activities: [{ parkingUsed: true, parkingCents: 0 }],
+      changedRows: [{ kind: 'reducedParking' }],
+    });
+  },
+);

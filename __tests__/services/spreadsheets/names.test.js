@@ -179,6 +179,12 @@ describe('people', () => {
     ).toEqual(['Me', 'Me']);
   });
 
+  test('a number of people is not a name', async () => {
+    expect(
+      listPassIds(await previewFile(buildCsv('Park,People', 'MK,4', 'AK,2'))),
+    ).toEqual(['Me', 'Me']);
+  });
+
   test('with one pass, a second person’s own rows are left out', async () => {
     const { skippedRows } = await previewFile(
       buildCsv('Park,Who', 'MK,Mom', 'AK,Dad'),
