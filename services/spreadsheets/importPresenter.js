@@ -27,6 +27,14 @@ const CHANGE_MESSAGES = {
   repeatedParking: () => 'Parking counts once a day, so not again here.',
   ignoredTotal: ({ cents }) =>
     `The total of ${formatMoney(cents)} is ignored, as the row’s amounts come to more.`,
+  otherTickets: () =>
+    'The total includes other people’s tickets, which are left out.',
+  unexplainedTotal: () =>
+    'The total is more than the row’s amounts, and the rest counts as other saving.',
+  lowEntry: () =>
+    'Entry counts as far less than the gate price. If the amount is a discount, change its column to Other saving.',
+  highEntry: () =>
+    'Entry counts as far more than the gate price. Check that the amount is for one person and one day.',
   perkOnly: () => 'Read as a perk use, not as a visit to its park.',
   newOwnPerk: ({ title }) => `${quoteCell(title)} is added as your own perk.`,
   uncoveredPark: () =>

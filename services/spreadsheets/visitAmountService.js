@@ -27,13 +27,23 @@ const applyTotal = (amounts, values, { ticketCount, tierParkingCents }) => {
     statedParkingCents ?? tierParkingCents,
     restCents,
   );
-  return entryCents === null
-    ? { entryCents: restCents - parkingCents, otherCents, parkingCents }
-    : {
-        entryCents,
-        otherCents: otherCents + restCents - parkingCents,
-        parkingCents,
-      };
+  const unexplainedCents = restCents - parkingCents;
+  if (entryCents === null) {
+    return { entryCents: unexplainedCents, otherCents, parkingCents };
+  }
+  const statedAmounts = { entryCents, otherCents, parkingCents };
+  if (unexplainedCents === 0) {
+    return statedAmounts;
+  }
+  // A family's total also holds the tickets of people who have no pass here.
+  if (entryCents > 0 && unexplainedCents % entryCents === 0) {
+    return { ...statedAmounts, change: { kind: 'otherTickets' } };
+  }
+  return {
+    ...statedAmounts,
+    otherCents: otherCents + unexplainedCents,
+    change: { kind: 'unexplainedTotal' },
+  };
 };
 
 /** Returns the row's { entryCents, otherCents, parkingCents }, null for a default, with any `change`. */

@@ -2,12 +2,16 @@
 import { listUnique, sortBy } from '../../utils/collections';
 import { formatList } from '../../utils/text';
 import { coversPark, listTierParks } from '../catalog/catalogService';
+import { getTicketPrice } from '../catalog/priceService';
 import { getLockReason } from '../passes/subscriptionService';
 import { getTierIdOnDate } from '../passes/termService';
 import { VisitSchema } from '../records/recordSchemas';
 import { RuleError, validateRecord } from '../records/ruleError';
 import { createVisit } from '../visits/visitService';
 import { readVisitAmounts } from './visitAmountService';
+
+const MIN_GATE_PRICE_RATIO = 0.25;
+const MAX_GATE_PRICE_RATIO = 2;
 
 const coversPlace = (catalog, pass, date, place) =>
   place.isEvent
@@ -22,6 +26,18 @@ const listParkIds = (catalog, pass, places) =>
       )
       .map(({ id }) => id),
   );
+
+/** An entry saving far from the gate price is usually a discount, a family's total or a running total. */
+const checkEntrySaving = (catalog, { entrySavingCents, parkIds }) => {
+  if (entrySavingCents === 0) {
+    return null;
+  }
+  const ratio = entrySavingCents / getTicketPrice(catalog, parkIds);
+  if (ratio < MIN_GATE_PRICE_RATIO) {
+    return { kind: 'lowEntry' };
+  }
+  return ratio > MAX_GATE_PRICE_RATIO ? { kind: 'highEntry' } : null;
+};
 
 export class VisitRowReader {
   /** True once a row has fitted an event pass without naming it. */
@@ -129,6 +145,7 @@ export class VisitRowReader {
     );
     const changes = [
       change,
+      !this.isExport && checkEntrySaving(catalog, visits[0]),
       isUncovered && { kind: 'uncoveredPark' },
       ...refusals.map(refusal => ({ kind: 'refusedHolder', ...refusal })),
     ];

@@ -180,6 +180,37 @@ test.each([
   },
 );
 
+test('a family’s total gives one pass one ticket', async () => {
+  expect(
+    await previewFile(buildCsv('Ticket price,Parking,Total', '184,35,771')),
+  ).toMatchObject({
+    totalCents: 21900,
+    changedRows: [{ kind: 'otherTickets' }],
+  });
+});
+
+test('the unexplained part of a total is reported', async () => {
+  expect(
+    await previewFile(buildCsv('Ticket price,Food,Total', '184,8,192')),
+  ).toMatchObject({
+    totalCents: 19200,
+    changedRows: [{ kind: 'unexplainedTotal' }],
+  });
+});
+
+test.each([
+  ['8.40', ['lowEntry']],
+  ['771', ['highEntry']],
+  ['80', []],
+  ['0', []],
+])(
+  'an entry saving of %s at a $189 park is reported as %j',
+  async (cell, expectedKinds) => {
+    const { changedRows } = await previewFile(buildCsv('Saved', cell));
+    expect(changedRows.map(({ kind }) => kind)).toEqual(expectedKinds);
+  },
+);
+
 test('parking counts once on a day with two rows', async () => {
   expect(
     await previewFile(
