@@ -44,15 +44,19 @@ export const createPerkMatcher = (context, { askName }, isExport) => {
     perks.find(perk => perk.title === title) ??
     perks.find(perk => getKey(perk.title) === getKey(title));
 
-  const findKnownTitle = text => {
+  const isKnownTitle = memoizeByKey(
+    text =>
+      heldTitles.some(title => getKey(title) === getKey(text)) ||
+      Boolean(findByTitle(formerPerks, text)),
+  );
+
+  const findFullTitle = (text, terms, date) => {
     const key = getKey(text);
-    if (
-      heldTitles.some(title => getKey(title) === key) ||
-      findByTitle(formerPerks, text)
-    ) {
-      return text;
-    }
-    const titles = heldTitles.filter(title => getKey(title).includes(key));
+    const titles = listUnique(
+      terms
+        .flatMap(term => listOfferedPerks(catalog, term, date))
+        .map(perk => perk.title),
+    ).filter(title => getKey(title).includes(key));
     return !isExport &&
       key.length >= MIN_PARTIAL_TITLE_LENGTH &&
       titles.length === 1
@@ -61,10 +65,13 @@ export const createPerkMatcher = (context, { askName }, isExport) => {
   };
 
   return {
-    /** Returns { title, isOwn }, or null while the text needs an answer. */
-    matchCell: memoizeByKey(text => {
+    /** Returns { title, isOwn }, or null while the text needs an answer. `terms` can take the row. */
+    matchCell: (text, terms, date) => {
+      if (isKnownTitle(text)) {
+        return { title: text, isOwn: false };
+      }
       const title =
-        findKnownTitle(text) ??
+        findFullTitle(text, terms, date) ??
         askName('perk', text, isExport ? OWN_PERK_ANSWER : '');
       if (title === OWN_PERK_ANSWER) {
         if (!ownTitles.has(getKey(text))) {
@@ -73,7 +80,7 @@ export const createPerkMatcher = (context, { askName }, isExport) => {
         return { title: ownTitles.get(getKey(text)), isOwn: true };
       }
       return title ? { title, isOwn: false } : null;
-    }),
+    },
 
     findPerk: (pass, date, title) =>
       findByTitle(listOfferedPerks(catalog, pass, date), title) ??

@@ -181,6 +181,9 @@ export const createPlaceMatcher = (context, { askName }, isExport) => {
     return hasResortPrefix ? [text] : names;
   };
 
+  const splitCell = text =>
+    splitNames(text.slice(0, MAX_CELL_LENGTH), SEPARATORS);
+
   const askPlace = name => {
     const placeId = askName('park', name, isExport ? UNLISTED_ID : '');
     return places.find(place => place.id === placeId);
@@ -188,8 +191,11 @@ export const createPlaceMatcher = (context, { askName }, isExport) => {
 
   return {
     isPlaceName: text => Boolean(text && findPlace(text)),
+    listKnownPlaces: memoizeByKey(text =>
+      splitCell(text).map(findPlace).filter(Boolean),
+    ),
     matchCell: memoizeByKey(text => {
-      const names = splitNames(text.slice(0, MAX_CELL_LENGTH), SEPARATORS);
+      const names = splitCell(text);
       const matches = names.map(name => findPlace(name) ?? askPlace(name));
       return {
         places: listUnique(matches.filter(Boolean)),

@@ -4,7 +4,7 @@ import {
   applyDateOrder,
   parseDateCell,
 } from '../../functions/contract/dateParser';
-import { memoizeByKey } from '../../utils/collections';
+import { memoizeByKey, sortBy } from '../../utils/collections';
 import { formatDate, formatShortDate } from '../../utils/dateFormats';
 import { getLockReason } from '../passes/subscriptionService';
 import { RuleError } from '../records/ruleError';
@@ -152,12 +152,28 @@ export class RowReader {
     );
   }
 
+  /** The terms that can take the row's perk use, those that cover its park first. */
+  listPerkTerms(row, { date, party }) {
+    const terms = party.members.flatMap(member => member.terms);
+    const places = this.placeMatcher.listKnownPlaces(
+      this.cellReader.readText(row, 'park'),
+    );
+    return sortBy(
+      terms.filter(term =>
+        places.every(place => place.resortId === term.resortId),
+      ),
+      term => !this.visitReader.coversPlaces(term, { date, places }),
+    );
+  }
+
   /** A perk is used once, by the first of the row's people who has it. */
-  readPerkUse(row, { date, party }, values) {
+  readPerkUse(row, day, values) {
+    const { date } = day;
+    const terms = this.listPerkTerms(row, day);
     const text = this.cellReader.readText(row, 'perk');
     const match = this.cellReader.isYes(row, 'ownPerk')
       ? { title: text, isOwn: true }
-      : this.perkMatcher.matchCell(text);
+      : this.perkMatcher.matchCell(text, terms, date);
     if (!match) {
       throw new RuleError(describeUnmatchedName(text));
     }
@@ -165,9 +181,7 @@ export class RowReader {
       match.isOwn
         ? undefined
         : this.perkMatcher.findPerk(term, date, match.title);
-    const pass = party.members
-      .flatMap(({ terms }) => terms)
-      .find(term => match.isOwn || findPerk(term));
+    const pass = terms.find(term => match.isOwn || findPerk(term));
     const reason = pass
       ? getLockReason(this.context, pass)
       : `No pass has ${quoteCell(match.title)} on that date.`;

@@ -213,6 +213,31 @@ describe('perks', () => {
     ]);
   });
 
+  describe('with several passes', () => {
+    const { context } = createDisneyHousehold('Me')
+      .addPass('Me', 'seaworld-gold', { ...TERM_2026, id: 'seaworld' })
+      .addPass('Me', 'busch-gardens-gold', { ...TERM_2026, id: 'busch' });
+
+    test('a perk use goes to the pass for its park', async () => {
+      const text = buildCsv('Park,Perk', 'Busch Gardens,4 free guest tickets');
+      expect(listPassIds(await previewFile(text, { context }))).toEqual([
+        'busch',
+      ]);
+    });
+
+    test('part of a title means the perk of each row’s pass', async () => {
+      const text = buildCsv(
+        'Park,Perk,Bill',
+        'MK,dining,100',
+        'SeaWorld,dining,100',
+      );
+      expect((await previewFile(text, { context })).activities).toMatchObject([
+        { passId: 'Me', savingCents: 1000 },
+        { passId: 'seaworld', savingCents: 1500 },
+      ]);
+    });
+  });
+
   test('a bill without a saving gives the perk’s share of it', async () => {
     expect(
       (await previewFile(buildCsv('Perk,Bill', 'merchandise,84'))).totalCents,
