@@ -36,6 +36,8 @@ const CHANGE_MESSAGES = {
   highEntry: () =>
     'Entry counts as far more than the gate price. Check that the amount is for one person and one day.',
   perkOnly: () => 'Read as a perk use, not as a visit to its park.',
+  nightOnly: () => 'Read as an event night, without a day visit to its park.',
+  ignoredRemark: () => 'The text in parentheses beside the park is ignored.',
   newOwnPerk: ({ title }) => `${quoteCell(title)} is added as your own perk.`,
   uncoveredPark: () =>
     'The visit is kept, though the pass doesn’t cover that park now.',

@@ -134,8 +134,16 @@ const createLooseFinder = (catalog, places) => {
   };
 };
 
+/** What a cell says that will not be imported, as the `changes` of RowValues. */
+const listCellChanges = (text, places) =>
+  [
+    text.match(REMARK_PATTERN) && { kind: 'ignoredRemark' },
+    places.length > 1 &&
+      places.some(place => place.isEvent) && { kind: 'nightOnly' },
+  ].filter(Boolean);
+
 /**
- * `matchCell(text)` returns a cell's `places`, and the `unknownName` that still needs an answer, if any.
+ * `matchCell(text)` returns a cell's `places` and `changes`, and the `unknownName` that still needs an answer, if any.
  * In an export (`isExport`), a park that the catalog lacks comes in as an unlisted one.
  */
 export const createPlaceMatcher = (context, { askName }, isExport) => {
@@ -197,9 +205,11 @@ export const createPlaceMatcher = (context, { askName }, isExport) => {
     matchCell: memoizeByKey(text => {
       const names = splitCell(text);
       const matches = names.map(name => findPlace(name) ?? askPlace(name));
+      const matchedPlaces = listUnique(matches.filter(Boolean));
       return {
-        places: listUnique(matches.filter(Boolean)),
+        places: matchedPlaces,
         unknownName: names[matches.indexOf(undefined)],
+        changes: listCellChanges(text, matchedPlaces),
       };
     }),
   };

@@ -136,9 +136,11 @@ export class RowReader {
   }
 
   readVisits(row, day, values) {
-    const { places, unknownName } = this.placeMatcher.matchCell(
-      this.cellReader.readText(row, 'park'),
-    );
+    const {
+      places,
+      unknownName,
+      changes: cellChanges,
+    } = this.placeMatcher.matchCell(this.cellReader.readText(row, 'park'));
     if (unknownName) {
       throw new RuleError(describeUnmatchedName(unknownName));
     }
@@ -146,10 +148,11 @@ export class RowReader {
     if (places.length === 0 && !this.isExport) {
       throw new RuleError('The park is missing.');
     }
-    return this.visitReader.readVisits(
+    const { visits, changes } = this.visitReader.readVisits(
       { ...day, places, tierName: this.cellReader.readText(row, 'tier') },
       values,
     );
+    return { visits, changes: [...cellChanges, ...changes] };
   }
 
   /** The terms that can take the row's perk use, those that cover its park first. */

@@ -176,6 +176,13 @@ describe('event passes', () => {
     ]);
   });
 
+  test('a row with a park and an event is reported as only a night', async () => {
+    expect(await previewRows('2026-08-28,USF + HHN')).toMatchObject({
+      activities: [{ passId: 'fear' }],
+      changedRows: [{ kind: 'nightOnly' }],
+    });
+  });
+
   test('a row that names no event is a day visit, with a question', async () => {
     expect(await previewRows('2026-08-28,USF')).toMatchObject({
       activities: [{ passId: 'Me' }],

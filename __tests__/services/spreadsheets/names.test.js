@@ -59,6 +59,13 @@ describe('parks', () => {
     ).toMatchObject([{ parkIds: ['seaworld-orlando', 'aquatica'] }]);
   });
 
+  test('a remark in parentheses is reported, as it may name a second park', async () => {
+    const { changedRows } = await previewFile(
+      buildCsv('Park', 'MK (then EPCOT)'),
+    );
+    expect(changedRows).toEqual([{ line: 2, kind: 'ignoredRemark' }]);
+  });
+
   test('two park columns make one visit', async () => {
     expect(
       await readParkIds(buildCsv('Park 1,Park 2', 'MK,EPCOT', 'MK,n/a')),
