@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import Card from '../components/common/Card';
 import CheckboxRow from '../components/common/CheckboxRow';
+import ChipField from '../components/common/ChipField';
 import LinkButton from '../components/common/LinkButton';
 import ListBody from '../components/common/ListBody';
 import PillButton from '../components/common/PillButton';
@@ -28,6 +29,7 @@ import {
 import { createImportChoices } from '../services/spreadsheets/importService';
 import {
   describeColumns,
+  describeHolderQuestion,
   describeNameQuestion,
   describeTotalQuestion,
   listChoiceQuestions,
@@ -90,17 +92,26 @@ const ImportVisitsScreen = ({ navigation }) => {
         onPress={() => setExpandedKinds([...expandedKinds, kind])}
       />
     ),
-    name: question => (
-      <SelectField
-        {...describeNameQuestion(context, question, questions.isExport)}
-        value={choices.nameAnswers.get(question.key) ?? question.answer}
-        onChange={answer =>
+    name: question => {
+      const answerProps = {
+        value: choices.nameAnswers.get(question.key) ?? question.answer,
+        onChange: answer =>
           changeChoices({
             nameAnswers: new Map(choices.nameAnswers).set(question.key, answer),
-          })
-        }
-      />
-    ),
+          }),
+      };
+      return question.kind === 'holder' ? (
+        <ChipField
+          {...describeHolderQuestion(context, question)}
+          {...answerProps}
+        />
+      ) : (
+        <SelectField
+          {...describeNameQuestion(context, question, questions.isExport)}
+          {...answerProps}
+        />
+      );
+    },
     skipped: message => (
       <RowMessage tone="error" {...describeMessage(message)} />
     ),

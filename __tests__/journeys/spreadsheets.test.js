@@ -65,6 +65,22 @@ test('the answers in the preview decide what is imported', async () => {
   expect(await app.readFigure('Total recovered')).toBe('$562.60');
 });
 
+test('an unknown person is matched in the preview', async () => {
+  const app = await openPreview({
+    name: 'days.csv',
+    buffer: Buffer.from(
+      'Date,Park,Who,Saving\nMar 4,MK,Sam,150\nMar 5,MK,Sammy,160',
+    ),
+  });
+  await app
+    .findControl('Who is “Sammy”?', 'group')
+    .getByRole('checkbox')
+    .click();
+  await app.readText('$310');
+  await app.submitForm('Import');
+  expect(await app.readFigure('Total recovered')).toBe('$310');
+});
+
 test('each state of the preview is accessible', async () => {
   const app = await openPreview(MESSY_FILE);
   await app.readText('Dates');

@@ -4,15 +4,22 @@ import { toNameKey } from '../../utils/text';
 import { findHolderByName } from '../passes/holderService';
 import { listPasses } from '../records/ledgerService';
 
-// Both match name keys.
+// These match name keys.
 const EVERYONE_PATTERN =
-  /^(every(one|body)|(all|both)(ofus|\d)?|us|(the)?(whole)?family)$/;
+  /^(every(one|body)|all(ofus|\d)?|us|(the)?(whole)?family)$/;
+const PAIR_PATTERN = /^both(ofus)?$/;
 const SELF_PATTERN = /^(me|i|myself|self|justme|solo)$/;
 const NAME_SEPARATOR = /[,;+/&|\n]|\b(?:and|with)\b/i;
 
 export const createHolderMatcher = ({ holders, ledgers }) => {
-  const isEveryone = name =>
-    !findHolderByName(holders, name) && EVERYONE_PATTERN.test(toNameKey(name));
+  const isEveryone = name => {
+    const key = toNameKey(name);
+    return (
+      !findHolderByName(holders, name) &&
+      (EVERYONE_PATTERN.test(key) ||
+        (holders.length <= 2 && PAIR_PATTERN.test(key)))
+    );
+  };
 
   /** The ids of the people whom one name means. It is empty for an unknown name. */
   const findHolderIds = memoizeByKey(name => {

@@ -16,7 +16,7 @@ import { RowReader } from './rowService';
 
 /**
  * @typedef {object} ImportChoices The user's answers in the preview.
- * @property {Map<string, string>} nameAnswers By the key of a NameQuestion.
+ * @property {Map<string, string | string[]>} nameAnswers By the key of a NameQuestion.
  * @property {'monthFirst' | 'dayFirst' | null} dateOrder null follows the file.
  * @property {?string} year For a date without one that fits several.
  * @property {string[]} holderIds The people of a row that names no one.

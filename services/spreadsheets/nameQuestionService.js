@@ -8,7 +8,7 @@ const KIND_ORDER = ['holder', 'pass', 'park', 'perk'];
  * @property {string} key
  * @property {'holder' | 'pass' | 'park' | 'perk'} kind
  * @property {string} name
- * @property {string} answer '' leaves the name's rows out.
+ * @property {string | string[]} answer For a holder, a list of ids. An empty one leaves the name's rows out.
  */
 
 /** Collects the questions that reading a table raises. `answers` maps their keys to the user's choices. */

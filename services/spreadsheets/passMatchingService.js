@@ -110,12 +110,10 @@ export class PassMatcher {
       holders.length === 1 &&
       !this.hasKnownHolder &&
       this.getKey(name) === firstKey;
-    const defaultId = isUser ? holders[0].id : '';
-    const holderId =
-      isUser && this.holderKeys.size === 1
-        ? defaultId
-        : this.askName('holder', name, defaultId);
-    return holderId ? [holderId] : [];
+    const defaultIds = isUser ? [holders[0].id] : [];
+    return isUser && this.holderKeys.size === 1
+      ? defaultIds
+      : this.askName('holder', name, defaultIds);
   }
 
   /** An unknown name defaults to the one pass of its tier that no other name stands for. */

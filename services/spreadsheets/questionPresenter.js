@@ -109,10 +109,6 @@ export const listChoiceQuestions = (
   ].filter(Boolean);
 
 const NAME_FIELDS = {
-  holder: {
-    question: 'Who is',
-    listOptions: ({ holders }) => listHolderOptions(holders),
-  },
   pass: {
     question: 'Which pass is',
     listOptions: context =>
@@ -147,7 +143,14 @@ const NAME_FIELDS = {
   },
 };
 
-/** The props of a SelectField for a NameQuestion. */
+/** The props of a ChipField, because a name such as "Kids" stands for several people. */
+export const describeHolderQuestion = ({ holders }, { name }) => ({
+  label: `Who is ${quoteCell(name)}?`,
+  hint: 'Choose no one to leave this name out.',
+  options: listHolderOptions(holders),
+});
+
+/** The props of a SelectField for any other NameQuestion. */
 export const describeNameQuestion = (context, { kind, name }, isExport) => ({
   label: `${NAME_FIELDS[kind].question} ${quoteCell(name)}?`,
   options: [

@@ -150,17 +150,45 @@ describe('people', () => {
     },
   );
 
-  test.each(['Who', 'Pass'])(
+  test.each([
+    ['Who', ['Dad']],
+    ['Pass', 'Dad'],
+  ])(
     'one answer matches every row of an unknown %s',
-    async header => {
+    async (header, answer) => {
       const preview = await previewWithAnswers(
         buildCsv(`Park,${header}`, 'MK,Papa', 'AK,papa'),
-        ['Dad'],
+        [answer],
         { context },
       );
       expect(listPassIds(preview)).toEqual(['Dad', 'Dad']);
     },
   );
+
+  test('an unknown name can stand for several people', async () => {
+    const preview = await previewWithAnswers(
+      buildCsv('Park,Who', 'MK,Zoe & parents'),
+      [['Mom', 'Dad']],
+      { context },
+    );
+    expect(listPassIds(preview)).toEqual(['Mom', 'Dad', 'Zoe']);
+  });
+
+  test('“Both” is asked in a household of more than two', async () => {
+    expect(
+      await previewFile(buildCsv('Park,Who', 'MK,Both'), { context }),
+    ).toMatchObject({
+      activities: [],
+      questions: { names: [{ kind: 'holder', name: 'Both' }] },
+    });
+  });
+
+  test('“Both” is everyone in a household of two', async () => {
+    const preview = await previewFile(buildCsv('Park,Who', 'MK,Both'), {
+      context: createDisneyHousehold('Mom', 'Dad').context,
+    });
+    expect(listPassIds(preview)).toEqual(['Mom', 'Dad']);
+  });
 
   test.each([
     [false, 2 * 30001 + 3500 + 1000],
