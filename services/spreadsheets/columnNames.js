@@ -85,6 +85,7 @@ export const COLUMN_NAMES = {
   quantity: ['Quantity', 'Qty', 'How many', 'Uses'],
   bill: ['Bill', 'Bill before discount'],
   ownPerk: ['Own perk'],
+  partOfVisit: ['Part of visit'],
   note: [
     'Note',
     'Notes',

@@ -40,6 +40,7 @@ const HEADERS = [
   'Quantity',
   'Bill',
   'Own perk',
+  'Part of visit',
 ];
 
 /** True for the headers of an export from any release. */
@@ -64,13 +65,14 @@ const getVisitCells = (catalog, visit) => ({
 const getRedemptionCells = (
   catalog,
   pass,
-  { perkId, savingCents, quantity, billCents },
+  { perkId, savingCents, quantity, billCents, visitGroupId },
 ) => ({
   Perk: getPerkTitle(catalog, pass, perkId),
   Saving: formatDollars(savingCents),
   Quantity: String(quantity),
   Bill: billCents === null ? '' : formatDollars(billCents),
   'Own perk': findById(pass.ownPerks, perkId) ? 'Yes' : 'No',
+  'Part of visit': visitGroupId ? 'Yes' : 'No',
 });
 
 const listActivityCells = (context, activity) => {

@@ -18,6 +18,7 @@ const getUntypedSaving = (perk, { billCents, quantity }) =>
 /** A copy of the ledgers that takes activities in place, so that the cost of an import stays linear. */
 export class LedgerDraft {
   parkedDates = new Set();
+  visitBillIds = new Set();
 
   /** `context` is an ActionContext. */
   constructor(context) {
@@ -115,6 +116,9 @@ export class LedgerDraft {
         passId: pass.id,
       }).ledgers;
     }
+    if (perkUse.isPartOfVisit) {
+      this.visitBillIds.add(redemption.id);
+    }
     this.ledgers[pass.id].redemptions.push(redemption);
     return { id: redemption.id, isNewPerk };
   }
@@ -124,6 +128,14 @@ export class LedgerDraft {
     return visit.typedParkingCents === null || this.parkedDates.has(visit.date)
       ? visit
       : { ...visit, typedParkingCents: null };
+  }
+
+  // Not in addPerkUse, because a sorted file can have a bill before its visit.
+  linkBillToVisit(redemption, visits) {
+    const visit =
+      this.visitBillIds.has(redemption.id) &&
+      listOnDate(visits, redemption.date)[0];
+    return visit ? { ...redemption, visitGroupId: visit.groupId } : redemption;
   }
 
   /** The finished ledger, with a night for each new date of an event pass. An unchanged one keeps its identity. */
@@ -143,9 +155,13 @@ export class LedgerDraft {
     const firstVisits = [
       ...groupBy(newVisits, visit => visit.date).values(),
     ].map(([visit]) => visit);
+    const visits = savedLedger.visits.concat(newVisits);
     return {
       ...ledger,
-      visits: savedLedger.visits.concat(newVisits),
+      visits,
+      redemptions: ledger.redemptions.map(use =>
+        this.linkBillToVisit(use, visits),
+      ),
       nights: syncNights(this.context, savedLedger, firstVisits),
     };
   }

@@ -25,6 +25,7 @@ const ROLE_OPTIONS = Object.entries({
   quantity: 'How many uses',
   bill: 'Bill before discount',
   ownPerk: 'Your own perk (yes or no)',
+  partOfVisit: 'Bill is part of a visit (yes or no)',
 }).map(([value, label]) => ({ value, label }));
 
 const LEAVE_OUT_OPTION = { value: '', label: 'Leave out' };

@@ -22,8 +22,8 @@ import { VisitRowReader } from './visitRowService';
  * @typedef {object} RowDraft What one row would add.
  * @property {number} line
  * @property {object[]} visits One a person, each in a group of its own.
- * @property {object} [perkUse] { pass, date, perk, title, quantity, billCents, typedSavingCents, note }.
- * `perk` is undefined for one of the user's own, which the pass may not have yet.
+ * @property {object} [perkUse] { pass, date, perk, title, quantity, billCents, typedSavingCents, note,
+ * isPartOfVisit }. `perk` is undefined for one of the user's own, which the pass may not have yet.
  * @property {object[]} changes As in RowValues.
  */
 
@@ -204,6 +204,7 @@ export class RowReader {
         values.totalCents ??
         values.ticketCents,
       note: values.note,
+      isPartOfVisit: this.cellReader.isYes(row, 'partOfVisit'),
     };
   }
 

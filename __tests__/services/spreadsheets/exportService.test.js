@@ -7,6 +7,7 @@ import {
   listActivitiesByDate,
   listHistoryItems,
 } from '../../../services/visits/historyService';
+import { createSavedVisitValues } from '../../../services/visits/visitForm';
 import {
   emptyLedgers,
   householdArbitrary,
@@ -47,9 +48,9 @@ const { context: SAMPLE_CONTEXT } = logSampleDay(createDisneyHousehold('Me'));
 
 test('the columns of release 1.0.0 come first, and text stays text', () => {
   expect(serializeHistory(SAMPLE_CONTEXT).split('\r\n')).toEqual([
-    `${readFixture('version1/family-history.csv').split(/\r?\n/)[0]},Person,Quantity,Bill,Own perk`,
-    `2026-03-04,Incredi-Pass,Incredi-Pass,EPCOT + Magic Kingdom,,274.00,Yes,35.00,0.00,309.00,"'=1+1",Me,,,`,
-    '2026-03-04,Incredi-Pass,Incredi-Pass,,10% off select dining,8.40,,,,8.40,"a;b",Me,2,84.00,No',
+    `${readFixture('version1/family-history.csv').split(/\r?\n/)[0]},Person,Quantity,Bill,Own perk,Part of visit`,
+    `2026-03-04,Incredi-Pass,Incredi-Pass,EPCOT + Magic Kingdom,,274.00,Yes,35.00,0.00,309.00,"'=1+1",Me,,,,`,
+    '2026-03-04,Incredi-Pass,Incredi-Pass,,10% off select dining,8.40,,,,8.40,"a;b",Me,2,84.00,No,No',
   ]);
 });
 
@@ -93,6 +94,17 @@ test('every activity is accepted back, with its person, amounts, perk and note',
     }),
     { seed: 4, numRuns: 150 },
   );
+});
+
+test('a bill that was typed on a day’s form comes back on that form', async () => {
+  const { context } = createDisneyHousehold('Me').logDay('Me', {
+    date: '2026-03-04',
+    bills: { dining: '84' },
+  });
+  const { ledgers } = await previewFile(serializeHistory(context));
+  expect(
+    createSavedVisitValues({ ...context, ledgers }, ledgers.Me.visits).bills,
+  ).toEqual({ dining: '84' });
 });
 
 describe('after the catalog changes', () => {
