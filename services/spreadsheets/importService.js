@@ -62,16 +62,21 @@ function* surveyDateOrder(reader, rows) {
 }
 
 /** Adds each RowDraft of `readRow` that is not refused or a repeat to a LedgerDraft. */
-function* addRows(context, rows, readRow, { isExport, keptLines }) {
+function* addRows(
+  context,
+  rows,
+  readRow,
+  { isExport, keptLines, repeatFinder },
+) {
   const draft = new LedgerDraft(context);
-  const { checkVisit, checkPerkUse } = createRepeatFinder(context, isExport);
+  const { checkVisit, checkPerkUse } = repeatFinder;
   const report = { skippedRows: [], repeatedRows: [], changedRows: [] };
   const linesById = new Map();
 
   const addRow = ({ line, visits, perkUse, changes }) => {
     const isIncluded = repeat =>
       !repeat || (repeat.canKeep && keptLines.has(line));
-    const perkRepeat = perkUse && checkPerkUse(perkUse);
+    const perkRepeat = perkUse && checkPerkUse(perkUse, line);
     const isPerkUsed = perkUse && isIncluded(perkRepeat);
     if (isPerkUsed) {
       const { id, isNewPerk } = draft.addPerkUse(perkUse, {
@@ -176,9 +181,19 @@ export function* buildImportPreview(context, table, choices) {
   const dateFormat = yield* surveyDateOrder(reader, rows);
   const readRow = row =>
     reader.readRow(row, choices.dateOrder ?? dateFormat?.order);
+  const repeatFinder = createRepeatFinder(context, reader.isExport);
+  yield* forEachInSteps(rows, row => {
+    if (reader.hasPerk(row)) {
+      // addRows reports a refusal.
+      findRefusal(() =>
+        repeatFinder.registerPerkUse(readRow(row).perkUse, row.line),
+      );
+    }
+  });
   const { draft, report, linesById } = yield* addRows(context, rows, readRow, {
     isExport: reader.isExport,
     keptLines: choices.keptLines,
+    repeatFinder,
   });
 
   const draftLedgers = {};

@@ -17,6 +17,21 @@ const shareParks = (first, second) =>
 export const createRepeatFinder = ({ catalog, ledgers }, isExport) => {
   const listImportedVisits = memoizeByKey(() => []);
   const matchedRedemptions = new Set();
+  const repeatedLines = new Set();
+
+  // Equal uses are common, so each saved use accounts for one row only.
+  const matchSavedUse = ({ pass, date, perk, title }, line, isMatch) => {
+    const savedUse = listOnDate(ledgers[pass.id].redemptions, date).find(
+      use =>
+        !matchedRedemptions.has(use) &&
+        getPerkTitle(catalog, pass, use.perkId) === (perk?.title ?? title) &&
+        isMatch(use),
+    );
+    if (savedUse && !repeatedLines.has(line)) {
+      matchedRedemptions.add(savedUse);
+      repeatedLines.add(line);
+    }
+  };
 
   return {
     /** @returns {?Repeat} A visit that is not one is remembered. */
@@ -44,18 +59,20 @@ export const createRepeatFinder = ({ catalog, ledgers }, isExport) => {
       return null;
     },
 
-    /** @returns {?Repeat} Equal uses are common, so each saved use accounts for one row only. */
-    checkPerkUse: ({ pass, date, perk, title }) => {
-      const savedUse = listOnDate(ledgers[pass.id].redemptions, date).find(
-        use =>
-          !matchedRedemptions.has(use) &&
-          getPerkTitle(catalog, pass, use.perkId) === (perk?.title ?? title),
-      );
-      if (!savedUse) {
-        return null;
-      }
-      matchedRedemptions.add(savedUse);
-      return { firstLine: null, canKeep: true };
+    /** Call it for every perk use before checkPerkUse, so that a saved use goes to the row with its amount. */
+    registerPerkUse: (perkUse, line) =>
+      matchSavedUse(perkUse, line, use =>
+        perkUse.typedSavingCents === null
+          ? use.billCents === perkUse.billCents
+          : use.savingCents === perkUse.typedSavingCents,
+      ),
+
+    /** @returns {?Repeat} */
+    checkPerkUse: (perkUse, line) => {
+      matchSavedUse(perkUse, line, () => true);
+      return repeatedLines.has(line)
+        ? { firstLine: null, canKeep: true }
+        : null;
     },
   };
 };

@@ -208,11 +208,15 @@ export class RowReader {
     };
   }
 
-  readActivities(row, day, values) {
-    const hasPerk =
+  hasPerk(row) {
+    return (
       !isBlankCell(this.cellReader.readText(row, 'perk')) ||
-      this.cellReader.isYes(row, 'ownPerk');
-    if (!hasPerk) {
+      this.cellReader.isYes(row, 'ownPerk')
+    );
+  }
+
+  readActivities(row, day, values) {
+    if (!this.hasPerk(row)) {
       return this.readVisits(row, day, values);
     }
     const hasPark = !isBlankCell(this.cellReader.readText(row, 'park'));

@@ -111,6 +111,19 @@ describe('repeats', () => {
     );
   });
 
+  test('a saved perk use accounts for the row with its amount', async () => {
+    const { context } = createDisneyHousehold('Me').logPerkUse('Me', {
+      perkId: 'disney-dining-10',
+      date: '2026-05-13',
+      bill: '200',
+    });
+    const text = 'Date,Perk,Saving\n2026-05-13,dining,5\n2026-05-13,dining,20';
+    expect(await previewFile(text, { context })).toMatchObject({
+      totalCents: 500,
+      repeatedRows: [{ line: 3 }],
+    });
+  });
+
   test.each([CLEAN_CSV, PERK_CSV])(
     'a second import of file %# adds nothing',
     async text => {
