@@ -1,6 +1,7 @@
 // Stores an ImportPreview, and takes it back.
 import { findById } from '../../utils/collections';
 import { requireWritableLedger } from '../passes/subscriptionService';
+import { listActivities } from '../records/activityService';
 import { updatePass } from '../records/ledgerService';
 import { countLoggedRecords } from '../records/limitService';
 import { RuleError } from '../records/ruleError';
@@ -41,11 +42,19 @@ export const revertImport = (
   const passIds = Object.keys(importedLedgers).filter(
     passId => context.ledgers[passId],
   );
+  const importedIds = new Set(
+    passIds
+      .flatMap(passId =>
+        listAddedActivities(sourceLedgers[passId], importedLedgers[passId]),
+      )
+      .map(({ id }) => id),
+  );
+  // An edit can have moved an activity to another term.
   const remaining = removeActivities(
     context,
-    passIds.flatMap(passId =>
-      listAddedActivities(sourceLedgers[passId], importedLedgers[passId]),
-    ),
+    Object.values(context.ledgers)
+      .flatMap(listActivities)
+      .filter(({ id }) => importedIds.has(id)),
   );
   const ledgers = passIds.reduce((current, passId) => {
     const { pass, redemptions } = current[passId];
