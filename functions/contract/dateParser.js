@@ -10,6 +10,8 @@ const REFERENCE_DATE = new Date(2050, 0, 1);
 const PARSE_OPTIONS = { in: toDate };
 const NUMERIC_PATTERN = /^(\d\d?) (\d\d?) (\d\d|\d{4})$/;
 const YEARLESS_PATTERN = /^(\d\d? (\d\d?|[a-z]+)|[a-z]+ \d\d?)$/;
+// In "June 24-26" and "6/24-26", the last number is a day and not a year.
+const DAY_RANGE_PATTERN = /([a-z]\.? |\/)\d\d? ?[-–&+] ?\d\d?$/i;
 // A leap year, so that February 29 parses without a year of its own.
 const PLACEHOLDER_YEAR = '2000';
 const MAX_TEXT_LENGTH = 60;
@@ -70,7 +72,9 @@ export const parseDateCell = text => {
   if (isValidDate(text)) {
     return { text, monthFirst: text, dayFirst: text, hasYear: true };
   }
-  const normalizedText = normalizeDateText(text);
+  const normalizedText = DAY_RANGE_PATTERN.test(text)
+    ? ''
+    : normalizeDateText(text);
   const hasYear = !YEARLESS_PATTERN.test(normalizedText);
   const fullText = hasYear
     ? normalizedText

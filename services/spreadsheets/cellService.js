@@ -85,6 +85,7 @@ export class CellReader {
       const isSuspect =
         isTooWide ||
         /^0\d\d/.test(nextCell) ||
+        (/^\$\d$/.test(cells[index]) && /^\d{3}/.test(nextCell)) ||
         (nextRole === 'note' && nextCell.length > 2);
       return (
         AMOUNT_ROLES.includes(role) &&

@@ -20,6 +20,8 @@ import { readWorkbook } from './workbookService';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const TOTALS_PATTERN = /^(grand |sub-?)?(totals?|sum)\b|\btotal:?$/i;
+// A template's unused rows still have unticked checkboxes, and formulas that give zero.
+const UNUSED_CELL_PATTERN = /^([-$0.,\s]*|false)$/i;
 const UNKNOWN_FORMAT_MESSAGE =
   'Gateworth can’t read this kind of file. In your spreadsheet app, save it as Excel (.xlsx) or CSV (UTF-8), with no password, and try again.';
 
@@ -57,9 +59,10 @@ function* createTable({ name, headers, rows: allRows }) {
   // Files that were joined repeat their header row.
   const isHeader = cells =>
     cells.every((cell, index) => cell === headers[index]);
+  const isUnused = cells => cells.every(cell => UNUSED_CELL_PATTERN.test(cell));
   const rows = [];
   yield* forEachInSteps(allRows, row => {
-    if (!isTotal(row.cells) && !isHeader(row.cells)) {
+    if (!isTotal(row.cells) && !isHeader(row.cells) && !isUnused(row.cells)) {
       rows.push(row);
     }
   });

@@ -106,6 +106,7 @@ test.each([
   ['Saving,Note', 'EPCOT,$1,099.00', '099.00'],
   ['Saving,Note', 'EPCOT,$1,299.00', '299.00'],
   ['Saving,Parking', 'EPCOT,$1,299.00,', '299.00'],
+  ['Saving,Discounts', 'EPCOT,$1,299.00', '299.00'],
   ['Saving,Note', 'EPCOT,12,50,', '50'],
   ['Saving', 'EPCOT, MK,249', 'MK'],
   ['Note', 'EPCOT, MK,', 'MK'],

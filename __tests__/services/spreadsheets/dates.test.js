@@ -55,6 +55,16 @@ test('a date with dots has the day first', async () => {
   ).toMatchObject([{ date: '2026-03-04', entrySavingCents: 15900 }]);
 });
 
+test.each(['June 24-26', '6/24-26', 'Jun 25 & 26'])(
+  'the range %p is not read as a date in 2026',
+  async range => {
+    const { skippedRows } = await previewFile(buildCsv(range));
+    expect(skippedRows).toEqual([
+      { line: 2, reason: expect.stringContaining('is not a date') },
+    ]);
+  },
+);
+
 describe('a date without a year', () => {
   const { context } = createDisneyHousehold('Me')
     .addPass('Me', 'disney-incredi-pass', {

@@ -18,6 +18,7 @@ test.each([
   ['empty rows', CLEAN_CSV.replaceAll('\n', '\n,,,,\n\n')],
   ['a comma after each row', CLEAN_CSV.replace(/^2026.*$/gm, '$&,')],
   ['a totals row', `${CLEAN_CSV},Total,309.50,,`],
+  ['a template’s unused rows', `${CLEAN_CSV},,$0.00,FALSE,\n,, $-   ,,`],
   ['a repeated header', `${CLEAN_CSV}Date,Park,Saving,Parking,Note`],
   [
     'other headers',
