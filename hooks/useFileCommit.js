@@ -4,6 +4,9 @@ import { waitForDelay } from '../utils/tasks';
 import { useToast } from '../utils/useToast';
 import { useAction } from './useAction';
 
+// Long enough to look through History first.
+const UNDO_DURATION_MS = 60000;
+
 /** Stores a previewed file's records, then shows Home. With an `undoThunk`, the toast offers Undo. */
 export const useFileCommit = () => {
   const navigation = useNavigation();
@@ -20,7 +23,11 @@ export const useFileCommit = () => {
     // Lets the spinner render before a large write blocks the thread.
     await waitForDelay(0);
     await runAction(thunk, () => {
-      showToast({ message: successMessage, action });
+      showToast({
+        message: successMessage,
+        action,
+        durationMs: action && UNDO_DURATION_MS,
+      });
       navigation.popTo('Tabs', { screen: 'Home' });
     });
     setIsSaving(false);

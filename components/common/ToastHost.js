@@ -27,9 +27,11 @@ const ToastHost = ({ children }) => {
       return () => clearTimeout(timer);
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
+    const defaultDurationMs =
+      toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timer = setTimeout(
       () => showToast({ ...toast, isClosing: true }),
-      toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
+      toast.durationMs ?? defaultDurationMs,
     );
     return () => clearTimeout(timer);
   }, [fadeMs, isDialogOpen, toast]);
