@@ -81,6 +81,13 @@ describe('GET recentChanges', () => {
     expect((await readPage()).changes).toEqual([]);
   });
 
+  it('omits a blockout calendar that was added empty', async () => {
+    await saveRecord('blockoutCalendars', 'disney-incredi-pass', {
+      blockouts: [],
+    });
+    expect((await readPage()).changes).toEqual([]);
+  });
+
   it('continues on a second page', async () => {
     for (let price = 0; price <= PAGE_SIZE; price += 1) {
       await savePrice(price);
@@ -189,15 +196,62 @@ describe('POST undo', () => {
     expect((await undoChange(changeId)).status).toBe(422);
   });
 
-  it('retires a copied season, and leaves its tiers and blockouts intact', async () => {
-    const event = STORED_INDEX.events.get('horror-nights-2027');
-    const changeId = await saveChanges(
-      buildSeasonCopy(STORED_INDEX, event, 'abc'),
-    );
+  it('refuses to retire an added perk that a tier has gained since', async () => {
+    const perk = { ...STORED_INDEX.perks.get('disney-parking'), id: 'new' };
+    const changeId = await saveRecord('perks', 'new', perk);
+    await saveRecord('tiers', 'disney-pirate', { perkIds: ['new'] });
+    expect((await undoChange(changeId)).body.error).toMatchObject({
+      isDependent: true,
+      record: { id: 'disney-pirate' },
+    });
+  });
+});
+
+describe('undoing a season copy', () => {
+  const copyChanges = buildSeasonCopy(
+    STORED_INDEX,
+    STORED_INDEX.events.get('horror-nights-2027'),
+    'abc',
+  );
+  const [eventId, tierId] = copyChanges.map(({ record }) => record.id);
+  let changeId;
+
+  beforeEach(async () => {
+    changeId = await saveChanges(copyChanges);
+  });
+
+  it('retires the event, and leaves its tiers and blockouts intact', async () => {
     expect((await undoChange(changeId)).body.records).toMatchObject({
       events: [{ name: 'Halloween Horror Nights 2028', retired: true }],
       tiers: [],
       blockoutCalendars: [],
+    });
+  });
+
+  describe.each([
+    ['tiers', tierId, { listPriceCents: 100 }],
+    ['blockoutCalendars', tierId, { blockouts: [{ date: '2028-10-01' }] }],
+    ['houses', 'crypt', { name: 'Crypt', eventId }],
+  ])('after a save of its %s', (type, id, fields) => {
+    let laterChangeId;
+
+    beforeEach(async () => {
+      laterChangeId = await saveRecord(type, id, fields);
+    });
+
+    it('is refused, and names that record', async () => {
+      expect((await undoChange(changeId)).body.error).toMatchObject({
+        code: 'changed_since',
+        isDependent: true,
+        type,
+        record: { id },
+      });
+    });
+
+    it('succeeds once that save is undone', async () => {
+      await undoChange(laterChangeId);
+      await undoChange(changeId);
+      expect((await readRecord('events', eventId)).retired).toBe(true);
     });
   });
 });

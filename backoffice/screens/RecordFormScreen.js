@@ -4,6 +4,7 @@ import ButtonRow from '../../components/common/ButtonRow';
 import FormFrame from '../../components/common/FormFrame';
 import Notice from '../../components/common/Notice';
 import PillButton from '../../components/common/PillButton';
+import { isRetired } from '../../functions/contract/editingRules';
 import ClashList from '../components/ClashList';
 import ConfirmButton from '../components/ConfirmButton';
 import LastChange from '../components/LastChange';
@@ -21,7 +22,7 @@ import {
   selectResort,
 } from '../services/recordFormService';
 import { getRecordName, RECORD_LABELS } from '../services/recordLabels';
-import { findUnusedResortId, isRetired } from '../services/recordListService';
+import { findUnusedResortId } from '../services/recordListService';
 import { describeRemoval } from '../services/removalService';
 import { findNextSeason } from '../services/seasonCopyService';
 

@@ -1,7 +1,7 @@
 import { addDays, compareDates } from '../../functions/contract/calendarDates';
+import { isRetired } from '../../functions/contract/editingRules';
 import { formatDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
-import { isRetired } from './recordListService';
 import { listParkStatuses } from './todayService';
 
 const NOTICE_DAYS = 60;

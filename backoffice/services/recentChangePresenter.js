@@ -141,9 +141,12 @@ export const describeChange = (workspace, change) => {
 /** Explains the `details` of a changed_since error. */
 export const describeUndoConflict = (
   index,
-  { type, record, changedCount, canSkipChanged },
+  { type, record, changedCount, canSkipChanged, isDependent },
 ) => {
   const name = nameRecord(index, type, record);
+  if (isDependent) {
+    return `A later change to ${name} depends on what this one added. ${describeLastChange(record)}. Nothing was undone. Undo the later change first, or use Retire on the added record.`;
+  }
   const subject =
     changedCount > 1
       ? `${name} and ${formatCount(changedCount - 1, 'other')} have`

@@ -1,6 +1,6 @@
 import { compareDates } from '../../functions/contract/calendarDates';
 import { normalizeName } from '../../functions/contract/csvTable';
-import { getResortId } from '../../functions/contract/editingRules';
+import { getResortId, isRetired } from '../../functions/contract/editingRules';
 import { listUnique, memoizeByKey } from '../../utils/collections';
 import { formatLongDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
@@ -19,17 +19,6 @@ export const canAddRecord = (workspace, type) =>
 
 export const hasSpecialHours = ({ closed, open, close }) =>
   Boolean(closed || open || close);
-
-/** An event's passes are retired while it is, and a calendar while its tier is. */
-export const isRetired = (index, type, record) => {
-  if (type === 'blockoutCalendars') {
-    return isRetired(index, 'tiers', index.tiers.get(record.id));
-  }
-  return Boolean(
-    record.retired ||
-    (type === 'tiers' && index.events.get(record.eventId)?.retired),
-  );
-};
 
 /** Every tier has a blockout calendar, stored or not. A park day with its usual hours is left out. */
 export const listRecords = (index, type) => {

@@ -40,6 +40,17 @@ export const getResortId = (index, type, record) => {
     : index[parent.type].get(record[parent.field])?.resortId;
 };
 
+/** An event's passes are retired while it is, and a calendar while its tier is. */
+export const isRetired = (index, type, record) => {
+  if (type === 'blockoutCalendars') {
+    return isRetired(index, 'tiers', index.tiers.get(record.id));
+  }
+  return Boolean(
+    record.retired ||
+    (type === 'tiers' && index.events.get(record.eventId)?.retired),
+  );
+};
+
 /** Returns { record }, or { fieldErrors } keyed by dot path. */
 export const safeParseCatalogRecord = (type, input) => {
   const { success, output, issues } = v.safeParse(RECORD_SCHEMAS[type], input, {

@@ -59,6 +59,17 @@ export const CATALOG_RECORD_TYPES = RECORD_TYPES.filter(
   type => type !== 'hoursExceptions',
 );
 
+/**
+ * The version of `record` that is served as if it did not exist. Undefined for
+ * the types that are retired instead.
+ */
+export const buildEmptyRecord = (type, { id, parkId, date }) => {
+  if (type === 'hoursExceptions') {
+    return { id, parkId, date };
+  }
+  return type === 'blockoutCalendars' ? { id, blockouts: [] } : undefined;
+};
+
 /** Builds a record set, { [type]: records[] }, from `listRecords(type)`. */
 export const createRecordSet = (listRecords, types = RECORD_TYPES) =>
   Object.fromEntries(types.map(type => [type, listRecords(type)]));

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { buildEmptyRecord } from '../contract/recordTypes.js';
 
 export const removeAuditFields = ({
   version,
@@ -16,3 +17,8 @@ export const listDifferentFields = (first, second) =>
 /** Ignores `houseIds`, which the server derives from the houses. */
 export const haveSameContent = (first, second) =>
   listDifferentFields(first, second).every(field => field === 'houseIds');
+
+export const isEmptyRecord = (type, record) => {
+  const emptyRecord = buildEmptyRecord(type, record);
+  return emptyRecord !== undefined && haveSameContent(emptyRecord, record);
+};

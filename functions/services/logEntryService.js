@@ -7,7 +7,11 @@ import {
 } from '../contract/editingRules.js';
 import { RECORD_TYPES } from '../contract/recordTypes.js';
 import { listResortIds } from './changeService.js';
-import { haveSameContent, removeAuditFields } from './comparisonService.js';
+import {
+  haveSameContent,
+  isEmptyRecord,
+  removeAuditFields,
+} from './comparisonService.js';
 
 /**
  * @typedef {object} Edit What one save did to one record.
@@ -42,8 +46,8 @@ const listEdits = (storedRecords, { records, changedRecords }) => {
       };
     }),
   );
-  return edits.filter(
-    ({ before, after }) => !before || !haveSameContent(before, after),
+  return edits.filter(({ type, before, after }) =>
+    before ? !haveSameContent(before, after) : !isEmptyRecord(type, after),
   );
 };
 

@@ -1,21 +1,17 @@
 // Turns logged edits into the changes that reverse them. Pure, as it runs inside a transaction.
+import { isRetired } from '../contract/editingRules.js';
+import {
+  buildEmptyRecord,
+  CATALOG_RECORD_TYPES,
+} from '../contract/recordTypes.js';
 import { ApiError } from './ApiError.js';
-import { haveSameContent } from './comparisonService.js';
+import { haveSameContent, isEmptyRecord } from './comparisonService.js';
+
+const getEditPath = ({ type, after }) => `${type}/${after.id}`;
 
 // Records are never deleted, so an added one is emptied or retired.
-const buildUndoneRecord = ({ type, before, after }) => {
-  if (before) {
-    return before;
-  }
-  switch (type) {
-    case 'hoursExceptions':
-      return { id: after.id, parkId: after.parkId, date: after.date };
-    case 'blockoutCalendars':
-      return { id: after.id, blockouts: [] };
-    default:
-      return { ...after, retired: true };
-  }
-};
+const buildUndoneRecord = ({ type, before, after }) =>
+  before ?? buildEmptyRecord(type, after) ?? { ...after, retired: true };
 
 /**
  * Omits the tiers that were added with their event, and the calendars that were added with
@@ -23,9 +19,7 @@ const buildUndoneRecord = ({ type, before, after }) => {
  */
 const listReversibleEdits = edits => {
   const addedPaths = new Set(
-    edits
-      .filter(({ before }) => !before)
-      .map(({ type, after }) => `${type}/${after.id}`),
+    edits.filter(({ before }) => !before).map(getEditPath),
   );
   const wasParentAdded = ({ type, after }) =>
     (type === 'tiers' && addedPaths.has(`events/${after.eventId}`)) ||
@@ -45,18 +39,59 @@ const isEditCurrent = (index, edit) =>
 export const areEditsUndone = (index, edits) =>
   listReversibleEdits(edits).every(edit => isEditUndone(index, edit));
 
-const createConflictError = (index, outdatedEdits, canSkipChanged) => {
-  const [edit] = outdatedEdits;
-  const record = getStoredRecord(index, edit);
+const listReferencedPaths = (type, record) => {
+  const { id, resortId, eventId, parkIds = [], perkIds = [] } = record;
+  return [
+    type === 'blockoutCalendars' && `tiers/${id}`,
+    resortId && `resorts/${resortId}`,
+    eventId && `events/${eventId}`,
+    ...parkIds.map(parkId => `parks/${parkId}`),
+    ...perkIds.map(perkId => `perks/${perkId}`),
+  ].filter(Boolean);
+};
+
+/** The { type, record } of each active record that a later save left referring to one that `edits` added. */
+const listDependentRecords = (index, edits) => {
+  const isActive = (type, record) =>
+    !isRetired(index, type, record) && !isEmptyRecord(type, record);
+  const addedPaths = new Set(
+    edits
+      .filter(
+        edit =>
+          !edit.before && isActive(edit.type, getStoredRecord(index, edit)),
+      )
+      .map(getEditPath),
+  );
+  const unchangedPaths = new Set(
+    edits.filter(edit => isEditCurrent(index, edit)).map(getEditPath),
+  );
+  return CATALOG_RECORD_TYPES.flatMap(type =>
+    [...index[type].values()]
+      .filter(
+        record =>
+          isActive(type, record) &&
+          !unchangedPaths.has(`${type}/${record.id}`) &&
+          listReferencedPaths(type, record).some(path => addedPaths.has(path)),
+      )
+      .map(record => ({ type, record })),
+  );
+};
+
+const createConflictError = (
+  conflicts,
+  { canSkipChanged = false, isDependent = false },
+) => {
+  const [{ type, record }] = conflicts;
   return new ApiError(
     409,
     'changed_since',
-    `${edit.type}/${record.id} has changed since this save.`,
+    `${type}/${record.id} has changed since this save.`,
     {
-      type: edit.type,
+      type,
       record,
-      changedCount: outdatedEdits.length,
+      changedCount: conflicts.length,
       canSkipChanged,
+      isDependent,
     },
   );
 };
@@ -71,9 +106,9 @@ const buildUndoChange = (index, edit) => {
 };
 
 /**
- * Returns the changes that reverse `edits`, or throws a 409 if a record has changed since.
- * `skipChanged` leaves such records as they are, but only among hours exceptions: the
- * records of any other save depend on each other.
+ * Returns the changes that reverse `edits`. Throws a 409 if one of their records has changed
+ * since, or if a later save depends on a record that they added. `skipChanged` leaves changed
+ * records as they are, but only among hours exceptions, which do not depend on each other.
  */
 export const buildUndoChanges = (index, edits, skipChanged) => {
   const pendingEdits = listReversibleEdits(edits).filter(
@@ -87,7 +122,15 @@ export const buildUndoChanges = (index, edits, skipChanged) => {
     currentEdits.length > 0 &&
     edits.every(({ type }) => type === 'hoursExceptions');
   if (outdatedEdits.length > 0 && !(skipChanged && canSkipChanged)) {
-    throw createConflictError(index, outdatedEdits, canSkipChanged);
+    const changedRecords = outdatedEdits.map(edit => ({
+      type: edit.type,
+      record: getStoredRecord(index, edit),
+    }));
+    throw createConflictError(changedRecords, { canSkipChanged });
+  }
+  const dependentRecords = listDependentRecords(index, edits);
+  if (dependentRecords.length > 0) {
+    throw createConflictError(dependentRecords, { isDependent: true });
   }
   return currentEdits.map(edit => buildUndoChange(index, edit));
 };
