@@ -9,7 +9,11 @@ import {
   saveForm,
   submitForm,
 } from '../support/backOfficeForms';
-import { createChange } from '../support/storedRecords';
+import {
+  createChange,
+  createWorkspace,
+  STORED_INDEX,
+} from '../support/storedRecords';
 
 const EPCOT_VALUES = openForm('parks', 'epcot').draft.values;
 const MONDAY_CLOSE = ['usualHours', 1, 'close'];
@@ -151,4 +155,25 @@ describe('adding a park day that Ana has added', () => {
       ['Closed all day', 'Yours: Closes 11:00 PM', 'Ana: Closed all day'],
     ]);
   });
+});
+
+it('keeps a lost save’s blockouts where its event has gained a house since', () => {
+  const { id, dates } = STORED_INDEX.events.get('horror-nights-2027');
+  const form = openForm('events', id, { dates: [...dates, '2027-11-01'] });
+  const allowedNights = Object.fromEntries(
+    saveForm(form).question.tiers.map(tier => [tier.id, []]),
+  );
+  const { changes, submitted } = saveForm(form, createWorkspace(), {
+    allowedNights,
+  });
+  const workspace = createWorkspaceAfter([
+    ...changes,
+    createChange('houses', 'crypt', { name: 'Crypt', eventId: id }),
+    createChange('events', id, { ...changes[0].record, houseIds: ['crypt'] }),
+  ]);
+  const retry = saveForm(
+    { ...form, draft: { ...form.draft, submitted } },
+    workspace,
+  );
+  expect(retry.changes.map(({ type }) => type)).toEqual(['events']);
 });

@@ -21,6 +21,14 @@ beforeEach(async () => {
   office = await server.signInAs('Ana', { viewport });
 });
 
+const answerForEachPass = async answer => {
+  await office.press('Save event');
+  await office.readText('Which passes get in?');
+  for (const option of await office.findControl(answer, 'radio').all()) {
+    await option.click();
+  }
+};
+
 describe('the painter', () => {
   test('shows twelve months', async () => {
     await office.openRecord('Blockouts', 'pirate');
@@ -63,11 +71,7 @@ describe('the painter', () => {
   test('a night added to an event does not open to a pass that the editor blocks', async () => {
     await office.openRecord('Events', 'horror nights 2027');
     await office.press('Monday, November 1, 2027', 'checkbox');
-    await office.press('Save event');
-    await office.readText('Which passes get in?');
-    for (const option of await office.findControl('Blocked', 'radio').all()) {
-      await option.click();
-    }
+    await answerForEachPass('Blocked');
     await office.press('Save');
     await office.readText('Saved');
 
@@ -140,6 +144,50 @@ describe('Today', () => {
         earlyClose: false,
       });
     });
+  });
+});
+
+describe('a correction after a save whose response was lost', () => {
+  const readBlockedDates = async tierId =>
+    (await server.readIndex()).blockoutCalendars
+      .get(tierId)
+      .blockouts.map(({ date }) => date);
+
+  test('clears a day on the other painted tier too', async () => {
+    await office.openRecord('Blockouts', 'pirate');
+    await office.press(/^Also paint/);
+    await office.press('Pirate Pass + Water Parks', 'checkbox');
+    await office.press('Tuesday, February 9, 2027', 'checkbox');
+    await office.saveAndDropResponse('Save blockouts for 2 tiers');
+    await office.press('Tuesday, February 9, 2027', 'checkbox');
+    await office.submitForm('Save blockouts for 2 tiers');
+    expect(await readBlockedDates('disney-pirate-water-parks')).not.toContain(
+      '2027-02-09',
+    );
+  });
+
+  test('replaces the answer about an added night', async () => {
+    await office.openRecord('Events', 'horror nights 2027');
+    await office.press('Monday, November 1, 2027', 'checkbox');
+    await answerForEachPass('Allowed');
+    await office.saveAndDropResponse('Save');
+    await answerForEachPass('Blocked');
+    await office.press('Save');
+    await office.readText('Saved');
+    expect(await readBlockedDates('rush-of-fear-2027')).toContain('2027-11-01');
+  });
+
+  test('moves a new park day to its corrected date', async () => {
+    await office.openTile('Park days');
+    await office.press('Add park day');
+    await office.chooseOption('Park', 'EPCOT');
+    await office.fillFields({ Date: '2027-05-03', Closes: '3pm' });
+    await office.saveAndDropResponse('Save park day');
+    await office.fillFields({ Date: '2027-05-04' });
+    await office.submitForm('Save park day');
+    const { hoursExceptions } = await server.readIndex();
+    expect(hoursExceptions.get('epcot_2027-05-03')).not.toHaveProperty('close');
+    expect(hoursExceptions.get('epcot_2027-05-04').close).toBe('15:00');
   });
 });
 

@@ -38,9 +38,8 @@ export const useDraftForm = (model, recordId, hasOtherEdits = false) => {
   const attemptSave = async options => {
     const latestWorkspace = { ...workspace, index: workspace.getLatestIndex() };
     const outcome = prepareSave(model, latestWorkspace, draft, options.answers);
-    const { changes, fieldErrors, message, question } = outcome;
+    const { changes, submitted, fieldErrors, message, question } = outcome;
     if (changes) {
-      const submitted = { id: changes[0].record.id, values: draft.values };
       setDraft({ ...draft, submitted });
       await workspace.saveChanges(changes);
       return {};
@@ -57,12 +56,17 @@ export const useDraftForm = (model, recordId, hasOtherEdits = false) => {
     runSubmission({
       fieldErrors: inputErrors,
       onSaved: options.onSaved,
-      save: () =>
-        attemptSave(options).catch(failure =>
+      save: async () => {
+        // Only the server knows whether the last attempt was stored.
+        if (draft.submitted) {
+          await workspace.refetchRecords(draft.submitted.changes);
+        }
+        return attemptSave(options).catch(failure =>
           failure.mayBeOutdated
             ? attemptSave(options)
             : Promise.reject(failure),
-        ),
+        );
+      },
     });
 
   const answerQuestion = answer => {

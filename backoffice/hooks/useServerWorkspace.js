@@ -78,11 +78,12 @@ export const useServerWorkspace = ({ repository, queries }) => {
     onSuccess: applySavedData,
   });
 
+  /** Includes the past park days where `changes` has one. */
   const refetchRecords = async changes => {
     await Promise.all([
-      refetch(),
+      refetch({ throwOnError: true }),
       changes.some(({ record }) => record.date < today) &&
-        queryClient.prefetchQuery(queries.pastHours),
+        queryClient.fetchQuery(queries.pastHours),
     ]);
     await waitForObservers();
   };
@@ -113,6 +114,7 @@ export const useServerWorkspace = ({ repository, queries }) => {
     refreshError: error?.message,
     refresh: refetch,
     getLatestIndex,
+    refetchRecords,
     saveChanges,
     undoChange: undoMutation.mutateAsync,
     saveCrowdWord: crowdWordMutation.mutateAsync,

@@ -15,13 +15,19 @@ const MESSAGES_BY_CODE = {
   storage_full: 'The catalog is full. Tell whoever runs the server.',
 };
 
+// A write may be stored although its response never arrives.
+const describeNetworkFailure = ({ config }) =>
+  config?.method === 'post'
+    ? 'Can’t reach the server, so this may or may not be saved. Check your connection and try again.'
+    : 'Can’t reach the server. Check your connection and try again.';
+
 /** `message` is in the user's words. `code`, `fieldErrors` and other `details` are the server's, if it sent any. */
 class RequestError extends Error {
   constructor(cause) {
     const { code, fieldErrors, ...details } = cause.response?.data?.error ?? {};
     const fallbackMessage = cause.response
       ? 'The server had a problem. Try again.'
-      : 'Can’t reach the server. Check your connection and try again.';
+      : describeNetworkFailure(cause);
     super(
       fieldErrors
         ? Object.values(fieldErrors)[0]

@@ -4,7 +4,10 @@ import {
   safeParseCatalogRecord,
 } from '../../functions/contract/editingRules';
 import { findPlausibilityErrors } from '../../functions/contract/plausibilityRules';
-import { createRecordSet } from '../../functions/contract/recordTypes';
+import {
+  buildEmptyRecord,
+  createRecordSet,
+} from '../../functions/contract/recordTypes';
 
 const MAX_SLUG_LENGTH = 60;
 
@@ -35,10 +38,30 @@ export const areChangesStored = (index, changes) =>
     );
   });
 
+/** Returns a copy of `index` with the records of `changes`. */
+export const applyChanges = (index, changes) =>
+  indexRecords(
+    createRecordSet(type => [...index[type].values()]),
+    changes,
+  );
+
+/**
+ * The changes to `index` that return the records of `changes` to their content in
+ * `previousIndex`. An added record is emptied if its type allows, and otherwise left.
+ */
+export const listReversals = (index, changes, previousIndex) =>
+  changes.flatMap(({ type, record }) => {
+    const { version } = index[type].get(record.id);
+    const previousRecord =
+      previousIndex[type].get(record.id) ?? buildEmptyRecord(type, record);
+    return previousRecord
+      ? [{ type, record: { ...previousRecord, version }, baseVersion: version }]
+      : [];
+  });
+
 /** Applies the server's rules. Returns { changes }, or the first invalid one's { fieldErrors }. */
 export const validateChanges = (index, changes) => {
-  const records = createRecordSet(type => [...index[type].values()]);
-  const nextIndex = indexRecords(records, changes);
+  const nextIndex = applyChanges(index, changes);
   for (const { type, record: input } of changes) {
     const { record, fieldErrors: schemaErrors } = safeParseCatalogRecord(
       type,

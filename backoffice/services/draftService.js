@@ -1,5 +1,6 @@
 // Decides what saving a form does, given what others have saved since it opened.
 import { formatCount } from '../../utils/text';
+import { applyChanges, areChangesStored, listReversals } from './changeService';
 import {
   describeContent,
   describeDifferences,
@@ -35,13 +36,21 @@ const CLASH_ERRORS = { clashes: 'Choose which to keep.' };
  */
 
 /**
+ * @typedef {object} Submission A save that was sent, which may be stored even if it failed.
+ * @property {string} id That of the form's own record.
+ * @property {object} values
+ * @property {object[]} changes
+ * @property {object} baseIndex The records that `changes` were built from.
+ */
+
+/**
  * @typedef {object} Draft A form's state.
  * @property {string} [recordId] Omitted while the record is new.
  * @property {object} baseIndex The records that `baseValues` were read from.
  * @property {object} baseValues
  * @property {object} values
  * @property {Clash[]} clashes
- * @property {{ id: string, values: object }} [submitted] The last save sent, which may be stored even if it failed.
+ * @property {Submission} [submitted] The latest one.
  */
 
 /** @returns {Draft} */
@@ -114,14 +123,10 @@ const rebaseDraft = (model, index, draft, record) => {
     draft.values,
     latest.values,
   ].map(readContent);
-  const listDifferences = content =>
-    describeDifferences(index, fields, content, theirs);
+  const isStored = content =>
+    describeDifferences(index, fields, content, theirs).length === 0;
   const submitted = readContent(draft.submitted?.values ?? draft.values);
-  if (
-    [base, mine, submitted].some(
-      content => listDifferences(content).length === 0,
-    )
-  ) {
+  if ([base, mine, submitted].some(isStored)) {
     return null;
   }
 
@@ -156,7 +161,42 @@ const rebaseDraft = (model, index, draft, record) => {
 };
 
 /**
- * Returns the model's { changes }, { fieldErrors } or { question } against `workspace.index`,
+ * A stored submission whose response was lost is reversed first, so that a correction also
+ * reaches the other records that it changed.
+ */
+const buildSubmission = (model, workspace, draft, answers) => {
+  const { index } = workspace;
+  const { submitted, values } = draft;
+  const reversals =
+    submitted && areChangesStored(index, submitted.changes)
+      ? listReversals(index, submitted.changes, submitted.baseIndex)
+      : [];
+  const baseIndex = applyChanges(index, reversals);
+  const result = model.buildChanges(
+    { ...workspace, index: baseIndex },
+    draft,
+    answers,
+  );
+  if (!result.changes) {
+    return result;
+  }
+  const isReplaced = reversal =>
+    result.changes.some(
+      ({ type, record }) =>
+        type === reversal.type && record.id === reversal.record.id,
+    );
+  const changes = [
+    ...result.changes,
+    ...reversals.filter(reversal => !isReplaced(reversal)),
+  ];
+  return {
+    changes,
+    submitted: { id: changes[0].record.id, values, changes, baseIndex },
+  };
+};
+
+/**
+ * Returns { changes, submitted }, { fieldErrors } or { question } against `workspace.index`,
  * or the result of rebaseDraft where someone else has changed one of the form's fields.
  */
 export const prepareSave = (model, workspace, draft, answers = {}) => {
@@ -169,7 +209,8 @@ export const prepareSave = (model, workspace, draft, answers = {}) => {
       message: 'This has moved to a resort that your key doesn’t cover.',
     };
   }
-  const result = model.buildChanges(
+  const result = buildSubmission(
+    model,
     workspace,
     { ...draft, recordId: record?.id },
     answers,
