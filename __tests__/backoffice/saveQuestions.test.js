@@ -3,13 +3,18 @@ import {
   listEarlyCloseTimes,
   validateEarlyClose,
 } from '../../backoffice/services/earlyCloseService';
+import { completeImportChanges } from '../../backoffice/services/hoursImportService';
 import {
   createWorkspaceAfter,
   openForm,
   saveForm,
   submitForm,
 } from '../support/backOfficeForms';
-import { createWorkspace, STORED_INDEX } from '../support/storedRecords';
+import {
+  createHoursChange,
+  createWorkspace,
+  STORED_INDEX,
+} from '../support/storedRecords';
 
 describe('changing an event’s nights', () => {
   const { id, dates } = STORED_INDEX.events.get('horror-nights-2027');
@@ -69,6 +74,18 @@ it.each([
   },
 );
 
+it('asks once about all of an import’s past days', () => {
+  const changes = ['2026-04-01', '2026-04-02', '2027-04-03'].map(date =>
+    createHoursChange('epcot', date),
+  );
+  expect(
+    completeImportChanges(createWorkspace(), changes, {}).question,
+  ).toMatchObject({
+    title: 'That day has passed',
+    message: expect.stringContaining('also applies to 1 more day'),
+  });
+});
+
 describe('cutting short a day published until midnight', () => {
   const workspace = createWorkspaceAfter(
     submitForm('hoursExceptions', undefined, {
@@ -88,6 +105,49 @@ describe('cutting short a day published until midnight', () => {
     expect(saveForm(form, workspace).question.title).toBe(
       'Is this an early close?',
     );
+  });
+
+  describe('to before the usual close', () => {
+    const saveClose = (close, currentWorkspace) =>
+      saveForm(
+        openForm(
+          'hoursExceptions',
+          'epcot_2027-03-14',
+          { close },
+          currentWorkspace.index,
+        ),
+        currentWorkspace,
+      );
+    const { changes } = saveClose('7pm', workspace);
+
+    it('keeps the midnight close without asking', () => {
+      expect(changes[0].record.scheduledClose).toBe('00:00');
+    });
+
+    it('asks when the close then moves to the usual one', () => {
+      expect(saveClose('9pm', createWorkspaceAfter(changes)).question.id).toBe(
+        'isEarlyClose',
+      );
+    });
+  });
+
+  describe('in an import', () => {
+    const changes = [
+      createHoursChange('epcot', '2027-03-14', { close: '21:00' }),
+    ];
+
+    it('asks about that day', () => {
+      expect(
+        completeImportChanges(workspace, changes, {}).question.message,
+      ).toMatch(/^Sun, Mar 14, 2027 · EPCOT: This day was published until/);
+    });
+
+    it('keeps the midnight close for an early close', () => {
+      expect(
+        completeImportChanges(workspace, changes, { isEarlyClose: true })
+          .changes,
+      ).toMatchObject([{ record: { scheduledClose: '00:00' } }]);
+    });
   });
 
   it.each([

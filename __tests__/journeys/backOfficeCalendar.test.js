@@ -221,7 +221,9 @@ describe('a past park day', () => {
     await office.fillFields({
       'Paste rows': 'park,date,open,close\nEPCOT,2025-03-14,9am,10pm',
     });
-    await office.submitForm('Import 1 day');
+    await office.press('Import 1 day');
+    await office.press('Save anyway');
+    await office.readText('Imported 1 day');
     expect(
       (await server.readIndex()).hoursExceptions.get('epcot_2025-03-14').close,
     ).toBe('22:00');

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import Card from '../../components/common/Card';
 import FormFrame from '../../components/common/FormFrame';
 import IconButton from '../../components/common/IconButton';
@@ -7,9 +8,11 @@ import PillButton from '../../components/common/PillButton';
 import TextField from '../../components/common/TextField';
 import { formatCount } from '../../utils/text';
 import HoursPreview from '../components/HoursPreview';
-import { useHoursImport } from '../hooks/useHoursImport';
+import QuestionDialog from '../components/QuestionDialog';
 import { useCatalogSubmission } from '../hooks/useCatalogSubmission';
+import { useHoursImport } from '../hooks/useHoursImport';
 import { useWorkspace } from '../hooks/useWorkspace';
+import { completeImportChanges } from '../services/hoursImportService';
 
 const EXAMPLE = 'park, date, open, close\nEPCOT, 7/4/2027, 9am, 11pm';
 
@@ -18,9 +21,28 @@ const HoursImportScreen = ({ navigation }) => {
   const hoursImport = useHoursImport();
   const { source, preview, chooseFile, changeText } = hoursImport;
   const form = useCatalogSubmission(source.text !== '');
+  const [pendingImport, setPendingImport] = useState(null);
   const changes = preview?.changes ?? [];
   const dayCount = formatCount(changes.length, 'day');
   const error = source.error ?? preview?.fileError;
+
+  const importHours = answers => {
+    const result = completeImportChanges(workspace, changes, answers);
+    setPendingImport(
+      result.question ? { question: result.question, answers } : null,
+    );
+    if (result.changes) {
+      form.submit({
+        changes: result.changes,
+        successMessage: `Imported ${dayCount}`,
+      });
+    }
+  };
+
+  const answerQuestion = answer => {
+    const { question, answers } = pendingImport;
+    importHours({ ...answers, [question.id]: answer });
+  };
 
   return (
     <FormFrame
@@ -28,9 +50,7 @@ const HoursImportScreen = ({ navigation }) => {
       form={form}
       saveLabel={changes.length > 0 ? `Import ${dayCount}` : 'Import'}
       isSaveDisabled={changes.length === 0}
-      onSave={() =>
-        form.submit({ changes, successMessage: `Imported ${dayCount}` })
-      }
+      onSave={() => importHours({})}
       onBack={navigation.goBack}
     >
       {source.name ? (
@@ -70,6 +90,13 @@ const HoursImportScreen = ({ navigation }) => {
       {error && <Notice tone="error" message={error} />}
       {preview?.changes && (
         <HoursPreview workspace={workspace} hoursImport={hoursImport} />
+      )}
+      {pendingImport && (
+        <QuestionDialog
+          question={pendingImport.question}
+          onAnswer={answerQuestion}
+          onCancel={() => setPendingImport(null)}
+        />
       )}
     </FormFrame>
   );

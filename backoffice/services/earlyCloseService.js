@@ -5,6 +5,7 @@ import {
   toMinutes,
   toTimestamp,
 } from '../../functions/contract/parkTime';
+import { getHoursExceptionId } from '../../functions/contract/recordTypes';
 import { findMaxBy } from '../../utils/collections';
 import { formatDate, formatTime } from '../../utils/dateFormats';
 
@@ -52,7 +53,7 @@ export const buildPastQuestion = ({ date, close }, today) => ({
   title: date < today ? 'That day has passed' : 'That time has passed',
   message:
     date < today
-      ? `${formatDate(date)} is in the past. Check the date and its year.`
+      ? `Today is ${formatDate(today)}. Check the date and its year.`
       : `It is already past ${formatTime(close)} in Florida, so the app will show the park as closed.`,
   choices: [{ label: 'Save anyway', value: true }],
 });
@@ -67,11 +68,11 @@ const buildEarlyCloseQuestion = scheduledClose => ({
   ],
 });
 
-/** Returns { changes } for the park day form's `change`, or the next { question } that `answers` lacks. */
+/** Returns { changes } for a park day's `change`, or the next { question } that `answers` lacks. */
 export const completeHoursChange = ({ index, now, today }, change, answers) => {
-  const { id, parkId, date } = change.record;
+  const { parkId, date } = change.record;
   const park = index.parks.get(parkId);
-  const stored = index.hoursExceptions.get(id);
+  const stored = index.hoursExceptions.get(getHoursExceptionId(change.record));
   const record = { ...change.record, scheduledClose: undefined };
   const parkDay = buildParkDay(park, date, record);
   const buildResult = fields => ({
@@ -96,11 +97,11 @@ export const completeHoursChange = ({ index, now, today }, change, answers) => {
   if (!earlyCloseFields.scheduledClose) {
     return buildResult();
   }
-  if (stored.scheduledClose || answers.isEarlyClose) {
+  // A close before the usual one is early whatever the answer.
+  if (!isNewClose || parkDay.earlyClose || answers.isEarlyClose) {
     return buildResult(earlyCloseFields);
   }
-  // A close before the usual one is early whatever the answer.
-  return isPast || parkDay.earlyClose || answers.isEarlyClose === false
+  return isPast || answers.isEarlyClose === false
     ? buildResult()
     : { question: buildEarlyCloseQuestion(earlyCloseFields.scheduledClose) };
 };

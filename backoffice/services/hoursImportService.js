@@ -16,7 +16,9 @@ import {
 import { getHoursExceptionId } from '../../functions/contract/recordTypes';
 import { groupBy, listUnique, memoizeByKey } from '../../utils/collections';
 import { formatCount } from '../../utils/text';
+import { completeHoursChange } from './earlyCloseService';
 import { is24HourTime, readHoursCells } from './hoursCellService';
+import { getRecordName } from './recordLabels';
 
 const COLUMN_NAMES = {
   park: PARK_COLUMN_NAMES,
@@ -181,4 +183,31 @@ export const previewHoursImport = (index, text, choices) => {
     }
     throw error;
   }
+};
+
+/** As completeHoursChange, for an import's `changes`. Each question is asked once for all of its days. */
+export const completeImportChanges = (workspace, changes, answers) => {
+  const results = changes.map(change => ({
+    record: change.record,
+    ...completeHoursChange(workspace, change, answers),
+  }));
+  const unanswered = results.filter(result => result.question);
+  if (unanswered.length === 0) {
+    return { changes: results.flatMap(result => result.changes) };
+  }
+  const [{ question, record }, ...otherResults] = unanswered;
+  const otherDayCount = otherResults.filter(
+    result => result.question.id === question.id,
+  ).length;
+  const dayName = getRecordName(workspace.index, 'hoursExceptions', record);
+  const scope =
+    otherDayCount > 0
+      ? ` Your answer also applies to ${formatCount(otherDayCount, 'more day')}.`
+      : '';
+  return {
+    question: {
+      ...question,
+      message: `${dayName}: ${question.message}${scope}`,
+    },
+  };
 };
