@@ -5,7 +5,7 @@ import {
   searchRows,
 } from '../../backoffice/services/recordListService';
 import {
-  buildTodayChanges,
+  buildParkDayChanges,
   listParkStatuses,
 } from '../../backoffice/services/todayService';
 import { createChange, createWorkspace } from '../support/storedRecords';
@@ -88,38 +88,63 @@ describe('Needs attention', () => {
 });
 
 describe('Today', () => {
-  it('shows the word of a park that is still open after midnight', () => {
-    const date = '2027-01-08';
-    const workspace = createWorkspace({
-      time: '2027-01-09T00:20-05:00',
+  const FRIDAY = '2027-01-08';
+  const SATURDAY = '2027-01-09';
+
+  const createEpcotWorkspace = (fridayHours, options) =>
+    createWorkspace({
       changes: [
-        createChange('hoursExceptions', `epcot_${date}`, {
+        createChange('hoursExceptions', `epcot_${FRIDAY}`, {
           parkId: 'epcot',
-          date,
-          close: '01:00',
+          date: FRIDAY,
+          ...fridayHours,
         }),
       ],
-      crowdWords: {
-        epcot: { date, crowd: 'quiet', updatedAt: '2027-01-09T05:10:00Z' },
-      },
+      ...options,
     });
-    expect(
-      listParkStatuses(workspace).find(({ park }) => park.id === 'epcot'),
-    ).toMatchObject({ isOpenNow: true, crowd: 'quiet' });
+
+  const findEpcotStatus = workspace =>
+    listParkStatuses(workspace).find(({ park }) => park.id === 'epcot');
+
+  it('shows the word of a park that is still open after midnight', () => {
+    const crowdWords = {
+      epcot: {
+        date: FRIDAY,
+        crowd: 'quiet',
+        updatedAt: '2027-01-09T05:10:00Z',
+      },
+    };
+    const workspace = createEpcotWorkspace(
+      { close: '01:00' },
+      { time: `${SATURDAY}T00:20-05:00`, crowdWords },
+    );
+    expect(findEpcotStatus(workspace)).toMatchObject({
+      isOpenNow: true,
+      crowd: 'quiet',
+    });
+  });
+
+  it.each([
+    ['00:20', { close: '01:00' }, FRIDAY],
+    ['01:00', { close: '01:00' }, SATURDAY],
+    ['00:20', { close: '00:00' }, SATURDAY],
+    ['00:20', { close: '00:00', scheduledClose: '01:00' }, FRIDAY],
+    ['00:20', { close: '01:00', closed: true }, SATURDAY],
+  ])('at %s after a Friday of %j shows %s', (time, hours, expectedDate) => {
+    const workspace = createEpcotWorkspace(hours, {
+      time: `${SATURDAY}T${time}-05:00`,
+    });
+    expect(findEpcotStatus(workspace).parkDay.date).toBe(expectedDate);
   });
 
   it('keeps the day’s own opening time when closing early', () => {
-    const workspace = createWorkspace({
-      changes: [
-        createChange('hoursExceptions', 'epcot_2027-01-08', {
-          parkId: 'epcot',
-          date: '2027-01-08',
-          open: '08:00',
-        }),
-      ],
-    });
+    const { index } = createEpcotWorkspace({ open: '08:00' });
     expect(
-      buildTodayChanges(workspace, 'epcot', { close: '17:00' }).changes,
+      buildParkDayChanges(
+        index,
+        { parkId: 'epcot', date: FRIDAY },
+        { close: '17:00' },
+      ).changes,
     ).toMatchObject([{ record: { open: '08:00', close: '17:00' } }]);
   });
 });

@@ -122,6 +122,38 @@ describe('Today', () => {
     expect((await readServedDay()).close).toBe('00:00');
   });
 
+  describe('at 12:20 AM, with a park open until 1:00 AM', () => {
+    beforeEach(async () => {
+      await server.backend.publishingService.saveRecords('Ben', () => ({
+        hoursExceptions: [
+          { parkId: 'epcot', date: '2027-01-07', close: '01:00' },
+        ],
+      }));
+      await office.setServerTime('00:20');
+      await office.pressInGroup('EPCOT', 'Close early');
+      await office.fillFields({ 'Another time': '12:30am' });
+      await office.press('Save time');
+      await office.readText('EPCOT: 9:00 AM – 12:30 AM');
+    });
+
+    const readCloses = async () => {
+      const { hoursExceptions } = await server.readIndex();
+      return ['epcot_2027-01-07', 'epcot_2027-01-08'].map(
+        id => hoursExceptions.get(id).close,
+      );
+    };
+
+    test('Close early changes only the day that is still open', async () => {
+      expect(await readCloses()).toEqual(['00:30', '00:00']);
+    });
+
+    test('the early close can be taken back', async () => {
+      await office.pressInGroup('EPCOT', 'Back to 1:00 AM');
+      await office.readText('EPCOT: 9:00 AM – 1:00 AM');
+      expect(await readCloses()).toEqual(['01:00', '00:00']);
+    });
+  });
+
   describe('closing at the usual 9 PM on a day published until midnight', () => {
     beforeEach(async () => {
       await office.pressInGroup('EPCOT', 'Close early');

@@ -4,8 +4,8 @@ import Badge from '../../components/common/Badge';
 import Card from '../../components/common/Card';
 import ChipGroup from '../../components/common/ChipGroup';
 import LinkButton from '../../components/common/LinkButton';
-import { layout, sizes, spacing } from '../../theme';
-import { formatTime } from '../../utils/dateFormats';
+import { layout, sizes, spacing, statusColors } from '../../theme';
+import { formatTime, formatWeekdayDate } from '../../utils/dateFormats';
 import { describeHours } from '../services/recordLabels';
 import { CROWD_LABELS } from '../services/todayService';
 
@@ -34,6 +34,11 @@ const ParkTodayRow = ({
           {park.name}
         </AppText>
         <AppText>{describeHours(parkDay)}</AppText>
+        {status.isOvernight && (
+          <AppText variant="caption" color={statusColors.warning.onDark}>
+            Hours of {formatWeekdayDate(parkDay.date)}
+          </AppText>
+        )}
       </View>
       {parkDay.earlyClose && (
         <View>
@@ -77,7 +82,9 @@ const ParkTodayRow = ({
         />
       )}
       {isOpen && <LinkButton label="Close early" onPress={onCloseEarly} />}
-      {isOpen && <LinkButton label="Close all day" onPress={onCloseAllDay} />}
+      {isOpen && !status.isOvernight && (
+        <LinkButton label="Close all day" onPress={onCloseAllDay} />
+      )}
       {!isWide && clearWordLink}
       {canReopen && (
         <LinkButton

@@ -16,7 +16,7 @@ import { useSaveAction } from '../hooks/useSaveAction';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { describeHours } from '../services/recordLabels';
 import {
-  buildTodayChanges,
+  buildParkDayChanges,
   CROWD_LABELS,
   listParkStatuses,
 } from '../services/todayService';
@@ -27,10 +27,14 @@ const TodayScreen = ({ navigation }) => {
   const isDesktop = useIsDesktop();
   const runSave = useSaveAction();
   const [dialog, setDialog] = useState(null);
+  const openDialog = (kind, { parkId, date }) =>
+    setDialog({ kind, parkId, date });
   const closeDialog = () => setDialog(null);
   const allStatuses = listParkStatuses(workspace);
+  // A dialog closes when its day ends, so that it cannot change the next one.
   const dialogStatus = allStatuses.find(
-    ({ park }) => park.id === dialog?.parkId,
+    ({ parkDay }) =>
+      parkDay.parkId === dialog?.parkId && parkDay.date === dialog.date,
   );
   const statusesByResort = groupBy(allStatuses, ({ park }) => park.resortId);
 
@@ -41,24 +45,24 @@ const TodayScreen = ({ navigation }) => {
     );
 
   /** Returns a message where the hours are invalid. */
-  const changeHours = (park, fields) => {
-    const { changes, fieldErrors } = buildTodayChanges(
-      workspace,
-      park.id,
+  const changeHours = ({ park, parkDay }, fields) => {
+    const { changes, fieldErrors } = buildParkDayChanges(
+      index,
+      parkDay,
       fields,
     );
     if (changes) {
       closeDialog();
       runSave(
         saveChanges(changes),
-        `${park.name}: ${describeHours(buildParkDay(park, today, changes[0].record))}`,
+        `${park.name}: ${describeHours(buildParkDay(park, parkDay.date, changes[0].record))}`,
       );
     }
     return fieldErrors?.close;
   };
 
-  const restoreHours = (park, fields) => {
-    const message = changeHours(park, fields);
+  const restoreHours = (status, fields) => {
+    const message = changeHours(status, fields);
     if (message) {
       workspace.showToast({ message, isError: true });
     }
@@ -95,13 +99,9 @@ const TodayScreen = ({ navigation }) => {
                 status={status}
                 isWide={isDesktop}
                 onCrowdChange={crowd => changeCrowd(status.park, crowd)}
-                onHoursChange={fields => restoreHours(status.park, fields)}
-                onCloseEarly={() =>
-                  setDialog({ parkId: status.park.id, kind: 'earlyClose' })
-                }
-                onCloseAllDay={() =>
-                  setDialog({ parkId: status.park.id, kind: 'closure' })
-                }
+                onHoursChange={fields => restoreHours(status, fields)}
+                onCloseEarly={() => openDialog('earlyClose', status.parkDay)}
+                onCloseAllDay={() => openDialog('closure', status.parkDay)}
               />
             ))}
           </ResortSection>
@@ -111,7 +111,7 @@ const TodayScreen = ({ navigation }) => {
         <EarlyCloseDialog
           status={dialogStatus}
           now={workspace.now}
-          onSave={fields => changeHours(dialogStatus.park, fields)}
+          onSave={fields => changeHours(dialogStatus, fields)}
           onClose={closeDialog}
         />
       )}
@@ -120,7 +120,7 @@ const TodayScreen = ({ navigation }) => {
           title={`Close ${dialogStatus.park.name} today?`}
           message="Passholders will see it as closed all day."
           confirmLabel="Close park"
-          onConfirm={() => changeHours(dialogStatus.park, { closed: true })}
+          onConfirm={() => changeHours(dialogStatus, { closed: true })}
           onCancel={closeDialog}
         />
       )}

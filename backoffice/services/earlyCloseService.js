@@ -38,7 +38,7 @@ export const validateEarlyClose = (open, latestClose, time) =>
     : `Enter a time between ${formatTime(open)} and ${formatTime(latestClose)}. Check AM and PM.`;
 
 export const hasClosePassed = ({ date, open, close }, now) =>
-  toTimestamp(close <= open ? addDays(date, 1) : date, close) < now;
+  toTimestamp(close <= open ? addDays(date, 1) : date, close) <= now;
 
 /** The fields that close a day at `close`. They keep the later close of its `exception`, so that it can be restored. */
 export const buildEarlyCloseFields = (open, close, exception = {}) => {
