@@ -1,4 +1,7 @@
-import { describeChange } from '../../backoffice/services/recentChangePresenter';
+import {
+  describeChange,
+  describeUndoConflict,
+} from '../../backoffice/services/recentChangePresenter';
 import { createWorkspace, STORED_INDEX } from '../support/storedRecords';
 
 const describeEdit = (type, id, fields) => {
@@ -85,4 +88,30 @@ it.each([
   ],
 ])('describes %s/%s with %j', (type, id, fields, expectedLines) => {
   expect(describeEdit(type, id, fields)).toEqual(expectedLines);
+});
+
+it('names the resort, since resorts share the names of perks and tiers', () => {
+  const before = STORED_INDEX.perks.get('legoland-parking');
+  const { byline } = describeChange(createWorkspace(), {
+    changedBy: 'Ana',
+    changedAt: '2027-01-08T18:00:00.000Z',
+    editCount: 1,
+    edits: [{ type: 'perks', before, after: { ...before, percentOff: 50 } }],
+  });
+  expect(byline).toBe('Ana · 1:00 PM · LEGOLAND Florida');
+});
+
+it('explains an undo that a later change depends on', () => {
+  expect(
+    describeUndoConflict(STORED_INDEX, {
+      type: 'houses',
+      record: {
+        name: 'Crypt',
+        eventId: 'horror-nights-2027',
+        changedBy: 'Ben',
+        changedAt: '2027-01-08T18:00:00.000Z',
+      },
+      isDependent: true,
+    }),
+  ).toMatch(/^A later change to Crypt depends on .* Saved by Ben/);
 });

@@ -6,9 +6,14 @@ import {
 import { safeParseCatalogRecord } from '../../functions/contract/editingRules';
 import { RECORD_SCHEMAS } from '../../functions/contract/recordTypes';
 import { RECORD_FIELDS } from '../../backoffice/services/recordFields';
+import {
+  findLastHouseEventId,
+  listOptions,
+} from '../../backoffice/services/recordFormService';
 import { openForm, submitForm } from '../support/backOfficeForms';
 import {
   createChange,
+  createWorkspace,
   STORED_INDEX,
   STORED_RECORDS,
 } from '../support/storedRecords';
@@ -154,6 +159,17 @@ describe('record forms', () => {
     });
   });
 
+  it('refuses a new park day without hours, at the close', () => {
+    expect(
+      submitForm('hoursExceptions', undefined, {
+        parkId: 'epcot',
+        date: '2027-06-03',
+      }),
+    ).toEqual({
+      fieldErrors: { close: 'Enter a time, or turn on Closed all day.' },
+    });
+  });
+
   it('marks an event’s nights as partly known', () => {
     const { changes } = submitForm('events', 'horror-nights-2027', {
       partialDates: true,
@@ -168,6 +184,36 @@ describe('record forms', () => {
       expect(messages.join(' ')).not.toMatch(/Invalid|undefined/);
     },
   );
+});
+
+describe('a retired event', () => {
+  const workspace = createWorkspace({
+    changes: [
+      createChange('events', 'horror-nights-2027', { retired: true }),
+      createChange('houses', 'crypt', {
+        name: 'Crypt',
+        eventId: 'horror-nights-2027',
+        version: 1,
+        changedBy: 'Editor',
+        changedAt: '2027-01-08T18:00:00.000Z',
+      }),
+    ],
+  });
+
+  it('has its passes left out of a perk’s tiers', () => {
+    const field = RECORD_FIELDS.perks.find(({ name }) => name === 'tierIds');
+    const tierIds = listOptions(workspace, field, {
+      resortId: 'universal',
+      tierIds: [],
+    }).map(({ value }) => value);
+    expect(tierIds.filter(id => id.startsWith('rush-of-fear'))).toEqual([
+      'rush-of-fear-2026',
+    ]);
+  });
+
+  it('is not preselected for the next house', () => {
+    expect(findLastHouseEventId(workspace)).toBeUndefined();
+  });
 });
 
 describe('areChangesStored', () => {

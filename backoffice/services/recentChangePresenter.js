@@ -1,7 +1,7 @@
 // Puts the entries of GET recentChanges into words.
 import { getResortId } from '../../functions/contract/editingRules';
 import { getParkDate, getParkTime } from '../../functions/contract/parkTime';
-import { sortBy } from '../../utils/collections';
+import { listUnique, sortBy } from '../../utils/collections';
 import { formatTime } from '../../utils/dateFormats';
 import { formatCount, joinDetails } from '../../utils/text';
 import {
@@ -107,9 +107,23 @@ const describeUndo = (edits, subject) => {
     : message;
 };
 
+// Resorts share the names of perks and tiers. A park day names its own park.
+const listResortNames = (index, edits) =>
+  listUnique(
+    edits
+      .filter(({ type }) => !['hoursExceptions', 'resorts'].includes(type))
+      .map(
+        ({ type, after }) =>
+          index.resorts.get(getResortId(index, type, after))?.name,
+      ),
+  );
+
 /** Returns the card of a `change`. It has a `title` where it is an undo or covers several records. */
 export const describeChange = (workspace, change) => {
   const { id, kind, changedBy, changedAt, isUndone, editCount, edits } = change;
+  const { index } = workspace;
+  const resortNames =
+    index.resorts.size > 1 ? listResortNames(index, edits) : [];
   const timestamp = Date.parse(changedAt);
   const isOnlyHours = edits.every(({ type }) => type === 'hoursExceptions');
   const countText = formatCount(editCount, isOnlyHours ? 'park day' : 'record');
@@ -120,12 +134,16 @@ export const describeChange = (workspace, change) => {
     isUndone,
     editCount,
     date: getParkDate(timestamp),
-    byline: joinDetails([changedBy, formatTime(getParkTime(timestamp))]),
+    byline: joinDetails([
+      changedBy,
+      formatTime(getParkTime(timestamp)),
+      ...resortNames,
+    ]),
     title: kind === 'undo' ? `Undid a change to ${countText}` : saveTitle,
     edits: sortBy(edits, ({ type }) => DEPENDENT_TYPES.indexOf(type)).map(
       edit => ({
         key: `${edit.type}/${edit.after.id}`,
-        subject: describeSubject(workspace.index, edit),
+        subject: describeSubject(index, edit),
         details: listDetails(workspace, edit),
       }),
     ),
@@ -133,7 +151,7 @@ export const describeChange = (workspace, change) => {
       edits,
       editCount > 1
         ? countText
-        : nameRecord(workspace.index, edits[0].type, edits[0].after),
+        : nameRecord(index, edits[0].type, edits[0].after),
     ),
   };
 };

@@ -1,3 +1,4 @@
+import { isRetired } from '../../functions/contract/editingRules';
 import { getParkDate } from '../../functions/contract/parkTime';
 import { getHoursExceptionId } from '../../functions/contract/recordTypes';
 import { findMaxBy, toggleItem } from '../../utils/collections';
@@ -27,7 +28,8 @@ const createFormValues = (index, type, id, defaults) => {
 /** The event of the last house that the editor added today, if any. */
 export const findLastHouseEventId = ({ index, editor, today }) => {
   const addedHouses = [...index.houses.values()].filter(
-    ({ version, changedBy, changedAt }) =>
+    ({ eventId, version, changedBy, changedAt }) =>
+      !index.events.get(eventId).retired &&
       version === 1 &&
       changedBy === editor.name &&
       getParkDate(Date.parse(changedAt)) === today,
@@ -62,7 +64,9 @@ export const listOptions = (
   const records = [...workspace.index[source].values()].filter(
     record =>
       chosenIds.includes(record.id) ||
-      (!record.retired && isInResort(record) && isOffered(record)),
+      (!isRetired(workspace.index, source, record) &&
+        isInResort(record) &&
+        isOffered(record)),
   );
   const names = records.map(record =>
     getRecordName(workspace.index, source, record),
@@ -112,8 +116,13 @@ const buildFormChanges = (index, type, { recordId, values }, idOptions) => {
     buildChange(type, storedRecord, { ...content, ...derivedFields, id }),
     ...(tierIds ? listTierChanges(index, id, tierIds) : []),
   ]);
-  return Object.keys(inputErrors).length > 0
-    ? { fieldErrors: { ...result.fieldErrors, ...inputErrors } }
+  if (result.fieldErrors || Object.keys(inputErrors).length > 0) {
+    return { fieldErrors: { ...result.fieldErrors, ...inputErrors } };
+  }
+  const isEmptyNewDay =
+    type === 'hoursExceptions' && !recordId && !hasSpecialHours(content);
+  return isEmptyNewDay
+    ? { fieldErrors: { close: 'Enter a time, or turn on Closed all day.' } }
     : result;
 };
 
