@@ -29,6 +29,27 @@ const answerForEachPass = async answer => {
   }
 };
 
+test.each([
+  ['Today’s table', () => office.openTile('Today'), 'Walt Disney World'],
+  [
+    'a tier’s calendar',
+    () => office.openRecord('Blockouts', 'pirate'),
+    'January 2027',
+  ],
+  [
+    'an event’s calendar',
+    () => office.openRecord('Events', 'horror nights 2027'),
+    'August 2027',
+  ],
+])('the header is aligned with %s', async (_name, openScreen, firstHeading) => {
+  await openScreen();
+  const heading = await office
+    .findControl(firstHeading, 'heading')
+    .boundingBox();
+  const backButton = await office.findControl('Back').boundingBox();
+  expect(Math.abs(heading.x - backButton.x)).toBeLessThan(backButton.width);
+});
+
 describe('the painter', () => {
   test('shows twelve months', async () => {
     await office.openRecord('Blockouts', 'pirate');

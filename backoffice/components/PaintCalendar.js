@@ -5,8 +5,8 @@ import MonthFrame from '../../components/common/MonthFrame';
 import MonthGrid from '../../components/common/MonthGrid';
 import { getMonthStart } from '../../functions/contract/calendarDates';
 import { spacing } from '../../theme';
+import { useDesktopWidth } from '../hooks/useDesktopWidth';
 import { chooseInitialDate, chooseYearStart } from '../services/paintService';
-import WideSection from './WideSection';
 import YearGrid from './YearGrid';
 
 /** One month, or twelve if it `showsYear`, opened where `focusDates` are. `children` go below. */
@@ -17,6 +17,7 @@ const PaintCalendar = ({
   renderDay,
   children,
 }) => {
+  const yearWidth = useDesktopWidth();
   const [monthStart, setMonthStart] = useState(() =>
     getMonthStart(chooseInitialDate(focusDates, today)),
   );
@@ -24,16 +25,14 @@ const PaintCalendar = ({
     chooseYearStart(focusDates, today),
   );
   return showsYear ? (
-    <WideSection>
-      <Card style={styles.year}>
-        <YearGrid
-          firstMonth={firstMonth}
-          renderDay={renderDay}
-          onFirstMonthChange={setFirstMonth}
-        />
-        {children}
-      </Card>
-    </WideSection>
+    <Card style={[styles.year, { width: yearWidth }]}>
+      <YearGrid
+        firstMonth={firstMonth}
+        renderDay={renderDay}
+        onFirstMonthChange={setFirstMonth}
+      />
+      {children}
+    </Card>
   ) : (
     <MonthFrame>
       <MonthGrid

@@ -4,31 +4,26 @@ import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
 import SectionTitle from '../../components/common/SectionTitle';
 import { colors, getResortAccent, layout, spacing } from '../../theme';
-import WideSection from './WideSection';
-
-const TABLE_MAX_WIDTH = 1240;
 
 /** A resort's ParkTodayRows under its name, or beside it as a table if `isWide`. */
 const ResortSection = ({ resort, isWide, children }) =>
   isWide ? (
-    <WideSection maxWidth={TABLE_MAX_WIDTH}>
-      <Card style={styles.table}>
-        <AppText
-          variant="label"
-          color={getResortAccent(resort.id)}
-          role="heading"
-          aria-level={2}
-          style={styles.name}
-        >
-          {resort.name}
-        </AppText>
-        <View style={layout.fill}>
-          {Children.map(children, (row, rowIndex) => (
-            <View style={rowIndex > 0 && styles.divider}>{row}</View>
-          ))}
-        </View>
-      </Card>
-    </WideSection>
+    <Card style={styles.table}>
+      <AppText
+        variant="label"
+        color={getResortAccent(resort.id)}
+        role="heading"
+        aria-level={2}
+        style={styles.name}
+      >
+        {resort.name}
+      </AppText>
+      <View style={layout.fill}>
+        {Children.map(children, (row, rowIndex) => (
+          <View style={rowIndex > 0 && styles.divider}>{row}</View>
+        ))}
+      </View>
+    </Card>
   ) : (
     <>
       <SectionTitle title={resort.name} />

@@ -1,21 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../theme';
 
-const MAX_WIDTH = 1440;
-// Leaves room for a scroll bar beside the gutter.
-const SIDE_MARGIN = spacing.gutter + spacing.small;
-
-/** Extends past the page's column on both sides, to use a desktop's width. */
-const WideSection = ({ maxWidth = MAX_WIDTH, children }) => {
-  const width = Math.min(
-    useWindowDimensions().width - 2 * SIDE_MARGIN,
-    maxWidth,
-  );
-  return <View style={[styles.section, { width }]}>{children}</View>;
-};
+/** With a `width`, extends past the page's column on both sides. */
+const WideSection = ({ width = '100%', children }) => (
+  <View style={[layout.stack, styles.section, { width }]}>{children}</View>
+);
 
 const styles = StyleSheet.create({
-  section: { alignSelf: 'center', gap: spacing.small },
+  section: { flexGrow: 1, alignSelf: 'center' },
 });
 
 export default WideSection;

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DateField from '../../components/common/DateField';
 import Field from '../../components/common/Field';
-import FormFrame from '../../components/common/FormFrame';
 import LinkButton from '../../components/common/LinkButton';
 import SelectField from '../../components/common/SelectField';
 import { layout, spacing, statusColors } from '../../theme';
 import { listUnique } from '../../utils/collections';
 import BlockoutRuleDialog from '../components/BlockoutRuleDialog';
 import BrowserDateInput from '../components/BrowserDateInput';
+import CalendarFormFrame from '../components/CalendarFormFrame';
 import ClashList from '../components/ClashList';
 import DatePainter from '../components/DatePainter';
 import LastChange from '../components/LastChange';
@@ -70,7 +70,7 @@ const BlockoutFormScreen = ({ navigation, tierId }) => {
   };
 
   return (
-    <FormFrame
+    <CalendarFormFrame
       title={`${tier.name} blockouts`}
       form={form}
       saveLabel={
@@ -141,7 +141,7 @@ const BlockoutFormScreen = ({ navigation, tierId }) => {
           onClose={() => setIsAddingRule(false)}
         />
       )}
-    </FormFrame>
+    </CalendarFormFrame>
   );
 };
 

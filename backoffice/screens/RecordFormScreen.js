@@ -5,6 +5,7 @@ import FormFrame from '../../components/common/FormFrame';
 import Notice from '../../components/common/Notice';
 import PillButton from '../../components/common/PillButton';
 import { isRetired } from '../../functions/contract/editingRules';
+import CalendarFormFrame from '../components/CalendarFormFrame';
 import ClashList from '../components/ClashList';
 import ConfirmButton from '../components/ConfirmButton';
 import LastChange from '../components/LastChange';
@@ -71,8 +72,9 @@ const RecordFormScreen = ({ navigation, type, id, eventId }) => {
         navigation.replace('Record', { type, eventId: values.eventId }),
     });
 
+  const Frame = type === 'events' ? CalendarFormFrame : FormFrame;
   return (
-    <FormFrame
+    <Frame
       title={record ? getRecordName(baseIndex, type, record) : `Add ${noun}`}
       form={form}
       saveLabel={`Save ${noun}`}
@@ -144,7 +146,7 @@ const RecordFormScreen = ({ navigation, type, id, eventId }) => {
         </AppText>
       )}
       {form.questionPrompt && <QuestionDialog {...form.questionPrompt} />}
-    </FormFrame>
+    </Frame>
   );
 };
 

@@ -11,6 +11,8 @@ import EarlyCloseDialog from '../components/EarlyCloseDialog';
 import ParkTodayRow from '../components/ParkTodayRow';
 import RefreshNotice from '../components/RefreshNotice';
 import ResortSection from '../components/ResortSection';
+import WideSection from '../components/WideSection';
+import { useDesktopWidth } from '../hooks/useDesktopWidth';
 import { useIsDesktop } from '../hooks/useIsDesktop';
 import { useSaveAction } from '../hooks/useSaveAction';
 import { useWorkspace } from '../hooks/useWorkspace';
@@ -25,6 +27,7 @@ const TodayScreen = ({ navigation }) => {
   const workspace = useWorkspace();
   const { index, today, saveChanges, saveCrowdWord } = workspace;
   const isDesktop = useIsDesktop();
+  const tableWidth = useDesktopWidth();
   const runSave = useSaveAction();
   const [dialog, setDialog] = useState(null);
   const openDialog = (kind, { parkId, date }) =>
@@ -71,41 +74,44 @@ const TodayScreen = ({ navigation }) => {
   return (
     <ScreenFrame
       title={`Today, ${formatWeekdayDate(today)}`}
+      contentWidth={tableWidth}
       onBack={navigation.goBack}
     >
       <ScrollBody>
-        <RefreshNotice workspace={workspace} />
-        {statusesByResort.size === 0 ? (
-          <EmptyState
-            icon="map-outline"
-            title="No parks yet"
-            message="Add one under Parks, and its day shows here."
-          />
-        ) : (
-          <AppText>
-            A crowd word that you choose replaces the one from wait times for
-            two hours.
-          </AppText>
-        )}
-        {[...statusesByResort].map(([resortId, statuses]) => (
-          <ResortSection
-            key={resortId}
-            resort={index.resorts.get(resortId)}
-            isWide={isDesktop}
-          >
-            {statuses.map(status => (
-              <ParkTodayRow
-                key={status.park.id}
-                status={status}
-                isWide={isDesktop}
-                onCrowdChange={crowd => changeCrowd(status.park, crowd)}
-                onHoursChange={fields => restoreHours(status, fields)}
-                onCloseEarly={() => openDialog('earlyClose', status.parkDay)}
-                onCloseAllDay={() => openDialog('closure', status.parkDay)}
-              />
-            ))}
-          </ResortSection>
-        ))}
+        <WideSection width={tableWidth}>
+          <RefreshNotice workspace={workspace} />
+          {statusesByResort.size === 0 ? (
+            <EmptyState
+              icon="map-outline"
+              title="No parks yet"
+              message="Add one under Parks, and its day shows here."
+            />
+          ) : (
+            <AppText>
+              A crowd word that you choose replaces the one from wait times for
+              two hours.
+            </AppText>
+          )}
+          {[...statusesByResort].map(([resortId, statuses]) => (
+            <ResortSection
+              key={resortId}
+              resort={index.resorts.get(resortId)}
+              isWide={isDesktop}
+            >
+              {statuses.map(status => (
+                <ParkTodayRow
+                  key={status.park.id}
+                  status={status}
+                  isWide={isDesktop}
+                  onCrowdChange={crowd => changeCrowd(status.park, crowd)}
+                  onHoursChange={fields => restoreHours(status, fields)}
+                  onCloseEarly={() => openDialog('earlyClose', status.parkDay)}
+                  onCloseAllDay={() => openDialog('closure', status.parkDay)}
+                />
+              ))}
+            </ResortSection>
+          ))}
+        </WideSection>
       </ScrollBody>
       {dialogStatus && dialog.kind === 'earlyClose' && (
         <EarlyCloseDialog

@@ -4,7 +4,7 @@ import { colors, layout, radii, spacing } from '../../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
-const ScreenHeader = ({ title, onBack, children }) => {
+const ScreenHeader = ({ title, onBack, columnStyle, children }) => {
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -17,7 +17,14 @@ const ScreenHeader = ({ title, onBack, children }) => {
         },
       ]}
     >
-      <View style={[layout.column, styles.row, onBack && styles.withBack]}>
+      <View
+        style={[
+          layout.column,
+          columnStyle,
+          styles.row,
+          onBack && styles.withBack,
+        ]}
+      >
         {onBack && (
           <IconButton label="Back" icon="chevron-back" onPress={onBack} />
         )}
