@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import AppText from '../../components/common/AppText';
-import ButtonRow from '../../components/common/ButtonRow';
-import Dialog from '../../components/common/Dialog';
+import ConfirmDialog from '../../components/common/ConfirmDialog';
 import PillButton from '../../components/common/PillButton';
 
 /** A button that asks first. The dialog's own button repeats its `label`. */
@@ -14,7 +12,7 @@ const ConfirmButton = ({
 }) => {
   const [isAsking, setIsAsking] = useState(false);
   const closeDialog = () => setIsAsking(false);
-  const confirm = () => {
+  const confirmAction = () => {
     closeDialog();
     onConfirm();
   };
@@ -27,21 +25,14 @@ const ConfirmButton = ({
         onPress={() => setIsAsking(true)}
       />
       {isAsking && (
-        <Dialog title={`${label}?`} onClose={closeDialog}>
-          <AppText isCentered>{message}</AppText>
-          <ButtonRow>
-            <PillButton
-              label="Cancel"
-              variant="secondary"
-              onPress={closeDialog}
-            />
-            <PillButton
-              label={label}
-              variant={isDestructive ? 'danger' : 'primary'}
-              onPress={confirm}
-            />
-          </ButtonRow>
-        </Dialog>
+        <ConfirmDialog
+          title={`${label}?`}
+          message={message}
+          confirmLabel={label}
+          confirmVariant={isDestructive ? 'danger' : 'primary'}
+          onConfirm={confirmAction}
+          onCancel={closeDialog}
+        />
       )}
     </>
   );

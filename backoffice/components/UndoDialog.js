@@ -28,7 +28,11 @@ const UndoDialog = ({ change, index, onUndo, onClose }) => {
   };
 
   // A failure after closing would have nowhere to appear.
-  const closeUnlessBusy = () => isBusy || onClose();
+  const closeUnlessBusy = () => {
+    if (!isBusy) {
+      onClose();
+    }
+  };
 
   return (
     <Dialog

@@ -150,6 +150,7 @@ export const createBlockoutFormModel = ({
   createValues: createBlockoutValues,
   listFields: listBlockoutFields,
 
+  // The form edits both records, so the one saved last names the other editor.
   findRecord(index, { recordId }) {
     const tier = index.tiers.get(recordId);
     const calendar = index.blockoutCalendars.get(recordId);

@@ -37,8 +37,8 @@ const mergeValue = (versions, path, reportClash) => {
 };
 
 /**
- * The names of each field that the editors left different, with those that it shows or hides,
- * where both edited that group. So closing a day clashes with changing its hours.
+ * A group is a field and those that it shows or hides. It clashes as a whole where both editors
+ * changed it and disagree on that field, as when one closes a day and the other changes its hours.
  */
 const listClashingGroups = (fields, { base, mine, theirs }) =>
   fields
