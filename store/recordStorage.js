@@ -43,11 +43,11 @@ export const readRawRecords = async storage => {
 };
 
 /**
- * Rejects unless the settings and every pass are readable. Parts never written take `defaults`.
+ * Throws unless the settings and every pass are readable. Parts never written take `defaults`.
  * `isStored` is false where the `records` were migrated or had damaged ones set aside.
  */
-export const readRecords = async (storage, defaults) => {
-  const snapshot = parseStoredValues(await readRawRecords(storage));
+export const parseRawRecords = (textsByKey, defaults) => {
+  const snapshot = parseStoredValues(textsByKey);
   const { settings, deliveryLog, newDamagedRecords, ...parts } =
     runToCompletion(readSnapshot(snapshot));
   if (

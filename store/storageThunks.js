@@ -8,7 +8,12 @@ import {
   recordsLoaded,
   recordsStored,
 } from './recordsSlice';
-import { eraseRecords, readRecords, replaceRecords } from './recordStorage';
+import {
+  eraseRecords,
+  parseRawRecords,
+  readRawRecords,
+  replaceRecords,
+} from './recordStorage';
 import { selectLoadStatus, selectSettings } from './selectors';
 
 /** Does nothing once a load has succeeded. Never rejects: the load status tells the outcome. */
@@ -25,12 +30,14 @@ export const loadStore =
       }
       dispatch(loadStarted());
       try {
-        const { records, isStored } = await readRecords(
-          storage,
+        const textsByKey = await readRawRecords(storage);
+        // The caches are read only once, so they wait until storage is known to work.
+        const cacheLoad = loadCaches();
+        const { records, isStored } = parseRawRecords(
+          textsByKey,
           createDefaultRecords(createUuid()),
         );
-        // The caches are read only once, so they wait until storage is known to work.
-        await loadCaches();
+        await cacheLoad;
         dispatch(recordsLoaded({ records, isStored }));
         if (!isStored) {
           // On failure the older version stays whole, and the next save replaces it.

@@ -1,7 +1,11 @@
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
 import { createDefaultRecords } from '../../services/records/defaultRecords';
 import { indexLedgers } from '../../services/records/ledgerService';
-import { readRecords, replaceRecords } from '../../store/recordStorage';
+import {
+  parseRawRecords,
+  readRawRecords,
+  replaceRecords,
+} from '../../store/recordStorage';
 import { buildContext, buildLedger } from '../support/builders';
 import { TestPhone } from '../support/testPhone';
 import { createEntryPhone } from './entryPhone';
@@ -45,6 +49,9 @@ export const openSeededPhone = async ({
 /** The ledgers that the next launch would load. */
 export const readStoredLedgers = async phone => {
   const storage = createMemoryStorage(Object.fromEntries(phone.storage.values));
-  const { records } = await readRecords(storage, DEFAULT_RECORDS);
+  const { records } = parseRawRecords(
+    await readRawRecords(storage),
+    DEFAULT_RECORDS,
+  );
   return Object.values(records.ledgers);
 };

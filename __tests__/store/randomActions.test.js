@@ -8,7 +8,11 @@ import {
 } from '../../services/records/activityService';
 import { RuleError } from '../../services/records/ruleError';
 import { selectViewContext } from '../../store/contexts';
-import { readRecords, StorageWriteError } from '../../store/recordStorage';
+import {
+  parseRawRecords,
+  readRawRecords,
+  StorageWriteError,
+} from '../../store/recordStorage';
 import { listUnique, sumBy } from '../../utils/collections';
 import { EVENT_PASS_FIELDS } from '../support/builders';
 import { readBackupText } from '../support/testHousehold';
@@ -60,9 +64,9 @@ const expectInvariants = async phone => {
   const ledgerList = Object.values(ledgers);
   const context = phone.select(selectViewContext);
   const expectedParts = { ledgers, holders, plannedVisits, damagedRecords: [] };
-  expect((await readRecords(phone.storage, records)).records).toEqual(
-    expect.objectContaining(expectedParts),
-  );
+  expect(
+    parseRawRecords(await readRawRecords(phone.storage), records).records,
+  ).toEqual(expect.objectContaining(expectedParts));
   expect(
     readBackupText(serializeBackup(records, '2026-10-01T16:00:00.000Z')),
   ).toEqual(expect.objectContaining(expectedParts));

@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import '../../assets/fonts/fonts.css';
 import { createRuntime } from '../../runtime';
+import { loadStore } from '../../store/storageThunks';
 import { createSimulatedDevice } from '../fakes/simulatedDevice';
 import { createBrowserAdapters } from './browserAdapters';
 import './preview.css';
@@ -29,8 +30,11 @@ adapters.push.watchStore(runtime.store);
 createRoot(document.getElementById('app')).render(<App runtime={runtime} />);
 
 // Loaded after the app, so that the panel does not delay its start.
-import('./ControlPanel').then(({ default: ControlPanel }) =>
-  createRoot(document.getElementById('controls')).render(
-    <ControlPanel device={device} runtime={runtime} />,
-  ),
-);
+runtime.store
+  .dispatch(loadStore())
+  .then(() => import('./ControlPanel'))
+  .then(({ default: ControlPanel }) =>
+    createRoot(document.getElementById('controls')).render(
+      <ControlPanel device={device} runtime={runtime} />,
+    ),
+  );
