@@ -146,7 +146,8 @@ const mergeActivities = (ledger, phoneActivities, fileActivities, log) => {
         ),
       );
     } else if (isWithinTerm(ledger.pass, fileActivity.date)) {
-      const merged = mergeNewActivity(fileActivity);
+      const merged =
+        retypedByKey.size > 0 ? mergeNewActivity(fileActivity) : fileActivity;
       mergedById.set(merged.id, merged);
     } else {
       log.addNote('outsideTerm', fileActivity);

@@ -49,14 +49,13 @@ const omitReassignedSaving = (visit, phoneLedgers, fileLedgers) => {
 
 /** The file's ledgers with the phone's holder ids, and without activities that the phone has moved to another term. */
 const translateFileLedgers = (backup, phoneLedgers, holderIds) => {
-  const phoneActivities = indexById(
-    Object.values(phoneLedgers).flatMap(listActivities),
+  const phoneActivities = Object.values(phoneLedgers).flatMap(listActivities);
+  const phonePassIds = new Map(
+    phoneActivities.map(({ id, passId }) => [id, passId]),
   );
-  const phoneGroupIds = new Set(
-    Object.values(phoneActivities).map(({ groupId }) => groupId),
-  );
+  const phoneGroupIds = new Set(phoneActivities.map(({ groupId }) => groupId));
   const isUnmoved = ({ id, passId }) =>
-    (phoneActivities[id]?.passId ?? passId) === passId;
+    (phonePassIds.get(id) ?? passId) === passId;
   return indexLedgers(
     Object.values(backup.ledgers).map(ledger => ({
       ...ledger,
@@ -64,7 +63,7 @@ const translateFileLedgers = (backup, phoneLedgers, holderIds) => {
       visits: ledger.visits
         .filter(isUnmoved)
         .map(visit =>
-          phoneGroupIds.has(visit.groupId) && !phoneActivities[visit.id]
+          phoneGroupIds.has(visit.groupId) && !phonePassIds.has(visit.id)
             ? omitReassignedSaving(visit, phoneLedgers, backup.ledgers)
             : visit,
         ),
