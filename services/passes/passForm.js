@@ -28,6 +28,7 @@ import {
  * @property {object} [previousTerm] The term to renew.
  * @property {object} [templatePass] The last pass added, from which the next person's starts.
  * @property {boolean} isMonthlyTerm
+ * @property {boolean} [isResumed] `savedPass` is a stopped monthly term that continues.
  */
 
 export const NEW_HOLDER_VALUE = 'holder:new';
@@ -47,6 +48,14 @@ const findTemplatePass = context =>
  */
 export const createPassFormTarget = (context, { passId, renewal, isBlank }) => {
   const pass = context.ledgers[passId]?.pass;
+  // A new term in place of one that has not ended would refill its yearly perks.
+  if (
+    renewal === 'monthly' &&
+    isMonthly(pass) &&
+    context.today <= pass.expiryDate
+  ) {
+    return { savedPass: pass, isMonthlyTerm: true, isResumed: true };
+  }
   if (renewal) {
     return { previousTerm: pass, isMonthlyTerm: renewal === 'monthly' };
   }
@@ -61,7 +70,7 @@ export const createPassFormTarget = (context, { passId, renewal, isBlank }) => {
 
 export const createPassValues = (
   { catalog, ledgers },
-  { savedPass, previousTerm, templatePass },
+  { savedPass, previousTerm, templatePass, isResumed = false },
   requestedTierId,
 ) => {
   const sourcePass = savedPass ?? previousTerm ?? templatePass;
@@ -94,7 +103,7 @@ export const createPassValues = (
       ? formatAmount(savedPass.monthlyCents)
       : null,
     purchaseDate: savedPass.purchaseDate,
-    isStillPaying: isOpenEnded(savedPass),
+    isStillPaying: isResumed || isOpenEnded(savedPass),
   };
 };
 
@@ -103,8 +112,10 @@ const getStartDate = (today, { previousTerm, isMonthlyTerm }) => {
     return today;
   }
   const dayAfterExpiry = addDays(previousTerm.expiryDate, 1);
-  // Monthly payments run on from the expiry, however late the user records them.
-  return isMonthlyTerm ? dayAfterExpiry : getLaterDate(dayAfterExpiry, today);
+  // Monthly payments run on from an annual term's expiry, however late the user records them.
+  return isMonthlyTerm && !isMonthly(previousTerm)
+    ? dayAfterExpiry
+    : getLaterDate(dayAfterExpiry, today);
 };
 
 const prefillDates = ({ catalog, today }, target, values) => {

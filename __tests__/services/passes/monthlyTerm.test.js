@@ -1,3 +1,4 @@
+import { MAX_DATE } from '../../../functions/contract/calendarDates';
 import {
   createPassFormTarget,
   createPassValues,
@@ -24,25 +25,26 @@ import { TestHousehold } from '../../support/testHousehold';
 
 let household;
 
-beforeEach(() => {
-  household = new TestHousehold({ today: '2027-04-02', isPro: false }).addPass(
-    'Ann',
-    'seaworld-platinum',
-    { purchaseDate: '2026-01-20', expiryDate: '2027-01-19' },
-  );
+const continueMonthly = (passId, newTermId) => {
   const { context } = household;
-  const target = createPassFormTarget(context, {
-    passId: 'Ann',
-    renewal: 'monthly',
-  });
+  const target = createPassFormTarget(context, { passId, renewal: 'monthly' });
   const values = prefillPassValues(context, target, {
     ...createPassValues(context, target),
     monthlyPayment: '42',
   });
   household.applyRule(applyPass, {
     ...readPassForm(context, target, values).fields,
-    id: 'monthly',
+    id: target.savedPass?.id ?? newTermId,
   });
+};
+
+beforeEach(() => {
+  household = new TestHousehold({ today: '2027-04-02', isPro: false }).addPass(
+    'Ann',
+    'seaworld-platinum',
+    { purchaseDate: '2026-01-20', expiryDate: '2027-01-19' },
+  );
+  continueMonthly('Ann', 'monthly');
 });
 
 test('at $42 from January 20, two $145 visits are $164 ahead on April 2', () => {
@@ -105,11 +107,31 @@ test('it stops at the end of the month that is paid for', () => {
   ).toBe('2027-04-19');
 });
 
-test('its price no longer grows once it has stopped', () => {
-  household.applyRule(applyPass, { id: 'monthly', expiryDate: '2027-04-19' });
-  expect(getTermPrice(household.getLedger('monthly').pass, '2028-01-01')).toBe(
-    12600,
-  );
+describe('stopped with April 19 as its last day', () => {
+  beforeEach(() => {
+    household.applyRule(applyPass, { id: 'monthly', expiryDate: '2027-04-19' });
+  });
+
+  test('its price no longer grows', () => {
+    expect(
+      getTermPrice(household.getLedger('monthly').pass, '2028-01-01'),
+    ).toBe(12600);
+  });
+
+  test('continuing by that day resumes the same term', () => {
+    continueMonthly('monthly', 'next');
+    expect(
+      listCurrentTerms({ ...household.context, today: '2027-09-01' }),
+    ).toMatchObject([{ id: 'monthly', expiryDate: MAX_DATE }]);
+  });
+
+  test('continuing after that day counts no payment for the gap', () => {
+    household.changeContext({ today: '2027-09-01' });
+    continueMonthly('monthly', 'next');
+    expect(getTermPrice(household.getLedger('next').pass, '2027-09-01')).toBe(
+      4200,
+    );
+  });
 });
 
 describe('a payment of $55 from April 20', () => {
