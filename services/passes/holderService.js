@@ -1,4 +1,9 @@
-import { findById, removeById, upsertById } from '../../utils/collections';
+import {
+  findById,
+  listUnique,
+  removeById,
+  upsertById,
+} from '../../utils/collections';
 import { toNameKey } from '../../utils/text';
 import { listPasses } from '../records/ledgerService';
 import { HolderSchema } from '../records/recordSchemas';
@@ -33,8 +38,11 @@ export const applyHolder = ({ holders }, fields) => {
   return { holders: upsertById(holders, holder) };
 };
 
-/** Removes the people who hold no pass, from the planned days too. */
-export const removeUnusedHolders = ({ ledgers, holders, plannedVisits }) => {
+/** Removes the people who hold no pass. In planned days, `replacementId` takes their place if given. */
+export const removeUnusedHolders = (
+  { ledgers, holders, plannedVisits },
+  replacementId,
+) => {
   const usedIds = new Set(listPasses(ledgers).map(pass => pass.holderId));
   if (usedIds.size === holders.length) {
     return { ledgers, holders, plannedVisits };
@@ -45,7 +53,11 @@ export const removeUnusedHolders = ({ ledgers, holders, plannedVisits }) => {
     plannedVisits: plannedVisits
       .map(plannedVisit => ({
         ...plannedVisit,
-        holderIds: plannedVisit.holderIds.filter(id => usedIds.has(id)),
+        holderIds: listUnique(
+          plannedVisit.holderIds
+            .map(id => (usedIds.has(id) ? id : replacementId))
+            .filter(Boolean),
+        ),
       }))
       .filter(({ holderIds }) => holderIds.length > 0),
   };

@@ -157,11 +157,10 @@ export const applyPass = (
   const holders = findById(context.holders, pass.holderId)
     ? context.holders
     : applyHolder(context, { id: pass.holderId, name: holderName }).holders;
-  return removeUnusedHolders({
-    ledgers,
-    holders,
-    plannedVisits: context.plannedVisits,
-  });
+  return removeUnusedHolders(
+    { ledgers, holders, plannedVisits: context.plannedVisits },
+    pass.holderId,
+  );
 };
 
 /** The last day of the month that is already paid for. */

@@ -1,6 +1,6 @@
 import { buildParkDay } from '../../../functions/contract/parkDays';
 import { indexParkDays } from '../../../services/parks/parkDayService';
-import { removePass } from '../../../services/passes/passService';
+import { applyPass, removePass } from '../../../services/passes/passService';
 import { findPaybackPlannedVisit } from '../../../services/payback/paybackService';
 import { applyUsualDay } from '../../../services/reminders/usualDayService';
 import { describePlannedVisit } from '../../../services/visits/plannedVisitPresenter';
@@ -111,6 +111,17 @@ test('a person whose last pass is deleted leaves the plan', () => {
   expect(
     household.applyRule(removePass, 'Bo').context.plannedVisits[0].holderIds,
   ).toEqual(['Ann']);
+});
+
+test('the plan follows a person’s only pass to its new holder', () => {
+  household.applyRule(applyPass, {
+    id: 'Bo',
+    holderId: 'Cy',
+    holderName: 'Cy',
+  });
+  expect(household.context.plannedVisits).toMatchObject([
+    { holderIds: ['Ann', 'Cy'] },
+  ]);
 });
 
 test('Log Visit starts from the plan on its date', () => {
