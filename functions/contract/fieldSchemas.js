@@ -4,12 +4,14 @@ import { isValidDate } from './calendarDates.js';
 
 export const MAX_AMOUNT_CENTS = 100000 * 100;
 
+const RESERVED_IDS = new Set(Object.getOwnPropertyNames(Object.prototype));
+
 export const IdSchema = v.pipe(
   v.string('Choose one.'),
   v.regex(/^[\w-]{1,100}$/, 'Choose one.'),
   // Ids are used as object keys and as Firestore names, where `__x__` is reserved.
   v.check(
-    id => !(id in Object.prototype) && !id.startsWith('__'),
+    id => !RESERVED_IDS.has(id) && !id.startsWith('__'),
     'That name is reserved.',
   ),
 );

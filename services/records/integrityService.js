@@ -11,6 +11,7 @@ import {
   listPasses,
   updatePass,
 } from './ledgerService';
+import { createRecordParser } from './recordParser';
 import {
   HolderSchema,
   NightSchema,
@@ -78,14 +79,16 @@ const SCHEMAS_BY_KIND = {
 /** Returns `filterValidRecords(kind, inputs, options)`, which adds each invalid input to `damagedRecords`. */
 const createRecordFilter = damagedRecords => {
   const getIdCheck = memoizeByKey(createUniquenessCheck);
+  const getParser = memoizeByKey(createRecordParser);
   return (kind, inputs, { pass, isConsistent = () => true } = {}) => {
     // Visits and perk uses share one id space, because activities are looked up by id alone.
     const isNewId = getIdCheck(kind === 'redemption' ? 'visit' : kind);
+    const parseInput = getParser(SCHEMAS_BY_KIND[kind]);
     const records = [];
     [].concat(inputs ?? []).forEach(input => {
-      const { success, output } = v.safeParse(SCHEMAS_BY_KIND[kind], input);
-      if (success && isConsistent(output) && isNewId(output.id)) {
-        records.push(output);
+      const record = parseInput(input);
+      if (record && isConsistent(record) && isNewId(record.id)) {
+        records.push(record);
       } else {
         damagedRecords.push(createDamagedRecord(kind, input, pass));
       }
