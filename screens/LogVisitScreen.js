@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import ParkField from '../components/catalog/ParkField';
 import CheckboxRow from '../components/common/CheckboxRow';
-import ChipField from '../components/common/ChipField';
 import ChipGroup from '../components/common/ChipGroup';
 import ConfirmDialog from '../components/common/ConfirmDialog';
 import DateField from '../components/common/DateField';
@@ -12,6 +11,7 @@ import ActivityFormFrame from '../components/visits/ActivityFormFrame';
 import DayTotal from '../components/visits/DayTotal';
 import EntrySavingSection from '../components/visits/EntrySavingSection';
 import NoteField from '../components/visits/NoteField';
+import PartyField from '../components/visits/PartyField';
 import { useActivityDateField } from '../hooks/useActivityDateField';
 import { useActivityDeletion } from '../hooks/useActivityDeletion';
 import { usePassLedger } from '../hooks/usePassLedger';
@@ -186,8 +186,7 @@ const LogVisitScreen = ({ navigation, route }) => {
       {(members.length > 1 ||
         includedMembers.length === 0 ||
         form.errors.holderIds) && (
-        <ChipField
-          label="Who went"
+        <PartyField
           hint={describeParty(context, members, values)}
           options={listHolderOptions(
             context.holders.filter(({ id }) =>

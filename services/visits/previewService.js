@@ -1,7 +1,40 @@
-import { findById, removeById, upsertById } from '../../utils/collections';
-import { getListName } from '../records/activityService';
-import { updateLedger } from '../records/ledgerService';
+import {
+  findById,
+  groupBy,
+  listUnique,
+  upsertById,
+} from '../../utils/collections';
+import {
+  getListName,
+  isRedemption,
+  sliceLedger,
+} from '../records/activityService';
 import { revalueChangedDays } from './dayValueService';
+import { getFirstVisitDate } from './parkingService';
+
+/** Keeps `dates`, and the earliest other visit, which decides whether one of them is the first park day. */
+const sliceForDates = (ledger, dates) => {
+  const visits = ledger.visits.filter(({ date }) => !dates.includes(date));
+  return sliceLedger(
+    ledger,
+    listUnique([...dates, getFirstVisitDate({ ...ledger, visits })]),
+  );
+};
+
+const putDrafts = (ledger, drafts, savedActivities) => {
+  const isKept = ({ id }) =>
+    findById(drafts, id) || !findById(savedActivities, id);
+  const putInList = (activities, listDrafts) =>
+    listDrafts.reduce(upsertById, activities.filter(isKept));
+  return {
+    ...ledger,
+    visits: putInList(
+      ledger.visits,
+      drafts.filter(draft => !isRedemption(draft)),
+    ),
+    redemptions: putInList(ledger.redemptions, drafts.filter(isRedemption)),
+  };
+};
 
 /**
  * `drafts`, visits or perk uses, with the amounts that saving them in place of `savedActivities`
@@ -12,25 +45,20 @@ export const previewActivities = (
   drafts,
   savedActivities = [],
 ) => {
-  const changeList = (current, activity, getList) =>
-    updateLedger(current, activity.passId, {
-      [getListName(activity)]: getList(
-        current[activity.passId][getListName(activity)],
-      ),
-    });
-  const withoutDropped = savedActivities
-    .filter(saved => findById(drafts, saved.id)?.passId !== saved.passId)
-    .reduce(
-      (current, saved) =>
-        changeList(current, saved, list => removeById(list, saved.id)),
-      ledgers,
+  const activities = [...drafts, ...savedActivities];
+  const dates = listUnique(activities.map(({ date }) => date));
+  const draftsByPassId = groupBy(drafts, ({ passId }) => passId);
+  const previousLedgers = { ...ledgers };
+  const draftLedgers = { ...ledgers };
+  listUnique(activities.map(({ passId }) => passId)).forEach(passId => {
+    previousLedgers[passId] = sliceForDates(ledgers[passId], dates);
+    draftLedgers[passId] = putDrafts(
+      previousLedgers[passId],
+      draftsByPassId.get(passId) ?? [],
+      savedActivities,
     );
-  const withDrafts = drafts.reduce(
-    (current, draft) =>
-      changeList(current, draft, list => upsertById(list, draft)),
-    withoutDropped,
-  );
-  const revalued = revalueChangedDays(catalog, ledgers, withDrafts);
+  });
+  const revalued = revalueChangedDays(catalog, previousLedgers, draftLedgers);
   return drafts.map(draft =>
     findById(revalued[draft.passId][getListName(draft)], draft.id),
   );

@@ -1,4 +1,5 @@
 // In a form's values, null means "not typed": the field shows its prefill.
+import { lruMemoize } from '@reduxjs/toolkit';
 import { isValidDate } from '../../functions/contract/calendarDates';
 import {
   listUnique,
@@ -135,11 +136,16 @@ export const createSavedVisitValues = ({ catalog, ledgers }, savedVisits) => {
   };
 };
 
+// Memoized, because the form is prefilled again on every keystroke.
+const listPrefilledHolderIds = lruMemoize((context, passId, date, parkIds) =>
+  listUsualHolderIds(context, context.ledgers[passId].pass, { date, parkIds }),
+);
+
 export const prefillVisitValues = (context, values) => ({
   ...values,
   holderIds:
     values.holderIds ??
-    listUsualHolderIds(context, context.ledgers[values.passId].pass, values),
+    listPrefilledHolderIds(context, values.passId, values.date, values.parkIds),
 });
 
 /** The changes that give the day `parkIds`. A person's own parks gain and lose the same ones. */
