@@ -35,10 +35,3 @@ export const indexByDate = memoizeByObject(activities =>
 
 export const listOnDate = (activities, date) =>
   indexByDate(activities).get(date) ?? [];
-
-/** `ledger` with only the activities on `dates`. */
-export const sliceLedger = (ledger, dates) => ({
-  ...ledger,
-  visits: dates.flatMap(date => listOnDate(ledger.visits, date)),
-  redemptions: dates.flatMap(date => listOnDate(ledger.redemptions, date)),
-});

@@ -3,12 +3,18 @@ import { forEachInSteps, RECORDS_PER_STEP } from '../../utils/tasks';
 import {
   indexByDate,
   listActivities,
-  sliceLedger,
+  listOnDate,
 } from '../records/activityService';
 import { indexLedgers } from '../records/ledgerService';
 import { countLoggedRecords } from '../records/limitService';
 import { revalueChangedDays } from '../visits/dayValueService';
 import { getFirstVisitDate } from '../visits/parkingService';
+
+const sliceLedger = (ledger, dates) => ({
+  ...ledger,
+  visits: dates.flatMap(date => listOnDate(ledger.visits, date)),
+  redemptions: dates.flatMap(date => listOnDate(ledger.redemptions, date)),
+});
 
 /** Yields Sets of dates that hold about RECORDS_PER_STEP activities. */
 function* batchDates(activityCountsByDate) {

@@ -4,21 +4,22 @@ import {
   listUnique,
   upsertById,
 } from '../../utils/collections';
-import {
-  getListName,
-  isRedemption,
-  sliceLedger,
-} from '../records/activityService';
+import { getListName, isRedemption } from '../records/activityService';
 import { revalueChangedDays } from './dayValueService';
 import { getFirstVisitDate } from './parkingService';
 
 /** Keeps `dates`, and the earliest other visit, which decides whether one of them is the first park day. */
 const sliceForDates = (ledger, dates) => {
-  const visits = ledger.visits.filter(({ date }) => !dates.includes(date));
-  return sliceLedger(
-    ledger,
-    listUnique([...dates, getFirstVisitDate({ ...ledger, visits })]),
-  );
+  const earliestOtherDate = getFirstVisitDate({
+    ...ledger,
+    visits: ledger.visits.filter(({ date }) => !dates.has(date)),
+  });
+  const isKept = ({ date }) => dates.has(date) || date === earliestOtherDate;
+  return {
+    ...ledger,
+    visits: ledger.visits.filter(isKept),
+    redemptions: ledger.redemptions.filter(isKept),
+  };
 };
 
 const putDrafts = (ledger, drafts, savedActivities) => {
@@ -46,7 +47,7 @@ export const previewActivities = (
   savedActivities = [],
 ) => {
   const activities = [...drafts, ...savedActivities];
-  const dates = listUnique(activities.map(({ date }) => date));
+  const dates = new Set(activities.map(({ date }) => date));
   const draftsByPassId = groupBy(drafts, ({ passId }) => passId);
   const previousLedgers = { ...ledgers };
   const draftLedgers = { ...ledgers };

@@ -35,3 +35,14 @@ test('the first visit previews with parking once moved after the second', () => 
     ),
   ).toMatchObject([{ parkingCents: 3500 }]);
 });
+
+test('a visit moved to a logged day previews with the amount that saving gives', () => {
+  const savedVisit = household.getVisit('Ann');
+  const [preview] = previewActivities(
+    household.context,
+    [{ ...savedVisit, date: '2026-12-01' }],
+    [savedVisit],
+  );
+  household.editDay(savedVisit, { date: '2026-12-01' });
+  expect(preview).toEqual(household.getVisit('Ann'));
+});
