@@ -31,6 +31,11 @@ test('a press on the count lists them', () => {
   expect(countChips()).toBe(9);
 });
 
+test('a selected person who is not an option is not counted', () => {
+  renderParty(9, { value: [0, 20] });
+  expect(screen.getByText('1 of 9 people went')).toBeOnTheScreen();
+});
+
 test('an error expands a collapsed list', () => {
   renderParty(9, { error: 'Choose who went.' });
   expect(screen.getByText('Choose who went.')).toBeOnTheScreen();
