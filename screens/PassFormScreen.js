@@ -28,6 +28,7 @@ import {
   suggestHolderName,
 } from '../services/passes/passForm';
 import {
+  getMonthlyPaymentHint,
   listHolderOptions,
   listResortOptions,
   listTierOptions,
@@ -49,7 +50,7 @@ const RENEWAL_TITLES = { annual: 'Renew pass', monthly: 'Continue monthly' };
 const getTitle = ({ passId, renewal }) =>
   RENEWAL_TITLES[renewal] ?? (passId ? 'Edit pass' : 'Add pass');
 
-/** Adds a pass or, with `passId`, edits one. With `renewal`, 'annual' or 'monthly', it starts the next term. */
+/** Adds a pass or, with `passId`, edits one. With `renewal`, 'annual' or 'monthly', it renews or resumes one. */
 const PassFormScreen = ({ navigation, route: { params = {} } }) => {
   const { DateInput } = useAdapters();
   const showToast = useToast();
@@ -174,7 +175,7 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
         {...getFieldProps('tierId')}
         onChange={changeTier}
       />
-      {mayBeUpgrade(context, savedPass, values.tierId) && (
+      {!target.isResumed && mayBeUpgrade(context, savedPass, values.tierId) && (
         <Notice
           message="Changing the tier here corrects a mistake, for the whole term. If you paid to move up, record that instead."
           action={{ label: 'Upgrade pass', onPress: openUpgrade }}
@@ -202,11 +203,7 @@ const PassFormScreen = ({ navigation, route: { params = {} } }) => {
       {isMonthlyTerm ? (
         <MoneyField
           label="Monthly payment"
-          hint={
-            savedPass
-              ? 'This corrects past payments too. If the price has changed, use Upgrade pass.'
-              : 'The first is on the start date. Enter what you pay, with tax.'
-          }
+          hint={getMonthlyPaymentHint(target)}
           {...getFieldProps('monthlyPayment')}
         />
       ) : (

@@ -220,12 +220,25 @@ const readHolder = (context, values, newHolderId) => {
   };
 };
 
-/** Returns a message for each invalid field, and the fields for applyPass without an id. */
+/** A resumed term's new tier or payment starts after its stop, so that earlier payments stay. */
+const listResumedUpgrades = (savedPass, { tierId, monthlyCents }, newId) =>
+  tierId === savedPass.tierId && monthlyCents === savedPass.monthlyCents
+    ? savedPass.upgrades
+    : savedPass.upgrades.concat({
+        id: newId,
+        date: addDays(savedPass.expiryDate, 1),
+        fromTierId: savedPass.tierId,
+        fromTierName: savedPass.tierName,
+        fromMonthlyCents: savedPass.monthlyCents,
+        extraCents: 0,
+      });
+
+/** Returns a message for each invalid field, and the fields for applyPass without an id. `newId` is for a new holder or upgrade. */
 export const readPassForm = (
   context,
-  { savedPass, previousTerm, isMonthlyTerm },
+  { savedPass, previousTerm, isMonthlyTerm, isResumed },
   values,
-  newHolderId,
+  newId,
 ) => {
   const { resortId, isResident, tierId, purchaseDate, expiryDate, nickname } =
     values;
@@ -248,7 +261,14 @@ export const readPassForm = (
       expiryDate: isMonthlyTerm && values.isStillPaying ? MAX_DATE : expiryDate,
       pricePaid: isMonthlyTerm ? (savedPass?.pricePaid ?? 0) : amount.cents,
       monthlyCents: isMonthlyTerm ? amount.cents : null,
-      ...readHolder(context, values, newHolderId),
+      ...readHolder(context, values, newId),
+      ...(isResumed && {
+        upgrades: listResumedUpgrades(
+          savedPass,
+          { tierId, monthlyCents: amount.cents },
+          newId,
+        ),
+      }),
       ...(previousTerm && { renewedFromId: previousTerm.id }),
       ...(tier && {
         tierName: tier.name,

@@ -147,3 +147,13 @@ export const describePassAttention = (context, pass) => {
     ? `Ends ${formatShortDate(pass.expiryDate)}`
     : null;
 };
+
+/** The hint under Monthly payment, for a PassFormTarget. */
+export const getMonthlyPaymentHint = ({ savedPass, isResumed }) => {
+  if (isResumed) {
+    return 'A new amount starts with the next payment.';
+  }
+  return savedPass
+    ? 'This corrects past payments too. If the price has changed, use Upgrade pass.'
+    : 'The first is on the start date. Enter what you pay, with tax.';
+};

@@ -25,15 +25,15 @@ import { TestHousehold } from '../../support/testHousehold';
 
 let household;
 
-const continueMonthly = (passId, newTermId) => {
+const continueMonthly = (passId, newTermId, monthlyPayment = '42') => {
   const { context } = household;
   const target = createPassFormTarget(context, { passId, renewal: 'monthly' });
   const values = prefillPassValues(context, target, {
     ...createPassValues(context, target),
-    monthlyPayment: '42',
+    monthlyPayment,
   });
   household.applyRule(applyPass, {
-    ...readPassForm(context, target, values).fields,
+    ...readPassForm(context, target, values, 'upgrade').fields,
     id: target.savedPass?.id ?? newTermId,
   });
 };
@@ -123,6 +123,13 @@ describe('stopped with April 19 as its last day', () => {
     expect(
       listCurrentTerms({ ...household.context, today: '2027-09-01' }),
     ).toMatchObject([{ id: 'monthly', expiryDate: MAX_DATE }]);
+  });
+
+  test('resuming at $55 leaves the three earlier payments at $42', () => {
+    continueMonthly('monthly', 'next', '55');
+    expect(
+      getTermPrice(household.getLedger('monthly').pass, '2027-04-20'),
+    ).toBe(18100);
   });
 
   test('continuing after that day counts no payment for the gap', () => {
