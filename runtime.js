@@ -45,7 +45,8 @@ export const createRuntime = adapters => {
   };
 
   readClock();
-  dispatch(loadStore()).then(createHandler(findDeviceBackup));
+  const storeLoad = dispatch(loadStore());
+  storeLoad.then(createHandler(findDeviceBackup));
 
   clock.subscribe(readClock);
   notifications.onPress(link => dispatch(pendingLinkChanged(link)));
@@ -54,5 +55,5 @@ export const createRuntime = adapters => {
   billing?.onChange(createHandler(storeSubscription));
   push?.onEarlyClose(createHandler(receiveEarlyClose));
 
-  return { adapters, store };
+  return { adapters, store, storeLoad };
 };

@@ -2,7 +2,6 @@ import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import '../../assets/fonts/fonts.css';
 import { createRuntime } from '../../runtime';
-import { loadStore } from '../../store/storageThunks';
 import { createSimulatedDevice } from '../fakes/simulatedDevice';
 import { createBrowserAdapters } from './browserAdapters';
 import './preview.css';
@@ -30,8 +29,7 @@ adapters.push.watchStore(runtime.store);
 createRoot(document.getElementById('app')).render(<App runtime={runtime} />);
 
 // Loaded after the app, so that the panel does not delay its start.
-runtime.store
-  .dispatch(loadStore())
+runtime.storeLoad
   .then(() => import('./ControlPanel'))
   .then(({ default: ControlPanel }) =>
     createRoot(document.getElementById('controls')).render(
