@@ -2,13 +2,14 @@ import * as v from 'valibot';
 import { memoizeByKey } from '../../utils/collections';
 
 const createFieldParser = schema => {
-  const parseValue = memoizeByKey(value => v.safeParse(schema, value));
+  if (schema.type !== 'array') {
+    return memoizeByKey(value => v.safeParse(schema, value));
+  }
+  // Equal lists are distinct objects, so their key is their JSON.
   const parseListJson = memoizeByKey(json =>
     v.safeParse(schema, JSON.parse(json)),
   );
-  return schema.type === 'array'
-    ? list => parseListJson(JSON.stringify(list ?? null))
-    : parseValue;
+  return list => parseListJson(JSON.stringify(list ?? null));
 };
 
 /**
