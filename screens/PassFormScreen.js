@@ -23,10 +23,10 @@ import {
   createPassValues,
   NEW_HOLDER_VALUE,
   prefillPassValues,
-  readPassForm,
   shouldAskForHolder,
   suggestHolderName,
 } from '../services/passes/passForm';
+import { readPassForm } from '../services/passes/passFormReader';
 import {
   getMonthlyPaymentHint,
   listHolderOptions,

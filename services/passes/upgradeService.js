@@ -32,6 +32,15 @@ export const getPriceDifference = (catalog, { pass, savedStep }, tier) => {
   );
 };
 
+/** The stored form of `step`, which leaves the given tier and monthly payment. */
+export const createUpgrade = (step, { tierId, tierName, monthlyCents }) =>
+  validateRecord(UpgradeSchema, {
+    ...step,
+    fromTierId: tierId,
+    fromTierName: tierName,
+    fromMonthlyCents: monthlyCents,
+  });
+
 const replaceUpgradeSteps = (context, pass, steps) => {
   const [firstUpgrade] = pass.upgrades;
   const tiers = [
@@ -45,12 +54,7 @@ const replaceUpgradeSteps = (context, pass, steps) => {
     ...steps,
   ];
   const upgrades = steps.map((step, index) =>
-    validateRecord(UpgradeSchema, {
-      ...step,
-      fromTierId: tiers[index].tierId,
-      fromTierName: tiers[index].tierName,
-      fromMonthlyCents: tiers[index].monthlyCents,
-    }),
+    createUpgrade(step, tiers[index]),
   );
   return applyPass(context, {
     id: pass.id,

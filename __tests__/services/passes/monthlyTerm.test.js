@@ -3,8 +3,8 @@ import {
   createPassFormTarget,
   createPassValues,
   prefillPassValues,
-  readPassForm,
 } from '../../../services/passes/passForm';
+import { readPassForm } from '../../../services/passes/passFormReader';
 import {
   applyPass,
   getMonthlyStopDate,

@@ -3,8 +3,8 @@ import {
   createPassValues,
   NEW_HOLDER_VALUE,
   prefillPassValues,
-  readPassForm,
 } from '../../../services/passes/passForm';
+import { readPassForm } from '../../../services/passes/passFormReader';
 import { listTierOptions } from '../../../services/passes/passPresenter';
 import { applyPass } from '../../../services/passes/passService';
 import {
